@@ -1,0 +1,3 @@
+export * from "./errorCodes.js";
+export * from "./limits.js";
+export * from "./products.js";

@@ -1,0 +1,50 @@
+/**
+ * The result of rectification and OCR, and the input of layout, table and formatting analysis.
+ * All coordinates are pixels of the rectified page, on which text lines and rulings are parallel to
+ * the axes and text is upright.
+ *
+ * @typedef {object} PageContent
+ * @property {number} width
+ * @property {number} height
+ * @property {Raster} color The rectified photo, with 3 channels and its original lighting.
+ * @property {Raster} gray Dark ink on white: shadows and fills removed, light-on-dark text inverted.
+ * @property {number} textHeight Median height of the word boxes. Thresholds are multiples of it.
+ * @property {Word[]} words
+ * @property {{horizontal: Ruling[], vertical: Ruling[]}} rulings
+ * @property {(x: number, y: number) => [number, number]} mapToSource Converts a point to fractions
+ *   of the width and height of the uploaded page.
+ */
+
+/**
+ * @typedef {object} Raster
+ * @property {Uint8Array} data Row-major, with interleaved channels.
+ * @property {number} width
+ * @property {number} height
+ * @property {1 | 3} channels
+ */
+
+/** @typedef {{left: number, top: number, right: number, bottom: number}} Box */
+
+/**
+ * Text without spaces that crosses no vertical ruling.
+ *
+ * @typedef {object} Word
+ * @property {string} text Empty for ink that has no reading.
+ * @property {number} confidence The lowest probability of its characters, from 0 to 1.
+ * @property {Box} box Horizontally, the extent of its ink. Vertically, the extent of its line of
+ *   text (about one font size), also for a dash or a point.
+ * @property {number} segmentIndex Words that were read from one crop share this index.
+ * @property {boolean} isHandwritten
+ */
+
+/**
+ * @typedef {object} Ruling
+ * @property {number} position The y of a horizontal ruling, or the x of a vertical one.
+ * @property {number} start
+ * @property {number} end
+ * @property {number} thickness
+ * @property {"stroke" | "fill_edge" | "paper"} kind A printed or drawn line (solid or dashed), the
+ *   edge of a filled area, or a line of lined or squared paper.
+ */
+
+export {};

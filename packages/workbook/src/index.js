@@ -1,0 +1,1 @@
+export { WORKBOOK_VERSION } from "./model.js";
