@@ -1,0 +1,45 @@
+import { WORKBOOK_VERSION } from "./model.js";
+import { createSheetNames } from "./sheets/sheetNames.js";
+import { createTableSheet } from "./sheets/tableSheet.js";
+import { createTextSheet } from "./sheets/textSheet.js";
+import { sanitizeText } from "./text.js";
+import { createPageContext } from "./values/notation.js";
+
+/** Returns `page` with sanitized texts, and with `pageIndex` in each cell. */
+function preparePage(page, pageIndex) {
+  const prepareCell = (cell) => ({ ...cell, text: sanitizeText(cell.text), pageIndex });
+  return {
+    blocks: page.blocks.map((block) =>
+      block.type === "figure" ? block : { ...block, cells: block.cells.map(prepareCell) },
+    ),
+  };
+}
+
+function listTexts({ blocks }) {
+  return blocks.flatMap(({ cells = [] }) => cells.map(({ text }) => text)).filter(Boolean);
+}
+
+/**
+ * Builds one sheet for each table, and a last sheet "Text" if the pages hold anything else.
+ *
+ * @param {import("./recognizedPage.js").RecognizedPage[]} recognizedPages One document, in order.
+ * @returns {import("./model.js").Workbook} Its `sheets` is empty if no page has text.
+ */
+export function buildWorkbook(recognizedPages) {
+  const pages = recognizedPages.map(preparePage);
+  const pageTexts = pages.map(listTexts);
+  if (pageTexts.every((texts) => texts.length === 0)) {
+    return { version: WORKBOOK_VERSION, sheets: [] };
+  }
+  const pageContexts = pageTexts.map(createPageContext);
+  const tables = pages.flatMap(({ blocks }) => blocks.filter(({ type }) => type === "table"));
+  const names = createSheetNames(tables.map(({ caption }) => caption));
+  const sheets = tables.map((table, index) =>
+    createTableSheet(table, names[index], pageContexts[table.cells[0].pageIndex]),
+  );
+  if (pages.some(({ blocks }) => blocks.some(({ type }) => type !== "table"))) {
+    const sheetNameByTable = new Map(tables.map((table, index) => [table, names[index]]));
+    sheets.push(createTextSheet(pages, pageContexts, sheetNameByTable));
+  }
+  return { version: WORKBOOK_VERSION, sheets };
+}

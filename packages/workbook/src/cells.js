@@ -1,0 +1,56 @@
+const DEFAULT_STYLE = Object.freeze({});
+const LETTER_COUNT = 26;
+const FIRST_LETTER_CODE = "A".charCodeAt(0);
+
+/**
+ * @param {import("./model.js").Cell} cell
+ * @returns {string} The text that the cell displays.
+ */
+export function getCellText(cell) {
+  return cell.text ?? String(cell.v ?? "");
+}
+
+/**
+ * @param {import("./model.js").Sheet} sheet
+ * @param {import("./model.js").Cell} cell
+ * @returns {import("./recognizedPage.js").CellStyle}
+ */
+export function getCellStyle(sheet, cell) {
+  return cell.styleIndex === undefined ? DEFAULT_STYLE : sheet.styles[cell.styleIndex];
+}
+
+/**
+ * @param {number} column Zero-based.
+ * @returns {string} "A" for 0, "AA" for 26.
+ */
+export function formatColumnName(column) {
+  const letter = String.fromCharCode(FIRST_LETTER_CODE + (column % LETTER_COUNT));
+  if (column < LETTER_COUNT) return letter;
+  return formatColumnName(Math.floor(column / LETTER_COUNT) - 1) + letter;
+}
+
+/**
+ * @param {{row: number, column: number}} position Zero-based.
+ * @returns {string} An A1-style address.
+ */
+export function formatCellAddress({ row, column }) {
+  return `${formatColumnName(column)}${row + 1}`;
+}
+
+/** The inverse of `formatCellAddress`. */
+export function parseCellAddress(address) {
+  const [, letters, rowNumber] = /^([A-Z]+)(\d+)$/.exec(address);
+  const columnNumber = [...letters].reduce(
+    (number, letter) => number * LETTER_COUNT + letter.charCodeAt(0) - FIRST_LETTER_CODE + 1,
+    0,
+  );
+  return { row: Number(rowNumber) - 1, column: columnNumber - 1 };
+}
+
+/** Returns a copy of `cell` that has exactly `flags`, and the `lowConf` that follows from them. */
+export function replaceFlags(cell, flags) {
+  const result = { ...cell, lowConf: flags.length > 0 };
+  if (result.lowConf) result.flags = flags;
+  else delete result.flags;
+  return result;
+}

@@ -1,0 +1,87 @@
+import { createRange } from "../arrays.js";
+import { DEFAULT_FONT_SIZE } from "../model.js";
+import { isCodeColumn } from "../values/codes.js";
+import { parseColumn } from "../values/parseColumn.js";
+import { createSheet } from "./createSheet.js";
+import { MIN_COLUMN_WIDTH, MIN_ROW_HEIGHT } from "./dimensions.js";
+
+/** Arial's digit width as a fraction of its font size. */
+const DIGIT_WIDTH_EM = 0.556;
+/** Printed white space is kept up to these sizes; beyond them it only pushes cells off screen. */
+const MAX_PRINTED_COLUMN_WIDTH = 50;
+const MAX_PRINTED_ROW_HEIGHT = 45;
+
+function clampSize(size, min, max) {
+  return Math.round(Math.min(max, Math.max(min, size)));
+}
+
+function parseCells(cells, label, page) {
+  const { notation, values } = parseColumn(
+    cells.map(({ text }) => text),
+    label,
+    page,
+  );
+  return { notation, entries: cells.map((cell, index) => ({ ...cell, ...values[index] })) };
+}
+
+/** Returns the lowest header text above `column`. */
+function findColumnLabel(headerCells, column) {
+  const label = headerCells.findLast(
+    (cell) => cell.text !== "" && cell.column <= column && column < cell.column + cell.columnSpan,
+  );
+  return label?.text ?? "";
+}
+
+/** In a form of two columns, the label of a value such as a postcode is beside it. */
+function keepLabelledCodes(labelEntries, valueEntries) {
+  const labelByRow = new Map(labelEntries.map(({ row, text }) => [row, text]));
+  return valueEntries.map((entry) => {
+    const { text, reading, row } = entry;
+    const isCode =
+      reading && isCodeColumn(labelByRow.get(row) ?? "", [{ text, readings: [reading] }]);
+    return isCode ? { ...entry, reading: undefined, flagReason: undefined } : entry;
+  });
+}
+
+/**
+ * @param {import("../recognizedPage.js").TableBlock} table Its cells are in row order.
+ * @param {string} name
+ * @param {import("../values/notation.js").PageContext} page
+ * @returns {import("../model.js").Sheet} The table from cell A1, with typed values.
+ */
+export function createTableSheet(table, name, page) {
+  const { cells, headerRowCount } = table;
+  const headerCells = cells.filter(({ row }) => row < headerRowCount);
+  const headerRows = createRange(0, headerRowCount).map((row) =>
+    parseCells(
+      headerCells.filter((cell) => cell.row === row),
+      "",
+      page,
+    ),
+  );
+  const columns = table.columnWidths.map((_, column) => {
+    const bodyCells = cells.filter((cell) => cell.column === column && cell.row >= headerRowCount);
+    return parseCells(bodyCells, findColumnLabel(headerCells, column), page);
+  });
+  if (columns.length === 2) {
+    columns[1].entries = keepLabelledCodes(columns[0].entries, columns[1].entries);
+  }
+
+  const properties = {
+    name,
+    kind: "table",
+    headerRowCount,
+    columnWidths: table.columnWidths.map((width) =>
+      clampSize(width / DIGIT_WIDTH_EM, MIN_COLUMN_WIDTH, MAX_PRINTED_COLUMN_WIDTH),
+    ),
+    rowHeights: table.rowHeights.map((height) =>
+      clampSize(height * DEFAULT_FONT_SIZE, MIN_ROW_HEIGHT, MAX_PRINTED_ROW_HEIGHT),
+    ),
+    notations: columns.map(({ notation }) => notation),
+    figures: [],
+  };
+  return createSheet(
+    properties,
+    [...headerRows, ...columns].flatMap(({ entries }) => entries),
+  );
+}

@@ -1,0 +1,121 @@
+import { countMatches } from "../arrays.js";
+import { listWords } from "../text.js";
+import { isAmbiguous, listReadings } from "./readings.js";
+
+/**
+ * What a column or a page shows about its notation. A property is undefined without evidence.
+ *
+ * @typedef {Partial<import("../model.js").Notation>} NotationEvidence
+ */
+
+/** A notation needs this many times the votes of the other. It outvotes a misread separator. */
+const MIN_VOTE_RATIO = 3;
+/** Fewer distinct keywords can be names or loan words. */
+const MIN_KEYWORD_COUNT = 2;
+
+const ENGLISH_KEYWORDS = new Set("the and of for with from by to is are year amount".split(" "));
+/** German, French, Spanish, Italian and Portuguese, which all put the day first. */
+const CONTINENTAL_KEYWORDS = new Set(
+  (
+    "und der das fur von nach mit datum betrag menge summe preis les du pour avec montant prix " +
+    "quantite el los para fecha importe cantidad precio il di della importo prezzo quantita " +
+    "descrizione em dos valor preco quantidade descricao"
+  ).split(" "),
+);
+
+function electValue(votes) {
+  return [...new Set(votes)].find((candidate) => {
+    const voteCount = countMatches(votes, (vote) => vote === candidate);
+    return voteCount >= MIN_VOTE_RATIO * (votes.length - voteCount);
+  });
+}
+
+/** Returns the evidence of the values that have only one reading, such as 12.5 and 25/03/26. */
+function findDirectEvidence(readingLists) {
+  const readings = readingLists.filter((list) => list.length === 1).flat();
+  return {
+    decimalSeparator: electValue(readings.map((item) => item.decimalSeparator).filter(Boolean)),
+    dateOrder: electValue(readings.map((item) => item.dateOrder).filter(Boolean)),
+  };
+}
+
+/** Returns the reading of an ambiguous number in which its separator groups thousands. */
+export function findIntegerReading(readings) {
+  return isAmbiguous(readings)
+    ? readings.find(({ decimalCount }) => decimalCount === 0)
+    : undefined;
+}
+
+/** Returns the decimal separator under which the ambiguous numbers of a column are integers. */
+export function findIntegerSeparator(readingLists) {
+  const integerReadings = readingLists.map(findIntegerReading).filter(Boolean);
+  return electValue(integerReadings.map(({ decimalSeparator }) => decimalSeparator));
+}
+
+/** A column that prints 732 beside 3.597 holds integers: with decimals it would print 732.000. */
+function hasSmallIntegers(readingLists) {
+  return readingLists.some(
+    ([reading, alternative]) =>
+      !alternative &&
+      reading?.decimalCount === 0 &&
+      Math.abs(reading.value) >= 10 &&
+      Math.abs(reading.value) < 1000,
+  );
+}
+
+/**
+ * @param {import("./readings.js").Reading[][]} readingLists The readings of each cell of a column.
+ * @returns {NotationEvidence}
+ */
+export function findColumnEvidence(readingLists) {
+  const evidence = findDirectEvidence(readingLists);
+  if (!evidence.decimalSeparator && hasSmallIntegers(readingLists)) {
+    evidence.decimalSeparator = findIntegerSeparator(readingLists);
+  }
+  return evidence;
+}
+
+/** In running text, "2.1" is as likely a section number, so only amounts and commas count. */
+function listEmbeddedReadings(text) {
+  const tokens = text.match(/[$€£]?\d[\d.,/-]*\d(?: ?[%€])?/g) ?? [];
+  return tokens.filter((token) => !/^\d{1,2}\.\d{1,2}$|^\d,\d$/.test(token)).map(listReadings);
+}
+
+function hasKeywords(words, keywords) {
+  return countMatches([...keywords], (keyword) => words.has(keyword)) >= MIN_KEYWORD_COUNT;
+}
+
+/**
+ * @typedef {object} PageContext
+ * @property {NotationEvidence} evidence
+ * @property {import("../model.js").Notation} fallback The likelier notation, without evidence.
+ * @property {boolean} isEnglish English pages never use the comma of `1,234` as a decimal comma.
+ */
+
+/**
+ * @param {string[]} texts Every cell and paragraph of the pages that a sheet comes from.
+ * @returns {PageContext}
+ */
+export function createPageContext(texts) {
+  const { decimalSeparator, dateOrder } = findDirectEvidence(
+    texts.flatMap((text) => {
+      const readings = listReadings(text);
+      return readings.length > 0 ? [readings] : listEmbeddedReadings(text);
+    }),
+  );
+  const pageText = texts.join(" ");
+  const words = new Set(listWords(pageText));
+  const hasEnglishWords = hasKeywords(words, ENGLISH_KEYWORDS);
+  const isContinental = !hasEnglishWords && hasKeywords(words, CONTINENTAL_KEYWORDS);
+  const hasDollars = pageText.includes("$");
+  const isDayFirst =
+    isContinental || decimalSeparator === "," || (/[£€₹]/.test(pageText) && !hasDollars);
+  return {
+    evidence: { decimalSeparator, dateOrder: dateOrder ?? (isDayFirst ? "DMY" : undefined) },
+    fallback: {
+      decimalSeparator: isContinental ? "," : ".",
+      dateOrder: hasDollars ? "MDY" : "DMY",
+    },
+    isEnglish: hasEnglishWords || (!isContinental && /[$£₹]/.test(pageText)),
+  };
+}

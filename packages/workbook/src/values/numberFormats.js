@@ -1,0 +1,73 @@
+// A format code always uses "." and ",". LibreOffice and numfmt swap them under this German locale
+// tag. Excel ignores the tag and uses the separators of the user's region.
+const DECIMAL_COMMA_TAG = "[$-407]";
+const SIGN_CHARACTERS = /[-+(] ?| ?[-)]/g;
+
+/** Returns `text` as a part of a format code that displays it unchanged. */
+export function quoteLiteral(text) {
+  return text === "" ? "" : `"${text}"`;
+}
+
+/** `%` stays unquoted, because it must also scale the value. */
+function quoteAffix(affix) {
+  return affix.replace(/[^-+()%]+/g, quoteLiteral);
+}
+
+/** Returns a pattern for `digitCount` integer digits with each group separator as a literal. */
+function createLiteralPattern(digitCount, { groupSeparator, isIndian }) {
+  const groupBoundary = isIndian ? /#(?=(##)*##0$)/g : /#(?=(###)*##0$)/g;
+  return `${"#".repeat(digitCount - 1)}0`.replace(groupBoundary, `#\\${groupSeparator}`);
+}
+
+function createSection(integerPattern, parts, prefix, suffix) {
+  const tag = parts.decimalSeparator === "," ? DECIMAL_COMMA_TAG : "";
+  const fractionPattern = parts.fraction === "" ? "" : `.${"0".repeat(parts.fraction.length)}`;
+  return tag + quoteAffix(prefix) + integerPattern + fractionPattern + quoteAffix(suffix);
+}
+
+function createSignedFormat(integerPattern, parts) {
+  const { prefix, suffix, sign } = parts;
+  const printed = createSection(integerPattern, parts, prefix, suffix);
+  if (sign === "") return printed;
+  if (sign === "+") return `${printed};${printed.replace("+", "-")}`;
+
+  const [unsignedPrefix, unsignedSuffix] = [prefix, suffix].map((affix) =>
+    affix.replace(SIGN_CHARACTERS, ""),
+  );
+  const unsigned = createSection(integerPattern, parts, unsignedPrefix, unsignedSuffix);
+  const isNegativeZero = Number(parts.integer + parts.fraction) === 0;
+  if (isNegativeZero) return `${unsigned};${printed};${printed}`;
+  return prefix === `-${unsignedPrefix}` ? unsigned : `${unsigned};${printed}`;
+}
+
+/**
+ * A literal separator shows even where a value has too few digits for it. Conditions select a
+ * pattern by magnitude, but they use up the sections that a sign needs.
+ */
+function createLiteralGroupFormat(parts) {
+  const [oneGroupLength, twoGroupLength, maxLength] = parts.isIndian ? [4, 6, 7] : [4, 7, 9];
+  if (parts.sign !== "" || parts.integer.length > maxLength) {
+    return createSignedFormat(createLiteralPattern(parts.integer.length, parts), parts);
+  }
+  return [twoGroupLength, oneGroupLength, 1]
+    .map((digitCount) => {
+      const condition = digitCount > 1 ? `[>=${10 ** (digitCount - 1)}]` : "";
+      return condition + createSignedFormat(createLiteralPattern(digitCount, parts), parts);
+    })
+    .join(";");
+}
+
+/**
+ * @param {import("./numbers.js").NumberParts} parts
+ * @returns {string} The XLSX number format that displays the number as it is printed.
+ */
+export function createNumberFormat(parts) {
+  const { integer, fraction, groupSeparator, isIndian } = parts;
+  if (isIndian || groupSeparator === " " || groupSeparator === "'") {
+    return createLiteralGroupFormat(parts);
+  }
+  if (integer === "") return createSignedFormat("#", parts);
+  // An amount under 1,000 gets the format of the larger amounts in its column.
+  const isSmallAmount = integer.length <= 3 && fraction.length === 2 && !parts.suffix.includes("%");
+  return createSignedFormat(groupSeparator || isSmallAmount ? "#,##0" : "0", parts);
+}
