@@ -21,3 +21,18 @@ export const PROCESSING_TIMEOUT_MS = 120_000;
 
 /** Time after which the server deletes a result that the app has not deleted. */
 export const RESULT_RETENTION_MS = 10 * 60 * 1000;
+
+/** Maximum size of one uploaded page. A High quality page from the app is under 4 MiB. */
+export const MAX_PAGE_BYTES = 10 * 2 ** 20;
+
+/** Maximum width × height of one uploaded page. The app sends at most 2400 × 2400. */
+export const MAX_PAGE_PIXELS = 25_000_000;
+
+/** Maximum size of one text field. Apple's purchase token is about 6 KiB. */
+export const MAX_FIELD_BYTES = 32 * 2 ** 10;
+
+/** Maximum count of text fields in one request. */
+export const MAX_FIELD_COUNT = 16;
+
+/** Maximum size of one request body. */
+export const MAX_REQUEST_BYTES = 96 * 2 ** 20;

@@ -1,0 +1,47 @@
+import { readFile } from "node:fs/promises";
+import { AppStoreServerAPIClient } from "@apple/app-store-server-library";
+import { androidpublisher, auth } from "@googleapis/androidpublisher";
+import { APPLICATION_ID } from "@quadrille/api-contract";
+import { createAppleStore } from "./appleStore.js";
+import { createGoogleStore } from "./googleStore.js";
+
+async function loadAppleStore(config) {
+  const { APPLE_KEY_ID: keyId, APPLE_ISSUER_ID: issuerId } = config;
+  const privateKey = await readFile(config.APPLE_PRIVATE_KEY_FILE, "utf8");
+  return createAppleStore({
+    rootCertificates: await Promise.all(
+      config.APPLE_ROOT_CERTIFICATE_FILES.map((path) => readFile(path)),
+    ),
+    appId: config.APPLE_APP_ID,
+    createClient: (environment) =>
+      new AppStoreServerAPIClient(privateKey, keyId, issuerId, APPLICATION_ID, environment),
+  });
+}
+
+async function loadGoogleStore(config) {
+  const serviceAccount = JSON.parse(await readFile(config.GOOGLE_SERVICE_ACCOUNT_FILE, "utf8"));
+  // GoogleAuth would also probe the cloud metadata address.
+  const authClient = new auth.JWT({ scopes: "https://www.googleapis.com/auth/androidpublisher" });
+  authClient.fromJSON(serviceAccount);
+  return createGoogleStore(androidpublisher({ version: "v3", auth: authClient }));
+}
+
+/**
+ * Creates the stores that have credentials in `config`, and logs a warning for each other one.
+ *
+ * @returns {Promise<Record<string, import("./purchaseVerifier.js").Store>>} By billing platform.
+ */
+export async function createStores(config, logger) {
+  const stores = {};
+  if (config.APPLE_PRIVATE_KEY_FILE) {
+    stores.apple = await loadAppleStore(config);
+  } else {
+    logger.warn("APPLE_PRIVATE_KEY_FILE is not set: App Store purchases grant no premium");
+  }
+  if (config.GOOGLE_SERVICE_ACCOUNT_FILE) {
+    stores.google = await loadGoogleStore(config);
+  } else {
+    logger.warn("GOOGLE_SERVICE_ACCOUNT_FILE is not set: Google Play purchases grant no premium");
+  }
+  return stores;
+}

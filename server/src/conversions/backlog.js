@@ -1,0 +1,78 @@
+import { ErrorCode, PREMIUM_PAGE_LIMIT, PROCESSING_TIMEOUT_MS } from "@quadrille/api-contract";
+import { ApiError } from "../http/errors.js";
+
+/** The graphile-worker task that recognizes one page. Its payload is `{runId, pageIndex}`. */
+export const PAGE_TASK = "process_page";
+
+/** The duration of a page until a worker has measured it. */
+export const DEFAULT_PAGE_DURATION_MS = 2000;
+
+/**
+ * A page is queued as if it had arrived this much later for each waiting page of its device. More
+ * lets other devices overtake a long document for longer; less allows a longer backlog.
+ */
+const FAIRNESS_DELAY_MS = 2000;
+const MAX_FAIRNESS_DELAY_MS = FAIRNESS_DELAY_MS * PREMIUM_PAGE_LIMIT;
+
+/** A page can be overtaken for its whole delay, and then wait for one whole backlog. */
+const MAX_BACKLOG_SECONDS = (PROCESSING_TIMEOUT_MS - MAX_FAIRNESS_DELAY_MS) / 1000;
+
+/** A server that has not reported for this long no longer counts. */
+const CAPACITY_TTL_MS = 10_000;
+
+/** Each retry uploads the document again, so clients are not asked back sooner than this. */
+const MIN_RETRY_AFTER_SECONDS = 5;
+
+export async function reportCapacity(database, { serverId, pagesPerSecond }) {
+  await database.query(
+    `INSERT INTO server_capacities (server_id, pages_per_second, expires_at)
+     VALUES ($1, $2, now() + $3 * interval '1 millisecond')
+     ON CONFLICT (server_id) DO UPDATE
+     SET pages_per_second = excluded.pages_per_second, expires_at = excluded.expires_at`,
+    [serverId, pagesPerSecond, CAPACITY_TTL_MS],
+  );
+}
+
+export async function deleteExpiredCapacities(database) {
+  await database.query("DELETE FROM server_capacities WHERE expires_at <= now()");
+}
+
+/** @throws {ApiError} overloaded, if all servers together cannot add `pageCount` pages in time. */
+export async function assertCapacity(database, pageCount) {
+  const { rows } = await database.query(
+    `SELECT (SELECT count(*)::integer FROM job_pages WHERE jpeg IS NOT NULL) AS "waitingPageCount",
+            (SELECT sum(pages_per_second) FROM server_capacities) AS "pagesPerSecond"`,
+  );
+  const [{ waitingPageCount }] = rows;
+  if (waitingPageCount === 0) return;
+
+  // No server reports during a restart; assume that one worker returns.
+  const pagesPerSecond = rows[0].pagesPerSecond ?? 1000 / DEFAULT_PAGE_DURATION_MS;
+  const excessSeconds = (waitingPageCount + pageCount) / pagesPerSecond - MAX_BACKLOG_SECONDS;
+  if (excessSeconds > 0) {
+    throw new ApiError(ErrorCode.OVERLOADED, "the backlog cannot finish within the time limit", {
+      retryAfterSeconds: Math.max(MIN_RETRY_AFTER_SECONDS, Math.ceil(excessSeconds)),
+    });
+  }
+}
+
+/**
+ * Adds one task per page. graphile-worker runs tasks in the order of `run_at`, which is always in
+ * the past here: it orders the pages and never leaves a worker idle.
+ */
+export async function enqueuePages(database, { runId, deviceId, pageCount }) {
+  const { rows } = await database.query(
+    `SELECT count(*)::integer FROM job_pages JOIN jobs USING (run_id)
+     WHERE device_id = $1 AND run_id <> $2 AND jpeg IS NOT NULL`,
+    [deviceId, runId],
+  );
+  const tasks = Array.from({ length: pageCount }, (_, pageIndex) => {
+    const delayMs = (rows[0].count + pageIndex) * FAIRNESS_DELAY_MS;
+    return { payload: { runId, pageIndex }, ageMs: Math.max(0, MAX_FAIRNESS_DELAY_MS - delayMs) };
+  });
+  await database.query(
+    `SELECT graphile_worker.add_job($1, payload, run_at := now() - "ageMs" * interval '1 millisecond')
+     FROM json_to_recordset($2) AS tasks (payload json, "ageMs" integer)`,
+    [PAGE_TASK, JSON.stringify(tasks)],
+  );
+}

@@ -1,0 +1,41 @@
+/** @typedef {{runId: string, pageIndex: number}} PageKey */
+
+/** @param {Buffer[]} jpegs */
+export async function insertPages(database, runId, jpegs) {
+  for (const [pageIndex, jpeg] of jpegs.entries()) {
+    await database.query("INSERT INTO job_pages (run_id, page_index, jpeg) VALUES ($1, $2, $3)", [
+      runId,
+      pageIndex,
+      jpeg,
+    ]);
+  }
+}
+
+/** @returns {Promise<Buffer | null>} Null if the page is recognized or its job has ended. */
+export async function findPageJpeg(database, { runId, pageIndex }) {
+  const { rows } = await database.query(
+    "SELECT jpeg FROM job_pages WHERE run_id = $1 AND page_index = $2",
+    [runId, pageIndex],
+  );
+  return rows[0]?.jpeg ?? null;
+}
+
+/** Replaces the page's image by its recognized content. */
+export async function saveRecognizedPage(database, { runId, pageIndex }, recognizedJson) {
+  await database.query(
+    "UPDATE job_pages SET jpeg = NULL, recognized_json = $3 WHERE run_id = $1 AND page_index = $2",
+    [runId, pageIndex, recognizedJson],
+  );
+}
+
+/** @returns {Promise<string[]>} In page order. Empty while a page waits, or if the job has ended. */
+export async function findRecognizedDocument(database, runId) {
+  const { rows } = await database.query(
+    `SELECT recognized_json FROM job_pages
+     WHERE run_id = $1
+       AND NOT EXISTS (SELECT FROM job_pages WHERE run_id = $1 AND jpeg IS NOT NULL)
+     ORDER BY page_index`,
+    [runId],
+  );
+  return rows.map((row) => row.recognized_json);
+}
