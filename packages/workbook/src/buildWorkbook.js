@@ -1,5 +1,8 @@
+import { checkArithmetic } from "./arithmetic/checkArithmetic.js";
 import { WORKBOOK_VERSION } from "./model.js";
+import { groupContinuedTables } from "./sheets/continuedTables.js";
 import { createSheetNames } from "./sheets/sheetNames.js";
+import { joinTables } from "./sheets/tableParts.js";
 import { createTableSheet } from "./sheets/tableSheet.js";
 import { createTextSheet } from "./sheets/textSheet.js";
 import { sanitizeText } from "./text.js";
@@ -32,13 +35,18 @@ export function buildWorkbook(recognizedPages) {
     return { version: WORKBOOK_VERSION, sheets: [] };
   }
   const pageContexts = pageTexts.map(createPageContext);
-  const tables = pages.flatMap(({ blocks }) => blocks.filter(({ type }) => type === "table"));
-  const names = createSheetNames(tables.map(({ caption }) => caption));
-  const sheets = tables.map((table, index) =>
-    createTableSheet(table, names[index], pageContexts[table.cells[0].pageIndex]),
-  );
+  const groups = groupContinuedTables(pages);
+  const names = createSheetNames(groups.map(([{ caption }]) => caption));
+  const sheets = groups.map((parts, index) => {
+    const { pageIndex } = parts[0].cells[0];
+    return checkArithmetic(
+      createTableSheet(joinTables(parts), names[index], pageContexts[pageIndex]),
+    );
+  });
   if (pages.some(({ blocks }) => blocks.some(({ type }) => type !== "table"))) {
-    const sheetNameByTable = new Map(tables.map((table, index) => [table, names[index]]));
+    const sheetNameByTable = new Map(
+      groups.flatMap((parts, index) => parts.map((part) => [part, names[index]])),
+    );
     sheets.push(createTextSheet(pages, pageContexts, sheetNameByTable));
   }
   return { version: WORKBOOK_VERSION, sheets };

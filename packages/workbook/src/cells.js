@@ -1,3 +1,5 @@
+/** @typedef {{row: number, column: number, cell: import("./model.js").Cell}} CellUpdate */
+
 const DEFAULT_STYLE = Object.freeze({});
 const LETTER_COUNT = 26;
 const FIRST_LETTER_CODE = "A".charCodeAt(0);
@@ -53,4 +55,29 @@ export function replaceFlags(cell, flags) {
   if (result.lowConf) result.flags = flags;
   else delete result.flags;
   return result;
+}
+
+/**
+ * Returns a copy of `sheet` with `updates` applied. Other rows and cells keep their identity.
+ *
+ * @param {import("./model.js").Sheet} sheet
+ * @param {CellUpdate[]} updates
+ */
+export function replaceCells(sheet, updates) {
+  const rows = [...sheet.rows];
+  for (const { row, column, cell } of updates) {
+    if (rows[row] === sheet.rows[row]) rows[row] = [...rows[row]];
+    rows[row][column] = cell;
+  }
+  return { ...sheet, rows };
+}
+
+/** The inverse of `replaceCells`: returns the updates that turned `original` into `sheet`. */
+export function listCellUpdates(original, sheet) {
+  return sheet.rows.flatMap((cells, row) => {
+    if (cells === original.rows[row]) return [];
+    return cells.flatMap((cell, column) =>
+      cell === original.rows[row][column] ? [] : [{ row, column, cell }],
+    );
+  });
 }

@@ -1,4 +1,14 @@
+export { listFormulaPositions } from "./arithmetic/formulas.js";
 export { buildWorkbook } from "./buildWorkbook.js";
 export { formatCellAddress, formatColumnName, getCellStyle, getCellText } from "./cells.js";
+export {
+  confirmCell,
+  correctCell,
+  listFlaggedPositions,
+  listInterpretations,
+  MAX_CELL_TEXT_LENGTH,
+  resolveAmbiguity,
+} from "./corrections/corrections.js";
+export { applyPatch, createPatch } from "./corrections/patches.js";
 export { DEFAULT_FONT_SIZE, WORKBOOK_VERSION } from "./model.js";
 export { writeXlsx } from "./xlsx/writeXlsx.js";

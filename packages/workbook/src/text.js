@@ -3,6 +3,9 @@
 const UNSAFE_CHARACTERS =
   /[\p{Cc}\p{Cs}\u202a-\u202e\u2066-\u2069\ufffd\p{Noncharacter_Code_Point}]/gu;
 
+/** A word of this length is still recognized with one misread letter. */
+const MIN_FUZZY_WORD_LENGTH = 5;
+
 /** Returns `text` on one line, with single spaces and only characters that XLSX can store. */
 export function sanitizeText(text) {
   return text.replace(/\s/g, " ").replace(UNSAFE_CHARACTERS, "").replace(/ {2,}/g, " ").trim();
@@ -33,4 +36,10 @@ export function isWithinOneEdit(first, second) {
   while (index < shorter.length && shorter[index] === longer[index]) index += 1;
   const resumeIndex = shorter.length === longer.length ? index + 1 : index;
   return shorter.slice(resumeIndex) === longer.slice(index + 1);
+}
+
+/** Compares two folded words. A long word without digits may have one misread letter. */
+export function isSameWord(first, second) {
+  const isFuzzy = first.length >= MIN_FUZZY_WORD_LENGTH && !/\d/.test(first);
+  return isFuzzy ? isWithinOneEdit(first, second) : first === second;
 }

@@ -1,0 +1,102 @@
+import { sumValues } from "../arrays.js";
+import { createSumEquation, listMisreadCandidates } from "./equations.js";
+import { isDeductionLabel, isRoundedLabel } from "./labels.js";
+import { isParsed } from "./terms.js";
+
+/**
+ * An equation for one cell of a total line, with how well it holds.
+ *
+ * - `exact`: the total equals the sum.
+ * - `near`: rounding of the printed values can explain the difference.
+ * - `consistent`: the labels explain the difference, as with a discount.
+ * - `misread`: one misread character can explain the difference.
+ * - `plausible`: the total has the size of the sum.
+ * - `unrelated`: the cell is something else, such as a mean.
+ *
+ * @typedef {import("./equations.js").Equation & {fit: keyof typeof FIT_SCORES}} Sum
+ */
+
+/** Ranks the candidate addends of a total line. */
+export const FIT_SCORES = {
+  exact: 1,
+  near: 0.8,
+  consistent: 0.8,
+  misread: 0.5,
+  plausible: 0.25,
+  unrelated: 0,
+};
+
+/** Three standard deviations of the rounding error, which is uniform within each printed unit. */
+function computeRoundingTolerance({ result, operands }) {
+  const variances = [result, ...operands].map(({ decimalCount }) => 100 ** -decimalCount / 12);
+  return 3 * Math.sqrt(sumValues(variances));
+}
+
+function isExplainedByLabels({ rule, result, operands, computed }, totalLine, operandLines) {
+  if (totalLine.labels.some(isRoundedLabel)) {
+    const unit = 10 ** /0*$/.exec(String(result.value))[0].length;
+    if (Math.abs(computed - result.value) <= unit) return true;
+  }
+  const signs = operandLines.map(({ labels }, index) =>
+    index > 0 && labels.some(isDeductionLabel) ? -1 : 1,
+  );
+  return createSumEquation(rule, result, operands, signs).isExact;
+}
+
+function hasSizeOfSum({ result, operands, computed }) {
+  const magnitudes = operands.map(({ value }) => Math.abs(value));
+  const isClose = Math.abs(computed - result.value) <= sumValues(magnitudes) / 2;
+  const hasNegatives = operands.some(({ value }) => value < 0);
+  const exceedsOperands = magnitudes.every((magnitude) => result.value > magnitude);
+  const hasUnparsed = operands.some(({ isUnparsed }) => isUnparsed);
+  return hasNegatives ? isClose : exceedsOperands && (isClose || hasUnparsed);
+}
+
+function classifyFit(equation, totalLine, operandLines) {
+  if (equation.isExact) return "exact";
+  const difference = Math.abs(equation.computed - equation.result.value);
+  if (difference <= computeRoundingTolerance(equation)) return "near";
+  if (isExplainedByLabels(equation, totalLine, operandLines)) return "consistent";
+  if (listMisreadCandidates(equation).length > 0) return "misread";
+  return hasSizeOfSum(equation) ? "plausible" : "unrelated";
+}
+
+/**
+ * @param {"column_sum" | "row_sum"} rule
+ * @param {import("./totals.js").Line} totalLine
+ * @param {import("./totals.js").Line[]} addendLines
+ * @returns {Sum[]} One for each number of `totalLine` that has a number to add.
+ */
+export function createSums(rule, totalLine, addendLines) {
+  return totalLine.terms.flatMap((result, index) => {
+    if (!isParsed(result)) return [];
+    // A rate, such as "Tax rate 8%", can stand among the amounts.
+    const operandLines = addendLines.filter(({ terms }) => {
+      const term = terms[index];
+      return term !== null && (term.isUnparsed || term.isPercent === result.isPercent);
+    });
+    const operands = operandLines.map(({ terms }) => terms[index]);
+    if (!operands.some(isParsed)) return [];
+    const equation = createSumEquation(rule, result, operands);
+    return [{ ...equation, fit: classifyFit(equation, totalLine, operandLines) }];
+  });
+}
+
+/** Shares that add up to 100, and measurements, are rounded. Counts and cents are not. */
+function isRoundedByKind({ result, computed, decimalCount }) {
+  if (result.isPercent || result.value === 100) return true;
+  const isMeasurement = decimalCount !== 0 && decimalCount !== 2;
+  return isMeasurement && Math.abs(computed - result.value) < 1.5 * 10 ** -decimalCount;
+}
+
+/**
+ * Returns the sums of a table that are exact or faulty, without those that differ by rounding. A
+ * table is rounded if it has near misses that no single misread cell can explain.
+ */
+export function omitRoundedSums(sums) {
+  const nearSums = sums.filter(({ fit }) => fit === "near");
+  const termSets = nearSums.map(({ result, operands }) => new Set([result, ...operands]));
+  const isRoundedTable =
+    termSets.length > 1 && ![...termSets[0]].some((term) => termSets.every((set) => set.has(term)));
+  return sums.filter((sum) => sum.fit !== "near" || !(isRoundedTable || isRoundedByKind(sum)));
+}

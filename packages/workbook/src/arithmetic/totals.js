@@ -1,0 +1,151 @@
+import { countMatches, sumValues } from "../arrays.js";
+import { countMatchingDigits } from "./equations.js";
+import { createSums, FIT_SCORES } from "./sumFit.js";
+import { isParsed } from "./terms.js";
+
+/**
+ * A row or a column that holds numbers.
+ *
+ * @typedef {object} Line
+ * @property {number} index Its row or column on the sheet.
+ * @property {Array<import("./terms.js").Term | null>} terms
+ * @property {string[]} labels
+ * @property {boolean} hasTotalLabel
+ * @property {boolean} isEmphasized It is set apart from the lines before it, as totals are.
+ */
+
+/** @typedef {{line: Line, addendLines: Line[], sums: import("./sumFit.js").Sum[]}} Total */
+
+/** Digits that must match before a line is a total. The less it looks like one, the more. */
+const MIN_MATCHING_DIGITS = { labelled: 2, emphasized: 3, last: 4, other: 8 };
+/** Bounds the search: a total adds up at most this many sections, or else everything before it. */
+const MAX_SECTION_COUNT = 32;
+/** Candidates with a smaller share of exact sums are dropped early. Rounded tables reach 0.4. */
+const MIN_EXACT_SHARE = 0.2;
+
+/** Prices for 1, 2 and 3 items add up in every column, and for the same single reason. */
+function isProportional(sums) {
+  const ratios = sums.map(({ result, operands }) => operands[0].value / result.value);
+  return sums.length > 1 && ratios.every((ratio) => Math.abs(ratio - ratios[0]) < 0.005);
+}
+
+function selectMinDigits(line, isLast, addendCount) {
+  if (line.hasTotalLabel) return MIN_MATCHING_DIGITS.labelled;
+  if (line.isEmphasized) return MIN_MATCHING_DIGITS.emphasized;
+  return isLast && addendCount > 2 ? MIN_MATCHING_DIGITS.last : MIN_MATCHING_DIGITS.other;
+}
+
+/** Returns true if the numbers alone show that the line is a total. */
+function isProven({ line, addendLines, sums }, isLast) {
+  const fitCount = countMatches(sums, ({ fit }) => FIT_SCORES[fit] >= FIT_SCORES.near);
+  if (!line.hasTotalLabel && (fitCount <= sums.length / 2 || isProportional(sums))) return false;
+  const minDigits = selectMinDigits(line, isLast, addendLines.length);
+  const extraDigits = fitCount < sums.length / 2 ? sums.length - fitCount : 0;
+  return countMatchingDigits(sums) >= minDigits + extraDigits;
+}
+
+/** Returns true if the numbers do not refute a label which says that the line is a total. */
+function isCredible({ addendLines, sums }) {
+  const minScore = addendLines.length === 1 ? FIT_SCORES.misread : FIT_SCORES.plausible;
+  const fitCount = countMatches(sums, ({ fit }) => FIT_SCORES[fit] >= minScore);
+  return fitCount > sums.length / 2 || (fitCount === sums.length / 2 && addendLines.length > 2);
+}
+
+/** Orders candidates by fit. Among exact ones, the longer run also covers leading zeros. */
+function compareTotals(first, second) {
+  const scoreFit = ({ sums }) => sumValues(sums.map(({ fit }) => FIT_SCORES[fit]));
+  const measureError = ({ sums }) =>
+    sumValues(sums.map(({ computed, result }) => Math.abs(computed - result.value)));
+  return (
+    scoreFit(second) - scoreFit(first) ||
+    measureError(first) - measureError(second) ||
+    countOperands(second) - countOperands(first)
+  );
+}
+
+function countOperands({ sums }) {
+  return sumValues(sums.map(({ operands }) => operands.length));
+}
+
+/**
+ * The lines that no total has covered yet. A total replaces its addends, so a grand total finds
+ * the subtotals, and never their items. Running sums make the test of a candidate constant-time.
+ */
+function createOpenLines(termCount) {
+  const lines = [];
+  const runningSums = [Array(termCount).fill(0)];
+  let sectionStarts = [];
+  return {
+    addLine(line, startsSection) {
+      if (startsSection) sectionStarts.push(lines.length);
+      runningSums.push(
+        runningSums[lines.length].map((sum, index) => sum + (line.terms[index]?.value ?? 0)),
+      );
+      lines.push(line);
+    },
+    removeLines(count) {
+      lines.length -= count;
+      runningSums.length -= count;
+      sectionStarts = sectionStarts.filter((start) => start < lines.length);
+    },
+    /** Nearest first. */
+    listStarts() {
+      return lines.length === 0
+        ? []
+        : [...new Set([...sectionStarts.slice(-MAX_SECTION_COUNT).reverse(), 0])];
+    },
+    listLinesFrom: (start) => lines.slice(start),
+    /** Returns the share of the numbers of `line` that equal the sum of the lines from `start`. */
+    measureMatch(line, start) {
+      const [before, after] = [runningSums[start], runningSums[lines.length]];
+      const matchCount = countMatches(
+        line.terms,
+        (term, index) =>
+          isParsed(term) && Math.abs(after[index] - before[index] - term.value) < 1e-4,
+      );
+      return matchCount === 0 ? 0 : matchCount / countMatches(line.terms, isParsed);
+    },
+  };
+}
+
+/**
+ * Finds the lines that add up a run of the lines before them.
+ *
+ * @param {Line[]} lines
+ * @param {"column_sum" | "row_sum"} rule
+ * @param {{trustsLabels: boolean}} options With `trustsLabels`, a labelled total need not add up.
+ * @returns {Total[]}
+ */
+export function findTotals(lines, rule, { trustsLabels }) {
+  const totals = [];
+  const openLines = createOpenLines(lines[0]?.terms.length ?? 0);
+  const isAdjacent = (first, second) => Math.abs(first?.index - second?.index) === 1;
+
+  lines.forEach((line, position) => {
+    const isTrusted = trustsLabels && line.hasTotalLabel;
+    const isLast = !isAdjacent(line, lines[position + 1]);
+    const [total] = openLines
+      .listStarts()
+      .filter((start) => isTrusted || openLines.measureMatch(line, start) >= MIN_EXACT_SHARE)
+      .map((start) => {
+        const addendLines = openLines.listLinesFrom(start);
+        return { line, addendLines, sums: createSums(rule, line, addendLines) };
+      })
+      .filter(({ sums }) => sums.length > 0)
+      .filter((candidate) => isProven(candidate, isLast) || (isTrusted && isCredible(candidate)))
+      .sort(compareTotals);
+
+    // A run of rows starts after a heading or at a total. A run of columns can start anywhere.
+    const previous = lines[position - 1];
+    const followsBreak = !isAdjacent(line, previous) || totals.at(-1)?.line === previous;
+    if (total) {
+      openLines.removeLines(total.addendLines.length);
+      totals.push(total);
+    }
+    openLines.addLine(
+      line,
+      rule === "row_sum" || followsBreak || Boolean(total) || line.hasTotalLabel,
+    );
+  });
+  return totals;
+}

@@ -1,0 +1,106 @@
+import { isCarryLabel, isSubtotalLabel, isTotalLabel } from "../arithmetic/labels.js";
+import { foldText, isSameWord, listWords } from "../text.js";
+import { countRepeatedRows, hasSameColumns, listRowTexts } from "./tableParts.js";
+
+/** In a longer text, "continued" is a word of a sentence. */
+const MAX_NOTE_LENGTH = 120;
+const CONTINUATION_NOTE =
+  /\b(?:continued|cont['’]?d|fortsetzung|continuacion|continuacao|continuazione)\b|\((?:cont\.?|suite|segue|continua)\)/;
+const PAGE_NUMBER =
+  /\b(?:page|seite|blatt|pagina|pag|p)\.? ?(\d+)(?: ?(?:of|von|sur|de|di|\/) ?\d+)?|^[-– ]*\d{1,3}(?: ?\/ ?\d+)?[-– ]*$/;
+
+function listProseTexts(blocks) {
+  return blocks.flatMap(({ type, cells = [] }) =>
+    type === "table" ? [] : cells.map(({ text }) => text),
+  );
+}
+
+function isContinuationNote(text) {
+  return text.length <= MAX_NOTE_LENGTH && CONTINUATION_NOTE.test(foldText(text));
+}
+
+function isFinalTotal(text) {
+  return isTotalLabel(text) && !isCarryLabel(text) && !isSubtotalLabel(text);
+}
+
+/** Returns true if `text` is more than a page number or a running header of the earlier pages. */
+function introducesContent(text, earlierWords) {
+  const folded = foldText(text);
+  if (PAGE_NUMBER.exec(folded)?.[1] === "1") return true;
+  return listWords(folded.replace(PAGE_NUMBER, "")).some(
+    (word) => !earlierWords.some((earlierWord) => isSameWord(word, earlierWord)),
+  );
+}
+
+/** Returns the values of the first column if they count up by one, else an empty array. */
+function listRowNumbers(rows) {
+  const numbers = rows.filter(([text]) => /^\d+\.?$/.test(text)).map(([text]) => Number(text));
+  return numbers.every((number, index) => number === numbers[0] + index) ? numbers : [];
+}
+
+/** The same form filled in twice has the same row labels or row numbers. */
+function restartsRows(previousRows, rows) {
+  const labels = rows.map(([text]) => text);
+  const hasSameLabels =
+    new Set(labels).size > 2 && labels.every((label, row) => label === previousRows[row]?.[0]);
+  const numbers = listRowNumbers(rows);
+  return hasSameLabels || (numbers.length > 1 && listRowNumbers(previousRows)[1] === numbers[1]);
+}
+
+/**
+ * @param {import("../recognizedPage.js").TableBlock[]} parts The table so far. Its last part is
+ *   the last table of the last of `earlierPages`.
+ * @param {import("../recognizedPage.js").TableBlock} table The first table of `page`.
+ */
+function continuesTable(parts, earlierPages, table, page) {
+  if (!hasSameColumns(parts[0], table)) return false;
+  const previous = parts.at(-1);
+  const previousBlocks = earlierPages.at(-1).blocks;
+  const blocksAfter = previousBlocks.slice(previousBlocks.indexOf(previous) + 1);
+  const textsAfter = listProseTexts(blocksAfter);
+  const textsBefore = listProseTexts(page.blocks.slice(0, page.blocks.indexOf(table)));
+  if (table.caption && table.caption !== parts[0].caption) textsBefore.push(table.caption);
+  const [previousRows, rows] = [previous, table].map((part) =>
+    listRowTexts(part).slice(countRepeatedRows(parts[0], part)),
+  );
+  const lastRow = previousRows.at(-1) ?? [];
+
+  const hasNote = [...textsAfter, ...textsBefore].some(isContinuationNote);
+  if (hasNote || lastRow.some(isCarryLabel)) return true;
+  if ([...lastRow, ...textsAfter].some(isFinalTotal) || restartsRows(previousRows, rows))
+    return false;
+  const previousNumbers = listRowNumbers(previousRows);
+  if (previousNumbers.length > 2 && listRowNumbers(rows)[0] === previousNumbers.at(-1) + 1)
+    return true;
+
+  const earlierTexts = earlierPages
+    .slice(-parts.length)
+    .flatMap(({ blocks }) => listProseTexts(blocks));
+  const earlierWords = [
+    ...new Set(earlierTexts.flatMap((text) => listWords(foldText(text).replace(PAGE_NUMBER, "")))),
+  ];
+  return (
+    !blocksAfter.some(({ type }) => type === "heading") &&
+    !textsBefore.some((text) => introducesContent(text, earlierWords))
+  );
+}
+
+/**
+ * Groups the tables of a document. A group has several parts where a table runs on over pages.
+ *
+ * @param {import("../recognizedPage.js").RecognizedPage[]} pages
+ * @returns {import("../recognizedPage.js").TableBlock[][]}
+ */
+export function groupContinuedTables(pages) {
+  const groups = [];
+  pages.forEach((page, pageIndex) => {
+    for (const table of page.blocks.filter(({ type }) => type === "table")) {
+      const parts = groups.at(-1);
+      const followsParts = pages[pageIndex - 1]?.blocks.includes(parts?.at(-1));
+      if (followsParts && continuesTable(parts, pages.slice(0, pageIndex), table, page))
+        parts.push(table);
+      else groups.push([table]);
+    }
+  });
+  return groups;
+}
