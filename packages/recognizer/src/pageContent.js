@@ -6,11 +6,12 @@
  * @typedef {object} PageContent
  * @property {number} width
  * @property {number} height
- * @property {Raster} color The rectified photo, with 3 channels and its original lighting.
  * @property {Raster} gray Dark ink on white: shadows and fills removed, light-on-dark text inverted.
  * @property {number} textHeight Median height of the word boxes. Thresholds are multiples of it.
  * @property {Word[]} words
  * @property {{horizontal: Ruling[], vertical: Ruling[]}} rulings
+ * @property {(box: Box, scale?: number) => Raster} cropColor Renders part of the rectified photo, with
+ *   3 channels and its original lighting.
  * @property {(x: number, y: number) => [number, number]} mapToSource Converts a point to fractions
  *   of the width and height of the uploaded page.
  */
@@ -35,6 +36,9 @@
  *   text (about one font size), also for a dash or a point.
  * @property {number} segmentIndex Words that were read from one crop share this index.
  * @property {boolean} isHandwritten
+ * @property {boolean} isDetected False for ink that the text detector missed.
+ * @property {boolean} [isTurned] A whole line, with its spaces, that is turned by 90°. Its box is the
+ *   extent of its ink.
  */
 
 /**

@@ -1,0 +1,70 @@
+/** @typedef {import("../pageContent.js").Box} Box */
+
+export const getWidth = (box) => box.right - box.left;
+export const getHeight = (box) => box.bottom - box.top;
+export const getArea = (box) => getWidth(box) * getHeight(box);
+export const getCenterX = (box) => (box.left + box.right) / 2;
+export const getCenterY = (box) => (box.top + box.bottom) / 2;
+export const getCenter = (box) => [getCenterX(box), getCenterY(box)];
+
+/** The shared width, or the negated gap if there is none. */
+export function getOverlapX(first, second) {
+  return Math.min(first.right, second.right) - Math.max(first.left, second.left);
+}
+
+/** The shared height, or the negated gap if there is none. */
+export function getOverlapY(first, second) {
+  return Math.min(first.bottom, second.bottom) - Math.max(first.top, second.top);
+}
+
+export function getOverlapArea(first, second) {
+  return Math.max(0, getOverlapX(first, second)) * Math.max(0, getOverlapY(first, second));
+}
+
+/** The larger of the horizontal and the vertical gap; negative if the boxes intersect. */
+export function getDistance(first, second) {
+  return -Math.min(getOverlapX(first, second), getOverlapY(first, second));
+}
+
+export function containsPoint({ left, top, right, bottom }, [x, y]) {
+  return x >= left && x < right && y >= top && y < bottom;
+}
+
+export function expandBox({ left, top, right, bottom }, marginX, marginY = marginX) {
+  return {
+    left: left - marginX,
+    top: top - marginY,
+    right: right + marginX,
+    bottom: bottom + marginY,
+  };
+}
+
+export function scaleBox({ left, top, right, bottom }, scale) {
+  return { left: left * scale, top: top * scale, right: right * scale, bottom: bottom * scale };
+}
+
+/** @param {Box[]} boxes At least one. */
+export function uniteBoxes(boxes) {
+  let { left, top, right, bottom } = boxes[0];
+  for (const box of boxes) {
+    left = Math.min(left, box.left);
+    top = Math.min(top, box.top);
+    right = Math.max(right, box.right);
+    bottom = Math.max(bottom, box.bottom);
+  }
+  return { left, top, right, bottom };
+}
+
+export function getBoundingBox(points) {
+  return uniteBoxes(points.map(([x, y]) => ({ left: x, top: y, right: x, bottom: y })));
+}
+
+/** Clockwise from the top-left corner. */
+export function getCorners({ left, top, right, bottom }) {
+  return [
+    [left, top],
+    [right, top],
+    [right, bottom],
+    [left, bottom],
+  ];
+}

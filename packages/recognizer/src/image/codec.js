@@ -1,0 +1,50 @@
+import sharp from "sharp";
+
+// The app's High quality. Larger pages cost time and memory, and read no better.
+const MAX_LONG_SIDE = 2400;
+const JPEG_QUALITY = 85;
+
+// Each page is decoded once, so libvips' operation cache would only retain users' images.
+sharp.cache(false);
+
+async function readRaster(pipeline) {
+  const { data, info } = await pipeline.raw().toBuffer({ resolveWithObject: true });
+  return {
+    // A plain view keeps the pixel loops monomorphic: a Buffer has another hidden class.
+    data: new Uint8Array(data.buffer, data.byteOffset, data.length),
+    width: info.width,
+    height: info.height,
+    channels: info.channels,
+  };
+}
+
+function createPipeline({ data, width, height, channels }) {
+  return sharp(data, { raw: { width, height, channels } });
+}
+
+/**
+ * Decodes a page to sRGB with its EXIF orientation applied.
+ *
+ * @throws {Error} With `code` "invalid_image" if the bytes cannot be decoded.
+ */
+export async function decodeImage(bytes) {
+  try {
+    return await readRaster(
+      sharp(bytes, { autoOrient: true, failOn: "error" })
+        .resize(MAX_LONG_SIDE, MAX_LONG_SIDE, { fit: "inside", withoutEnlargement: true })
+        .flatten({ background: "white" })
+        .toColourspace("srgb"),
+    );
+  } catch (cause) {
+    const error = new Error("The page is not a decodable image.", { cause });
+    throw Object.assign(error, { code: "invalid_image" });
+  }
+}
+
+export function resizeColorRaster(raster, width, height) {
+  return readRaster(createPipeline(raster).resize(width, height, { fit: "fill", kernel: "cubic" }));
+}
+
+export function encodeJpeg(raster) {
+  return createPipeline(raster).jpeg({ quality: JPEG_QUALITY }).toBuffer();
+}

@@ -1,0 +1,68 @@
+/**
+ * @typedef {{y: number, left: number, right: number}} Run Pixels of one row; `right` is exclusive.
+ * @typedef {{runs: Run[], box: import("../pageContent.js").Box, area: number}} Component
+ */
+
+/** @returns {Component} */
+export function createComponent(runs) {
+  const box = { left: runs[0].left, top: runs[0].y, right: runs[0].right, bottom: runs[0].y + 1 };
+  let area = 0;
+  for (const { y, left, right } of runs) {
+    box.left = Math.min(box.left, left);
+    box.top = Math.min(box.top, y);
+    box.right = Math.max(box.right, right);
+    box.bottom = Math.max(box.bottom, y + 1);
+    area += right - left;
+  }
+  return { runs, box, area };
+}
+
+function findRuns({ data, width, height }, threshold) {
+  const runs = [];
+  for (let y = 0; y < height; y++) {
+    const offset = y * width;
+    for (let x = 0; x < width; x++) {
+      if (data[offset + x] < threshold) continue;
+      const left = x;
+      while (x < width && data[offset + x] >= threshold) x++;
+      runs.push({ y, left, right: x });
+    }
+  }
+  return runs;
+}
+
+/** @returns {Component[]} The 8-connected components of the pixels of at least `threshold`. */
+export function findComponents(raster, threshold = 1) {
+  const runs = findRuns(raster, threshold);
+  const parents = new Int32Array(runs.length);
+  function findRoot(index) {
+    while (parents[index] !== index) index = parents[index] = parents[parents[index]];
+    return index;
+  }
+
+  let firstAbove = 0;
+  runs.forEach(({ y, left, right }, index) => {
+    parents[index] = index;
+    while (runs[firstAbove].y < y - 1) firstAbove++;
+    while (runs[firstAbove].y < y && runs[firstAbove].right < left) firstAbove++;
+    for (let above = firstAbove; runs[above].y < y && runs[above].left <= right; above++) {
+      parents[findRoot(index)] = findRoot(above);
+    }
+  });
+
+  const runsByRoot = new Map();
+  runs.forEach((run, index) => {
+    const root = findRoot(index);
+    const group = runsByRoot.get(root);
+    if (group) group.push(run);
+    else runsByRoot.set(root, [run]);
+  });
+  return Array.from(runsByRoot.values(), createComponent);
+}
+
+/** Sets the pixels of a component to `value` in a row-major array. */
+export function paintComponent({ data, width }, { runs }, value) {
+  for (const { y, left, right } of runs) {
+    for (let x = left; x < right; x++) data[y * width + x] = value;
+  }
+}

@@ -1,0 +1,107 @@
+/**
+ * Traces thin dark lines that run roughly along an axis. Code that serves both axes uses `along`
+ * for the coordinate in the line's direction and `across` for the other one.
+ *
+ * @typedef {"horizontal" | "vertical"} Axis
+ * @typedef {{along: number, across: number}} RidgePoint
+ */
+
+/** Pixels averaged along a line. Wider strips suppress more noise and follow less slope. */
+export const STRIP_WIDTH = 4;
+// The farthest that a line moves sideways between two of its points, in pixels.
+const MAX_STEP = 1.3;
+
+/** Converts (along, across) to [x, y], and the reverse. */
+export function orientPoint(axis, along, across) {
+  return axis === "horizontal" ? [along, across] : [across, along];
+}
+
+/** The sizes of a 1-channel raster and the distances between its pixels, seen along `axis`. */
+export function getAxisLayout({ width, height }, axis) {
+  const [alongSize, acrossSize] = orientPoint(axis, width, height);
+  const [alongStride, acrossStride] = orientPoint(axis, 1, width);
+  return { alongSize, acrossSize, alongStride, acrossStride };
+}
+
+/** Subpixel positions of the minima that are `minDepth` below both sides within `radius`. */
+function findValleys(profile, radius, minDepth) {
+  const positions = [];
+  const last = profile.length - 1;
+  for (let index = 1; index < last; index++) {
+    const value = profile[index];
+    const before = Math.max(profile[Math.max(0, index - 2)], profile[Math.max(0, index - radius)]);
+    if (before - value < minDepth || value >= profile[index - 1] || value > profile[index + 1]) {
+      continue;
+    }
+    const after = Math.max(
+      profile[Math.min(last, index + 2)],
+      profile[Math.min(last, index + radius)],
+    );
+    if (after - value < minDepth) continue;
+
+    // The centroid of the part below half depth is stable on the flat floor of a thick line.
+    const level = (value + Math.min(before, after)) / 2;
+    let cursor = index;
+    while (profile[cursor - 1] < level) cursor--;
+    let mass = 0;
+    let moment = 0;
+    for (; profile[cursor] < level; cursor++) {
+      mass += level - profile[cursor];
+      moment += (level - profile[cursor]) * (cursor + 0.5);
+    }
+    positions.push(moment / mass);
+    index = cursor - 1;
+  }
+  return positions;
+}
+
+/**
+ * @param {import("../pageContent.js").Raster} raster
+ * @param {Axis} axis
+ * @param {object} limits `minContrast` in gray levels, and the others in pixels.
+ * @returns {RidgePoint[][]} For each line, one point per strip in which it shows.
+ */
+export function traceRidges(raster, axis, { minContrast, maxThickness, maxGap, minLength }) {
+  const { data } = raster;
+  const { alongSize, acrossSize, alongStride, acrossStride } = getAxisLayout(raster, axis);
+  const profile = new Int16Array(acrossSize);
+  const ridges = [];
+  // The ridge that most recently passed through each `across` pixel.
+  const latestRidges = new Array(acrossSize + 2).fill(null);
+
+  function findPredecessor(along, across) {
+    let best = null;
+    for (let index = Math.max(0, Math.floor(across) - 1); index <= across + 1; index++) {
+      const ridge = latestRidges[index];
+      if (!ridge) continue;
+      const end = ridge[ridge.length - 1];
+      // Comparing with an earlier point too keeps a ridge from drifting into touching text.
+      const earlier = ridge[Math.max(0, ridge.length - 3)];
+      const isContinued =
+        end.along < along &&
+        along - end.along <= maxGap + STRIP_WIDTH &&
+        Math.abs((end.across + earlier.across) / 2 - across) <= MAX_STEP;
+      if (isContinued && (!best || ridge.length > best.length)) best = ridge;
+    }
+    return best;
+  }
+
+  for (let start = 0; start + STRIP_WIDTH <= alongSize; start += STRIP_WIDTH) {
+    for (let across = 0, index = start * alongStride; across < acrossSize; across++) {
+      profile[across] =
+        data[index] +
+        data[index + alongStride] +
+        data[index + 2 * alongStride] +
+        data[index + 3 * alongStride];
+      index += acrossStride;
+    }
+    const along = start + STRIP_WIDTH / 2;
+    for (const across of findValleys(profile, maxThickness, minContrast * STRIP_WIDTH)) {
+      let ridge = findPredecessor(along, across);
+      if (!ridge) ridges.push((ridge = []));
+      ridge.push({ along, across });
+      latestRidges[Math.floor(across)] = ridge;
+    }
+  }
+  return ridges.filter((ridge) => ridge.at(-1).along - ridge[0].along + STRIP_WIDTH >= minLength);
+}

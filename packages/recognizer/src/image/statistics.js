@@ -1,0 +1,64 @@
+export function getSum(values) {
+  let sum = 0;
+  for (const value of values) sum += value;
+  return sum;
+}
+
+export function getMean(values) {
+  return getSum(values) / values.length;
+}
+
+/** The value below which `fraction` of the values lie; undefined if there are none. */
+export function getQuantile(values, fraction) {
+  const sorted = Float64Array.from(values).sort();
+  return sorted[Math.min(sorted.length - 1, Math.floor(fraction * sorted.length))];
+}
+
+export function getMedian(values) {
+  return getQuantile(values, 0.5);
+}
+
+/** The value at which half of the items' total weight is reached; undefined without items. */
+export function getWeightedMedian(items, getValue, getWeight) {
+  let remainingWeight = getSum(items.map(getWeight)) / 2;
+  for (const item of items.toSorted((first, second) => getValue(first) - getValue(second))) {
+    remainingWeight -= getWeight(item);
+    if (remainingWeight <= 0) return getValue(item);
+  }
+  return undefined;
+}
+
+/** The fraction of the items that satisfy `predicate`; 0 without items. */
+export function getFraction(items, predicate) {
+  return items.length === 0 ? 0 : items.filter(predicate).length / items.length;
+}
+
+/** The first item with the highest score; undefined without items. */
+export function findMaximum(items, getScore) {
+  let best;
+  let bestScore = -Infinity;
+  for (const item of items) {
+    const score = getScore(item);
+    if (score > bestScore) [best, bestScore] = [item, score];
+  }
+  return best;
+}
+
+export function clamp(value, minimum, maximum) {
+  return Math.min(maximum, Math.max(minimum, value));
+}
+
+/** The maximal index ranges `{start, end}` (end exclusive) in which `predicate` holds. */
+export function findRanges(values, predicate) {
+  const ranges = [];
+  let start = -1;
+  for (let index = 0; index <= values.length; index++) {
+    const isInside = index < values.length && predicate(values[index], index);
+    if (isInside && start < 0) start = index;
+    if (!isInside && start >= 0) {
+      ranges.push({ start, end: index });
+      start = -1;
+    }
+  }
+  return ranges;
+}

@@ -1,0 +1,37 @@
+import { getHeight } from "./image/box.js";
+import { decodeImage } from "./image/codec.js";
+import { getMedian } from "./image/statistics.js";
+import { createBoxView, scaleView, warpRaster } from "./image/warp.js";
+import { rectifyPage } from "./rectification/index.js";
+import { extractRulings } from "./rulings/index.js";
+import { readWords } from "./words/index.js";
+
+/**
+ * Runs every stage that works on pixels: rectification, ruling detection and OCR.
+ *
+ * @param {Uint8Array} jpegBytes
+ * @param {Awaited<ReturnType<import("./ocr/index.js").createOcr>>} ocr
+ * @returns {Promise<import("./pageContent.js").PageContent>}
+ * @throws {Error} With `code` "invalid_image" or "unsupported_script".
+ */
+export async function readPageContent(jpegBytes, ocr) {
+  const photo = await decodeImage(jpegBytes);
+  const page = await rectifyPage(photo, ocr);
+  const extraction = extractRulings(page);
+  const { words } = await readWords(page, extraction, ocr);
+  const { width, height, mapPoint } = page.view;
+  return {
+    width,
+    height,
+    gray: page.gray,
+    textHeight: getMedian(words.map(({ box }) => getHeight(box))) ?? page.textHeight,
+    words,
+    rulings: extraction.rulings,
+    cropColor: (box, scale = 1) =>
+      warpRaster(photo, scaleView(createBoxView(box, mapPoint), scale)),
+    mapToSource(x, y) {
+      const [sourceX, sourceY] = mapPoint(x, y);
+      return [sourceX / photo.width, sourceY / photo.height];
+    },
+  };
+}

@@ -1,0 +1,108 @@
+import { containsPoint, expandBox, getCenter, getHeight, getWidth } from "../image/box.js";
+import { clipBox, WHITE } from "../image/raster.js";
+import { getAxisLayout } from "../image/ridges.js";
+import { getSum } from "../image/statistics.js";
+
+// In gray levels.
+const MIN_TEXT_CONTRAST = 30;
+// Light text lies this many times farther above the median of its box than anything lies below it.
+const LIGHT_TEXT_RATIO = 1.6;
+// A pixel belongs to the fill if it differs from it by less than this fraction of the contrast.
+const FILL_TOLERANCE = 0.28;
+// How fast the expected fill level follows the lighting, per pixel.
+const ADAPTATION_RATE = 0.15;
+// Letter strokes and white rulings interrupt a fill for at most this many text heights.
+const MAX_INTERRUPTION = { horizontal: 0.5, vertical: 0.3 };
+// A row or column of a fill that passes through text still shows this fraction of fill pixels.
+const MIN_FILL_FRACTION = { horizontal: 0.35, vertical: 0.3 };
+
+/** The darkest, the median and the lightest gray level of a region, without outliers. */
+function measureLevels(luma, region) {
+  const { left, top, right, bottom } = clipBox(
+    expandBox(region.box, 0, 0.12 * region.textHeight),
+    luma,
+  );
+  const histogram = new Array(WHITE + 1).fill(0);
+  for (let y = top; y < bottom; y++) {
+    for (let x = left; x < right; x += 2) histogram[luma.data[y * luma.width + x]]++;
+  }
+  const count = getSum(histogram);
+  const [dark, lowerQuartile, median, light] = [0.02, 0.25, 0.5, 0.98].map((fraction) => {
+    let remainingCount = fraction * count;
+    return histogram.findIndex((levelCount) => (remainingCount -= levelCount) < 0);
+  });
+  return { dark, lowerQuartile, median, light };
+}
+
+/** The regions whose text is lighter than its background, with the levels of both. */
+export function findLightText(luma, regions) {
+  return regions.flatMap((region) => {
+    const { dark, lowerQuartile, median, light } = measureLevels(luma, region);
+    const isLight =
+      light - median > Math.max(MIN_TEXT_CONTRAST, LIGHT_TEXT_RATIO * (median - dark));
+    return isLight ? [{ ...region, fillLevel: lowerQuartile, textLevel: light }] : [];
+  });
+}
+
+/**
+ * Moves a cross-section `{start, end}` from `origin` along `axis` by `step`, while it shows the fill.
+ * Returns the last position at which it did.
+ */
+function findFillEnd(luma, axis, origin, step, { start, end }, text) {
+  const { alongSize, alongStride, acrossStride } = getAxisLayout(luma, axis);
+  const tolerance = FILL_TOLERANCE * (text.textLevel - text.fillLevel);
+  const maxInterruption = MAX_INTERRUPTION[axis] * text.textHeight;
+  let level = text.fillLevel;
+  let last = origin;
+  for (let along = origin + step; along >= 0 && along < alongSize; along += step) {
+    let count = 0;
+    let sum = 0;
+    for (let across = start; across < end; across++) {
+      const value = luma.data[along * alongStride + across * acrossStride];
+      if (Math.abs(value - level) > tolerance) continue;
+      count++;
+      sum += value;
+    }
+    // After an interruption, dark text on the paper beside the fill must not pass for more fill.
+    const isInterrupted = Math.abs(along - last) > 1;
+    const minFraction = isInterrupted ? 0.6 : MIN_FILL_FRACTION[axis];
+    if (count >= minFraction * (end - start)) {
+      last = along;
+      level += ADAPTATION_RATE * (sum / count - level);
+    } else if (Math.abs(along - last) > maxInterruption) break;
+  }
+  return last;
+}
+
+function growFill(luma, text) {
+  const box = clipBox(text.box, luma);
+  const row = { start: box.left, end: box.right };
+  box.top = findFillEnd(luma, "vertical", box.top, -1, row, text);
+  box.bottom = findFillEnd(luma, "vertical", box.bottom - 1, 1, row, text) + 1;
+  const section = { start: box.top, end: box.bottom };
+  const inset = Math.floor(Math.min(text.textHeight, getWidth(box)) / 2);
+  box.left = findFillEnd(luma, "horizontal", box.left + inset, -1, section, text);
+  box.right = findFillEnd(luma, "horizontal", box.right - 1 - inset, 1, section, text) + 1;
+  return box;
+}
+
+/**
+ * Finds the dark rectangles that carry light text, such as header rows.
+ *
+ * @returns {Array<{box: import("../pageContent.js").Box, fillLevel: number, textLevel: number,
+ *   textHeight: number}>}
+ */
+export function findDarkFills(luma, regions) {
+  const fills = [];
+  const texts = findLightText(luma, regions).sort(
+    (first, second) => getWidth(second.box) - getWidth(first.box),
+  );
+  for (const text of texts) {
+    if (fills.some(({ box }) => containsPoint(box, getCenter(text.box)))) continue;
+    const box = growFill(luma, text);
+    // Heavy black type also has a dark median, but nothing dark around it.
+    const surroundsText = box.top < text.box.top - 1 && box.bottom > text.box.bottom + 1;
+    if (surroundsText) fills.push({ ...text, box });
+  }
+  return fills;
+}

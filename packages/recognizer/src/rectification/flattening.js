@@ -1,0 +1,94 @@
+import { expandBox, getWidth } from "../image/box.js";
+import { dilateRaster, erodeRaster } from "../image/morphology.js";
+import {
+  clipBox,
+  createRaster,
+  cropRaster,
+  halveRaster,
+  invertRaster,
+  pasteRaster,
+  WHITE,
+} from "../image/raster.js";
+import { getSum } from "../image/statistics.js";
+import { findDarkFills, findLightText } from "./darkFills.js";
+
+// Dark shapes that are thicker than this many text heights are fills or shadows, not ink.
+const MAX_STROKE_WIDTH = 0.75;
+// Text of this many times the page's text height can have thicker strokes than that.
+const LARGE_TEXT_RATIO = 2.2;
+// Limits the gain on dark backgrounds, where it would turn noise into ink.
+const MIN_BACKGROUND_LEVEL = 70;
+// The blurred edge of a dark fill, in pixels to either side.
+const FILL_EDGE_WIDTH = 2;
+
+/** The page without its ink, at half size: a morphological closing. */
+function estimateBackground(luma, textHeight) {
+  const radius = Math.max(2, Math.round((MAX_STROKE_WIDTH * textHeight - 2) / 4));
+  return erodeRaster(dilateRaster(halveRaster(luma), radius), radius);
+}
+
+/** Maps the background to white and `inkLevel` to black. */
+function divideByBackground({ data, width, height }, background, inkLevel = 0) {
+  // Taking the darker side of a fill's edge keeps the edge from becoming a line of ink.
+  const levels = erodeRaster(background, 1).data;
+  const gains = Int32Array.from(
+    { length: WHITE + 1 },
+    (_, level) => (WHITE << 8) / Math.max(MIN_BACKGROUND_LEVEL, level - inkLevel),
+  );
+  const gray = createRaster(width, height);
+  const output = new Uint8ClampedArray(gray.data.buffer);
+  for (let y = 0; y < height; y++) {
+    const levelOffset = (y >> 1) * background.width;
+    for (let x = 0; x < width; x++) {
+      const level = levels[levelOffset + (x >> 1)];
+      output[y * width + x] = WHITE - (((level - data[y * width + x]) * gains[level]) >> 8);
+    }
+  }
+  return gray;
+}
+
+function flattenPatch(patch, textHeight, inkLevel) {
+  return divideByBackground(patch, estimateBackground(patch, textHeight), inkLevel);
+}
+
+function eraseBox(gray, box) {
+  const { left, top, right, bottom } = clipBox(box, gray);
+  for (let y = top; y < bottom; y++) {
+    gray.data.fill(WHITE, y * gray.width + left, y * gray.width + right);
+  }
+}
+
+/** Whether most text is lighter than its background, as in a screenshot in dark mode. */
+function isDarkPage(luma, regions) {
+  const getLength = (items) => getSum(items.map(({ box }) => getWidth(box)));
+  return getLength(findLightText(luma, regions)) > 0.6 * getLength(regions);
+}
+
+/**
+ * Removes lighting and fills, and turns light text into dark text.
+ *
+ * @param {import("../pageContent.js").Raster} pageLuma
+ * @param {import("./textRegions.js").TextRegion[]} regions
+ * @returns `gray` as in PageContent; `background`, the page without ink at half size; and
+ *   `darkFills`, the boxes in which the polarity is the opposite of the page's.
+ */
+export function flattenPage(pageLuma, regions, textHeight) {
+  const luma = isDarkPage(pageLuma, regions) ? invertRaster(pageLuma) : pageLuma;
+  const background = estimateBackground(luma, textHeight);
+  const gray = divideByBackground(luma, background);
+
+  for (const region of regions) {
+    if (region.textHeight < LARGE_TEXT_RATIO * textHeight) continue;
+    const box = clipBox(expandBox(region.box, region.textHeight / 4), luma);
+    pasteRaster(gray, flattenPatch(cropRaster(luma, box), region.textHeight / 2), box);
+  }
+
+  const darkFills = findDarkFills(luma, regions);
+  for (const { box } of darkFills) eraseBox(gray, expandBox(box, FILL_EDGE_WIDTH));
+  for (const fill of darkFills) {
+    const box = clipBox(expandBox(fill.box, -1), luma);
+    const patch = invertRaster(cropRaster(luma, box));
+    pasteRaster(gray, flattenPatch(patch, fill.textHeight, WHITE - 1.1 * fill.textLevel), box);
+  }
+  return { gray, background, darkFills: darkFills.map(({ box }) => box) };
+}

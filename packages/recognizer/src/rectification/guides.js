@@ -1,0 +1,127 @@
+import { expandBox, getBoundingBox, getCenterX, getCenterY } from "../image/box.js";
+import { createBoxIndex } from "../image/boxIndex.js";
+import { orientPoint, STRIP_WIDTH, traceRidges } from "../image/ridges.js";
+import { findMaximum, getFraction, getMean } from "../image/statistics.js";
+
+/** @typedef {import("./displacementField.js").Guide} Guide */
+
+// In preview pixels and gray levels.
+const RIDGE_LIMITS = { minContrast: 7, maxThickness: 3, maxGap: 8, minLength: 48 };
+const RULING_DEVIATION = 0.25;
+const STRIPS_PER_POINT = 8;
+const MIN_RULING_COVERAGE = 0.7;
+// Measurement errors, in text heights. Ascenders and descenders shift a core up or down.
+const CENTERLINE_DEVIATION = 0.05;
+const ROW_DEVIATION = 0.08;
+const COLUMN_DEVIATION = 0.12;
+// Text that is offset by more than this many text heights is in another row or column.
+const LINK_TOLERANCE = 0.4;
+const MAX_COLUMN_GAP = 7;
+// Fewer edges than this line up by chance.
+const MIN_COLUMN_LENGTH = 4;
+
+/** @returns {Guide[]} The long lines on the paper that are not part of the text. */
+export function findRulingGuides(luma, axis, regions, isOnPaper) {
+  const findRegions = createBoxIndex(regions);
+  function isRulingPoint({ along, across }) {
+    const point = orientPoint(axis, along, across);
+    return (
+      isOnPaper(...point) &&
+      findRegions(getBoundingBox([point])).every(
+        ({ box, textHeight }) =>
+          axis === "horizontal" && Math.abs(getCenterY(box) - across) > 0.45 * textHeight,
+      )
+    );
+  }
+  const guides = [];
+  for (const ridge of traceRidges(luma, axis, RIDGE_LIMITS)) {
+    const coverage = (STRIP_WIDTH * ridge.length) / (ridge.at(-1).along - ridge[0].along);
+    if (coverage < MIN_RULING_COVERAGE || getFraction(ridge, isRulingPoint) < 0.6) continue;
+    const pointCount = Math.max(2, Math.round(ridge.length / STRIPS_PER_POINT));
+    const points = Array.from({ length: pointCount }, (_, index) => {
+      const [start, end] = [index, index + 1].map((value) => (value * ridge.length) / pointCount);
+      const part = ridge.slice(start, end);
+      return {
+        along: getMean(part.map(({ along }) => along)),
+        across: getMean(part.map(({ across }) => across)),
+      };
+    });
+    guides.push({ points, deviation: RULING_DEVIATION });
+  }
+  return guides;
+}
+
+const convertCenterline = ({ centerline }) =>
+  centerline.map(([along, across]) => ({ along, across }));
+
+/** @returns {Guide[]} */
+export function getCenterlineGuides(regions) {
+  return regions
+    .filter(({ centerline }) => centerline.length > 1)
+    .map((region) => ({
+      points: convertCenterline(region),
+      deviation: CENTERLINE_DEVIATION * region.textHeight,
+    }));
+}
+
+/**
+ * Chains items `{points, textHeight}` that continue each other along the axis once `field` is
+ * applied. `maxGap` is in text heights.
+ */
+function linkItems(items, field, maxGap) {
+  const getPointBox = ({ along, across }) =>
+    getBoundingBox([[along, across + field(along, across)]]);
+  const nodes = items
+    .map((item) => ({ item, box: getPointBox(item.points.at(-1)), chain: null }))
+    .sort((first, second) => first.item.points[0].along - second.item.points[0].along);
+  const findNodes = createBoxIndex(nodes);
+  const chains = [];
+  for (const node of nodes) {
+    const { points, textHeight } = node.item;
+    const searchBox = expandBox(getPointBox(points[0]), 0, LINK_TOLERANCE * textHeight);
+    searchBox.left -= maxGap * textHeight;
+    searchBox.right -= textHeight / 2;
+    const predecessor = findMaximum(findNodes(searchBox), ({ box }) => box.right);
+    const isOpen = predecessor?.chain && predecessor.chain.at(-1) === predecessor.item;
+    node.chain = isOpen ? predecessor.chain : [];
+    if (!isOpen) chains.push(node.chain);
+    node.chain.push(node.item);
+  }
+  return chains;
+}
+
+function createChainGuide(chain, relativeDeviation) {
+  return {
+    points: chain.flatMap(({ points }) => points),
+    deviation: relativeDeviation * getMean(chain.map(({ textHeight }) => textHeight)),
+  };
+}
+
+/** @returns {Guide[]} Rows of separate regions, such as the cells of a borderless table. */
+export function findRowGuides(regions, field, maxGap) {
+  const items = regions.map((region) => ({
+    points: convertCenterline(region),
+    textHeight: region.textHeight,
+  }));
+  return linkItems(items, field, maxGap)
+    .filter((chain) => chain.length > 1)
+    .map((chain) => createChainGuide(chain, ROW_DEVIATION));
+}
+
+/** @returns {Guide[]} Left edges, right edges and centers of text that line up vertically. */
+export function findColumnGuides(regions, field) {
+  const anchorGetters = [
+    ({ core, centerline }) => ({ along: centerline[0][1], across: core.box.left }),
+    ({ core, centerline }) => ({ along: centerline.at(-1)[1], across: core.box.right }),
+    ({ box }) => ({ along: getCenterY(box), across: getCenterX(box) }),
+  ];
+  return anchorGetters.flatMap((getAnchor) => {
+    const items = regions.map((region) => ({
+      points: [getAnchor(region)],
+      textHeight: region.textHeight,
+    }));
+    return linkItems(items, field, MAX_COLUMN_GAP)
+      .filter((chain) => chain.length >= MIN_COLUMN_LENGTH)
+      .map((chain) => createChainGuide(chain, COLUMN_DEVIATION));
+  });
+}

@@ -1,0 +1,139 @@
+import { createRaster, invertRaster, WHITE } from "../image/raster.js";
+import {
+  findMaximum,
+  getMean,
+  getQuantile,
+  getSum,
+  getWeightedMedian,
+} from "../image/statistics.js";
+import { createRotatedImageView, createRotatedView, scaleView, warpRaster } from "../image/warp.js";
+import { LINE_HEIGHT } from "../ocr/index.js";
+import { findTextCores, getCoreMargin } from "./textRegions.js";
+
+const QUARTER_TURN = Math.PI / 2;
+// Rounder cores, such as those of lone digits, show no direction.
+const MIN_ELONGATION = 2;
+const MAX_PROBE_COUNT = 6;
+// In line heights. Longer probes are more decisive, and time is linear in their length.
+const MAX_PROBE_LENGTH = 4;
+// The height of a probe, in text heights.
+const PROBE_HEIGHT = 1.5;
+// A probe with this score is upright beyond doubt; two of them end the search.
+const LEGIBLE_SCORE = 4.5;
+// Most pages are upright, and digits read almost as well upside down.
+const UPRIGHT_PREFERENCE = 1.2;
+// The detector also marks columns of sideways numbers as lines, so it is run on the turned page
+// too unless at least this fraction of the text's length is horizontal.
+const MIN_HORIZONTAL_FRACTION = 0.8;
+
+/** The center, direction and size of a core, from its second moments. */
+function measureCore({ runs, area }) {
+  const getMeanOfRuns = (getValue) =>
+    getSum(runs.map((run) => (run.right - run.left) * getValue(run))) / area;
+  const getX = ({ left, right }) => (left + right) / 2;
+  const x = getMeanOfRuns(getX);
+  const y = getMeanOfRuns((run) => run.y + 0.5);
+  const varianceX = getMeanOfRuns((run) => (getX(run) - x) ** 2 + (run.right - run.left) ** 2 / 12);
+  const varianceY = getMeanOfRuns((run) => (run.y + 0.5 - y) ** 2 + 1 / 12);
+  const covariance = getMeanOfRuns((run) => (getX(run) - x) * (run.y + 0.5 - y));
+  const spread = Math.hypot(varianceX - varianceY, 2 * covariance);
+  const length = Math.sqrt(6 * (varianceX + varianceY + spread));
+  const angle = Math.atan2(2 * covariance, varianceX - varianceY) / 2;
+  return { center: [x, y], angle, length, thickness: area / length };
+}
+
+/** Runs the detector on the page turned by `baseAngle`, and keeps the lines near that angle. */
+async function detectLines(preview, baseAngle, ocr) {
+  const turn = (raster, angle) =>
+    angle === 0 ? raster : warpRaster(raster, createRotatedImageView(raster, angle));
+  const { data, width, height } = await ocr.detectText(turn(preview, baseAngle));
+  const turnedMap = createRaster(width, height);
+  for (let index = 0; index < data.length; index++) turnedMap.data[index] = WHITE * data[index];
+  const textMap = turn(turnedMap, -baseAngle);
+
+  const allLines = findTextCores(textMap)
+    .map(measureCore)
+    .filter(({ length, thickness }) => length >= MIN_ELONGATION * thickness)
+    .map((line) => ({
+      ...line,
+      angle: line.angle + Math.PI * Math.round((baseAngle - line.angle) / Math.PI),
+    }))
+    .sort((first, second) => second.length - first.length);
+  const lines = allLines.filter(({ angle }) => Math.abs(angle - baseAngle) <= QUARTER_TURN / 2);
+  const getWeight = ({ length, thickness }) => length - thickness;
+  return {
+    textMap,
+    lines,
+    angle: getWeightedMedian(lines, ({ angle }) => angle, getWeight) ?? baseAngle,
+    fraction: getSum(lines.map(getWeight)) / (getSum(allLines.map(getWeight)) || 1),
+  };
+}
+
+/** Dark text on white, whatever the lighting and the polarity. */
+function normalizeProbe(probe) {
+  const samples = probe.data.filter((_, index) => index % 13 === 0);
+  const [dark, median, light] = [0.03, 0.5, 0.97].map((rank) => getQuantile(samples, rank));
+  const isLightText = light - median > 1.5 * (median - dark);
+  const { data } = isLightText ? invertRaster(probe) : probe;
+  const gain = WHITE / Math.max(1, isLightText ? WHITE - dark : light);
+  return { ...probe, data: data.map((value) => Math.min(WHITE, gain * value)) };
+}
+
+/** About the number of letters and digits that are read with certainty along `angle`. */
+async function scoreProbe({ center, length, thickness }, angle, { luma, previewScale }, ocr) {
+  const margin = getCoreMargin(length, thickness);
+  const height = PROBE_HEIGHT * (thickness + 2 * margin);
+  const width = Math.min(length + 3 * margin, MAX_PROBE_LENGTH * height);
+  const view = createRotatedView(center, angle, width, height);
+  const probe = warpRaster(luma, scaleView(view, LINE_HEIGHT / height, 1 / previewScale));
+  const { characters } = await ocr.readLine(normalizeProbe(probe));
+  return getSum(
+    characters
+      .filter(({ text }) => /[\p{L}\p{N}]/u.test(text))
+      // These characters are also characters when upside down, so they prove less.
+      .map(
+        ({ text, probability }) =>
+          (/[01689nuoszxdpbqlIHNOSXZ]/.test(text) ? 0.5 : 1) * probability ** 4,
+      ),
+  );
+}
+
+/** Decides between the two reading directions of the detected lines. */
+async function chooseDirection(detection, photo, ocr) {
+  const lines = detection.lines.slice(0, MAX_PROBE_COUNT);
+  if (lines.length === 0) return { ...detection, score: 0 };
+  const forwardScores = [];
+  for (const line of lines) {
+    forwardScores.push(await scoreProbe(line, line.angle, photo, ocr));
+    if (forwardScores.length >= 2 && getMean(forwardScores) >= LEGIBLE_SCORE) {
+      return { ...detection, score: getMean(forwardScores) };
+    }
+  }
+  const backwardScores = [];
+  for (const line of lines) {
+    backwardScores.push(await scoreProbe(line, line.angle + Math.PI, photo, ocr));
+  }
+  const isUpright = Math.abs(detection.angle) < QUARTER_TURN / 2;
+  const forwardScore = getMean(forwardScores) * (isUpright ? UPRIGHT_PREFERENCE : 1);
+  const backwardScore = getMean(backwardScores);
+  return forwardScore >= backwardScore
+    ? { ...detection, score: forwardScore }
+    : { ...detection, score: backwardScore, angle: detection.angle + Math.PI };
+}
+
+/**
+ * Finds the text of a photo and the direction in which it reads.
+ *
+ * @param {import("./index.js").Photo} photo
+ * @returns {Promise<{textMap: import("../pageContent.js").Raster, angle: number}>} The detector's
+ *   probabilities for the preview, and the direction of the text in radians clockwise.
+ */
+export async function detectOrientedText(photo, ocr) {
+  const horizontal = await chooseDirection(await detectLines(photo.preview, 0, ocr), photo, ocr);
+  if (horizontal.fraction >= MIN_HORIZONTAL_FRACTION && horizontal.score >= LEGIBLE_SCORE / 3) {
+    return horizontal;
+  }
+  const verticalLines = await detectLines(photo.preview, QUARTER_TURN, ocr);
+  const vertical = await chooseDirection(verticalLines, photo, ocr);
+  return findMaximum([horizontal, vertical], ({ score, fraction }) => score * fraction);
+}

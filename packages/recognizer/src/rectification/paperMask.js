@@ -1,0 +1,91 @@
+import { findComponents, paintComponent } from "../image/components.js";
+import { dilateRaster, erodeRaster } from "../image/morphology.js";
+import { createRaster, WHITE } from "../image/raster.js";
+import { getSum } from "../image/statistics.js";
+
+// Preview pixels per mask pixel.
+const STEP = 2;
+// Removes rulings and body text, in mask pixels.
+const CLOSING_RADIUS = 2;
+// The relative step in brightness that ends the paper. The edge of a shadow is more gradual.
+const EDGE_CONTRAST = 0.16;
+// In gray levels; keeps noise on a dark background from counting as an edge.
+const MIN_EDGE_STEP = 12;
+// A surface with less of the text is the desk, or an object on it.
+const MIN_TEXT_FRACTION = 0.03;
+
+/** The darkest channel, in which a coloured desk differs most from paper. */
+function sampleWhiteness({ data, width, height }) {
+  const whiteness = createRaster(Math.ceil(width / STEP), Math.ceil(height / STEP));
+  let outputIndex = 0;
+  for (let y = 0; y < height; y += STEP) {
+    for (let x = 0; x < width; x += STEP) {
+      const index = 3 * (y * width + x);
+      whiteness.data[outputIndex++] = Math.min(data[index], data[index + 1], data[index + 2]);
+    }
+  }
+  return whiteness;
+}
+
+function findSmoothSurfaces({ data, width, height }) {
+  const smooth = createRaster(width, height);
+  for (let y = 1; y < height - 1; y++) {
+    for (let index = y * width + 1; index < (y + 1) * width - 1; index++) {
+      const step =
+        Math.abs(data[index + 1] - data[index - 1]) +
+        Math.abs(data[index + width] - data[index - width]);
+      smooth.data[index] = step < MIN_EDGE_STEP || step < EDGE_CONTRAST * data[index] ? 1 : 0;
+    }
+  }
+  return findComponents(smooth);
+}
+
+function countTextPixels({ runs }, textMap) {
+  let count = 0;
+  for (const { y, left, right } of runs) {
+    for (let x = left; x < right; x++) count += textMap.data[STEP * (y * textMap.width + x)];
+  }
+  return count / WHITE;
+}
+
+/** Whether a point has set pixels on both sides of it, in its row or in its column. */
+function createSpanTest({ data, width, height }) {
+  const rows = Array.from({ length: height }, () => ({ start: width, end: 0 }));
+  const columns = Array.from({ length: width }, () => ({ start: height, end: 0 }));
+  for (let y = 0; y < height; y++) {
+    for (let x = 0; x < width; x++) {
+      if (data[y * width + x] === 0) continue;
+      rows[y].start = Math.min(rows[y].start, x);
+      rows[y].end = x + 1;
+      columns[x].start = Math.min(columns[x].start, y);
+      columns[x].end = y + 1;
+    }
+  }
+  const isInSpan = (span, value) => span !== undefined && value >= span.start && value < span.end;
+  return (x, y) => isInSpan(rows[Math.floor(y)], x) || isInSpan(columns[Math.floor(x)], y);
+}
+
+/**
+ * Separates the paper from what lies around it, whatever its outline: the paper consists of the
+ * surfaces that carry the text, and all that lies between them.
+ *
+ * @returns {(x: number, y: number) => boolean} Tests a point of the preview.
+ */
+export function createPaperTest(preview, textMap) {
+  const whiteness = sampleWhiteness(preview);
+  const closed = erodeRaster(dilateRaster(whiteness, CLOSING_RADIUS), CLOSING_RADIUS);
+  const surfaces = findSmoothSurfaces(closed);
+  const textCounts = surfaces.map((surface) => countTextPixels(surface, textMap));
+  const minTextCount = MIN_TEXT_FRACTION * getSum(textCounts);
+  const mask = createRaster(closed.width, closed.height);
+  surfaces.forEach((surface, index) => {
+    if (textCounts[index] >= minTextCount) paintComponent(mask, surface, 1);
+  });
+  // Many small surfaces, such as the filled rows of a screenshot, leave no paper to single out.
+  const paperTextCount = getSum(textCounts.filter((count) => count >= minTextCount));
+  if (paperTextCount < getSum(textCounts) / 2) {
+    surfaces.forEach((surface, index) => textCounts[index] > 1 && paintComponent(mask, surface, 1));
+  }
+  const isInMask = createSpanTest(mask);
+  return (x, y) => isInMask(x / STEP, y / STEP);
+}

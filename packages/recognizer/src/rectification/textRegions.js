@@ -1,0 +1,128 @@
+import { expandBox, getHeight, getWidth, scaleBox } from "../image/box.js";
+import { findComponents } from "../image/components.js";
+import { clipBox } from "../image/raster.js";
+import { getMedian, getWeightedMedian } from "../image/statistics.js";
+
+/**
+ * A line of text, or part of one, according to the detector. The detector marks only a line's
+ * core, a band of about 40% of its height.
+ *
+ * @typedef {object} TextRegion
+ * @property {import("../image/components.js").Component} core In pixels of the text map.
+ * @property {Array<[number, number]>} centerline Points from left to right.
+ * @property {number} textHeight The font size, within about 30%.
+ * @property {import("../pageContent.js").Box} box The approximate extent of the text.
+ */
+
+// Probability 0.4, of 255. Lower values fuse neighbouring rows, and higher ones lose lone digits.
+const TEXT_THRESHOLD = 102;
+const MIN_CORE_AREA = 4;
+// The detector is trained on boxes that are shrunk by a multiple of area / perimeter.
+const UNCLIP_RATIO = 1.5;
+// In core thicknesses.
+const CENTERLINE_SPACING = 6;
+
+// A row belongs to the text if its strongest edges reach this fraction of the strongest row's.
+const MIN_ROW_ENERGY = 0.06;
+// Font size per ink height, between that of digits (1.4) and of text with descenders (1.1).
+const FONT_SIZE_RATIO = 1.2;
+
+export function findTextCores(textMap) {
+  return findComponents(textMap, TEXT_THRESHOLD).filter(({ area }) => area >= MIN_CORE_AREA);
+}
+
+/** The distance from the edge of a core to the edge of its text. */
+export function getCoreMargin(length, thickness) {
+  return (UNCLIP_RATIO * length * thickness) / (2 * (length + thickness));
+}
+
+function createTextRegion(core, scale) {
+  const width = getWidth(core.box);
+  const counts = new Array(width).fill(0);
+  const sums = new Array(width).fill(0);
+  for (const { y, left, right } of core.runs) {
+    for (let index = left - core.box.left; index < right - core.box.left; index++) {
+      counts[index]++;
+      sums[index] += y + 0.5;
+    }
+  }
+  const isVertical = getHeight(core.box) > 2 * width;
+  const thickness = isVertical ? core.area / getHeight(core.box) : getMedian(counts);
+  const pointCount = Math.max(1, Math.round(width / (CENTERLINE_SPACING * thickness)));
+  const centerline = Array.from({ length: pointCount }, (_, pointIndex) => {
+    const start = Math.floor((pointIndex * width) / pointCount);
+    const end = Math.floor(((pointIndex + 1) * width) / pointCount);
+    let count = 0;
+    let sum = 0;
+    for (let index = start; index < end; index++) {
+      count += counts[index];
+      sum += sums[index];
+    }
+    return [scale * (core.box.left + (start + end) / 2), (scale * sum) / count];
+  });
+  const margin = getCoreMargin(core.area / thickness, thickness);
+  return {
+    core,
+    centerline,
+    textHeight: scale * (thickness + 2 * margin),
+    box: scaleBox(expandBox(core.box, margin), scale),
+  };
+}
+
+/**
+ * @param {import("../pageContent.js").Raster} textMap Probabilities of roughly horizontal text.
+ * @param {number} scale Output pixels per pixel of `textMap`.
+ * @returns {TextRegion[]}
+ */
+export function findTextRegions(textMap, scale = 1) {
+  return findTextCores(textMap).map((core) => createTextRegion(core, scale));
+}
+
+/**
+ * Narrows a region to the rows in which `luma` shows strokes. Only changes along a row count, so
+ * polarity, fills and horizontal rulings do not matter.
+ *
+ * @returns {TextRegion}
+ */
+export function fitRegionToStrokes(region, luma) {
+  const inset = 0.2 * region.textHeight;
+  const { left, top, right, bottom } = clipBox(expandBox(region.box, -inset, 1), luma);
+  const energies = Array.from({ length: bottom - top }, (_, row) => {
+    const offset = (top + row) * luma.width;
+    let energy = 0;
+    for (let index = offset + left; index < offset + right - 2; index++) {
+      const difference = luma.data[index + 2] - luma.data[index];
+      energy += difference * difference;
+    }
+    return energy;
+  });
+  const floor = Math.min(...energies);
+  const threshold = floor + MIN_ROW_ENERGY * (Math.max(...energies) - floor);
+  let start = energies.length >> 1;
+  let end = start;
+  while (energies[start - 1] > threshold) start--;
+  while (energies[end] > threshold) end++;
+  // A dash says nothing about the height of its line.
+  if (end - start < 0.3 * region.textHeight) return region;
+  const textHeight = Math.min(region.textHeight, FONT_SIZE_RATIO * (end - start));
+  const box = expandBox(region.box, (textHeight - region.textHeight) / 4);
+  return { ...region, textHeight, box: { ...box, top: top + start, bottom: top + end } };
+}
+
+/** The text height of most characters. */
+export function getDominantTextHeight(regions) {
+  return getWeightedMedian(
+    regions,
+    ({ textHeight }) => textHeight,
+    ({ box, textHeight }) => Math.sqrt(getWidth(box) / textHeight),
+  );
+}
+
+/** The y of a region's centerline at `x`. */
+export function getCenterlineY({ centerline }, x) {
+  const nextIndex = centerline.findIndex(([pointX]) => pointX > x);
+  if (nextIndex <= 0) return centerline.at(nextIndex)[1];
+  const [leftX, leftY] = centerline[nextIndex - 1];
+  const [rightX, rightY] = centerline[nextIndex];
+  return leftY + ((x - leftX) / (rightX - leftX)) * (rightY - leftY);
+}

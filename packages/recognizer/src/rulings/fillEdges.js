@@ -1,0 +1,64 @@
+import { createRaster, WHITE } from "../image/raster.js";
+import { getAxisLayout, orientPoint, STRIP_WIDTH, traceRidges } from "../image/ridges.js";
+import { getMedian, getQuantile } from "../image/statistics.js";
+
+// Page pixels per pixel of the background.
+const SCALE = 2;
+// In gray levels. Lower values find paler fills, and the edges of JPEG blocks.
+const MIN_STEP = 5;
+// In text heights.
+const MIN_LENGTH = { horizontal: 3, vertical: 2.5 };
+const MAX_GAP = 1;
+// An edge that strays farther from its axis, in page pixels, is that of a shadow or a picture.
+const MAX_SPREAD = 4;
+
+/** Dark where the background changes across `axis`. Gradual changes form no ridge. */
+function renderSteps(background, axis) {
+  const { data, width, height } = background;
+  const { acrossStride } = getAxisLayout(background, axis);
+  const steps = createRaster(width, height);
+  const output = steps.data.fill(WHITE);
+  for (let y = 1; y < height - 1; y++) {
+    for (let index = y * width + 1; index < (y + 1) * width - 1; index++) {
+      output[index] = WHITE - Math.abs(data[index + acrossStride] - data[index - acrossStride]);
+    }
+  }
+  return steps;
+}
+
+const createEdge = (position, start, end) => ({
+  position,
+  start,
+  end,
+  thickness: 1,
+  kind: "fill_edge",
+});
+
+/**
+ * Finds the sharp, straight edges of filled areas. A white line on a fill has two.
+ *
+ * @param {import("../rectification/index.js").RectifiedPage} page
+ * @returns {import("../pageContent.js").Ruling[]}
+ */
+export function findFillEdges({ background, textHeight, isOnPaper }, axis) {
+  const ridges = traceRidges(renderSteps(background, axis), axis, {
+    minContrast: MIN_STEP,
+    maxThickness: 3,
+    maxGap: (MAX_GAP * textHeight) / SCALE,
+    minLength: (MIN_LENGTH[axis] * textHeight) / SCALE,
+  });
+  return ridges.flatMap((ridge) => {
+    const positions = ridge.map(({ across }) => SCALE * across);
+    const position = getMedian(positions);
+    const start = SCALE * (ridge[0].along - STRIP_WIDTH / 2);
+    const end = SCALE * (ridge.at(-1).along + STRIP_WIDTH / 2);
+    const isStraight = getQuantile(positions, 0.9) - getQuantile(positions, 0.1) <= MAX_SPREAD;
+    const isContinuous = SCALE * STRIP_WIDTH * ridge.length >= 0.75 * (end - start);
+    const hasPaperOnBothSides = [-textHeight / 2, textHeight / 2].every((offset) =>
+      isOnPaper(...orientPoint(axis, (start + end) / 2, position + offset)),
+    );
+    return isStraight && isContinuous && hasPaperOnBothSides
+      ? [createEdge(position, start, end)]
+      : [];
+  });
+}

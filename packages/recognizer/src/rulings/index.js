@@ -1,0 +1,122 @@
+import { expandBox, getOverlapX } from "../image/box.js";
+import { createBoxIndex } from "../image/boxIndex.js";
+import { getAxisLayout, orientPoint } from "../image/ridges.js";
+import { getFraction, getMedian, getSum } from "../image/statistics.js";
+import { eraseStrokes } from "./erasure.js";
+import { findFillEdges } from "./fillEdges.js";
+import { convertToRuling, getRulingBox, sampleIndices } from "./lines.js";
+import { findStrokes } from "./strokes.js";
+
+// In text heights. Closer parallel lines are one double line: no text fits between them.
+const MAX_DOUBLE_LINE_GAP = 0.35;
+const MAX_JOINED_GAP = 0.5;
+// The lines of lined paper are many, evenly spaced, pale (in gray levels) and span the sheet.
+const MIN_PAPER_LINE_COUNT = 10;
+const MAX_PAPER_LINE_DARKNESS = 95;
+const MIN_PAPER_LINE_LENGTH = 0.92;
+
+const getLength = ({ start, end }) => end - start;
+const getOverlap = (first, second) =>
+  Math.min(first.end, second.end) - Math.max(first.start, second.start);
+
+/** Joins the pieces of a broken line, and the two lines of a double one. */
+function mergeRulings(rulings, textHeight) {
+  const merged = [];
+  for (const ruling of rulings.toSorted((first, second) => first.start - second.start)) {
+    const index = merged.findIndex(
+      (other) =>
+        Math.abs(other.position - ruling.position) <= MAX_DOUBLE_LINE_GAP * textHeight &&
+        getOverlap(other, ruling) >= (-MAX_JOINED_GAP * textHeight) / 2,
+    );
+    if (index < 0) {
+      merged.push(ruling);
+      continue;
+    }
+    const other = merged[index];
+    const longer = getLength(other) >= getLength(ruling) ? other : ruling;
+    merged[index] = { ...longer, start: other.start, end: Math.max(other.end, ruling.end) };
+  }
+  return merged.sort((first, second) => first.position - second.position);
+}
+
+/** The rim of the sheet, and lines on the desk, lack paper on one side. */
+function isLineOnPaper(line, { isOnPaper }) {
+  const hasPaperAt = (index, offset) =>
+    isOnPaper(...orientPoint(line.axis, line.start + index, line.path[index] + offset));
+  const reach = line.thickness + 3;
+  const isInside = (index) => hasPaperAt(index, -reach) && hasPaperAt(index, reach);
+  return getFraction(sampleIndices(line, 7), isInside) > 0.5;
+}
+
+function measurePaperLength({ position }, axis, { gray, isOnPaper }) {
+  const sampleCount = 50;
+  const step = getAxisLayout(gray, axis).alongSize / sampleCount;
+  const points = Array.from({ length: sampleCount }, (_, index) =>
+    orientPoint(axis, (index + 0.5) * step, position),
+  );
+  return step * points.filter((point) => isOnPaper(...point)).length;
+}
+
+function markPaperLines(strokes, axis, page) {
+  const paleStrokes = strokes.filter(({ darkness }) => darkness <= MAX_PAPER_LINE_DARKNESS);
+  if (paleStrokes.length < MIN_PAPER_LINE_COUNT) return strokes;
+  const paperLength = measurePaperLength(paleStrokes[paleStrokes.length >> 1], axis, page);
+  const lines = paleStrokes.filter(
+    (line) => getLength(line) >= MIN_PAPER_LINE_LENGTH * paperLength,
+  );
+  if (lines.length < MIN_PAPER_LINE_COUNT / 2) return strokes;
+  const gaps = lines.slice(1).map((line, index) => line.position - lines[index].position);
+  const pitch = getMedian(gaps);
+  if (getFraction(gaps, (gap) => Math.abs(gap / pitch - 1) < 0.12) < 0.5) return strokes;
+  const maxDarkness = 1.6 * getMedian(lines.map(({ darkness }) => darkness));
+  return strokes.map((line) => (line.darkness <= maxDarkness ? { ...line, kind: "paper" } : line));
+}
+
+function findAxisRulings(lines, axis, page) {
+  const { regions, textHeight } = page;
+  const strokes = mergeRulings(
+    lines
+      .filter((line) => isLineOnPaper(line, page))
+      .map((line) => ({ ...convertToRuling(line, "stroke"), darkness: line.darkness })),
+    textHeight,
+  );
+  const findRegions = createBoxIndex(regions);
+  // Dense text darkens the background slightly, which leaves edges along it.
+  function isTextEdge(edge) {
+    const box = expandBox(getRulingBox(edge, axis), 1);
+    const lengths = findRegions(box).map((region) => getOverlapX(region.box, box));
+    return axis === "horizontal" && getSum(lengths) > 0.8 * getLength(edge);
+  }
+  function isStroked(edge) {
+    const overlaps = strokes
+      .filter(
+        ({ position }) => Math.abs(position - edge.position) <= MAX_DOUBLE_LINE_GAP * textHeight,
+      )
+      .map((stroke) => Math.max(0, getOverlap(stroke, edge)));
+    return getSum(overlaps) > 0.7 * getLength(edge);
+  }
+  const fillEdges = mergeRulings(findFillEdges(page, axis), textHeight).filter(
+    (edge) => !isStroked(edge) && !isTextEdge(edge),
+  );
+  return [...markPaperLines(strokes, axis, page), ...fillEdges].sort(
+    (first, second) => first.position - second.position,
+  );
+}
+
+/**
+ * Finds the rulings of a page, and separates them from its text.
+ *
+ * @param {import("../rectification/index.js").RectifiedPage} page
+ * @returns `rulings` as in PageContent, and `textGray`, the page's `gray` without rulings and
+ *   dot leaders.
+ */
+export function extractRulings(page) {
+  const strokes = findStrokes(page);
+  return {
+    rulings: {
+      horizontal: findAxisRulings(strokes.horizontal, "horizontal", page),
+      vertical: findAxisRulings(strokes.vertical, "vertical", page),
+    },
+    textGray: eraseStrokes(page.gray, strokes),
+  };
+}

@@ -1,0 +1,76 @@
+import { WHITE } from "../image/raster.js";
+import { getAxisLayout, orientPoint, STRIP_WIDTH } from "../image/ridges.js";
+import { clamp, getMedian } from "../image/statistics.js";
+
+/**
+ * A traced line at full resolution.
+ *
+ * @typedef {object} Line
+ * @property {import("../image/ridges.js").Axis} axis
+ * @property {number} start The `along` coordinate of its first pixel.
+ * @property {Int16Array} path The `across` pixel index at each `along` pixel from `start`.
+ */
+
+// Ridge points to either side whose median gives the path. Touching text displaces single points.
+const SMOOTHING_RADIUS = 4;
+
+/** Reads `WHITE - value` at (along, across); 0 outside the raster. */
+export function createDarknessReader(raster, axis) {
+  const { acrossSize, alongStride, acrossStride } = getAxisLayout(raster, axis);
+  const { data } = raster;
+  return (along, across) =>
+    across < 0 || across >= acrossSize
+      ? 0
+      : WHITE - data[along * alongStride + across * acrossStride];
+}
+
+/** @returns {Line} The ridge, extended by a strip at both ends so that it contains its ink. */
+export function createLine(ridge, axis, raster) {
+  const { alongSize } = getAxisLayout(raster, axis);
+  const start = Math.max(0, ridge[0].along - 2 * STRIP_WIDTH);
+  const end = Math.min(alongSize, ridge.at(-1).along + 2 * STRIP_WIDTH);
+  const positions = ridge.map(({ across }) => across);
+  const path = new Int16Array(end - start);
+  let filledLength = 0;
+  for (let index = 0; index < ridge.length; index += 2) {
+    const first = Math.max(0, index - SMOOTHING_RADIUS);
+    const position = getMedian(positions.slice(first, index + SMOOTHING_RADIUS + 1));
+    const length = index + 2 < ridge.length ? ridge[index + 1].along - start : path.length;
+    path.fill(position, filledLength, length);
+    filledLength = length;
+  }
+  return { axis, start, path };
+}
+
+/** @returns {Line} The part of a line in a range of its path's indices. */
+export function sliceLine(line, { start, end }) {
+  return { ...line, start: line.start + start, path: line.path.subarray(start, end) };
+}
+
+/** The [x, y] of the pixel at an index of the path. */
+export function getLinePoint({ axis, start, path }, index) {
+  return orientPoint(axis, start + index + 0.5, path[clamp(index, 0, path.length - 1)] + 0.5);
+}
+
+/** At most `count` evenly spaced indices of the path. */
+export function sampleIndices({ path }, count) {
+  const length = Math.min(count, path.length);
+  return Array.from({ length }, (_, index) => Math.floor(((index + 0.5) * path.length) / length));
+}
+
+export function getLinePosition(line) {
+  return getMedian(sampleIndices(line, 31).map((index) => line.path[index])) + 0.5;
+}
+
+/** The box of a Ruling of the given axis. */
+export function getRulingBox({ position, start, end, thickness }, axis) {
+  const [left, top] = orientPoint(axis, start, position - thickness / 2);
+  const [right, bottom] = orientPoint(axis, end, position + thickness / 2);
+  return { left, top, right, bottom };
+}
+
+/** @returns {import("../pageContent.js").Ruling} */
+export function convertToRuling(line, kind) {
+  const { start, path, thickness = 1 } = line;
+  return { position: getLinePosition(line), start, end: start + path.length, thickness, kind };
+}

@@ -1,0 +1,45 @@
+import { uniteBoxes } from "../image/box.js";
+import { createComponent } from "../image/components.js";
+
+/**
+ * Ink that is believed to belong to one line of text.
+ *
+ * @typedef {object} InkGroup
+ * @property {import("../image/components.js").Component[]} components
+ * @property {import("../pageContent.js").Box} box The extent of the ink.
+ * @property {boolean} isDetected Whether the detector saw text in it.
+ */
+
+/** @returns {InkGroup} */
+export function createGroup(components, isDetected) {
+  return { components, box: uniteBoxes(components.map(({ box }) => box)), isDetected };
+}
+
+/** @returns {InkGroup} */
+export function mergeGroups(groups) {
+  return createGroup(
+    groups.flatMap(({ components }) => components),
+    groups.some(({ isDetected }) => isDetected),
+  );
+}
+
+/** A Map from each key to its items, in their order. */
+export function groupBy(items, getKey) {
+  const groups = new Map();
+  for (const item of items) {
+    const key = getKey(item);
+    if (groups.has(key)) groups.get(key).push(item);
+    else groups.set(key, [item]);
+  }
+  return groups;
+}
+
+/** Cuts a component into one per key of its runs, as `[key, component]` pairs. */
+export function cutComponent({ runs }, getKey) {
+  return Array.from(groupBy(runs, getKey), ([key, part]) => [key, createComponent(part)]);
+}
+
+/** Divides a group into one per key of its components. */
+export function divideGroup({ components, isDetected }, getKey) {
+  return Array.from(groupBy(components, getKey).values(), (part) => createGroup(part, isDetected));
+}

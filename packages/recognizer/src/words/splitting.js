@@ -1,0 +1,93 @@
+import { getCenterX, getCenterY, getHeight, getWidth } from "../image/box.js";
+import { findMaximum, findRanges, getSum } from "../image/statistics.js";
+import { getInkProfiles } from "./ink.js";
+import { createGroup, cutComponent, divideGroup } from "./inkGroups.js";
+
+// Between two rows, the ink per pixel row falls below this fraction of that of both rows.
+const MAX_VALLEY_RATIO = 0.12;
+// In text heights.
+const MIN_ROW_HEIGHT = 0.5;
+const MAX_DOT_SIZE = 0.3;
+const MAX_LEADER_GAP = 0.9;
+// An ellipsis has three dots.
+const MIN_LEADER_DOT_COUNT = 4;
+
+/** Whether a tall group is text that is turned by 90°: stacked digits have wider gaps. */
+export function isTurnedText(group, textHeight) {
+  const [width, height] = [getWidth(group.box), getHeight(group.box)];
+  if (height < 1.6 * width || height < 1.4 * textHeight || width < 0.35 * textHeight) return false;
+  const gaps = findRanges(getInkProfiles(group).rows, (count) => count === 0);
+  return getSum(gaps.map(({ start, end }) => end - start)) < 0.24 * height;
+}
+
+/** Separates rows that the detector fused. */
+export function splitRows(group, textHeight) {
+  const minHeight = Math.ceil(MIN_ROW_HEIGHT * textHeight);
+  if (getHeight(group.box) < 2.8 * minHeight) return [group];
+  const { rows } = getInkProfiles(group);
+  const getValleyRatio = (index) =>
+    rows[index] / Math.min(Math.max(...rows.subarray(0, index)), Math.max(...rows.subarray(index)));
+  const candidates = Array.from(rows.keys()).slice(minHeight, -minHeight);
+  const index = findMaximum(
+    candidates,
+    (candidate) => -getValleyRatio(candidate) - 0.01 * Math.abs(candidate / rows.length - 0.5),
+  );
+  if (!(getValleyRatio(index) <= MAX_VALLEY_RATIO)) return [group];
+
+  const y = group.box.top + index;
+  // The accents and descenders of large text also lie beyond a valley, but hold no whole letter.
+  const tallest = Math.max(...group.components.map(({ box }) => getHeight(box)));
+  const letters = group.components.filter(
+    ({ box }) => getHeight(box) >= Math.max(0.8 * minHeight, 0.35 * tallest),
+  );
+  const hasTwoRows =
+    letters.some(({ box }) => box.bottom <= y + 1) && letters.some(({ box }) => box.top >= y);
+  if (!hasTwoRows) return [group];
+
+  const components = group.components.flatMap((component) =>
+    component.box.top < y - minHeight && component.box.bottom > y + minHeight
+      ? cutComponent(component, (run) => run.y < y).map(([, part]) => part)
+      : [component],
+  );
+  return divideGroup({ ...group, components }, ({ box }) => getCenterY(box) < y).flatMap((part) =>
+    splitRows(part, textHeight),
+  );
+}
+
+/** Divides a group at the given x coordinates. */
+export function splitAt(group, positions) {
+  if (positions.length === 0) return [group];
+  return divideGroup(group, ({ box }) => positions.filter((x) => x < getCenterX(box)).length);
+}
+
+/** The blank column ranges of a group, in page coordinates. */
+export function findGaps(group) {
+  return findRanges(getInkProfiles(group).columns, (count) => count === 0).map((range) => ({
+    left: group.box.left + range.start,
+    right: group.box.left + range.end,
+  }));
+}
+
+/** The group without its rows of dots, in a list that is empty if nothing else remains. */
+export function removeLeaders(group, textHeight) {
+  const size = Math.max(textHeight, getHeight(group.box));
+  const components = group.components.toSorted((first, second) => first.box.left - second.box.left);
+  const isDot = ({ box }) => Math.max(getWidth(box), getHeight(box)) <= MAX_DOT_SIZE * size + 1;
+  const continuesLeader = (component, index) => {
+    const previous = components[index - 1];
+    return (
+      index > 0 &&
+      isDot(component) &&
+      isDot(previous) &&
+      component.box.left - previous.box.right <= MAX_LEADER_GAP * size &&
+      Math.abs(getCenterY(component.box) - getCenterY(previous.box)) <= 1.5
+    );
+  };
+  const leaders = findRanges(components, continuesLeader).filter(
+    ({ start, end }) => end - start + 1 >= MIN_LEADER_DOT_COUNT,
+  );
+  const remaining = components.filter(
+    (_, index) => !leaders.some(({ start, end }) => index >= start - 1 && index < end),
+  );
+  return remaining.length > 0 ? [createGroup(remaining, group.isDetected)] : [];
+}
