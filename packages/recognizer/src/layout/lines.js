@@ -1,0 +1,120 @@
+import {
+  getCenterX,
+  getCenterY,
+  getHeight,
+  getOverlapX,
+  getOverlapY,
+  getWidth,
+  uniteBoxes,
+} from "../image/box.js";
+import { findMaximum, getMedian } from "../image/statistics.js";
+import { groupConsecutive, listPairs, sortBy } from "./sequences.js";
+import { isAmount, isBullet, isCurrencySign } from "./tokens.js";
+
+/**
+ * Words that follow each other at the distance of a space.
+ *
+ * @typedef {object} Phrase
+ * @property {import("../pageContent.js").Word[]} words
+ * @property {string} text
+ * @property {import("../pageContent.js").Box} box
+ */
+
+/** @typedef {Phrase & {phrases: Phrase[]}} Line All words at one height, from left to right. */
+
+/** @typedef {import("../pageContent.js").PageContent & {maxSpaceWidth: number}} Page */
+
+// Of the smaller height. A cell centred beside a two-line cell overlaps each line by up to 0.5.
+const MIN_LINE_OVERLAP = 0.55;
+// In text heights. A wider margin keeps justified text together, and fuses close columns.
+const SPACE_MARGIN = 0.45;
+const DEFAULT_SPACE_WIDTH = 0.35;
+
+/** The widest gap that is still a space, in text heights. It depends on the typeface. */
+export function measureMaxSpaceWidth(words) {
+  const spaceWidths = listPairs(words)
+    .filter(([first, second]) => first.segmentIndex === second.segmentIndex)
+    .filter(([first, second]) => /\p{L}$/u.test(first.text) && /^\p{L}/u.test(second.text))
+    .map(([first, second]) => -getOverlapX(first.box, second.box) / getHeight(first.box));
+  return (spaceWidths.length < 3 ? DEFAULT_SPACE_WIDTH : getMedian(spaceWidths)) + SPACE_MARGIN;
+}
+
+export function getBounds(items) {
+  return uniteBoxes(items.map((item) => item.box));
+}
+
+export function getTextHeight(items) {
+  return getMedian(items.map((item) => getHeight(item.box)));
+}
+
+/** @returns {Phrase} */
+export function createPhrase(words) {
+  const top = -getMedian(words.map((word) => -word.box.top));
+  const bottom = getMedian(words.map((word) => word.box.bottom));
+  const texts = words.map((word) => word.text).filter(Boolean);
+  return { words, text: texts.join(" "), box: { ...getBounds(words), top, bottom } };
+}
+
+function hasRulingBetween(first, second, page) {
+  const y = getCenterY(first.box);
+  return page.rulings.vertical.some(
+    ({ position, start, end }) =>
+      position > getCenterX(first.box) && position < getCenterX(second.box) && start < y && end > y,
+  );
+}
+
+function continuesPhrase(word, phraseWords, page) {
+  const previous = phraseWords.at(-1);
+  if (hasRulingBetween(previous, word, page)) return false;
+  const height = Math.max(getHeight(previous.box), getHeight(word.box));
+  const gap = (word.box.left - previous.box.right) / height;
+  if (phraseWords.length === 1) {
+    // Accounting formats put the sign at the left edge of the cell.
+    if (isCurrencySign(previous.text) && /^[-(]?\d/.test(word.text)) return gap < 8;
+    if (isBullet(previous.text) && /\p{L}/u.test(word.text)) return gap < 3;
+  }
+  if (isAmount(previous.text) && isAmount(word.text) && !/^[([±]/.test(word.text)) return false;
+  return gap < page.maxSpaceWidth * (word.isHandwritten && previous.isHandwritten ? 1.3 : 1);
+}
+
+/** @returns {Line} */
+export function createLine(words, page) {
+  const groups = groupConsecutive(words, (word, group) => continuesPhrase(word, group, page));
+  return { ...createPhrase(words), phrases: groups.map(createPhrase) };
+}
+
+function getLineAffinity(lineWords, word) {
+  const previous = lineWords.at(-1).box;
+  const isStacked =
+    getOverlapX(previous, word.box) > 0.6 * Math.min(getWidth(previous), getWidth(word.box));
+  const overlap = getOverlapY(previous, word.box);
+  const [smaller, larger] = sortBy([previous, word.box].map(getHeight), Number);
+  if (overlap < (isStacked ? 0.8 : MIN_LINE_OVERLAP) * smaller) return -Infinity;
+  return overlap / larger;
+}
+
+/**
+ * Chains each word to its left neighbour, so that a line may drift on a curved page.
+ *
+ * @returns {Line[]} From top to bottom.
+ */
+export function groupLines(words, page) {
+  const chains = [];
+  for (const word of sortBy(words, ({ box }) => box.left)) {
+    const chain = findMaximum(chains, (lineWords) => getLineAffinity(lineWords, word));
+    if (chain) chain.push(word);
+    else chains.push([word]);
+  }
+  const lines = chains.map((lineWords) => createLine(lineWords, page));
+  return sortBy(lines, ({ box }) => getCenterY(box));
+}
+
+/** Joins wrapped lines. A hyphen at the end of a line stays, as it may belong to the word. */
+export function joinLines(lines) {
+  return lines
+    .map((line) => line.text)
+    .filter(Boolean)
+    .join("\n")
+    .replace(/(?<=\S-)\n/g, "")
+    .replaceAll("\n", " ");
+}

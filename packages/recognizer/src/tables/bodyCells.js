@@ -1,0 +1,103 @@
+import { getCenterY } from "../image/box.js";
+import { getSum } from "../image/statistics.js";
+import { getBounds, getTextHeight } from "../layout/lines.js";
+import { countMatches, groupConnected, listPairs, sortBy } from "../layout/sequences.js";
+import { createFragments, sharesColumn } from "./fragments.js";
+import { getCoverage, groupRulings } from "./rulingCoverage.js";
+import { groupWrappedLines, listValues, measureRowGap } from "./wrapping.js";
+
+/** The positions of the rulings that separate rows, as opposed to underlines. */
+function findRowRulings(box, columns, textHeight, page) {
+  const margin = 0.6 * textHeight;
+  const inner = page.rulings.horizontal.filter(
+    ({ position, start, end }) =>
+      position > box.top + margin &&
+      position < box.bottom - margin &&
+      start < box.right &&
+      end > box.left,
+  );
+  const ruledColumns = columns.filter((column) => column.rulings.length > 0);
+  return groupRulings(inner, textHeight)
+    .filter(
+      ({ rulings }) =>
+        getCoverage(rulings, box.left, box.right) > 0.5 ||
+        ruledColumns.some(({ start, end }) => getCoverage(rulings, start, end) > 0.95),
+    )
+    .map(({ position }) => position);
+}
+
+function selectLines(lines, top, bottom) {
+  return lines
+    .map((line) =>
+      line.fragments.filter(({ box }) => getCenterY(box) >= top && getCenterY(box) < bottom),
+    )
+    .filter((fragments) => fragments.length > 0)
+    .map((fragments) => ({ fragments, box: getBounds(fragments) }));
+}
+
+/** A row that is evidently complete: it has a label and a value, or several values. */
+function isRecord(rowLines, columns) {
+  const values = rowLines
+    .flatMap((line) => listValues(line, columns))
+    .filter(({ text }) => !/^[([]/.test(text));
+  const usedColumns = new Set(
+    rowLines.flatMap((line) => line.fragments.map(({ column }) => column)),
+  );
+  return usedColumns.size > 1 && (values.length > 1 || (values.length > 0 && usedColumns.has(0)));
+}
+
+/** Where rulings separate most rows, the lines between two rulings are one row. */
+function groupRows(bands, table) {
+  const rowsByBand = bands.map((lines) => groupWrappedLines(lines, table));
+  const hasRecords = (rows) => countMatches(rows, (row) => isRecord(row, table.columns)) > 1;
+  const unruledRowCount = getSum(rowsByBand.filter(hasRecords).map((rows) => rows.length));
+  const filledBandCount = countMatches(bands, (lines) => lines.length > 0);
+  const isGrid = table.columns.some((column) => column.rulings.length > 0);
+  const isRuledByRow = filledBandCount >= (isGrid ? 2 : 3) && unruledRowCount < filledBandCount;
+  return rowsByBand.map((rows) =>
+    rows.length === 0 || (isRuledByRow && !hasRecords(rows)) ? [rows.flat()] : rows,
+  );
+}
+
+function createRowCells(rowLines, row) {
+  const fragments = rowLines.flatMap((line) => line.fragments);
+  return groupConnected(fragments, sharesColumn).map((group) => {
+    const column = Math.min(...group.map((fragment) => fragment.column));
+    const end = Math.max(...group.map((fragment) => fragment.column + fragment.columnSpan));
+    const ordered = sortBy(group, (fragment) => fragments.indexOf(fragment));
+    return { row, rowSpan: 1, column, columnSpan: end - column, fragments: ordered };
+  });
+}
+
+/**
+ * Arranges the body lines in rows of cells.
+ *
+ * @returns {{cells: import("./index.js").TableCell[], innerEdges: number[]}}
+ */
+export function buildBody(bodyLines, box, columns, page) {
+  const lines = bodyLines.map((line) => ({
+    box: line.box,
+    fragments: createFragments(line, columns),
+  }));
+  const rulingPositions = findRowRulings(box, columns, getTextHeight(lines), page);
+  const bandEdges = listPairs([-Infinity, ...rulingPositions, Infinity]);
+  const bands = bandEdges.map(([top, bottom]) => selectLines(lines, top, bottom));
+  const isGrid = columns.some((column) => column.rulings.length > 0);
+
+  const rows = groupRows(bands, { columns, rowGap: measureRowGap(lines, columns) })
+    .flatMap((bandRows, bandIndex) =>
+      bandRows.map((rowLines, index) => ({
+        lines: rowLines,
+        top:
+          index === 0
+            ? bandEdges[bandIndex][0]
+            : (getBounds(bandRows[index - 1]).bottom + getBounds(rowLines).top) / 2,
+      })),
+    )
+    // A blank row of a form is kept; a blank band between two rulings is only spacing.
+    .filter((row) => row.lines.length > 0 || isGrid);
+  return {
+    cells: rows.flatMap((row, index) => createRowCells(row.lines, index)),
+    innerEdges: rows.slice(1).map((row) => row.top),
+  };
+}

@@ -1,0 +1,103 @@
+import { expandBox, getCenterY, uniteBoxes } from "../image/box.js";
+import { getBounds, getTextHeight, groupLines } from "../layout/lines.js";
+import { createRange } from "../layout/sequences.js";
+import { buildBody } from "./bodyCells.js";
+import { findColumns } from "./columns.js";
+import { createGrid } from "./grid.js";
+import { buildHeader } from "./headerCells.js";
+import { countHeaderLines } from "./headerLines.js";
+import { mergeCells } from "./merges.js";
+import { getCoverage, groupRulings } from "./rulingCoverage.js";
+
+const BORDER_SIDES = ["top", "right", "bottom", "left"];
+
+/** The positions of the rulings between `top` and `bottom` that run along most of `box`. */
+function listRulingPositions(top, bottom, box, page) {
+  const rulings = page.rulings.horizontal.filter(
+    ({ position, start, end }) =>
+      position > top && position < bottom && start < box.right && end > box.left,
+  );
+  return groupRulings(rulings, page.textHeight)
+    .filter((group) => getCoverage(group.rulings, box.left, box.right) > 0.5)
+    .map(({ position }) => position);
+}
+
+/** The text with its padding, out to the rulings that enclose it. */
+function findOuterBox(lines, frame, page) {
+  const textHeight = getTextHeight(lines);
+  const text = getBounds(lines);
+  if (frame) return uniteBoxes([frame, text]);
+  const reach = 1.5 * textHeight;
+  const padded = expandBox(text, 0.3 * textHeight);
+  return {
+    ...padded,
+    top:
+      listRulingPositions(text.top - reach, getCenterY(lines[0].box), text, page).at(-1) ??
+      padded.top,
+    bottom:
+      listRulingPositions(getCenterY(lines.at(-1).box), text.bottom + reach, text, page)[0] ??
+      padded.bottom,
+  };
+}
+
+function findHeaderBottom(headerLines, bodyLines, box, page) {
+  const [upper, lower] = [headerLines.at(-1).box, bodyLines[0].box];
+  const [position] = listRulingPositions(getCenterY(upper), getCenterY(lower), box, page);
+  return position ?? (upper.bottom + lower.top) / 2;
+}
+
+function listAllCells(grid) {
+  for (const row of createRange(0, grid.rowCount)) {
+    for (const column of createRange(0, grid.columnCount)) {
+      grid.addCell({ row, column, rowSpan: 1, columnSpan: 1, fragments: [] });
+    }
+  }
+  return grid.listCells().map((cell) => {
+    const fractions = grid.getRuledFractions(cell, ({ kind }) => kind === "stroke");
+    return {
+      ...cell,
+      box: grid.getBox(cell),
+      borders: BORDER_SIDES.filter((side) => fractions[side] > 0.6),
+    };
+  });
+}
+
+/**
+ * Recovers the rows, columns and merged cells of a region.
+ *
+ * @param {import("./index.js").Region} region
+ * @returns {import("./index.js").Table | null} Null if the region has fewer than two columns.
+ */
+export function buildTable({ words, frame }, page) {
+  const lines = groupLines(words, page);
+  const box = findOuterBox(lines, frame, page);
+  const headerLines = lines.slice(0, countHeaderLines(lines, page));
+  const bodyLines = lines.slice(headerLines.length);
+  const columns = findColumns({ headerLines, bodyLines, box, isRuled: Boolean(frame) }, page);
+  if (columns.length < 2) return null;
+
+  const header = buildHeader(headerLines, columns, page);
+  const headerEdges =
+    headerLines.length > 0
+      ? [...header.innerEdges, findHeaderBottom(headerLines, bodyLines, box, page)]
+      : [];
+  const headerRowCount = headerEdges.length;
+  const body = buildBody(bodyLines, { ...box, top: headerEdges.at(-1) ?? box.top }, columns, page);
+
+  const columnEdges = [...columns.map((column) => column.start), box.right];
+  const rowEdges = [box.top, ...headerEdges, ...body.innerEdges, box.bottom];
+  const grid = createGrid(columnEdges, rowEdges, getTextHeight(lines), page);
+  for (const cell of header.cells) grid.addCell(cell);
+  for (const cell of body.cells) grid.addCell({ ...cell, row: cell.row + headerRowCount });
+  mergeCells(grid, headerRowCount);
+
+  return {
+    type: "table",
+    box,
+    words,
+    columnEdges,
+    rowEdges,
+    headerRowCount,
+    cells: listAllCells(grid),
+  };
+}

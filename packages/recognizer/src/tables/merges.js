@@ -1,0 +1,93 @@
+import { getHeight, getOverlapY } from "../image/box.js";
+import { createRange, listPairs } from "../layout/sequences.js";
+import { isValue } from "../layout/tokens.js";
+
+// A side is open below this ruled fraction. It is low, as a faint ruling is found only in parts.
+const MAX_OPEN_COVERAGE = 0.35;
+
+const isOpen = (grid, range, side) => grid.getRuledFractions(range)[side] < MAX_OPEN_COVERAGE;
+
+function extendRange(range, side) {
+  const { row, rowSpan, column, columnSpan } = range;
+  return {
+    row: side === "top" ? row - 1 : row,
+    column: side === "left" ? column - 1 : column,
+    rowSpan: side === "top" || side === "bottom" ? rowSpan + 1 : rowSpan,
+    columnSpan: side === "left" || side === "right" ? columnSpan + 1 : columnSpan,
+  };
+}
+
+function getEdgeIndex({ row, rowSpan, column, columnSpan }, side) {
+  return { top: row, bottom: row + rowSpan, left: column, right: column + columnSpan }[side];
+}
+
+/** Extends a cell on `sides` across each of `edgeIndexes` that has no ruling beside the cell. */
+function findOpenRange(grid, cell, sides, edgeIndexes, isAllowed = () => true) {
+  let range = cell;
+  for (const side of sides) {
+    while (
+      edgeIndexes.includes(getEdgeIndex(range, side)) &&
+      isOpen(grid, range, side) &&
+      isAllowed(extendRange(range, side))
+    ) {
+      range = extendRange(range, side);
+    }
+  }
+  return range;
+}
+
+/** Whether cells that stand above each other are the lines of one wrapped text. */
+function isOneText(cells) {
+  return listPairs(cells).every(([upper, lower]) => {
+    const [last, next] = [upper.fragments.at(-1), lower.fragments[0]];
+    return (
+      upper.column === lower.column &&
+      upper.columnSpan === lower.columnSpan &&
+      -getOverlapY(last.box, next.box) < 0.7 * getHeight(last.box) &&
+      !(isValue(last.text) && isValue(next.text))
+    );
+  });
+}
+
+function mergeRanges(grid, findRange, canMerge) {
+  for (const cell of grid.listCells()) {
+    const range = findRange(cell);
+    if (range !== cell && canMerge(grid.listCells(range)))
+      grid.addCell({ ...range, fragments: [] });
+  }
+}
+
+/** Merges cells across the gaps in rulings, and extends headers over the blank rows around them. */
+export function mergeCells(grid, headerRowCount) {
+  const { rowCount, columnCount } = grid;
+  const ruledColumnEdges = createRange(1, columnCount).filter(
+    (column) =>
+      grid.getRuledFractions({ row: 0, rowSpan: rowCount, column, columnSpan: 1 }).left > 0.4,
+  );
+  const minRowCoverage = ruledColumnEdges.length > 0 ? 0.15 : 0.5;
+  const ruledRowEdges = createRange(headerRowCount + 1, rowCount).filter(
+    (row) =>
+      grid.getRuledFractions({ row, rowSpan: 1, column: 0, columnSpan: columnCount }).top >
+      minRowCoverage,
+  );
+  const isSingle = (cells) => cells.length === 1;
+
+  mergeRanges(
+    grid,
+    (cell) => findOpenRange(grid, cell, ["left", "right"], ruledColumnEdges),
+    isSingle,
+  );
+  mergeRanges(
+    grid,
+    (cell) => findOpenRange(grid, cell, ["top", "bottom"], ruledRowEdges),
+    isOneText,
+  );
+  mergeRanges(
+    grid,
+    (cell) =>
+      findOpenRange(grid, cell, ["top", "bottom"], createRange(1, headerRowCount), (range) =>
+        isSingle(grid.listCells(range)),
+      ),
+    isSingle,
+  );
+}

@@ -1,0 +1,89 @@
+import {
+  containsPoint,
+  getCenter,
+  getCenterX,
+  getOverlapX,
+  getOverlapY,
+  uniteBoxes,
+} from "../image/box.js";
+import { groupLines } from "../layout/lines.js";
+import { groupConnected, sortBy } from "../layout/sequences.js";
+import { isCaption } from "../layout/tokens.js";
+import { getCoverage } from "./rulingCoverage.js";
+
+// In text heights: how far a ruling may stop short of the ruling that it meets.
+const JUNCTION_TOLERANCE = 0.6;
+
+function meets(vertical, horizontal, page) {
+  const tolerance = JUNCTION_TOLERANCE * page.textHeight;
+  const reaches = (ruling, { position }) =>
+    position > ruling.start - tolerance && position < ruling.end + tolerance;
+  return reaches(vertical, horizontal) && reaches(horizontal, vertical);
+}
+
+function selectWords(words, box) {
+  return words.filter((word) => containsPoint(box, getCenter(word.box)));
+}
+
+/** The area that a vertical ruling divides, or null unless it has text on both sides. */
+function findDividedBox(vertical, words, page) {
+  const margin = page.textHeight;
+  const touching = page.rulings.horizontal.filter((ruling) => meets(vertical, ruling, page));
+  const starts = touching.map(({ start }) => start).filter((x) => x < vertical.position - margin);
+  const ends = touching.map(({ end }) => end).filter((x) => x > vertical.position + margin);
+  if (starts.length === 0 || ends.length === 0) return null;
+  const box = {
+    left: Math.min(...starts),
+    right: Math.max(...ends),
+    top: vertical.start,
+    bottom: vertical.end,
+  };
+  const offsets = selectWords(words, box).map((word) => getCenterX(word.box) - vertical.position);
+  return offsets.some((offset) => offset < 0) && offsets.some((offset) => offset > 0) ? box : null;
+}
+
+/** A row that spans all columns interrupts the vertical rulings, but not the table. */
+function continuesGrid(upper, lower, words, page) {
+  const tolerance = page.textHeight;
+  const isAligned =
+    Math.abs(upper.left - lower.left) < tolerance &&
+    Math.abs(upper.right - lower.right) < tolerance;
+  if (!isAligned) return false;
+  const gap = { ...upper, top: upper.bottom, bottom: lower.top };
+  const lines = groupLines(selectWords(words, gap), page);
+  if (lines.length === 0 && gap.bottom - gap.top < 0.7 * page.textHeight) return true;
+  const borders = page.rulings.vertical.filter(
+    ({ position }) => Math.abs(position - gap.left) < tolerance,
+  );
+  return (
+    lines.length <= 2 &&
+    !lines.some(({ text }) => isCaption(text)) &&
+    getCoverage(borders, gap.top, gap.bottom) > 0.9
+  );
+}
+
+function overlaps(first, second, page) {
+  return (
+    getOverlapY(first, second) > 0.5 * page.textHeight &&
+    getOverlapX(first, second) > page.textHeight
+  );
+}
+
+/**
+ * Finds the areas in which vertical rulings divide text into columns.
+ *
+ * @returns {import("./index.js").Region[]}
+ */
+export function findRuledRegions(words, page) {
+  const dividedBoxes = page.rulings.vertical
+    .map((vertical) => findDividedBox(vertical, words, page))
+    .filter(Boolean);
+  const parts = groupConnected(dividedBoxes, (first, second) => overlaps(first, second, page)).map(
+    uniteBoxes,
+  );
+  return groupConnected(parts, (first, second) =>
+    continuesGrid(...sortBy([first, second], (box) => box.top), words, page),
+  )
+    .map(uniteBoxes)
+    .map((frame) => ({ frame, words: selectWords(words, frame) }));
+}

@@ -1,0 +1,53 @@
+import { getCenterY, getWidth } from "../image/box.js";
+import { getSum, getWeightedMedian } from "../image/statistics.js";
+import { groupConsecutive, sortBy } from "../layout/sequences.js";
+
+/**
+ * Collinear rulings: the pieces of a broken line, or the strokes of a double line.
+ *
+ * @typedef {object} RulingGroup
+ * @property {number} position
+ * @property {import("../pageContent.js").Ruling[]} rulings
+ */
+
+// In text heights. No text fits between rulings that are closer than this.
+const MAX_GROUP_SPREAD = 0.6;
+const FULL_COVERAGE = 0.85;
+
+/** @returns {RulingGroup[]} In ascending order of position. */
+export function groupRulings(rulings, textHeight) {
+  return groupConsecutive(
+    sortBy(rulings, ({ position }) => position),
+    (ruling, group) => ruling.position - group[0].position < MAX_GROUP_SPREAD * textHeight,
+  ).map((group) => ({
+    position: getWeightedMedian(
+      group,
+      ({ position }) => position,
+      ({ start, end }) => end - start,
+    ),
+    rulings: group,
+  }));
+}
+
+/** The fraction of the interval from `start` to `end` along which one of `rulings` runs. */
+export function getCoverage(rulings, start, end) {
+  let coveredEnd = start;
+  const lengths = sortBy(rulings, (ruling) => ruling.start).map((ruling) => {
+    const length = Math.min(ruling.end, end) - Math.max(ruling.start, coveredEnd);
+    coveredEnd = Math.max(coveredEnd, ruling.end);
+    return Math.max(0, length);
+  });
+  return getSum(lengths) / (end - start);
+}
+
+/** The horizontal rulings between the middles of two boxes, in either order. */
+export function listRulingsBetween(first, second, page) {
+  const [top, bottom] = sortBy([first, second].map(getCenterY), Number);
+  return page.rulings.horizontal.filter(({ position }) => position > top && position < bottom);
+}
+
+/** Whether a ruling between two boxes runs along the whole width of `extent`. */
+export function hasFullRulingBetween(first, second, extent, page) {
+  const rulings = listRulingsBetween(first, second, page);
+  return getWidth(extent) > 0 && getCoverage(rulings, extent.left, extent.right) > FULL_COVERAGE;
+}

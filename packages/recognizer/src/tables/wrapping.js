@@ -1,0 +1,117 @@
+import { getHeight, getOverlapY, getWidth } from "../image/box.js";
+import { getFraction, getMean, getQuantile } from "../image/statistics.js";
+import { createRange, listPairs, sortBy } from "../layout/sequences.js";
+import { hasOpenEnding, isValue, startsInLowerCase } from "../layout/tokens.js";
+import { sharesColumn } from "./fragments.js";
+
+/**
+ * @typedef {object} TableLine
+ * @property {import("./fragments.js").Fragment[]} fragments
+ * @property {import("../pageContent.js").Box} box
+ */
+
+// Evidence that two consecutive lines belong to one row. They do if the sum is positive.
+const WEIGHTS = {
+  prior: -1,
+  overlappingLines: 10,
+  tighterThanRows: 2.5,
+  asWideAsRows: -2,
+  widerThanRows: -4,
+  lowerCaseStart: 2,
+  openEnding: 2,
+  wordWouldFit: -1.5,
+  missingLabel: 1.5,
+  hangingIndent: 1.25,
+  labelAboveValues: 4,
+  sectionLabel: -3,
+};
+
+/** The fragments that cannot wrap, so that a row has at most one of them in each column. */
+export function listValues(line, columns) {
+  return line.fragments.filter(({ column, text }) => columns[column].hasValues && isValue(text));
+}
+
+function hasValueConflict(upperLines, lowerLines, columns) {
+  const [upper, lower] = [upperLines, lowerLines].map((lines) =>
+    lines.flatMap((line) => listValues(line, columns)),
+  );
+  return upper.some((first) => lower.some((second) => sharesColumn(first, second)));
+}
+
+function getGap(upper, lower) {
+  return -getOverlapY(upper.box, lower.box) / Math.min(getHeight(upper.box), getHeight(lower.box));
+}
+
+/** The gap between rows, in text heights, from the lines that are in different rows for certain. */
+export function measureRowGap(lines, columns) {
+  const pairs = listPairs(lines);
+  const rowPairs = pairs.filter(([upper, lower]) => hasValueConflict([upper], [lower], columns));
+  const listGaps = (selected) => selected.map((pair) => getGap(...pair));
+  return rowPairs.length > 1
+    ? getQuantile(listGaps(rowPairs), 0.3)
+    : (getQuantile(listGaps(pairs), 0.8) ?? 0);
+}
+
+function scoreSpacing(gap, rowGap) {
+  if (gap < Math.min(-0.2, rowGap - 0.3)) return WEIGHTS.overlappingLines;
+  if (gap < rowGap - 0.25 && gap < 0.9) return WEIGHTS.tighterThanRows;
+  if (gap > rowGap + 0.35 || gap > 1.2) return WEIGHTS.widerThanRows;
+  return rowGap > 0.7 ? WEIGHTS.asWideAsRows : 0;
+}
+
+function scoreText(upper, lower, column) {
+  const isCapitalized = getFraction(column.phrases, ({ text }) => startsInLowerCase(text)) < 0.8;
+  const wordWouldFit =
+    getWidth(upper.box) + getWidth(lower.words[0].box) + getHeight(upper.box) <
+    getWidth(column.box);
+  return (
+    (startsInLowerCase(lower.text) && isCapitalized ? WEIGHTS.lowerCaseStart : 0) +
+    (hasOpenEnding(upper.text) ? WEIGHTS.openEnding : 0) +
+    (wordWouldFit ? WEIGHTS.wordWouldFit : 0) +
+    (upper.text.endsWith(":") && upper.column === 0 ? WEIGHTS.sectionLabel : 0)
+  );
+}
+
+function scoreLink(upper, lower, { columns, rowGap }) {
+  const stackedPairs = lower.fragments.flatMap((second) =>
+    upper.fragments.filter((first) => sharesColumn(first, second)).map((first) => [first, second]),
+  );
+  const [upperHasValues, lowerHasValues] = [upper, lower].map((line) =>
+    listValues(line, columns).some(({ column }) => column > 0),
+  );
+  const lacksLabel = lower.fragments[0].column > 0 && listValues(lower, columns).length === 0;
+  let score = WEIGHTS.prior + scoreSpacing(getGap(upper, lower), rowGap);
+  if (stackedPairs.length === 0) {
+    const followsLabel =
+      !upperHasValues && lowerHasValues && lower.fragments.every(({ text }) => isValue(text));
+    return score + (followsLabel ? WEIGHTS.labelAboveValues : 0);
+  }
+  score += getMean(
+    stackedPairs.map(([first, second]) => scoreText(first, second, columns[first.column])),
+  );
+  const [first, second] = stackedPairs[0];
+  const isIndented = second.box.left - first.box.left > 0.25 * getHeight(first.box);
+  if (lacksLabel) score += WEIGHTS.missingLabel;
+  else if (upperHasValues && !lowerHasValues && isIndented) score += WEIGHTS.hangingIndent;
+  return score;
+}
+
+/**
+ * Groups lines into rows, joining the pairs with the strongest evidence first.
+ *
+ * @param {TableLine[]} lines
+ * @param {{columns: import("./columns.js").Column[], rowGap: number}} table
+ * @returns {TableLine[][]}
+ */
+export function groupWrappedLines(lines, table) {
+  const scores = listPairs(lines).map(([upper, lower]) => scoreLink(upper, lower, table));
+  const rowByLine = lines.map((line) => [line]);
+  const linkIndexes = createRange(0, scores.length).filter((index) => scores[index] > 0);
+  for (const index of sortBy(linkIndexes, (linkIndex) => -scores[linkIndex])) {
+    const [upperRow, lowerRow] = rowByLine.slice(index, index + 2);
+    if (hasValueConflict(upperRow, lowerRow, table.columns)) continue;
+    upperRow.push(...lowerRow);
+    rowByLine.fill(upperRow, index + 1, index + 1 + lowerRow.length);
+  }
+  return [...new Set(rowByLine)];
+}
