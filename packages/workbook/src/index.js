@@ -11,4 +11,5 @@ export {
 } from "./corrections/corrections.js";
 export { applyPatch, createPatch } from "./corrections/patches.js";
 export { DEFAULT_FONT_SIZE, WORKBOOK_VERSION } from "./model.js";
+export { fitSheetToWidth } from "./sheets/dimensions.js";
 export { writeXlsx } from "./xlsx/writeXlsx.js";

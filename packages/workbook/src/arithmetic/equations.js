@@ -15,6 +15,9 @@ import { isWithinOneEdit } from "../text.js";
  * @property {string} [formula] The formula that `result` gets if `isExact`.
  */
 
+/** Rounding changes a product by no more than this share: 0.4 × 0.5 does not make 1. */
+const MAX_ROUNDING_SHARE = 0.05;
+
 /** Removes the binary rounding error of a sum, so that 0.1 + 0.2 is 0.3. Never returns -0. */
 export function roundToDecimals(value, decimalCount) {
   return Number(value.toFixed(decimalCount)) + 0;
@@ -37,7 +40,8 @@ export function createSumEquation(rule, result, operands, signs) {
 export function createProductEquation(result, operands) {
   const { decimalCount } = result;
   const product = operands[0].value * operands[1].value;
-  const isExact = Math.abs(product - result.value) < 0.999 * 10 ** -decimalCount;
+  const error = roundToDecimals(Math.abs(product - result.value), decimalCount + 4);
+  const isExact = error < 1 / 10 ** decimalCount && error <= MAX_ROUNDING_SHARE * Math.abs(product);
   const computed = roundToDecimals(product, decimalCount);
   return { rule: "product", result, operands, computed, decimalCount, isExact };
 }

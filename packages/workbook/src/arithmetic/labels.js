@@ -21,12 +21,17 @@ export const isCarryLabel = createLabelTest(...CARRY_KEYWORDS);
 /** A total after which a table can go on. */
 export const isSubtotalLabel = createLabelTest("sub[- ]?total[ei]?|zwischensumme|sous[- ]total");
 
-export const isTotalLabel = createLabelTest(
+const hasTotalKeyword = createLabelTest(
   "(?:sub)?tota(?:l|ls|le|les|li|is|ux)|tot|sum|overall|gross|(?:amount|balance) due|to pay",
   "[a-z]*summe|[a-z]*gesamt[a-z]*|zusammen|brutto|(?:netto|brutto|rechnungs|end)betrag|zu zahlen",
   "somme|ensemble|ttc|a payer|suma|somma|soma|a pagar|da pagare|base imponible|imponibile",
   ...CARRY_KEYWORDS,
 );
+
+/** A keyword in a parenthesized remark, as in "Phenols (as total C)", does not count. */
+export function isTotalLabel(text) {
+  return hasTotalKeyword(text.replace(/ \(.*\)/, ""));
+}
 
 export const isRoundedLabel = createLabelTest(
   "rounded|gerundet|arrondi|a?r?redond[a-z]+|arrotondato",

@@ -22,7 +22,8 @@ function createEquations(grid, factorColumns, resultColumn) {
   });
 }
 
-function showsRule(equations, hasQuantityLabel) {
+function showsRule(allEquations, hasQuantityLabel) {
+  const equations = allEquations.filter(({ result }) => result.value !== 0);
   const exactCount = countMatches(equations, ({ isExact }) => isExact);
   if (!hasQuantityLabel) {
     return (

@@ -1,5 +1,6 @@
 import { countMatches, sumValues } from "../arrays.js";
 import { countMatchingDigits } from "./equations.js";
+import { isCarryLabel } from "./labels.js";
 import { createSums, FIT_SCORES } from "./sumFit.js";
 import { isParsed } from "./terms.js";
 
@@ -45,10 +46,16 @@ function isProven({ line, addendLines, sums }, isLast) {
 }
 
 /** Returns true if the numbers do not refute a label which says that the line is a total. */
-function isCredible({ addendLines, sums }) {
-  const minScore = addendLines.length === 1 ? FIT_SCORES.misread : FIT_SCORES.plausible;
-  const fitCount = countMatches(sums, ({ fit }) => FIT_SCORES[fit] >= minScore);
-  return fitCount > sums.length / 2 || (fitCount === sums.length / 2 && addendLines.length > 2);
+function isCredible({ line, addendLines, sums }, totals) {
+  const countFits = (minFit) =>
+    countMatches(sums, ({ fit }) => FIT_SCORES[fit] >= FIT_SCORES[minFit]);
+  if (addendLines.length > 2) return countFits("plausible") >= sums.length / 2;
+  if (addendLines.length === 2) return countFits("plausible") > sums.length / 2;
+  // A total can repeat one item or another total. "Total nitrogen" above "Total phosphorus" is neither.
+  const [addendLine] = addendLines;
+  const repeatsTotal = totals.at(-1)?.line === addendLine;
+  if (addendLine.hasTotalLabel && !repeatsTotal) return false;
+  return countFits(line.labels.some(isCarryLabel) ? "misread" : "exact") > sums.length / 2;
 }
 
 /** Orders candidates by fit. Among exact ones, the longer run also covers leading zeros. */
@@ -132,7 +139,9 @@ export function findTotals(lines, rule, { trustsLabels }) {
         return { line, addendLines, sums: createSums(rule, line, addendLines) };
       })
       .filter(({ sums }) => sums.length > 0)
-      .filter((candidate) => isProven(candidate, isLast) || (isTrusted && isCredible(candidate)))
+      .filter(
+        (candidate) => isProven(candidate, isLast) || (isTrusted && isCredible(candidate, totals)),
+      )
       .sort(compareTotals);
 
     // A run of rows starts after a heading or at a total. A run of columns can start anywhere.

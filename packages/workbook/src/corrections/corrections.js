@@ -14,23 +14,16 @@ import { parseEnteredValue } from "./enteredValues.js";
 
 /** @typedef {import("../model.js").Workbook} Workbook */
 /** @typedef {import("../model.js").CellPosition} CellPosition */
+/** @typedef {import("../model.js").Notation} Notation */
 
 /** The longest text that `correctCell` accepts. It fits the largest cell that XLSX can show. */
 export const MAX_CELL_TEXT_LENGTH = 2000;
-
-function findArea(sheet, { row, column }) {
-  const merge = sheet.merges.find((area) => area.row === row && area.column === column);
-  return merge ?? { row, column, rowSpan: 1, columnSpan: 1 };
-}
 
 /** Returns `workbook` with `editedSheet`, after checking its arithmetic and fitting its new texts. */
 function replaceSheet(workbook, sheetIndex, editedSheet) {
   const checkedSheet = checkArithmetic(editedSheet);
   const updates = listCellUpdates(workbook.sheets[sheetIndex], checkedSheet);
-  const sheet = fitDimensions(
-    checkedSheet,
-    updates.map((update) => findArea(checkedSheet, update)),
-  );
+  const sheet = fitDimensions(checkedSheet, updates);
   return { ...workbook, sheets: workbook.sheets.toSpliced(sheetIndex, 1, sheet) };
 }
 
@@ -102,7 +95,7 @@ function findAmbiguity({ flags = [] }) {
 
 /**
  * @param {import("../model.js").Cell} cell
- * @returns {Array<{text: string, notation: Partial<import("../model.js").Notation>}>} What an
+ * @returns {Array<{text: string, value: number, notation: Partial<Notation>}>} What an
  *   ambiguous cell can mean, each in unambiguous form. Empty for any other cell.
  */
 export function listInterpretations(cell) {
@@ -111,7 +104,7 @@ export function listInterpretations(cell) {
     const key = NOTATION_KEYS[reading.kind];
     const text =
       reading.kind === "date" ? formatValue(reading.value, "d mmmm yyyy") : String(reading.value);
-    return { text, notation: { [key]: reading[key] } };
+    return { text, value: reading.value, notation: { [key]: reading[key] } };
   });
 }
 
@@ -121,7 +114,7 @@ export function listInterpretations(cell) {
  *
  * @param {Workbook} workbook
  * @param {CellPosition} position
- * @param {Partial<import("../model.js").Notation>} notation From `listInterpretations`.
+ * @param {Partial<Notation>} notation From `listInterpretations`.
  * @returns {Workbook}
  */
 export function resolveAmbiguity(workbook, position, notation) {

@@ -19,6 +19,9 @@ const VERTICAL_PADDING = 3.5;
 const LINE_HEIGHT_FACTOR = 1.3;
 /** A wrapped cell widens its column to stay near this line count, well within MAX_ROW_HEIGHT. */
 const MAX_LINE_COUNT = 20;
+/** A wrapped cell is this many digits wide for each of its lines, up to MAX_BLOCK_WIDTH. */
+const MIN_WIDTH_PER_LINE = 6;
+const MAX_BLOCK_WIDTH = 28;
 
 /** Enlarges `sizes[start]` to `sizes[start + count - 1]` equally, until they add up to `total`. */
 function growSpan(sizes, start, count, total, maxSize) {
@@ -29,11 +32,15 @@ function growSpan(sizes, start, count, total, maxSize) {
   }
 }
 
-function measureMinWidth(text, style) {
+function measureMinWidth(text, style, maxLineCount) {
   const width = measureText(text, style);
   if (!style.wrap) return width;
   const wordWidths = text.split(" ").map((word) => measureText(word, style));
-  return Math.max(width / MAX_LINE_COUNT, Math.min(MAX_UNWRAPPED_WIDTH, Math.max(...wordWidths)));
+  const blockWidth = Math.min(width, Math.sqrt(width * MIN_WIDTH_PER_LINE));
+  return Math.max(
+    width / maxLineCount,
+    Math.min(MAX_BLOCK_WIDTH, Math.max(blockWidth, ...wordWidths)),
+  );
 }
 
 /** Returns true if `text` is too long for one line of a cell. */
@@ -41,34 +48,83 @@ export function needsWrapping(text, style) {
   return measureText(text, style) > MAX_UNWRAPPED_WIDTH;
 }
 
-/**
- * Returns `sheet` with its columns and rows enlarged so that no cell of `areas` is clipped.
- *
- * @param {import("../model.js").Sheet} sheet
- * @param {import("../model.js").Merge[]} areas The position and the spans of each cell.
- */
-export function fitDimensions(sheet, areas) {
-  const columnWidths = [...sheet.columnWidths];
-  const rowHeights = [...sheet.rowHeights];
-  const contents = areas
-    .map((area) => {
-      const cell = sheet.rows[area.row][area.column];
+/** Returns the area, text and style of each cell with text. Merged cells are last. */
+function listContents(sheet, positions) {
+  const mergeByCell = new Map(
+    sheet.merges.map((merge) => [sheet.rows[merge.row][merge.column], merge]),
+  );
+  return positions
+    .map(({ row, column }) => {
+      const cell = sheet.rows[row][column];
+      const area = mergeByCell.get(cell) ?? { row, column, rowSpan: 1, columnSpan: 1 };
       return { area, text: getCellText(cell), style: getCellStyle(sheet, cell) };
     })
     .filter(({ text }) => text !== "")
     .sort((first, second) => first.area.columnSpan - second.area.columnSpan);
+}
 
+function fitColumnWidths(minWidths, contents, maxLineCount) {
+  const columnWidths = [...minWidths];
   for (const { area, text, style } of contents) {
-    const width = measureMinWidth(text, style) * WIDTH_SAFETY_FACTOR + HORIZONTAL_PADDING;
+    const width =
+      measureMinWidth(text, style, maxLineCount) * WIDTH_SAFETY_FACTOR + HORIZONTAL_PADDING;
     growSpan(columnWidths, area.column, area.columnSpan, width, MAX_COLUMN_WIDTH);
   }
+  return columnWidths;
+}
+
+function fitRowHeights(minHeights, columnWidths, contents, maxHeight) {
+  const rowHeights = [...minHeights];
   for (const { area, text, style } of contents) {
     const width = sumValues(columnWidths.slice(area.column, area.column + area.columnSpan));
     const textWidth = (width - HORIZONTAL_PADDING) / WIDTH_SAFETY_FACTOR;
     const lineCount = style.wrap ? countLines(text, style, textWidth) : 1;
     const lineHeight = (style.fontSize ?? DEFAULT_FONT_SIZE) * LINE_HEIGHT_FACTOR;
-    const height = lineCount * lineHeight + VERTICAL_PADDING;
-    growSpan(rowHeights, area.row, area.rowSpan, height, MAX_ROW_HEIGHT);
+    growSpan(
+      rowHeights,
+      area.row,
+      area.rowSpan,
+      lineCount * lineHeight + VERTICAL_PADDING,
+      maxHeight,
+    );
   }
+  return rowHeights;
+}
+
+/**
+ * Returns `sheet` with its columns and rows enlarged so that no cell at `positions` is clipped.
+ *
+ * @param {import("../model.js").Sheet} sheet
+ * @param {Array<{row: number, column: number}>} positions
+ */
+export function fitDimensions(sheet, positions) {
+  const contents = listContents(sheet, positions);
+  const columnWidths = fitColumnWidths(sheet.columnWidths, contents, MAX_LINE_COUNT);
+  const rowHeights = fitRowHeights(sheet.rowHeights, columnWidths, contents, MAX_ROW_HEIGHT);
   return { ...sheet, columnWidths, rowHeights };
+}
+
+/**
+ * Lays a sheet out for a narrow screen: its columns shrink towards a total of `width` digit widths,
+ * as far as their text allows, and wrapped text takes more lines. The result is for display only.
+ *
+ * @param {import("../model.js").Sheet} sheet
+ * @param {number} width
+ * @returns {import("../model.js").Sheet}
+ */
+export function fitSheetToWidth(sheet, width) {
+  const positions = sheet.rows.flatMap((cells, row) => cells.map((_, column) => ({ row, column })));
+  const contents = listContents(sheet, positions);
+  const minWidths = fitColumnWidths(
+    sheet.columnWidths.map(() => MIN_COLUMN_WIDTH),
+    contents,
+    Infinity,
+  );
+  const scale = Math.max(1, width / sumValues(minWidths));
+  const columnWidths = minWidths.map((minWidth) => minWidth * scale);
+  return {
+    ...sheet,
+    columnWidths,
+    rowHeights: fitRowHeights(sheet.rowHeights, columnWidths, contents, Infinity),
+  };
 }

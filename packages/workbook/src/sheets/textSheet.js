@@ -18,7 +18,7 @@ const PAGE_MARKER_STYLE = { bold: true, color: "#595959", fill: "#ededed" };
 const TABLE_MARKER_STYLE = { color: "#595959" };
 
 function createFullWidthRow(cell) {
-  return { cells: [{ ...cell, style: { ...cell.style, wrap: true } }], isFullWidth: true };
+  return { cells: [cell], isFullWidth: true };
 }
 
 function createParagraphRows({ type, cells: [cell] }) {
@@ -79,7 +79,7 @@ export function createTextSheet(pages, pageContexts, sheetNameByTable) {
     cells.map((cell, column) => ({
       ...cell,
       // A number would otherwise move to the right edge of its cell, away from its label.
-      style: { ...cell.style, align: cell.style.align ?? "left" },
+      style: { ...cell.style, align: cell.style.align ?? "left", wrap: true },
       row,
       column,
       rowSpan: 1,

@@ -10,10 +10,16 @@ import { isAmbiguous, listReadings } from "./readings.js";
 
 /** A notation needs this many times the votes of the other. It outvotes a misread separator. */
 const MIN_VOTE_RATIO = 3;
-/** Fewer distinct keywords can be names or loan words. */
-const MIN_KEYWORD_COUNT = 2;
+/** A smaller lead of foreign keywords can come from names, such as "Los Angeles". */
+const MIN_KEYWORD_LEAD = 2;
 
-const ENGLISH_KEYWORDS = new Set("the and of for with from by to is are year amount".split(" "));
+/** Common words of prose and of table headers that the other languages do not share. */
+const ENGLISH_KEYWORDS = new Set(
+  (
+    "the and of for with from by to is are year month day amount number price cost value " +
+    "quantity qty sales income revenue country city other"
+  ).split(" "),
+);
 /** German, French, Spanish, Italian and Portuguese, which all put the day first. */
 const CONTINENTAL_KEYWORDS = new Set(
   (
@@ -81,10 +87,6 @@ function listEmbeddedReadings(text) {
   return tokens.filter((token) => !/^\d{1,2}\.\d{1,2}$|^\d,\d$/.test(token)).map(listReadings);
 }
 
-function hasKeywords(words, keywords) {
-  return countMatches([...keywords], (keyword) => words.has(keyword)) >= MIN_KEYWORD_COUNT;
-}
-
 /**
  * @typedef {object} PageContext
  * @property {NotationEvidence} evidence
@@ -104,9 +106,10 @@ export function createPageContext(texts) {
     }),
   );
   const pageText = texts.join(" ");
-  const words = new Set(listWords(pageText));
-  const hasEnglishWords = hasKeywords(words, ENGLISH_KEYWORDS);
-  const isContinental = !hasEnglishWords && hasKeywords(words, CONTINENTAL_KEYWORDS);
+  const words = [...new Set(listWords(pageText))];
+  const englishCount = countMatches(words, (word) => ENGLISH_KEYWORDS.has(word));
+  const continentalCount = countMatches(words, (word) => CONTINENTAL_KEYWORDS.has(word));
+  const isContinental = continentalCount >= englishCount + MIN_KEYWORD_LEAD;
   const hasDollars = pageText.includes("$");
   const isDayFirst =
     isContinental || decimalSeparator === "," || (/[£€₹]/.test(pageText) && !hasDollars);
@@ -116,6 +119,6 @@ export function createPageContext(texts) {
       decimalSeparator: isContinental ? "," : ".",
       dateOrder: hasDollars ? "MDY" : "DMY",
     },
-    isEnglish: hasEnglishWords || (!isContinental && /[$£₹]/.test(pageText)),
+    isEnglish: englishCount > continentalCount || (!isContinental && /[$£₹]/.test(pageText)),
   };
 }

@@ -22,7 +22,7 @@ function createIrregularityTest(entries) {
   const hasValues = isRegular(digitEntries, ({ reading }) => reading);
   const hasCents = isRegular(digitEntries, ({ reading }) => reading?.decimalCount === 2);
   return ({ text, reading }) => {
-    if (reading) return hasCents && reading.decimalCount === 0 && /\d{3}/.test(text);
+    if (reading) return hasCents && reading.decimalCount === 0 && /^\D*\d{3,}\D*$/.test(text);
     return hasValues && /\d/.test(text) && (MALFORMED_VALUE.test(text) || hasDateShape(text));
   };
 }

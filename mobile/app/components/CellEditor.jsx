@@ -1,0 +1,110 @@
+import {
+  correctCell,
+  getCellText,
+  listInterpretations,
+  MAX_CELL_TEXT_LENGTH,
+  resolveAmbiguity,
+} from "@quadrille/workbook";
+import { useMutation } from "@tanstack/react-query";
+import { useState } from "react";
+import { useWindowDimensions } from "react-native";
+import useDiscardGuard from "../hooks/useDiscardGuard";
+import ButtonRow from "./ButtonRow";
+import styles from "./CellEditor.styles";
+import CellNotes from "./CellNotes";
+import ScreenBody from "./ScreenBody";
+import ScreenFooter from "./ScreenFooter";
+import SourceRegion from "./SourceRegion";
+import TextField from "./TextField";
+
+/** The photo's share of the window's height. While typing, it must fit above the keyboard. */
+const SOURCE_HEIGHT_SHARES = { reading: 0.26, typing: 0.13 };
+/** A longer text does not fit one line of the field. */
+const MAX_SINGLE_LINE_LENGTH = 30;
+const SAVE_ERROR = "Could not save. Free up some space on this phone and try again.";
+
+/**
+ * Edits the cell at `position`. `onSave` receives the correction, a function from workbook to
+ * workbook, and rejects if it is not stored. Without `onNext` there is no Next button.
+ */
+export default function CellEditor({ cell, position, pages, onSave, onNext }) {
+  const { height: windowHeight } = useWindowDimensions();
+  const [initialText] = useState(getCellText(cell));
+  const [text, setText] = useState(initialText);
+  const [selectedValue, setSelectedValue] = useState(cell.v);
+  const [isTyping, setIsTyping] = useState(false);
+  const isEdited = text !== initialText;
+  const confirmDiscard = useDiscardGuard(isEdited);
+  const interpretations = listInterpretations(cell);
+  const page = pages[cell.source?.pageIndex];
+
+  function applyCorrection(workbook) {
+    const interpretation = interpretations.find(({ value }) => value === selectedValue);
+    const resolved = interpretation
+      ? resolveAmbiguity(workbook, position, interpretation.notation)
+      : workbook;
+    return correctCell(resolved, position, text);
+  }
+  const save = useMutation({ mutationFn: () => onSave(applyCorrection), gcTime: 0 });
+
+  async function skipCell() {
+    if (await confirmDiscard()) onNext();
+  }
+
+  const nextButton = {
+    label: "Next",
+    variant: "secondary",
+    disabled: save.isPending,
+    onPress: skipCell,
+  };
+  const saveButton = {
+    label: isEdited || selectedValue !== cell.v ? "Save" : "Looks right",
+    icon: "checkmark",
+    isBusy: save.isPending,
+    onPress: save.mutate,
+  };
+
+  return (
+    <>
+      <ScreenBody contentStyle={styles.content}>
+        {page && (
+          <SourceRegion
+            page={page}
+            corners={cell.source.corners}
+            height={Math.round(
+              windowHeight * SOURCE_HEIGHT_SHARES[isTyping ? "typing" : "reading"],
+            )}
+          />
+        )}
+        <TextField
+          label="Value"
+          value={text}
+          placeholder="Empty"
+          error={save.isError ? SAVE_ERROR : undefined}
+          maxLength={MAX_CELL_TEXT_LENGTH}
+          multiline={initialText.length > MAX_SINGLE_LINE_LENGTH}
+          // A number pad lacks the signs and separators of amounts and dates.
+          keyboardType={typeof cell.v === "number" ? "numbers-and-punctuation" : "default"}
+          autoCapitalize="none"
+          autoCorrect={false}
+          returnKeyType="done"
+          submitBehavior="blurAndSubmit"
+          onChangeText={setText}
+          onFocus={() => setIsTyping(true)}
+          onBlur={() => setIsTyping(false)}
+          onSubmitEditing={() => isEdited && !save.isPending && save.mutate()}
+          style={initialText.length > MAX_SINGLE_LINE_LENGTH ? styles.longValue : styles.shortValue}
+        />
+        <CellNotes
+          cell={cell}
+          interpretations={interpretations}
+          selectedValue={selectedValue}
+          onSelectValue={setSelectedValue}
+        />
+      </ScreenBody>
+      <ScreenFooter>
+        <ButtonRow buttons={onNext ? [nextButton, saveButton] : [saveButton]} />
+      </ScreenFooter>
+    </>
+  );
+}

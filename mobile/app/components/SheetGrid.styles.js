@@ -1,0 +1,7 @@
+import { StyleSheet } from "react-native";
+import { colors } from "../theme";
+
+export default StyleSheet.create({
+  cells: { backgroundColor: colors.paper },
+  pinned: { position: "absolute", top: 0, bottom: 0, left: 0, backgroundColor: colors.paperHeader },
+});

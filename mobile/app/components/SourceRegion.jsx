@@ -1,0 +1,53 @@
+import { PixelRatio, StyleSheet, View } from "react-native";
+import Svg, { Polygon } from "react-native-svg";
+import useLayoutSize from "../hooks/useLayoutSize";
+import { colors } from "../theme";
+import { getRotatedSize } from "../utils/pageSize";
+import { frameSourceRegion } from "../utils/sourceRegion";
+import PageImage from "./PageImage";
+import styles from "./SourceRegion.styles";
+
+function FramedPage({ page, corners, viewSize }) {
+  // One image pixel for each screen pixel: the page is decoded once, and each cell only moves it.
+  const pixelSize = getRotatedSize(page);
+  const width = pixelSize.width / PixelRatio.get();
+  const height = pixelSize.height / PixelRatio.get();
+  const { transform, outline } = frameSourceRegion(corners, { width, height }, viewSize);
+  const offset = { left: (viewSize.width - width) / 2, top: (viewSize.height - height) / 2 };
+  return (
+    <>
+      <PageImage
+        page={page}
+        width={width}
+        height={height}
+        style={[styles.page, offset, { transform }]}
+      />
+      <Svg width={viewSize.width} height={viewSize.height} style={StyleSheet.absoluteFill}>
+        <Polygon
+          testID="source-outline"
+          points={outline.join(" ")}
+          fill={colors.accentTint}
+          stroke={colors.accent}
+          strokeWidth={2.5}
+          strokeLinejoin="round"
+        />
+      </Svg>
+    </>
+  );
+}
+
+/** Shows the part of `page` around `corners`, upright, with that region outlined. */
+export default function SourceRegion({ page, corners, height }) {
+  const [viewSize, onLayout] = useLayoutSize();
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`This cell on page ${page.index + 1}`}
+      onLayout={onLayout}
+      style={[styles.frame, { height }]}
+    >
+      {viewSize && <FramedPage page={page} corners={corners} viewSize={viewSize} />}
+    </View>
+  );
+}

@@ -1,0 +1,92 @@
+import { DEFAULT_FONT_SIZE, fitSheetToWidth } from "@quadrille/workbook";
+import { TOUCH_TARGET_SIZE } from "../theme";
+
+/** The workbook's 11 pt text is drawn at 14 pt, before the system's text scale. */
+const BASE_SCALE = 14 / DEFAULT_FONT_SIZE;
+/** A digit of the system typeface at the workbook's font size, in workbook points. */
+const DIGIT_WIDTH = 6.5;
+const HEADER_HEIGHT = 20;
+const ROW_NUMBER_PADDING = 9;
+/** A larger table keeps its own widths, because fitting it to the screen measures every cell. */
+const MAX_FITTED_CELL_COUNT = 1500;
+
+/** Returns the start of each size, followed by their total. */
+function accumulateOffsets(sizes, scale) {
+  const offsets = [0];
+  for (const size of sizes) {
+    offsets.push(offsets.at(-1) + Math.max(TOUCH_TARGET_SIZE, Math.floor(size * scale)));
+  }
+  return offsets;
+}
+
+/**
+ * Returns the geometry of a sheet's grid, in points. `scale` converts workbook points to them.
+ * The offsets exclude the row numbers and the column letters.
+ */
+export function createSheetLayout(sheet, viewportWidth, fontScale) {
+  const scale = BASE_SCALE * fontScale;
+  const digitWidth = DIGIT_WIDTH * scale;
+  const rowNumberLength = Math.max(2, String(sheet.rows.length).length);
+  const rowNumberWidth = Math.ceil(rowNumberLength * digitWidth + ROW_NUMBER_PADDING * scale);
+  const isFitted =
+    sheet.kind === "text" || sheet.rows.length * sheet.columnWidths.length <= MAX_FITTED_CELL_COUNT;
+  const { columnWidths, rowHeights } = isFitted
+    ? fitSheetToWidth(sheet, (viewportWidth - rowNumberWidth) / digitWidth)
+    : sheet;
+  return {
+    scale,
+    rowNumberWidth,
+    headerHeight: Math.ceil(HEADER_HEIGHT * scale),
+    columnOffsets: accumulateOffsets(columnWidths, digitWidth),
+    rowOffsets: accumulateOffsets(rowHeights, scale),
+  };
+}
+
+/** Returns the index of the row or column that contains `offset`, clamped to the sheet. */
+function findIndex(offsets, offset) {
+  let low = 0;
+  let high = offsets.length - 2;
+  while (low < high) {
+    const middle = Math.ceil((low + high) / 2);
+    if (offsets[middle] <= offset) low = middle;
+    else high = middle - 1;
+  }
+  return low;
+}
+
+/** Returns the indexes of the rows or columns that overlap the span from `start` to `end`. */
+export function listIndexesBetween(offsets, { start, end }) {
+  const first = findIndex(offsets, start);
+  return Array.from({ length: findIndex(offsets, end) - first + 1 }, (_, index) => first + index);
+}
+
+function overlapsIndexes(start, span, indexes) {
+  return start <= indexes.at(-1) && start + span > indexes[0];
+}
+
+/** Returns the areas of the cells in `rows` and `columns`, in reading order. A merge is one area. */
+export function listAreas(sheet, rows, columns) {
+  const merges = sheet.merges.filter((merge) => overlapsIndexes(merge.row, merge.rowSpan, rows));
+  const areas = rows.flatMap((row) => {
+    const rowMerges = merges.filter((merge) => overlapsIndexes(merge.row, merge.rowSpan, [row]));
+    return columns.map(
+      (column) =>
+        rowMerges.find((merge) => overlapsIndexes(merge.column, merge.columnSpan, [column])) ?? {
+          row,
+          column,
+          rowSpan: 1,
+          columnSpan: 1,
+        },
+    );
+  });
+  return [...new Set(areas)];
+}
+
+export function getAreaFrame({ columnOffsets, rowOffsets }, { row, column, rowSpan, columnSpan }) {
+  return {
+    left: columnOffsets[column],
+    top: rowOffsets[row],
+    width: columnOffsets[column + columnSpan] - columnOffsets[column],
+    height: rowOffsets[row + rowSpan] - rowOffsets[row],
+  };
+}
