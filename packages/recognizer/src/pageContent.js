@@ -10,6 +10,8 @@
  * @property {number} textHeight Median height of the word boxes. Thresholds are multiples of it.
  * @property {Word[]} words
  * @property {{horizontal: Ruling[], vertical: Ruling[]}} rulings
+ * @property {Box[]} drawings Ink and solid shapes that are neither text nor rulings.
+ * @property {(x: number, y: number) => [number, number, number]} getColor The photo's RGB at a point.
  * @property {(box: Box, scale?: number) => Raster} cropColor Renders part of the rectified photo, with
  *   3 channels and its original lighting.
  * @property {(x: number, y: number) => [number, number]} mapToSource Converts a point to fractions

@@ -1,5 +1,8 @@
+import { findShapes } from "./figures/shapes.js";
+import { addFontWeights } from "./formatting/fontWeight.js";
 import { getHeight } from "./image/box.js";
 import { decodeImage } from "./image/codec.js";
+import { getColorPixel } from "./image/raster.js";
 import { getMedian } from "./image/statistics.js";
 import { createBoxView, scaleView, warpRaster } from "./image/warp.js";
 import { rectifyPage } from "./rectification/index.js";
@@ -18,14 +21,16 @@ export async function readPageContent(jpegBytes, ocr) {
   const photo = await decodeImage(jpegBytes);
   const page = await rectifyPage(photo, ocr);
   const extraction = extractRulings(page);
-  const { words } = await readWords(page, extraction, ocr);
+  const { words, drawings } = await readWords(page, extraction, ocr);
   const { width, height, mapPoint } = page.view;
   return {
     width,
     height,
     gray: page.gray,
     textHeight: getMedian(words.map(({ box }) => getHeight(box))) ?? page.textHeight,
-    words,
+    words: addFontWeights(words, page.gray),
+    drawings: [...drawings.map(({ box }) => box), ...findShapes(page, extraction.rulings)],
+    getColor: (x, y) => getColorPixel(photo, ...mapPoint(x, y)),
     rulings: extraction.rulings,
     cropColor: (box, scale = 1) =>
       warpRaster(photo, scaleView(createBoxView(box, mapPoint), scale)),

@@ -7,11 +7,21 @@ export function createRaster(width, height, channels = 1) {
   return { data: new Uint8Array(width * height * channels), width, height, channels };
 }
 
-/** The value of a 1-channel raster at a point, or at the nearest pixel for a point outside it. */
-export function getPixel({ data, width, height }, x, y) {
+function getPixelIndex({ width, height }, x, y) {
   const column = Math.min(width - 1, Math.max(0, Math.floor(x)));
   const row = Math.min(height - 1, Math.max(0, Math.floor(y)));
-  return data[row * width + column];
+  return row * width + column;
+}
+
+/** The value of a 1-channel raster at a point, or at the nearest pixel for a point outside it. */
+export function getPixel(raster, x, y) {
+  return raster.data[getPixelIndex(raster, x, y)];
+}
+
+/** As `getPixel`, for a 3-channel raster. */
+export function getColorPixel(raster, x, y) {
+  const index = 3 * getPixelIndex(raster, x, y);
+  return [raster.data[index], raster.data[index + 1], raster.data[index + 2]];
 }
 
 /** BT.601 luma, from 0 to 255. */
@@ -52,6 +62,14 @@ export function cropRaster({ data, width }, { left, top, right, bottom }) {
     crop.data.set(data.subarray(y * width + left, y * width + right), (y - top) * crop.width);
   }
   return crop;
+}
+
+/** Sets the pixels of a 1-channel raster that `box` touches. */
+export function fillBox(raster, box, value) {
+  const { left, top, right, bottom } = clipBox(box, raster);
+  for (let y = top; y < bottom; y++) {
+    raster.data.fill(value, y * raster.width + left, y * raster.width + right);
+  }
 }
 
 /** Overwrites part of the 1-channel `target`, which must contain `patch` at that offset. */

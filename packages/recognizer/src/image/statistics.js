@@ -62,3 +62,14 @@ export function findRanges(values, predicate) {
   }
   return ranges;
 }
+
+/** A Map from each key to its items, in their order. */
+export function groupBy(items, getKey) {
+  const groups = new Map();
+  for (const item of items) {
+    const key = getKey(item);
+    if (groups.has(key)) groups.get(key).push(item);
+    else groups.set(key, [item]);
+  }
+  return groups;
+}

@@ -1,4 +1,5 @@
 import { createRaster, WHITE } from "./raster.js";
+import { clamp } from "./statistics.js";
 
 // The mapping is evaluated at the corners of tiles of this size and interpolated inside them.
 const TILE_SIZE = 16;
@@ -107,6 +108,28 @@ export function scaleView({ width, height, mapPoint }, viewScale, sourceScale = 
       const [sourceX, sourceY] = mapPoint(x / viewScale, y / viewScale);
       return [sourceX * sourceScale, sourceY * sourceScale];
     },
+  };
+}
+
+/** Replaces a costly mapping by interpolation in a table of its values. */
+export function tabulateView({ width, height, mapPoint }) {
+  const step = 2 * TILE_SIZE;
+  const [columnCount, rowCount] = [width, height].map((size) => Math.ceil(size / step) + 1);
+  const nodes = Array.from({ length: columnCount * rowCount }, (_, index) =>
+    mapPoint((index % columnCount) * step + 0.5, Math.floor(index / columnCount) * step + 0.5),
+  );
+  function interpolate(gridX, gridY, axis) {
+    const column = clamp(Math.floor(gridX), 0, columnCount - 2);
+    const row = clamp(Math.floor(gridY), 0, rowCount - 2);
+    const getInRow = (index) =>
+      nodes[index][axis] + (gridX - column) * (nodes[index + 1][axis] - nodes[index][axis]);
+    const upper = getInRow(row * columnCount + column);
+    return upper + (gridY - row) * (getInRow((row + 1) * columnCount + column) - upper);
+  }
+  return {
+    width,
+    height,
+    mapPoint: (x, y) => [0, 1].map((axis) => interpolate((x - 0.5) / step, (y - 0.5) / step, axis)),
   };
 }
 

@@ -2,7 +2,7 @@ import { getBoundingBox, getCenter, getCorners, scaleBox, expandBox } from "../i
 import { convertToLuma } from "../image/raster.js";
 import { getAxisLayout } from "../image/ridges.js";
 import { getQuantile } from "../image/statistics.js";
-import { createBoxView, scaleView, warpRaster } from "../image/warp.js";
+import { createBoxView, scaleView, tabulateView, warpRaster } from "../image/warp.js";
 import { getLoss, refitField, ZERO_FIELD } from "./displacementField.js";
 import {
   findColumnGuides,
@@ -82,7 +82,7 @@ export function dewarpView(planarView, { preview, previewScale }, textMap, isOnP
     .flatMap(({ box, textHeight }) => getCorners(expandBox(box, textHeight)))
     .map(([x, y]) => [x + getShiftX(y, x), y + getShiftY(x, y)]);
   const extent = scaleBox(getBoundingBox([...frameCorners, ...textCorners]), 1 / previewScale);
-  return createBoxView(extent, (flatX, flatY) => {
+  const flatView = createBoxView(extent, (flatX, flatY) => {
     // The fields map the planar view to the flat page; fixed-point iteration inverts them.
     let x = flatX * previewScale;
     let y = flatY * previewScale;
@@ -92,4 +92,5 @@ export function dewarpView(planarView, { preview, previewScale }, textMap, isOnP
     }
     return planarView.mapPoint(x / previewScale, y / previewScale);
   });
+  return tabulateView(flatView);
 }

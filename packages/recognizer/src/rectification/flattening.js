@@ -1,9 +1,10 @@
-import { expandBox, getWidth } from "../image/box.js";
+import { expandBox, getWidth, scaleBox } from "../image/box.js";
 import { dilateRaster, erodeRaster } from "../image/morphology.js";
 import {
   clipBox,
   createRaster,
   cropRaster,
+  fillBox,
   halveRaster,
   invertRaster,
   pasteRaster,
@@ -12,6 +13,8 @@ import {
 import { getSum } from "../image/statistics.js";
 import { findDarkFills, findLightText } from "./darkFills.js";
 
+/** Page pixels per pixel of the background. */
+export const BACKGROUND_STEP = 2;
 // Dark shapes that are thicker than this many text heights are fills or shadows, not ink.
 const MAX_STROKE_WIDTH = 0.75;
 // Text of this many times the page's text height can have thicker strokes than that.
@@ -51,13 +54,6 @@ function flattenPatch(patch, textHeight, inkLevel) {
   return divideByBackground(patch, estimateBackground(patch, textHeight), inkLevel);
 }
 
-function eraseBox(gray, box) {
-  const { left, top, right, bottom } = clipBox(box, gray);
-  for (let y = top; y < bottom; y++) {
-    gray.data.fill(WHITE, y * gray.width + left, y * gray.width + right);
-  }
-}
-
 /** Whether most text is lighter than its background, as in a screenshot in dark mode. */
 function isDarkPage(luma, regions) {
   const getLength = (items) => getSum(items.map(({ box }) => getWidth(box)));
@@ -69,8 +65,7 @@ function isDarkPage(luma, regions) {
  *
  * @param {import("../pageContent.js").Raster} pageLuma
  * @param {import("./textRegions.js").TextRegion[]} regions
- * @returns `gray` as in PageContent; `background`, the page without ink at half size; and
- *   `darkFills`, the boxes in which the polarity is the opposite of the page's.
+ * @returns `gray` as in PageContent, and `background`, the page without ink at half size.
  */
 export function flattenPage(pageLuma, regions, textHeight) {
   const luma = isDarkPage(pageLuma, regions) ? invertRaster(pageLuma) : pageLuma;
@@ -84,11 +79,14 @@ export function flattenPage(pageLuma, regions, textHeight) {
   }
 
   const darkFills = findDarkFills(luma, regions);
-  for (const { box } of darkFills) eraseBox(gray, expandBox(box, FILL_EDGE_WIDTH));
+  for (const { box, fillLevel } of darkFills) {
+    fillBox(gray, expandBox(box, FILL_EDGE_WIDTH), WHITE);
+    fillBox(background, scaleBox(box, 1 / BACKGROUND_STEP), fillLevel);
+  }
   for (const fill of darkFills) {
     const box = clipBox(expandBox(fill.box, -1), luma);
     const patch = invertRaster(cropRaster(luma, box));
     pasteRaster(gray, flattenPatch(patch, fill.textHeight, WHITE - 1.1 * fill.textLevel), box);
   }
-  return { gray, background, darkFills: darkFills.map(({ box }) => box) };
+  return { gray, background };
 }

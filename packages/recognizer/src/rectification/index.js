@@ -20,7 +20,6 @@ import { findTextRegions, fitRegionToStrokes, getDominantTextHeight } from "./te
  * @property {import("../image/warp.js").View} view Maps the rectified page to the photo.
  * @property {Raster} gray As in PageContent.
  * @property {Raster} background The luma without ink, at half size.
- * @property {import("../pageContent.js").Box[]} darkFills
  * @property {import("./textRegions.js").TextRegion[]} regions
  * @property {number} coreScale Pixels of the regions' cores per pixel of the page.
  * @property {number} textHeight The detector's estimate.

@@ -1,9 +1,8 @@
 import { createRaster, WHITE } from "../image/raster.js";
 import { getAxisLayout, orientPoint, STRIP_WIDTH, traceRidges } from "../image/ridges.js";
 import { getMedian, getQuantile } from "../image/statistics.js";
+import { BACKGROUND_STEP } from "../rectification/flattening.js";
 
-// Page pixels per pixel of the background.
-const SCALE = 2;
 // In gray levels. Lower values find paler fills, and the edges of JPEG blocks.
 const MIN_STEP = 5;
 // In text heights.
@@ -44,16 +43,16 @@ export function findFillEdges({ background, textHeight, isOnPaper }, axis) {
   const ridges = traceRidges(renderSteps(background, axis), axis, {
     minContrast: MIN_STEP,
     maxThickness: 3,
-    maxGap: (MAX_GAP * textHeight) / SCALE,
-    minLength: (MIN_LENGTH[axis] * textHeight) / SCALE,
+    maxGap: (MAX_GAP * textHeight) / BACKGROUND_STEP,
+    minLength: (MIN_LENGTH[axis] * textHeight) / BACKGROUND_STEP,
   });
   return ridges.flatMap((ridge) => {
-    const positions = ridge.map(({ across }) => SCALE * across);
+    const positions = ridge.map(({ across }) => BACKGROUND_STEP * across);
     const position = getMedian(positions);
-    const start = SCALE * (ridge[0].along - STRIP_WIDTH / 2);
-    const end = SCALE * (ridge.at(-1).along + STRIP_WIDTH / 2);
+    const start = BACKGROUND_STEP * (ridge[0].along - STRIP_WIDTH / 2);
+    const end = BACKGROUND_STEP * (ridge.at(-1).along + STRIP_WIDTH / 2);
     const isStraight = getQuantile(positions, 0.9) - getQuantile(positions, 0.1) <= MAX_SPREAD;
-    const isContinuous = SCALE * STRIP_WIDTH * ridge.length >= 0.75 * (end - start);
+    const isContinuous = BACKGROUND_STEP * STRIP_WIDTH * ridge.length >= 0.75 * (end - start);
     const hasPaperOnBothSides = [-textHeight / 2, textHeight / 2].every((offset) =>
       isOnPaper(...orientPoint(axis, (start + end) / 2, position + offset)),
     );

@@ -69,6 +69,13 @@ export function getRulingBox({ position, start, end, thickness }, axis) {
   return { left, top, right, bottom };
 }
 
+/** The boxes of a page's horizontal and vertical rulings that satisfy `predicate`. */
+export function getRulingBoxes(rulings, predicate = () => true) {
+  return Object.entries(rulings).flatMap(([axis, items]) =>
+    items.filter(predicate).map((ruling) => getRulingBox(ruling, axis)),
+  );
+}
+
 /** @returns {import("../pageContent.js").Ruling} */
 export function convertToRuling(line, kind) {
   const { start, path, thickness = 1 } = line;

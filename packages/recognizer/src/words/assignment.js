@@ -9,9 +9,9 @@ import {
 } from "../image/box.js";
 import { createBoxIndex } from "../image/boxIndex.js";
 import { paintComponent } from "../image/components.js";
-import { findMaximum } from "../image/statistics.js";
+import { findMaximum, groupBy } from "../image/statistics.js";
 import { getCenterlineY } from "../rectification/textRegions.js";
-import { createGroup, cutComponent, groupBy } from "./inkGroups.js";
+import { createGroup, cutComponent } from "./inkGroups.js";
 
 // Ink that reaches this many text heights beyond its regions is a drawing that touches the text.
 const MAX_OVERHANG = 1.5;

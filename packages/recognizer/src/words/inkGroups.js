@@ -1,5 +1,6 @@
 import { uniteBoxes } from "../image/box.js";
 import { createComponent } from "../image/components.js";
+import { groupBy } from "../image/statistics.js";
 
 /**
  * Ink that is believed to belong to one line of text.
@@ -21,17 +22,6 @@ export function mergeGroups(groups) {
     groups.flatMap(({ components }) => components),
     groups.some(({ isDetected }) => isDetected),
   );
-}
-
-/** A Map from each key to its items, in their order. */
-export function groupBy(items, getKey) {
-  const groups = new Map();
-  for (const item of items) {
-    const key = getKey(item);
-    if (groups.has(key)) groups.get(key).push(item);
-    else groups.set(key, [item]);
-  }
-  return groups;
 }
 
 /** Cuts a component into one per key of its runs, as `[key, component]` pairs. */

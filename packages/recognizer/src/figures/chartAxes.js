@@ -1,0 +1,130 @@
+import {
+  expandBox,
+  getCenterX,
+  getCenterY,
+  getHeight,
+  getOverlapX,
+  getOverlapY,
+  getWidth,
+  uniteBoxes,
+} from "../image/box.js";
+import { createBoxIndex } from "../image/boxIndex.js";
+import { findMaximum, getFraction } from "../image/statistics.js";
+
+const MIN_TICK_COUNT = 4;
+// In text heights.
+const MAX_TICK_SPACING = 12;
+const MAX_AXIS_DISTANCE = 2;
+// A scale starts within this many steps of zero; years and serial numbers do not.
+const MAX_OFFSET_STEPS = 12;
+
+function parseTick(text) {
+  const digits = text
+    .replace(/[\s%$€£kKM]|,(?=\d{3})/g, "")
+    .replace(",", ".")
+    .replace(/[oO]/g, "0");
+  return /^-?\d+(\.\d+)?$/.test(digits) ? Number(digits) : NaN;
+}
+
+/** Runs of evenly spaced labels whose values rise in equal steps toward `getSearchBox`. */
+function findScales(ticks, getSearchBox, getPosition) {
+  const findTicks = createBoxIndex(ticks);
+  const successors = new Map(
+    ticks.map((tick) => [
+      tick,
+      findMaximum(
+        findTicks(getSearchBox(tick.box)).filter(
+          ({ box }) => getPosition(box) > getPosition(tick.box),
+        ),
+        ({ box }) => -getPosition(box),
+      ),
+    ]),
+  );
+  const scales = [];
+  const usedTicks = new Set();
+  for (const first of ticks.toSorted((a, b) => getPosition(a.box) - getPosition(b.box))) {
+    const second = successors.get(first);
+    if (!second || usedTicks.has(first)) continue;
+    const step = second.value - first.value;
+    if (step <= 0 || Math.abs(first.value) > MAX_OFFSET_STEPS * step) continue;
+    const spacing = getPosition(second.box) - getPosition(first.box);
+    const scale = [first];
+    for (let next = second; next; next = successors.get(next)) {
+      const last = scale.at(-1);
+      const isRegular =
+        Math.abs((next.value - last.value) / step - 1) < 0.01 &&
+        Math.abs((getPosition(next.box) - getPosition(last.box)) / spacing - 1) < 0.15;
+      if (!isRegular) break;
+      scale.push(next);
+    }
+    if (scale.length < MIN_TICK_COUNT) continue;
+    scales.push(scale);
+    for (const tick of scale) usedTicks.add(tick);
+  }
+  return scales;
+}
+
+/**
+ * Finds the plot areas of charts by their value axis. Unlike the numbered rows or columns of a
+ * table, the labels of an axis have no text in line with them.
+ *
+ * @param {Array<{text: string, box: object}>} labels The page's runs of text.
+ * @param {import("../pageContent.js").Box[]} graphics Rulings and drawings.
+ */
+export function findPlotAreas(labels, graphics, textHeight) {
+  const ticks = labels
+    .map((label) => ({ ...label, value: parseTick(label.text) }))
+    .filter(({ value }) => !Number.isNaN(value));
+  const findLabels = createBoxIndex(labels.filter(({ isLegible }) => isLegible));
+  const spacing = MAX_TICK_SPACING * textHeight;
+  const reach = MAX_AXIS_DISTANCE * textHeight;
+
+  const besideVerticalAxes = findScales(
+    ticks,
+    (box) => ({ ...box, top: box.top - spacing }),
+    (box) => -getCenterY(box),
+  ).map((scale) => {
+    const axis = uniteBoxes(scale.map(({ box }) => box));
+    const lines = graphics.filter(
+      (box) =>
+        Math.abs(box.left - axis.right) < reach &&
+        box.left > getCenterX(axis) &&
+        getOverlapY(box, axis) > 0,
+    );
+    const area = uniteBoxes([axis, ...lines]);
+    const getTrack = (box) => ({
+      ...expandBox(box, 0, -0.4 * getHeight(box)),
+      left: axis.right + 1,
+      right: area.right - 1,
+    });
+    return { scale, area, getTrack };
+  });
+  const aboveHorizontalAxes = findScales(
+    ticks,
+    (box) => ({ ...expandBox(box, 0, -0.4 * getHeight(box)), right: box.right + spacing }),
+    getCenterX,
+  ).map((scale) => {
+    const axis = uniteBoxes(scale.map(({ box }) => box));
+    const lines = graphics.filter(
+      (box) =>
+        Math.abs(box.bottom - axis.top) < reach &&
+        box.bottom < getCenterY(axis) &&
+        getOverlapX(box, axis) > 0,
+    );
+    const area = uniteBoxes([axis, ...lines]);
+    const getTrack = (box) => ({
+      ...expandBox(box, -0.45 * getWidth(box), 0),
+      top: area.top + 1,
+      bottom: axis.top - 1,
+    });
+    return { scale, area, getTrack };
+  });
+
+  return [...besideVerticalAxes, ...aboveHorizontalAxes]
+    .filter(
+      ({ scale, area, getTrack }) =>
+        Math.min(getWidth(area), getHeight(area)) > 3 * reach &&
+        getFraction(scale, ({ box }) => findLabels(getTrack(box)).length > 0) <= 0.6,
+    )
+    .map(({ area }) => area);
+}

@@ -1,0 +1,40 @@
+import { expandBox, getCorners, getHeight, getWidth, scaleBox } from "../image/box.js";
+import { findComponents } from "../image/components.js";
+import { createRaster, fillBox } from "../image/raster.js";
+import { getRulingBoxes } from "../rulings/lines.js";
+import { BACKGROUND_STEP } from "../rectification/flattening.js";
+
+// The step across two background pixels, in gray levels. Shadows are more gradual.
+const MIN_STEP = 26;
+// In text heights. Smaller outlines are the rounded corners of fills.
+const MIN_SIZE = 1.5;
+
+/**
+ * Finds solid shapes and pictures, which are too thick to count as ink: the sharp edges of the
+ * background that no ruling, fill or text explains.
+ *
+ * @param {import("../rectification/index.js").RectifiedPage} page
+ * @returns {import("../pageContent.js").Box[]}
+ */
+export function findShapes({ background, regions, textHeight, isOnPaper }, rulings) {
+  const { data, width, height } = background;
+  const edges = createRaster(width, height);
+  for (let y = 1; y < height - 1; y++) {
+    for (let index = y * width + 1; index < (y + 1) * width - 1; index++) {
+      const step =
+        Math.abs(data[index + 1] - data[index - 1]) +
+        Math.abs(data[index + width] - data[index - width]);
+      if (step >= MIN_STEP) edges.data[index] = 1;
+    }
+  }
+  for (const box of [...getRulingBoxes(rulings), ...regions.map((region) => region.box)]) {
+    fillBox(edges, expandBox(scaleBox(box, 1 / BACKGROUND_STEP), 3), 0);
+  }
+  return findComponents(edges)
+    .map(({ box }) => scaleBox(box, BACKGROUND_STEP))
+    .filter(
+      (box) =>
+        Math.min(getWidth(box), getHeight(box)) >= MIN_SIZE * textHeight &&
+        getCorners(expandBox(box, 4)).every((corner) => isOnPaper(...corner)),
+    );
+}

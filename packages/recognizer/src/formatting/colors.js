@@ -1,0 +1,46 @@
+import { getLuma, WHITE } from "../image/raster.js";
+import { clamp, getMedian } from "../image/statistics.js";
+
+/** @typedef {[number, number, number]} Color Red, green and blue, from 0 to 255. */
+
+export const PAPER_COLOR = [WHITE, WHITE, WHITE];
+
+export const getColorLuma = (color) => getLuma(...color);
+
+export const getChroma = (color) => Math.max(...color) - Math.min(...color);
+
+/** The largest difference in a channel. */
+export function getColorDistance(first, second) {
+  return Math.max(...first.map((value, channel) => Math.abs(value - second[channel])));
+}
+
+export function getMedianColor(colors) {
+  return PAPER_COLOR.map((_, channel) => getMedian(colors.map((color) => color[channel])));
+}
+
+export function formatColor(color) {
+  const digits = color.map((value) =>
+    Math.round(clamp(value, 0, WHITE))
+      .toString(16)
+      .padStart(2, "0"),
+  );
+  return `#${digits.join("")}`;
+}
+
+/**
+ * Replaces similar colours by their median, so that what was printed in one colour has one.
+ *
+ * @param {Array<Color | null>} colors
+ */
+export function unifyColors(colors, maxDistance) {
+  const clusters = [];
+  const memberships = colors.map((color) => {
+    if (!color) return null;
+    let cluster = clusters.find(([first]) => getColorDistance(first, color) <= maxDistance);
+    if (!cluster) clusters.push((cluster = []));
+    cluster.push(color);
+    return cluster;
+  });
+  const medians = new Map(clusters.map((cluster) => [cluster, getMedianColor(cluster)]));
+  return memberships.map((cluster) => medians.get(cluster) ?? null);
+}

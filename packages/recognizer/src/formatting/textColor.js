@@ -1,0 +1,44 @@
+import { getCenterY } from "../image/box.js";
+import { getPixel, WHITE } from "../image/raster.js";
+import { getChroma, getColorLuma, getMedianColor, PAPER_COLOR } from "./colors.js";
+
+// Black ink shows up to this much chroma under coloured light and JPEG compression.
+const MIN_CHROMA = 36;
+// Light text is kept only on a fill that is darker than this, so that it stays legible.
+const MAX_DARK_FILL_LUMA = 175;
+const MAX_WORD_COUNT = 6;
+
+/** The colours of the darkest and the lightest pixel of `gray` along the middle of a word. */
+function sampleWord({ box }, { gray, getColor }) {
+  const y = getCenterY(box);
+  let [inkX, backgroundX] = [box.left, box.left];
+  for (let x = box.left - 3; x < box.right + 3; x++) {
+    if (getPixel(gray, x, y) < getPixel(gray, inkX, y)) inkX = x;
+    if (getPixel(gray, x, y) > getPixel(gray, backgroundX, y)) backgroundX = x;
+  }
+  const getPixelColor = (x) => getColor(Math.floor(x) + 0.5, Math.floor(y) + 0.5);
+  return { ink: getPixelColor(inkX), background: getPixelColor(backgroundX) };
+}
+
+/**
+ * @param {import("./colors.js").Color | null} fill The colour behind the words.
+ * @returns {import("./colors.js").Color | null} Null for black or gray text, and for handwriting.
+ */
+export function measureTextColor(words, fill, content) {
+  const printedWords = words.filter(({ text, isHandwritten }) => text !== "" && !isHandwritten);
+  if (printedWords.length === 0) return null;
+  const step = Math.ceil(printedWords.length / MAX_WORD_COUNT);
+  const samples = printedWords
+    .filter((_, index) => index % step === 0)
+    .map((word) => sampleWord(word, content));
+  const ink = getMedianColor(samples.map((sample) => sample.ink));
+  const background = getMedianColor(samples.map((sample) => sample.background));
+  if (getColorLuma(ink) > getColorLuma(background)) {
+    return fill && getColorLuma(fill) < MAX_DARK_FILL_LUMA ? PAPER_COLOR : null;
+  }
+  const balanceInk = (reference) =>
+    ink.map((value, channel) => (value * reference[channel]) / (background[channel] + 1));
+  const color = balanceInk(fill ?? PAPER_COLOR);
+  // JPEG spreads the chroma of a fill over the thin strokes on it.
+  return getChroma(color) >= MIN_CHROMA + getChroma(fill ?? PAPER_COLOR) ? color : null;
+}
