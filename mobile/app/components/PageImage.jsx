@@ -1,0 +1,31 @@
+import { Image } from "expo-image";
+import { View } from "react-native";
+import { useServices } from "../context/ServicesContext";
+import { getRotatedSize } from "../utils/pageSize";
+import styles from "./PageImage.styles";
+
+/** Draws `page` with its rotation, as it is uploaded, in a box of `width` × `height` points. */
+export default function PageImage({
+  page,
+  width,
+  height,
+  contentFit = "contain",
+  style,
+  ...imageProps
+}) {
+  const { files } = useServices();
+  const imageSize = getRotatedSize({ width, height, rotation: page.rotation });
+  return (
+    <View style={[styles.box, { width, height }, style]}>
+      <Image
+        source={{ uri: files.getUri(page.imagePath) }}
+        recyclingKey={page.imagePath}
+        // A disk cache would keep a copy of a deleted page.
+        cachePolicy="memory"
+        contentFit={contentFit}
+        style={[imageSize, { transform: [{ rotate: `${page.rotation}deg` }] }]}
+        {...imageProps}
+      />
+    </View>
+  );
+}

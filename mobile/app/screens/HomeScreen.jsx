@@ -1,0 +1,146 @@
+import { FlashList } from "@shopify/flash-list";
+import { useState } from "react";
+import { useWindowDimensions } from "react-native";
+import Button from "../components/Button";
+import ButtonRow from "../components/ButtonRow";
+import DocumentRow from "../components/DocumentRow";
+import EmptyLibraryIllustration from "../components/EmptyLibraryIllustration";
+import IconButton from "../components/IconButton";
+import LibraryHeader from "../components/LibraryHeader";
+import MessageView from "../components/MessageView";
+import RenameDialog from "../components/RenameDialog";
+import Screen from "../components/Screen";
+import ScreenFooter from "../components/ScreenFooter";
+import ScreenHeader from "../components/ScreenHeader";
+import SearchField from "../components/SearchField";
+import SelectionFooter from "../components/SelectionFooter";
+import { useServices } from "../context/ServicesContext";
+import useDocumentActions from "../hooks/useDocumentActions";
+import useDocumentSearch from "../hooks/useDocumentSearch";
+import useImportPhotos from "../hooks/useImportPhotos";
+import useSelection from "../hooks/useSelection";
+
+// FlashList would otherwise keep a new first row above the viewport.
+const SCROLL_ANCHORING = { disabled: true };
+
+export default function HomeScreen({ navigation }) {
+  const { draftStore } = useServices();
+  const { openDocument, deleteDocuments } = useDocumentActions();
+  const importPhotos = useImportPhotos();
+  const { isSelecting, selectedIds, toggleId, selectIds, endSelection } = useSelection();
+  const [query, setQuery] = useState("");
+  const [renamedId, setRenamedId] = useState(null);
+  const documentIds = useDocumentSearch(query);
+  const isEmpty = query === "" && documentIds.length === 0;
+  const windowHeight = useWindowDimensions().height;
+
+  function startScan() {
+    draftStore.getState().close();
+    navigation.navigate("Scanner");
+  }
+
+  async function startImport() {
+    draftStore.getState().close();
+    if ((await importPhotos()) > 0) navigation.navigate("BatchReview");
+  }
+
+  function renderRow({ item: id }) {
+    return (
+      <DocumentRow
+        id={id}
+        isSelecting={isSelecting}
+        isSelected={isSelecting && selectedIds.has(id)}
+        onOpen={openDocument}
+        onToggle={toggleId}
+        onRename={setRenamedId}
+        onDelete={deleteDocuments}
+      />
+    );
+  }
+
+  return (
+    <Screen hasTabBar>
+      {isSelecting ? (
+        <ScreenHeader
+          title={`${selectedIds.size} selected`}
+          backIcon="close"
+          backLabel="End selection"
+          onBack={endSelection}
+          right={
+            <Button
+              variant="plain"
+              label="All"
+              aria-label="Select all"
+              onPress={() => selectIds(documentIds)}
+            />
+          }
+        />
+      ) : (
+        <ScreenHeader
+          title="Quadrille"
+          right={
+            !isEmpty && (
+              <IconButton
+                icon="checkmark-circle-outline"
+                label="Select documents"
+                onPress={() => selectIds([])}
+              />
+            )
+          }
+        />
+      )}
+
+      {isEmpty ? (
+        <>
+          <LibraryHeader />
+          <MessageView
+            illustration={<EmptyLibraryIllustration size={windowHeight * 0.23} />}
+            title="Scan your first document"
+            message="Point the camera at a printed or handwritten page and get a spreadsheet you can edit."
+          />
+        </>
+      ) : (
+        <FlashList
+          data={documentIds}
+          keyExtractor={(id) => id}
+          renderItem={renderRow}
+          keyboardDismissMode="on-drag"
+          keyboardShouldPersistTaps="handled"
+          maintainVisibleContentPosition={SCROLL_ANCHORING}
+          ListHeaderComponent={
+            <LibraryHeader>
+              <SearchField label="Search by title" value={query} onChangeText={setQuery} />
+            </LibraryHeader>
+          }
+          ListEmptyComponent={
+            <MessageView
+              icon="search"
+              title="No matching documents"
+              message="Check the spelling, or search for fewer words."
+            />
+          }
+        />
+      )}
+
+      {isSelecting ? (
+        <SelectionFooter ids={[...selectedIds]} onDeleted={endSelection} />
+      ) : (
+        <ScreenFooter>
+          <ButtonRow
+            buttons={[
+              {
+                label: "Import photos",
+                icon: "images-outline",
+                variant: "secondary",
+                onPress: startImport,
+              },
+              { label: "Scan", icon: "scan", onPress: startScan },
+            ]}
+          />
+        </ScreenFooter>
+      )}
+
+      {renamedId && <RenameDialog documentId={renamedId} onClose={() => setRenamedId(null)} />}
+    </Screen>
+  );
+}

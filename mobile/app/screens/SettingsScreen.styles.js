@@ -1,0 +1,6 @@
+import { StyleSheet } from "react-native";
+import { typography } from "../theme";
+
+export default StyleSheet.create({
+  version: { ...typography.caption, textAlign: "center" },
+});

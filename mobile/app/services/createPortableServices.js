@@ -1,0 +1,16 @@
+import { createApi } from "./api";
+import { createImages } from "./images";
+import { createNetwork } from "./network";
+import { createPhotoPicker } from "./photoPicker";
+import { createStorage } from "./storage";
+
+/** Creates the services whose libraries load on every platform that Expo supports. */
+export function createPortableServices({ apiUrl, files, deviceIdentity }) {
+  return {
+    api: createApi({ apiUrl, files, deviceIdentity }),
+    images: createImages(),
+    network: createNetwork(),
+    photoPicker: createPhotoPicker(),
+    storage: createStorage(),
+  };
+}

@@ -1,0 +1,19 @@
+import Share from "react-native-share";
+
+const XLSX_MEDIA_TYPE = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet";
+
+export function createSharing({ files }) {
+  return {
+    /**
+     * Opens the system share sheet. Dismissing it is not an error.
+     *
+     * @param {Array<{path: string, fileName: string}>} workbooks
+     */
+    async shareWorkbooks(workbooks) {
+      const urls = await Promise.all(
+        workbooks.map(({ path, fileName }) => files.createSharedCopy(path, fileName)),
+      );
+      await Share.open({ urls, type: XLSX_MEDIA_TYPE, failOnCancel: false });
+    },
+  };
+}

@@ -1,0 +1,111 @@
+import { createStore } from "zustand";
+import { createDocumentRepository } from "./documentRepository";
+import { DATA_DIRECTORIES, getFilePaths } from "./filePaths";
+
+function getIdsNewestFirst(documents) {
+  return [...documents.values()]
+    .map(({ id, createdAt }) => ({ id, time: Date.parse(createdAt) }))
+    .sort((first, second) => second.time - first.time)
+    .map(({ id }) => id);
+}
+
+function addDerivedFields(document) {
+  return {
+    ...document,
+    updatedAt: new Date().toISOString(),
+    pageCount: document.pages.length,
+    pages: document.pages.map((page, index) =>
+      page.index === index && page.documentId === document.id
+        ? page
+        : { ...page, index, documentId: document.id },
+    ),
+  };
+}
+
+/**
+ * The library. An action changes the state at once, then writes the records, then deletes the files
+ * that they no longer reference. If the write fails, the action rejects and deletes nothing.
+ */
+export function createDocumentStore({ storage, files }) {
+  const repository = createDocumentRepository(storage);
+
+  async function listDataFiles() {
+    const pathLists = await Promise.all(DATA_DIRECTORIES.map((directory) => files.list(directory)));
+    return pathLists.flat();
+  }
+
+  async function deleteUnreferencedFiles(paths, documents) {
+    const referencedPaths = new Set(documents.flatMap(getFilePaths));
+    const unreferencedPaths = paths.filter((path) => !referencedPaths.has(path));
+    // A file that cannot be deleted now is deleted by the next `load`.
+    await Promise.allSettled(unreferencedPaths.map((path) => files.delete(path)));
+  }
+
+  return createStore((set, get) => {
+    function setDocuments(documents) {
+      set({ documents, documentIds: getIdsNewestFirst(documents) });
+    }
+
+    return {
+      /** @type {Map<string, import("./documentRepository").Document>} */
+      documents: new Map(),
+      /** Newest first. Keeps its identity while the order is unchanged. */
+      documentIds: [],
+      unreadableCount: 0,
+
+      getDocument: (id) => get().documents.get(id),
+      getDocuments: (ids) => ids.map(get().getDocument).filter(Boolean),
+
+      async load() {
+        const { documents, unreadableCount } = await repository.loadAll();
+        setDocuments(new Map(documents.map((document) => [document.id, document])));
+        set({ unreadableCount });
+        // An interrupted action may have left files. Those of an unreadable record look the same.
+        if (unreadableCount === 0) await deleteUnreferencedFiles(await listDataFiles(), documents);
+      },
+
+      /** Adds or replaces whole documents in one write. */
+      async saveDocuments(changedDocuments) {
+        const saved = changedDocuments.map(addDerivedFields);
+        const replaced = get().getDocuments(saved.map(({ id }) => id));
+        const keepsOrder = saved.every(
+          ({ id, createdAt }) => get().getDocument(id)?.createdAt === createdAt,
+        );
+        const documents = new Map(get().documents);
+        for (const document of saved) documents.set(document.id, document);
+        if (keepsOrder) set({ documents });
+        else setDocuments(documents);
+
+        await repository.save(saved);
+        await deleteUnreferencedFiles(replaced.flatMap(getFilePaths), saved);
+      },
+
+      /** Does nothing if the document has been deleted. */
+      async updateDocument(id, changes) {
+        const document = get().getDocument(id);
+        if (document) await get().saveDocuments([{ ...document, ...changes }]);
+      },
+
+      async removeDocuments(ids) {
+        const removed = get().getDocuments(ids);
+        const documents = new Map(get().documents);
+        for (const id of ids) documents.delete(id);
+        setDocuments(documents);
+
+        await repository.remove(ids);
+        await deleteUnreferencedFiles(removed.flatMap(getFilePaths), []);
+        await files.deleteSharedCopies();
+      },
+
+      /** Also removes unreadable records and their files. */
+      async removeAllDocuments() {
+        setDocuments(new Map());
+        set({ unreadableCount: 0 });
+
+        await repository.removeAll();
+        await deleteUnreferencedFiles(await listDataFiles(), []);
+        await files.clearCache();
+      },
+    };
+  });
+}

@@ -1,0 +1,37 @@
+import { createStore } from "zustand";
+import { getErrorMessage } from "../conversion/errorMessages";
+import { LocalErrorCode } from "../conversion/errors";
+
+/** The notice, dialog and blocking progress that FeedbackOverlay draws above every screen. */
+export function createFeedbackStore() {
+  return createStore((set, get) => ({
+    notice: null,
+    dialog: null,
+    /** @type {{label: string, fraction: number} | null} */
+    progress: null,
+
+    showNotice: (text) => set({ notice: { text } }),
+    hideNotice: () => set({ notice: null }),
+    setProgress: (progress) => set({ progress }),
+
+    /**
+     * Resolves to true if the user confirms.
+     *
+     * @param {{title: string, message?: string, confirmLabel: string, isDestructive?: boolean}} dialog
+     */
+    requestConfirmation(dialog) {
+      get().dialog?.resolve(false);
+      return new Promise((resolve) => set({ dialog: { ...dialog, resolve } }));
+    },
+
+    showAlert: ({ title, message }) => get().requestConfirmation({ title, message }),
+
+    /** The rejection handler for a store action that writes to the phone. */
+    showSaveError: () => get().showAlert(getErrorMessage(LocalErrorCode.STORAGE_FAILED)),
+
+    closeDialog(isConfirmed) {
+      get().dialog?.resolve(isConfirmed);
+      set({ dialog: null });
+    },
+  }));
+}

@@ -1,0 +1,23 @@
+import { randomUUID } from "expo-crypto";
+
+const PAGE_DIRECTORY = "pages";
+const WORKBOOK_DIRECTORY = "workbooks";
+
+export const DATA_DIRECTORIES = [PAGE_DIRECTORY, WORKBOOK_DIRECTORY];
+
+// Files are never overwritten. New content gets a new path, so a failed write leaves the old file.
+
+export function createPagePath() {
+  return `${PAGE_DIRECTORY}/${randomUUID()}.jpg`;
+}
+
+export function createWorkbookPaths() {
+  const basePath = `${WORKBOOK_DIRECTORY}/${randomUUID()}`;
+  return { xlsxPath: `${basePath}.xlsx`, previewPath: `${basePath}.json` };
+}
+
+/** Returns the path of every file that `document` references. */
+export function getFilePaths({ xlsxPath, previewPath, correctionsPath, pages }) {
+  const pagePaths = pages.flatMap((page) => [page.imagePath, page.sourcePath]);
+  return [xlsxPath, previewPath, correctionsPath, ...pagePaths].filter(Boolean);
+}

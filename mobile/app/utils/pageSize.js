@@ -1,0 +1,10 @@
+/** Returns the size of an image after its `rotation`, in degrees, is applied. */
+export function getRotatedSize({ width, height, rotation }) {
+  return rotation % 180 === 0 ? { width, height } : { width: height, height: width };
+}
+
+/** Returns the largest size with the aspect ratio of `size` that fits in `bounds`. */
+export function getContainedSize(size, bounds) {
+  const scale = Math.min(bounds.width / size.width, bounds.height / size.height);
+  return { width: size.width * scale, height: size.height * scale };
+}
