@@ -1,11 +1,6 @@
 import { formatColumnName, getCellStyle } from "@quadrille/workbook";
-import { useCallback, useMemo } from "react";
-import { ScrollView, useWindowDimensions, View } from "react-native";
-import Animated, {
-  useAnimatedRef,
-  useAnimatedStyle,
-  useScrollOffset,
-} from "react-native-reanimated";
+import { useCallback, useMemo, useState } from "react";
+import { Animated, ScrollView, useWindowDimensions, View } from "react-native";
 import useScrollWindow from "../hooks/useScrollWindow";
 import {
   createSheetLayout,
@@ -22,11 +17,11 @@ import SheetHeading from "./SheetHeading";
 export default function SheetGrid({ sheet, sheetIndex, width, height, onCellPress }) {
   const { fontScale } = useWindowDimensions();
   const layout = useMemo(
-    () => createSheetLayout(sheet, width, fontScale),
-    [sheet, width, fontScale],
+    () => createSheetLayout(sheet, { width, height }, fontScale),
+    [sheet, width, height, fontScale],
   );
   const { columnOffsets, rowOffsets, rowNumberWidth, headerHeight, scale } = layout;
-  const sheetSize = { width: columnOffsets.at(-1), height: rowOffsets.at(-1) };
+  const sheetSize = { width: columnOffsets.at(-1), height: layout.contentHeight };
 
   const [horizontalWindow, onHorizontalScroll] = useScrollWindow("x", width);
   const [verticalWindow, onVerticalScroll] = useScrollWindow("y", height);
@@ -34,9 +29,19 @@ export default function SheetGrid({ sheet, sheetIndex, width, height, onCellPres
   const rows = listIndexesBetween(rowOffsets, verticalWindow);
 
   // The row numbers are inside both ScrollViews, and cancel the horizontal one on the UI thread.
-  const horizontalRef = useAnimatedRef();
-  const scrollX = useScrollOffset(horizontalRef);
-  const pinnedStyle = useAnimatedStyle(() => ({ transform: [{ translateX: scrollX.get() }] }));
+  const [scrollX] = useState(() => new Animated.Value(0));
+  const handleHorizontalScroll = useMemo(
+    () =>
+      Animated.event([{ nativeEvent: { contentOffset: { x: scrollX } } }], {
+        useNativeDriver: true,
+        listener: onHorizontalScroll,
+      }),
+    [scrollX, onHorizontalScroll],
+  );
+  const pinnedStyle = [
+    styles.pinned,
+    { width: rowNumberWidth, transform: [{ translateX: scrollX }] },
+  ];
 
   const handleCellPress = useCallback(
     (row, column) => onCellPress({ sheetIndex, row, column }),
@@ -45,13 +50,12 @@ export default function SheetGrid({ sheet, sheetIndex, width, height, onCellPres
 
   return (
     <Animated.ScrollView
-      ref={horizontalRef}
       testID="sheet-columns"
       horizontal
       bounces={false}
       indicatorStyle="black"
       scrollEventThrottle={16}
-      onScroll={onHorizontalScroll}
+      onScroll={handleHorizontalScroll}
     >
       <View style={{ width: Math.max(width, rowNumberWidth + sheetSize.width), height }}>
         <View aria-hidden style={{ height: headerHeight }}>
@@ -65,7 +69,7 @@ export default function SheetGrid({ sheet, sheetIndex, width, height, onCellPres
               height={headerHeight}
             />
           ))}
-          <Animated.View style={[styles.pinned, { width: rowNumberWidth }, pinnedStyle]}>
+          <Animated.View style={pinnedStyle}>
             <SheetHeading label="" scale={scale} width={rowNumberWidth} height={headerHeight} />
           </Animated.View>
         </View>
@@ -80,16 +84,19 @@ export default function SheetGrid({ sheet, sheetIndex, width, height, onCellPres
         >
           <View style={[styles.cells, sheetSize, { marginLeft: rowNumberWidth }]}>
             {listAreas(sheet, rows, columns).map((area) => {
-              const cell = sheet.rows[area.row][area.column];
+              const key = `${area.row}:${area.column}`;
+              const frame = getAreaFrame(layout, area);
+              const cell = sheet.rows[area.row]?.[area.column];
+              if (!cell) return <View key={key} style={[styles.fillerCell, frame]} />;
               return (
                 <SheetCell
-                  key={`${area.row}:${area.column}`}
+                  key={key}
                   cell={cell}
                   cellStyle={getCellStyle(sheet, cell)}
                   row={area.row}
                   column={area.column}
                   scale={scale}
-                  {...getAreaFrame(layout, area)}
+                  {...frame}
                   onPress={handleCellPress}
                 />
               );
@@ -106,10 +113,7 @@ export default function SheetGrid({ sheet, sheetIndex, width, height, onCellPres
                 />
               ))}
           </View>
-          <Animated.View
-            aria-hidden
-            style={[styles.pinned, { width: rowNumberWidth }, pinnedStyle]}
-          >
+          <Animated.View aria-hidden style={pinnedStyle}>
             {rows.map((row) => (
               <SheetHeading
                 key={row}

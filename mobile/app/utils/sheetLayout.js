@@ -21,9 +21,10 @@ function accumulateOffsets(sizes, scale) {
 
 /**
  * Returns the geometry of a sheet's grid, in points. `scale` converts workbook points to them.
- * The offsets exclude the row numbers and the column letters.
+ * The offsets exclude the row numbers and the column letters. Filler rows follow a short sheet, down
+ * to the end of the viewport.
  */
-export function createSheetLayout(sheet, viewportWidth, fontScale) {
+export function createSheetLayout(sheet, viewport, fontScale) {
   const scale = BASE_SCALE * fontScale;
   const digitWidth = DIGIT_WIDTH * scale;
   const rowNumberLength = Math.max(2, String(sheet.rows.length).length);
@@ -31,15 +32,14 @@ export function createSheetLayout(sheet, viewportWidth, fontScale) {
   const isFitted =
     sheet.kind === "text" || sheet.rows.length * sheet.columnWidths.length <= MAX_FITTED_CELL_COUNT;
   const { columnWidths, rowHeights } = isFitted
-    ? fitSheetToWidth(sheet, (viewportWidth - rowNumberWidth) / digitWidth)
+    ? fitSheetToWidth(sheet, (viewport.width - rowNumberWidth) / digitWidth)
     : sheet;
-  return {
-    scale,
-    rowNumberWidth,
-    headerHeight: Math.ceil(HEADER_HEIGHT * scale),
-    columnOffsets: accumulateOffsets(columnWidths, digitWidth),
-    rowOffsets: accumulateOffsets(rowHeights, scale),
-  };
+  const headerHeight = Math.ceil(HEADER_HEIGHT * scale);
+  const columnOffsets = accumulateOffsets(columnWidths, digitWidth);
+  const rowOffsets = accumulateOffsets(rowHeights, scale);
+  const contentHeight = Math.max(rowOffsets.at(-1), viewport.height - headerHeight);
+  while (rowOffsets.at(-1) < contentHeight) rowOffsets.push(rowOffsets.at(-1) + TOUCH_TARGET_SIZE);
+  return { scale, rowNumberWidth, headerHeight, contentHeight, columnOffsets, rowOffsets };
 }
 
 /** Returns the index of the row or column that contains `offset`, clamped to the sheet. */

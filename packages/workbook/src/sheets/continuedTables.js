@@ -2,6 +2,8 @@ import { isCarryLabel, isSubtotalLabel, isTotalLabel } from "../arithmetic/label
 import { foldText, isSameWord, listWords } from "../text.js";
 import { countRepeatedRows, hasSameColumns, listRowTexts } from "./tableParts.js";
 
+/** The total of a receipt is among its last rows, above such lines as cash and change. */
+const CLOSING_ROW_COUNT = 5;
 /** In a longer text, "continued" is a word of a sentence. */
 const MAX_NOTE_LENGTH = 120;
 const CONTINUATION_NOTE =
@@ -21,6 +23,13 @@ function isContinuationNote(text) {
 
 function isFinalTotal(text) {
   return isTotalLabel(text) && !isCarryLabel(text) && !isSubtotalLabel(text);
+}
+
+/** A total further up than CLOSING_ROW_COUNT belongs to a section, as do the totals after it. */
+function endsWithTotal(rows) {
+  const hasTotal = (texts) => texts.some(isFinalTotal);
+  const hasSections = rows.slice(0, -CLOSING_ROW_COUNT).some(hasTotal);
+  return rows.slice(hasSections ? -1 : -CLOSING_ROW_COUNT).some(hasTotal);
 }
 
 /** Returns true if `text` is more than a page number or a running header of the earlier pages. */
@@ -67,7 +76,11 @@ function continuesTable(parts, earlierPages, table, page) {
 
   const hasNote = [...textsAfter, ...textsBefore].some(isContinuationNote);
   if (hasNote || lastRow.some(isCarryLabel)) return true;
-  if ([...lastRow, ...textsAfter].some(isFinalTotal) || restartsRows(previousRows, rows))
+  if (
+    endsWithTotal(previousRows) ||
+    textsAfter.some(isFinalTotal) ||
+    restartsRows(previousRows, rows)
+  )
     return false;
   const previousNumbers = listRowNumbers(previousRows);
   if (previousNumbers.length > 2 && listRowNumbers(rows)[0] === previousNumbers.at(-1) + 1)

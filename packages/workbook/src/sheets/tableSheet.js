@@ -1,6 +1,7 @@
 import { createRange } from "../arrays.js";
 import { DEFAULT_FONT_SIZE } from "../model.js";
 import { isCodeColumn } from "../values/codes.js";
+import { addTableEvidence } from "../values/notation.js";
 import { parseColumn } from "../values/parseColumn.js";
 import { createSheet } from "./createSheet.js";
 import { MIN_COLUMN_WIDTH, MIN_ROW_HEIGHT } from "./dimensions.js";
@@ -15,12 +16,12 @@ function clampSize(size, min, max) {
   return Math.round(Math.min(max, Math.max(min, size)));
 }
 
+function listTexts(cells) {
+  return cells.map(({ text }) => text);
+}
+
 function parseCells(cells, label, page) {
-  const { notation, values } = parseColumn(
-    cells.map(({ text }) => text),
-    label,
-    page,
-  );
+  const { notation, values } = parseColumn(listTexts(cells), label, page);
   return { notation, entries: cells.map((cell, index) => ({ ...cell, ...values[index] })) };
 }
 
@@ -52,17 +53,16 @@ function keepLabelledCodes(labelEntries, valueEntries) {
 export function createTableSheet(table, name, page) {
   const { cells, headerRowCount } = table;
   const headerCells = cells.filter(({ row }) => row < headerRowCount);
-  const headerRows = createRange(0, headerRowCount).map((row) =>
-    parseCells(
-      headerCells.filter((cell) => cell.row === row),
-      "",
-      page,
-    ),
+  const bodyColumns = table.columnWidths.map((_, column) =>
+    cells.filter((cell) => cell.column === column && cell.row >= headerRowCount),
   );
-  const columns = table.columnWidths.map((_, column) => {
-    const bodyCells = cells.filter((cell) => cell.column === column && cell.row >= headerRowCount);
-    return parseCells(bodyCells, findColumnLabel(headerCells, column), page);
-  });
+  const context = addTableEvidence(page, bodyColumns.map(listTexts));
+  const headerRows = createRange(0, headerRowCount)
+    .map((row) => headerCells.filter((cell) => cell.row === row))
+    .map((rowCells) => parseCells(rowCells, "", context));
+  const columns = bodyColumns.map((columnCells, column) =>
+    parseCells(columnCells, findColumnLabel(headerCells, column), context),
+  );
   if (columns.length === 2) {
     columns[1].entries = keepLabelledCodes(columns[0].entries, columns[1].entries);
   }

@@ -1,6 +1,6 @@
 import { countMatches } from "../arrays.js";
 import { listWords } from "../text.js";
-import { isAmbiguous, listReadings } from "./readings.js";
+import { isAmbiguous, listReadings, NOTATION_KEYS } from "./readings.js";
 
 /**
  * What a column or a page shows about its notation. A property is undefined without evidence.
@@ -29,7 +29,8 @@ const CONTINENTAL_KEYWORDS = new Set(
   ).split(" "),
 );
 
-function electValue(votes) {
+function electValue(values) {
+  const votes = values.filter(Boolean);
   return [...new Set(votes)].find((candidate) => {
     const voteCount = countMatches(votes, (vote) => vote === candidate);
     return voteCount >= MIN_VOTE_RATIO * (votes.length - voteCount);
@@ -40,8 +41,8 @@ function electValue(votes) {
 function findDirectEvidence(readingLists) {
   const readings = readingLists.filter((list) => list.length === 1).flat();
   return {
-    decimalSeparator: electValue(readings.map((item) => item.decimalSeparator).filter(Boolean)),
-    dateOrder: electValue(readings.map((item) => item.dateOrder).filter(Boolean)),
+    decimalSeparator: electValue(readings.map((item) => item.decimalSeparator)),
+    dateOrder: electValue(readings.map((item) => item.dateOrder)),
   };
 }
 
@@ -79,6 +80,20 @@ export function findColumnEvidence(readingLists) {
     evidence.decimalSeparator = findIntegerSeparator(readingLists);
   }
   return evidence;
+}
+
+/**
+ * @param {PageContext} page
+ * @param {string[][]} columnTexts The texts of each column of a table on that page.
+ * @returns {PageContext} In which what the table's columns show takes precedence over the page.
+ */
+export function addTableEvidence(page, columnTexts) {
+  const columns = columnTexts.map((texts) => findColumnEvidence(texts.map(listReadings)));
+  const evidence = {};
+  for (const key of Object.values(NOTATION_KEYS)) {
+    evidence[key] = electValue(columns.map((column) => column[key])) ?? page.evidence[key];
+  }
+  return { ...page, evidence };
 }
 
 /** In running text, "2.1" is as likely a section number, so only amounts and commas count. */

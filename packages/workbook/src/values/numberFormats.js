@@ -21,7 +21,10 @@ function createLiteralPattern(digitCount, { groupSeparator, isIndian }) {
 
 function createSection(integerPattern, parts, prefix, suffix) {
   const tag = parts.decimalSeparator === "," ? DECIMAL_COMMA_TAG : "";
-  const fractionPattern = parts.fraction === "" ? "" : `.${"0".repeat(parts.fraction.length)}`;
+  const fractionPattern =
+    parts.fraction === ""
+      ? quoteLiteral(parts.dashFraction)
+      : `.${"0".repeat(parts.fraction.length)}`;
   return tag + quoteAffix(prefix) + integerPattern + fractionPattern + quoteAffix(suffix);
 }
 

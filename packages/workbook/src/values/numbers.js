@@ -7,6 +7,7 @@ import { createNumberFormat } from "./numberFormats.js";
  * @property {"" | "+" | "-" | "()"} sign
  * @property {string} integer The digits before the decimal separator.
  * @property {string} fraction The digits after it.
+ * @property {string} dashFraction The ",-" that German and Swiss prices have for "no cents".
  * @property {"." | "," | undefined} decimalSeparator Printed, or implied by the group separator.
  * @property {string | undefined} groupSeparator
  * @property {boolean} isIndian Groups of two digits precede the last group, as in 1,23,456.
@@ -22,6 +23,7 @@ const CURRENCY = `(?:(?:US|AU|CA|NZ|HK|MX|[ACR])?\\$|[€£¥₹₩₽₺]|${CUR
 const NUMBER_PATTERN = new RegExp(
   `^((?:[-+(] ?)?(?:${CURRENCY} ?[-+(]?)?)` +
     `([.,]?\\d(?:[\\d.,' ]{0,30}\\d)?)` +
+    `([.,]--?)?` +
     `(\\)?(?: ?(?:%|${CURRENCY}))?(?: ?\\)|-)?)$`,
 );
 const DIGIT_PATTERNS = {
@@ -30,6 +32,11 @@ const DIGIT_PATTERNS = {
 };
 const VALID_SIGNS = ["", "+", "-", "()"];
 const PHONE_NUMBER_PATTERN = /^\+(?: ?\d){8,}$/;
+
+function listDecimalSeparators(digits, dashFraction) {
+  if (dashFraction) return [dashFraction[0]];
+  return /[.,]/.test(digits) ? [".", ","] : [undefined];
+}
 
 function splitDigits(digits, decimalSeparator) {
   const match = DIGIT_PATTERNS[decimalSeparator ?? "."].exec(digits);
@@ -67,13 +74,12 @@ function createReading(parts) {
 export function listNumberReadings(text) {
   const match = NUMBER_PATTERN.exec(text.replace(/[‐‑‒–—−]/g, "-").replace(/’/g, "'"));
   if (!match || PHONE_NUMBER_PATTERN.test(text)) return [];
-  const [, prefix, digits, suffix] = match;
+  const [, prefix, digits, dashFraction = "", suffix] = match;
   const sign = (prefix + suffix).replace(/[^-+()]/g, "");
   if (!VALID_SIGNS.includes(sign)) return [];
 
-  const decimalSeparators = /[.,]/.test(digits) ? [".", ","] : [undefined];
-  return decimalSeparators
+  return listDecimalSeparators(digits, dashFraction)
     .map((decimalSeparator) => splitDigits(digits, decimalSeparator))
-    .filter(Boolean)
-    .map((digitParts) => createReading({ ...digitParts, prefix, suffix, sign }));
+    .filter((digitParts) => digitParts && !(dashFraction && digitParts.fraction))
+    .map((digitParts) => createReading({ ...digitParts, dashFraction, prefix, suffix, sign }));
 }

@@ -1,0 +1,137 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+
+import { buildWorkbook, getCellText } from "../index.js";
+import { createTableBlock, createTextBlock } from "../testing/pages.js";
+import { collectFormulas } from "../testing/workbooks.js";
+
+const HEADER = ["Description", "Amount"];
+const FIRST_ROWS = [
+  ["Tea", "1.50"],
+  ["Rice", "2.25"],
+];
+const SECOND_ROWS = [
+  ["Figs", "4.00"],
+  ["Jam", "3.10"],
+];
+const FIRST_PART = createTableBlock([HEADER, ...FIRST_ROWS]);
+const SECOND_PART = createTableBlock([HEADER, ...SECOND_ROWS]);
+
+const createParagraph = (text) => createTextBlock("paragraph", text);
+
+function buildTables(...blockLists) {
+  return buildWorkbook(blockLists.map((blocks) => ({ blocks }))).sheets.filter(
+    ({ kind }) => kind === "table",
+  );
+}
+
+const CONTINUATIONS = [
+  ["a repeated header", [FIRST_PART], [SECOND_PART]],
+  [
+    "a misread repeated header",
+    [FIRST_PART],
+    [createTableBlock([["Descriptlon", "Amount"], ...SECOND_ROWS])],
+  ],
+  ["no header", [FIRST_PART], [createTableBlock(SECOND_ROWS, { headerRowCount: 0 })]],
+  ["a first row that was taken for a header", [FIRST_PART], [createTableBlock(SECOND_ROWS)]],
+  [
+    "a running header and page numbers",
+    [createParagraph("Invoice 1001"), FIRST_PART, createParagraph("Page 1 of 2")],
+    [createParagraph("Invoice 1001 – Page 2 of 2"), SECOND_PART],
+  ],
+  ["a note that says so", [FIRST_PART], [createParagraph("Groceries (continued)"), SECOND_PART]],
+];
+for (const [feature, firstPage, secondPage] of CONTINUATIONS) {
+  test(`joins a table that runs on with ${feature}`, () => {
+    const tables = buildTables(firstPage, secondPage).map(({ rows }) =>
+      rows.map((cells) => cells.map(getCellText)),
+    );
+    assert.deepEqual(tables, [[HEADER, ...FIRST_ROWS, ...SECOND_ROWS]]);
+  });
+}
+
+const SEPARATE_TABLES = [
+  [
+    "the first ends with its total",
+    [createTableBlock([HEADER, ...FIRST_ROWS, ["Total", "3.75"]])],
+    [SECOND_PART],
+  ],
+  [
+    "the first has rows after its total",
+    [
+      createTableBlock([
+        HEADER,
+        ...FIRST_ROWS,
+        ["Total", "3.75"],
+        ["Cash", "5.00"],
+        ["Change", "1.25"],
+      ]),
+    ],
+    [SECOND_PART],
+  ],
+  [
+    "a total follows the first",
+    [FIRST_PART, createTextBlock("fields", "Amount due", "3.75")],
+    [SECOND_PART],
+  ],
+  [
+    "their invoice numbers differ",
+    [createParagraph("Invoice 1001"), FIRST_PART],
+    [createParagraph("Invoice 1002"), SECOND_PART],
+  ],
+  [
+    "their captions differ",
+    [{ ...FIRST_PART, caption: "March" }],
+    [{ ...SECOND_PART, caption: "April" }],
+  ],
+  [
+    "the page numbers restart",
+    [createParagraph("Page 1"), FIRST_PART],
+    [createParagraph("Page 1"), SECOND_PART],
+  ],
+  ["their headers differ", [FIRST_PART], [createTableBlock([["Name", "Score"], ...SECOND_ROWS])]],
+  [
+    "their column counts differ",
+    [FIRST_PART],
+    [
+      createTableBlock([
+        [...HEADER, "Tax"],
+        ["Figs", "4.00", "A"],
+      ]),
+    ],
+  ],
+  ["a page lies between them", [FIRST_PART], [], [SECOND_PART]],
+  ["they are on one page", [FIRST_PART, SECOND_PART]],
+  [
+    "their row numbers restart",
+    ...["A", "B"].map((name) => [
+      createTableBlock([
+        ["No.", "Name"],
+        ["1", name],
+        ["2", name],
+      ]),
+    ]),
+  ],
+];
+for (const [reason, ...pages] of SEPARATE_TABLES) {
+  test(`keeps two tables apart when ${reason}`, () => {
+    assert.equal(buildTables(...pages).length, 2);
+  });
+}
+
+test("sums a total over all pages of its table", () => {
+  const [sheet] = buildTables(
+    [FIRST_PART],
+    [SECOND_PART],
+    [createTableBlock([HEADER, ["Total", "10.85"]])],
+  );
+  assert.deepEqual(collectFormulas(sheet), { B6: "SUM(B2:B5)" });
+});
+
+test("keeps the page of each cell", () => {
+  const [sheet] = buildTables([FIRST_PART], [SECOND_PART]);
+  assert.deepEqual(
+    sheet.rows.map(([cell]) => cell.source.pageIndex),
+    [0, 0, 0, 1, 1],
+  );
+});
