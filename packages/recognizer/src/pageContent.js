@@ -49,8 +49,9 @@
  * @property {number} start
  * @property {number} end
  * @property {number} thickness
- * @property {"stroke" | "fill_edge" | "paper"} kind A printed or drawn line (solid or dashed), the
- *   edge of a filled area, or a line of lined or squared paper.
+ * @property {"stroke" | "underline" | "fill_edge" | "paper"} kind A printed or drawn line (solid or
+ *   dashed), a line that spans just the text above it, the edge of a filled area, or a line of lined
+ *   or squared paper.
  */
 
 export {};

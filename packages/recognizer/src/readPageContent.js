@@ -4,7 +4,8 @@ import { getHeight } from "./image/box.js";
 import { decodeImage } from "./image/codec.js";
 import { getColorPixel } from "./image/raster.js";
 import { getMedian } from "./image/statistics.js";
-import { createBoxView, scaleView, warpRaster } from "./image/warp.js";
+import { createBoxView, scaleView } from "./image/views.js";
+import { warpRaster } from "./image/warp.js";
 import { rectifyPage } from "./rectification/index.js";
 import { extractRulings } from "./rulings/index.js";
 import { readWords } from "./words/index.js";
@@ -29,7 +30,7 @@ export async function readPageContent(jpegBytes, ocr) {
     gray: page.gray,
     textHeight: getMedian(words.map(({ box }) => getHeight(box))) ?? page.textHeight,
     words: addFontWeights(words, page.gray),
-    drawings: [...drawings.map(({ box }) => box), ...findShapes(page, extraction.rulings)],
+    drawings: [...drawings, ...findShapes(page, extraction.rulings)],
     getColor: (x, y) => getColorPixel(photo, ...mapPoint(x, y)),
     rulings: extraction.rulings,
     cropColor: (box, scale = 1) =>

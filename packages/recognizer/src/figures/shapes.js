@@ -9,15 +9,7 @@ const MIN_STEP = 26;
 // In text heights. Smaller outlines are the rounded corners of fills.
 const MIN_SIZE = 1.5;
 
-/**
- * Finds solid shapes and pictures, which are too thick to count as ink: the sharp edges of the
- * background that no ruling, fill or text explains.
- *
- * @param {import("../rectification/index.js").RectifiedPage} page
- * @returns {import("../pageContent.js").Box[]}
- */
-export function findShapes({ background, regions, textHeight, isOnPaper }, rulings) {
-  const { data, width, height } = background;
+function findSharpEdges({ data, width, height }) {
   const edges = createRaster(width, height);
   for (let y = 1; y < height - 1; y++) {
     for (let index = y * width + 1; index < (y + 1) * width - 1; index++) {
@@ -27,6 +19,18 @@ export function findShapes({ background, regions, textHeight, isOnPaper }, rulin
       if (step >= MIN_STEP) edges.data[index] = 1;
     }
   }
+  return edges;
+}
+
+/**
+ * Finds solid shapes and pictures, which are too thick to count as ink: the sharp edges of the
+ * background that no ruling, fill or text explains.
+ *
+ * @param {import("../rectification/index.js").RectifiedPage} page
+ * @returns {import("../pageContent.js").Box[]}
+ */
+export function findShapes({ background, regions, textHeight, isOnPaper }, rulings) {
+  const edges = findSharpEdges(background);
   for (const box of [...getRulingBoxes(rulings), ...regions.map((region) => region.box)]) {
     fillBox(edges, expandBox(scaleBox(box, 1 / BACKGROUND_STEP), 3), 0);
   }

@@ -1,6 +1,6 @@
 import { getHeight, getWidth } from "../image/box.js";
-import { clipBox, WHITE } from "../image/raster.js";
 import { getMedian, getQuantile, getSum, groupBy } from "../image/statistics.js";
+import { findStems } from "../image/stems.js";
 
 // Bold stems are 1.4 to 1.9 times as heavy as regular ones; blur narrows the difference.
 const BOLD_RATIO = 1.27;
@@ -8,29 +8,13 @@ const BOLD_RATIO = 1.27;
 const REGULAR_QUANTILE = 0.35;
 // Below 1, because blur widens the strokes of small text more than those of large text.
 const SIZE_EXPONENT = 0.85;
-// Rows that cross stems but few bars or serifs, as fractions of the line's height.
-const SCAN_ROWS = [0.4, 0.5, 0.58, 0.66];
 
 /** The typical ink per stem, relative to the font size; undefined if the word has no stem. */
 function measureStemWeight({ box }, gray) {
-  const { left, right } = clipBox({ ...box, left: box.left - 1, right: box.right + 2 }, gray);
-  const masses = [];
-  let peak = 0;
-  for (const fraction of SCAN_ROWS) {
-    const offset = Math.floor(box.top + fraction * getHeight(box)) * gray.width;
-    let [mass, stemPeak] = [0, 0];
-    for (let x = left; x < right; x++) {
-      const darkness = WHITE - gray.data[offset + x];
-      mass += darkness;
-      stemPeak = Math.max(stemPeak, darkness);
-      const isValley = darkness < 0.75 * stemPeak && WHITE - gray.data[offset + x + 1] >= darkness;
-      if (!isValley && x < right - 1) continue;
-      if (stemPeak > 60) masses.push(mass);
-      peak = Math.max(peak, stemPeak);
-      [mass, stemPeak] = [0, 0];
-    }
-  }
-  if (masses.length < 2) return undefined;
+  const stems = findStems(gray, box).flat();
+  if (stems.length < 2) return undefined;
+  const masses = stems.map(({ mass }) => mass);
+  const peak = Math.max(...stems.map((stem) => stem.peak));
   // Ink mass survives blur but depends on the ink's colour; mass / peak does the opposite.
   return getQuantile(masses, 0.4) / Math.sqrt(peak) / getHeight(box) ** SIZE_EXPONENT;
 }

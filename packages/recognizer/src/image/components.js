@@ -17,23 +17,21 @@ export function createComponent(runs) {
   return { runs, box, area };
 }
 
-function findRuns({ data, width, height }, threshold) {
+function findRuns({ data, width }) {
   const runs = [];
-  for (let y = 0; y < height; y++) {
-    const offset = y * width;
-    for (let x = 0; x < width; x++) {
-      if (data[offset + x] < threshold) continue;
-      const left = x;
-      while (x < width && data[offset + x] >= threshold) x++;
-      runs.push({ y, left, right: x });
-    }
+  for (let index = data.indexOf(1); index >= 0; index = data.indexOf(1, index)) {
+    const y = Math.floor(index / width);
+    const left = index - y * width;
+    let right = left;
+    for (; right < width && data[index] === 1; right++) index++;
+    runs.push({ y, left, right });
   }
   return runs;
 }
 
-/** @returns {Component[]} The 8-connected components of the pixels of at least `threshold`. */
-export function findComponents(raster, threshold = 1) {
-  const runs = findRuns(raster, threshold);
+/** @returns {Component[]} The 8-connected components of a raster of zeros and ones. */
+export function findComponents(mask) {
+  const runs = findRuns(mask);
   const parents = new Int32Array(runs.length);
   function findRoot(index) {
     while (parents[index] !== index) index = parents[index] = parents[parents[index]];

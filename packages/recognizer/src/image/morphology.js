@@ -1,9 +1,13 @@
 import { invertRaster } from "./raster.js";
 
 /** Branch-free, because comparisons of noisy pixels defeat branch prediction. */
-function getMaximum(first, second) {
+export function getMaximum(first, second) {
   const difference = first - second;
   return first - (difference & (difference >> 31));
+}
+
+export function getMinimum(first, second) {
+  return first + second - getMaximum(first, second);
 }
 
 /** The running maximum of each row (van Herk's algorithm), transposed for the second pass. */

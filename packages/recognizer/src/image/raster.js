@@ -43,6 +43,10 @@ export function invertRaster(raster) {
   return { ...raster, data };
 }
 
+export function getRasterBox({ width, height }) {
+  return { left: 0, top: 0, right: width, bottom: height };
+}
+
 /** The smallest box of whole pixels that contains the part of `box` inside the raster. */
 export function clipBox(box, { width, height }) {
   const left = Math.min(width - 1, Math.max(0, Math.floor(box.left)));

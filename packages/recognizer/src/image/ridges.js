@@ -5,6 +5,7 @@
  * @typedef {"horizontal" | "vertical"} Axis
  * @typedef {{along: number, across: number}} RidgePoint
  */
+import { getMaximum } from "./morphology.js";
 
 /** Pixels averaged along a line. Wider strips suppress more noise and follow less slope. */
 export const STRIP_WIDTH = 4;
@@ -29,7 +30,10 @@ function findValleys(profile, radius, minDepth) {
   const last = profile.length - 1;
   for (let index = 1; index < last; index++) {
     const value = profile[index];
-    const before = Math.max(profile[Math.max(0, index - 2)], profile[Math.max(0, index - radius)]);
+    const before = getMaximum(
+      profile[index < 2 ? 0 : index - 2],
+      profile[index < radius ? 0 : index - radius],
+    );
     if (before - value < minDepth || value >= profile[index - 1] || value > profile[index + 1]) {
       continue;
     }

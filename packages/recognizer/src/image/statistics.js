@@ -10,7 +10,7 @@ export function getMean(values) {
 
 /** The value below which `fraction` of the values lie; undefined if there are none. */
 export function getQuantile(values, fraction) {
-  const sorted = Float64Array.from(values).sort();
+  const sorted = new Float64Array(values).sort();
   return sorted[Math.min(sorted.length - 1, Math.floor(fraction * sorted.length))];
 }
 

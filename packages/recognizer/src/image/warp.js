@@ -1,169 +1,150 @@
 import { createRaster, WHITE } from "./raster.js";
-import { clamp } from "./statistics.js";
 
 // The mapping is evaluated at the corners of tiles of this size and interpolated inside them.
-const TILE_SIZE = 16;
+const TILE_SIZE = 32;
+// Positions are fixed-point numbers with 16 fractional bits, of which interpolation uses 5.
+const ONE = 1 << 16;
+const PHASE_COUNT = 32;
 // Where neighbouring pixels differ by less, interpolation changes nothing visible and is skipped.
-const FLAT_DIFFERENCE = 10;
+const FLAT_DIFFERENCE = 12;
 
-/** Catmull-Rom interpolation between `second` and `third`. */
-function interpolateCubic(first, second, third, fourth, fraction) {
-  const cubic = 3 * (second - third) + fourth - first;
-  const quadratic = 2 * first - 5 * second + 4 * third - fourth;
-  return second + 0.5 * fraction * (third - first + fraction * (quadratic + fraction * cubic));
-}
+/** The four Catmull-Rom weights of each phase between two pixels. They sum to 256. */
+const WEIGHTS = Int16Array.from(
+  Array.from({ length: PHASE_COUNT }, (_, phase) => {
+    const after = phase / PHASE_COUNT;
+    const before = 1 - after;
+    const first = Math.round(-128 * after * before * before);
+    const fourth = Math.round(-128 * after * after * before);
+    const second = Math.round(128 * (3 * after ** 3 - 5 * after ** 2 + 2));
+    return [first, second, 256 - first - second - fourth, fourth];
+  }).flat(),
+);
 
-function interpolateRow(data, index, step, fraction) {
-  return interpolateCubic(
-    data[index - step],
-    data[index],
-    data[index + step],
-    data[index + 2 * step],
-    fraction,
+const getWeightIndex = (position) => ((position >> 11) & (PHASE_COUNT - 1)) << 2;
+
+/** 256 times the value between `data[index]` and `data[index + step]`. */
+function interpolate(data, index, step, weightIndex) {
+  return (
+    WEIGHTS[weightIndex] * data[index - step] +
+    WEIGHTS[weightIndex + 1] * data[index] +
+    WEIGHTS[weightIndex + 2] * data[index + step] +
+    WEIGHTS[weightIndex + 3] * data[index + 2 * step]
   );
 }
 
-/** Writes `count` samples of one channel, starting at (x, y) in pixel indices of `source`. */
-function sampleSpan(source, channel, output, outputIndex, count, x, y, stepX, stepY) {
-  const { data, width, height, channels } = source;
-  const stride = width * channels;
-  for (; count > 0; count--, outputIndex += channels, x += stepX, y += stepY) {
-    if (x < 1 || y < 1 || x >= width - 2 || y >= height - 2) {
-      if (x >= -0.5 && y >= -0.5 && x < width - 0.5 && y < height - 0.5) {
-        output[outputIndex] = data[((y + 0.5) | 0) * stride + ((x + 0.5) | 0) * channels + channel];
-      }
-      continue;
+/** Copies the nearest pixels along a span `{index, count, x, y, stepX, stepY}` of one channel. */
+function sampleNearest({ data, width, height, channels }, channel, output, span) {
+  const { stepX, stepY } = span;
+  let { index, count, x, y } = span;
+  for (; count > 0; count--, index += channels, x += stepX, y += stepY) {
+    const column = (x + ONE / 2) >> 16;
+    const row = (y + ONE / 2) >> 16;
+    if (column >= 0 && row >= 0 && column < width && row < height) {
+      output[index + channel] = data[(row * width + column) * channels + channel];
     }
-    const column = x | 0;
-    const row = y | 0;
-    const index = row * stride + column * channels + channel;
-    const topLeft = data[index];
-    const topRight = data[index + channels];
-    const bottomLeft = data[index + stride];
-    const bottomRight = data[index + stride + channels];
-    const farDifference = Math.abs(topLeft - data[index - stride - channels]);
-    const difference = Math.abs(topLeft - bottomRight) + Math.abs(topRight - bottomLeft);
-    if (difference + farDifference < FLAT_DIFFERENCE) {
-      output[outputIndex] = (topLeft + topRight + bottomLeft + bottomRight + 2) >> 2;
-      continue;
-    }
-    output[outputIndex] = interpolateCubic(
-      interpolateRow(data, index - stride, channels, x - column),
-      interpolateRow(data, index, channels, x - column),
-      interpolateRow(data, index + stride, channels, x - column),
-      interpolateRow(data, index + 2 * stride, channels, x - column),
-      y - row,
-    );
   }
 }
 
-/**
- * A rectangle of pixels, and the point of another image that each of its points shows. Pixel
- * centres are at half-integer coordinates.
- *
- * @typedef {object} View
- * @property {number} width
- * @property {number} height
- * @property {(x: number, y: number) => [number, number]} mapPoint A smooth mapping.
- */
+function sampleCubic(source, channel, output, span) {
+  const { data, width, height, channels } = source;
+  const stride = width * channels;
+  const { stepX, stepY } = span;
+  let { index, count, x, y } = span;
+  for (; count > 0; count--, index += channels, x += stepX, y += stepY) {
+    const column = x >> 16;
+    const row = y >> 16;
+    if (column < 1 || row < 1 || column >= width - 2 || row >= height - 2) {
+      sampleNearest(source, channel, output, { index, count: 1, x, y, stepX, stepY });
+      continue;
+    }
+    const topLeft = row * stride + column * channels + channel;
+    const falling = data[topLeft] - data[topLeft + stride + channels];
+    const rising = data[topLeft + channels] - data[topLeft + stride];
+    // On the floor of a stroke the four nearest pixels are equal, and only a farther one differs.
+    const outer = data[topLeft] - data[topLeft - stride - channels];
+    if (falling * falling + rising * rising + outer * outer < FLAT_DIFFERENCE * FLAT_DIFFERENCE) {
+      output[index + channel] = data[topLeft] - (falling >> 1);
+      continue;
+    }
+    const weightsX = getWeightIndex(x);
+    const weightsY = getWeightIndex(y);
+    let sum = ONE / 2;
+    for (let tap = 0; tap < 4; tap++) {
+      sum +=
+        WEIGHTS[weightsY + tap] *
+        interpolate(data, topLeft + (tap - 1) * stride, channels, weightsX);
+    }
+    output[index + channel] = sum >> 16;
+  }
+}
 
-/** Renders a {@link View} of `source`, with `outsideValue` where the view leaves the source. */
-export function warpRaster(source, { width, height, mapPoint }, outsideValue = WHITE) {
+function renderView(source, { width, height, mapPoint }, outsideValue, sampleSpan) {
   const { channels } = source;
   const warped = createRaster(width, height, channels);
   const output = new Uint8ClampedArray(warped.data.buffer).fill(outsideValue);
-  const mapTileCorners = (y) =>
-    Array.from({ length: Math.ceil(width / TILE_SIZE) + 1 }, (_, index) =>
-      mapPoint(index * TILE_SIZE + 0.5, y + 0.5),
-    );
-
-  let lower = mapTileCorners(0);
-  let upper;
-  for (let y = 0; y < height; y++) {
-    if (y % TILE_SIZE === 0) [upper, lower] = [lower, mapTileCorners(y + TILE_SIZE)];
-    const fraction = (y % TILE_SIZE) / TILE_SIZE;
-    const getCoordinate = (tile, axis) =>
-      upper[tile][axis] + fraction * (lower[tile][axis] - upper[tile][axis]) - 0.5;
-    for (let tile = 0; tile * TILE_SIZE < width; tile++) {
-      const startX = getCoordinate(tile, 0);
-      const startY = getCoordinate(tile, 1);
-      const stepX = (getCoordinate(tile + 1, 0) - startX) / TILE_SIZE;
-      const stepY = (getCoordinate(tile + 1, 1) - startY) / TILE_SIZE;
-      const count = Math.min(TILE_SIZE, width - tile * TILE_SIZE);
-      const index = (y * width + tile * TILE_SIZE) * channels;
-      for (let channel = 0; channel < channels; channel++) {
-        sampleSpan(source, channel, output, index + channel, count, startX, startY, stepX, stepY);
+  const mapPixel = (x, y) =>
+    mapPoint(x + 0.5, y + 0.5).map((value) => Math.round((value - 0.5) * ONE));
+  for (let top = 0; top < height; top += TILE_SIZE) {
+    for (let left = 0; left < width; left += TILE_SIZE) {
+      const [topLeft, topRight, bottomLeft, bottomRight] = [0, 1, 2, 3].map((corner) =>
+        mapPixel(left + (corner & 1) * TILE_SIZE, top + (corner >> 1) * TILE_SIZE),
+      );
+      const count = Math.min(TILE_SIZE, width - left);
+      for (let row = 0; row < Math.min(TILE_SIZE, height - top); row++) {
+        const blend = (upper, lower) => (upper + ((lower - upper) * row) / TILE_SIZE) | 0;
+        const x = blend(topLeft[0], bottomLeft[0]);
+        const y = blend(topLeft[1], bottomLeft[1]);
+        const stepX = ((blend(topRight[0], bottomRight[0]) - x) / TILE_SIZE) | 0;
+        const stepY = ((blend(topRight[1], bottomRight[1]) - y) / TILE_SIZE) | 0;
+        const span = { index: ((top + row) * width + left) * channels, count, x, y, stepX, stepY };
+        for (let channel = 0; channel < channels; channel++)
+          sampleSpan(source, channel, output, span);
       }
     }
   }
   return warped;
 }
 
-/** The same view with `viewScale` times its size, of a source with `sourceScale` times its size. */
-export function scaleView({ width, height, mapPoint }, viewScale, sourceScale = 1) {
-  return {
-    width: Math.max(1, Math.round(width * viewScale)),
-    height: Math.max(1, Math.round(height * viewScale)),
-    mapPoint(x, y) {
-      const [sourceX, sourceY] = mapPoint(x / viewScale, y / viewScale);
-      return [sourceX * sourceScale, sourceY * sourceScale];
-    },
-  };
+/**
+ * Renders a view of `source` by bicubic interpolation, with `outsideValue` beyond the source.
+ *
+ * @param {import("./views.js").View} view
+ */
+export function warpRaster(source, view, outsideValue = WHITE) {
+  return renderView(source, view, outsideValue, sampleCubic);
 }
 
-/** Replaces a costly mapping by interpolation in a table of its values. */
-export function tabulateView({ width, height, mapPoint }) {
-  const step = 2 * TILE_SIZE;
-  const [columnCount, rowCount] = [width, height].map((size) => Math.ceil(size / step) + 1);
-  const nodes = Array.from({ length: columnCount * rowCount }, (_, index) =>
-    mapPoint((index % columnCount) * step + 0.5, Math.floor(index / columnCount) * step + 0.5),
-  );
-  function interpolate(gridX, gridY, axis) {
-    const column = clamp(Math.floor(gridX), 0, columnCount - 2);
-    const row = clamp(Math.floor(gridY), 0, rowCount - 2);
-    const getInRow = (index) =>
-      nodes[index][axis] + (gridX - column) * (nodes[index + 1][axis] - nodes[index][axis]);
-    const upper = getInRow(row * columnCount + column);
-    return upper + (gridY - row) * (getInRow((row + 1) * columnCount + column) - upper);
+/** Renders a view of a raster of zeros and ones. */
+export function warpMask(mask, view) {
+  return renderView(mask, view, 0, sampleNearest);
+}
+
+/** Resamples each row from `start` to `end` into `size` values, transposed for the second pass. */
+function resampleRowsAndTranspose({ data, width, height }, start, end, size) {
+  const resampled = createRaster(height, size);
+  const output = new Uint8ClampedArray(resampled.data.buffer).fill(WHITE);
+  for (let index = 0; index < size; index++) {
+    const x = Math.round((start + ((index + 0.5) * (end - start)) / size - 0.5) * ONE);
+    const column = x >> 16;
+    if (column < 1 || column >= width - 2) continue;
+    const weightIndex = getWeightIndex(x);
+    for (let y = 0; y < height; y++) {
+      output[index * height + y] =
+        (interpolate(data, y * width + column, 1, weightIndex) + 128) >> 8;
+    }
   }
-  return {
-    width,
+  return resampled;
+}
+
+/**
+ * Scales a box of a 1-channel raster, several times faster than `warpRaster`. The outer two pixels
+ * of the raster and all beyond them become white.
+ */
+export function resampleBox(raster, { left, top, right, bottom }, width, height) {
+  return resampleRowsAndTranspose(
+    resampleRowsAndTranspose(raster, left, right, width),
+    top,
+    bottom,
     height,
-    mapPoint: (x, y) => [0, 1].map((axis) => interpolate((x - 0.5) / step, (y - 0.5) / step, axis)),
-  };
-}
-
-/** The view of `box`, in the coordinates that `mapPoint` takes. */
-export function createBoxView({ left, top, right, bottom }, mapPoint = (x, y) => [x, y]) {
-  return {
-    width: Math.max(1, Math.round(right - left)),
-    height: Math.max(1, Math.round(bottom - top)),
-    mapPoint: (x, y) => mapPoint(left + x, top + y),
-  };
-}
-
-/** A view around `center` whose x axis points along `angle`, in radians clockwise. */
-export function createRotatedView([centerX, centerY], angle, width, height) {
-  const cosine = Math.cos(angle);
-  const sine = Math.sin(angle);
-  return {
-    width,
-    height,
-    mapPoint: (x, y) => [
-      centerX + (x - width / 2) * cosine - (y - height / 2) * sine,
-      centerY + (x - width / 2) * sine + (y - height / 2) * cosine,
-    ],
-  };
-}
-
-/** The smallest view that shows all of an image with its x axis along `angle`. */
-export function createRotatedImageView({ width, height }, angle) {
-  const cosine = Math.abs(Math.cos(angle));
-  const sine = Math.abs(Math.sin(angle));
-  return createRotatedView(
-    [width / 2, height / 2],
-    angle,
-    Math.round(width * cosine + height * sine),
-    Math.round(width * sine + height * cosine),
   );
 }

@@ -1,8 +1,9 @@
 import { getBoundingBox, getCenter, getCorners, scaleBox, expandBox } from "../image/box.js";
-import { convertToLuma } from "../image/raster.js";
+import { convertToLuma, getRasterBox } from "../image/raster.js";
 import { getAxisLayout } from "../image/ridges.js";
 import { getQuantile } from "../image/statistics.js";
-import { createBoxView, scaleView, tabulateView, warpRaster } from "../image/warp.js";
+import { createBoxView, scaleView, tabulateView } from "../image/views.js";
+import { warpMask, warpRaster } from "../image/warp.js";
 import { getLoss, refitField, ZERO_FIELD } from "./displacementField.js";
 import {
   findColumnGuides,
@@ -55,13 +56,13 @@ function fitField(axis, { luma, regions, isOnPaper }, findTextGuides) {
  * Bends a view of the photo so that rows of text and rulings become horizontal, and columns
  * vertical. This removes curl, and perspective where the page shows no outline.
  *
- * @param {import("../image/warp.js").View} planarView
+ * @param {import("../image/views.js").View} planarView
  * @param {import("./index.js").Photo} photo
- * @returns {import("../image/warp.js").View}
+ * @returns {import("../image/views.js").View}
  */
 export function dewarpView(planarView, { preview, previewScale }, textMap, isOnPaper) {
   const view = scaleView(planarView, previewScale, previewScale);
-  const allRegions = findTextRegions(warpRaster(textMap, view, 0));
+  const allRegions = findTextRegions(warpMask(textMap, view));
   const evidence = {
     luma: warpRaster(convertToLuma(preview), view),
     regions: allRegions.filter(({ box }) => isOnPaper(...view.mapPoint(...getCenter(box)))),
@@ -77,7 +78,7 @@ export function dewarpView(planarView, { preview, previewScale }, textMap, isOnP
   );
   if (getShiftX === ZERO_FIELD && getShiftY === ZERO_FIELD) return planarView;
 
-  const frameCorners = getCorners({ left: 0, top: 0, right: view.width, bottom: view.height });
+  const frameCorners = getCorners(getRasterBox(view));
   const textCorners = allRegions
     .flatMap(({ box, textHeight }) => getCorners(expandBox(box, textHeight)))
     .map(([x, y]) => [x + getShiftX(y, x), y + getShiftY(x, y)]);

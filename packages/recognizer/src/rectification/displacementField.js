@@ -14,13 +14,13 @@ import { clamp, getMedian, getSum } from "../image/statistics.js";
 
 // Intervals of the cubic B-spline. A curl bends a line several times, but neighbouring lines alike.
 const ALONG_INTERVAL_COUNT = 8;
-const ACROSS_INTERVAL_COUNT = 3;
+const ACROSS_INTERVAL_COUNT = 5;
 const ROW_LENGTH = ALONG_INTERVAL_COUNT + 3;
 const ROW_COUNT = ACROSS_INTERVAL_COUNT + 3;
 const COEFFICIENT_COUNT = ROW_LENGTH * ROW_COUNT;
 // Penalties on differences of coefficients, in 1/px². They decide where guides are absent: the
 // field continues linearly, as perspective does, and does not stretch the page.
-const ACROSS_STIFFNESS = 0.05;
+const ACROSS_STIFFNESS = 0.08;
 const STRETCH_PENALTY = 0.002;
 const SLOPE_PENALTY = 0.0005;
 const OFFSET_PENALTY = 0.00001;

@@ -1,5 +1,5 @@
 import { expandBox, getWidth, scaleBox } from "../image/box.js";
-import { dilateRaster, erodeRaster } from "../image/morphology.js";
+import { dilateRaster, erodeRaster, getMaximum, getMinimum } from "../image/morphology.js";
 import {
   clipBox,
   createRaster,
@@ -30,22 +30,38 @@ function estimateBackground(luma, textHeight) {
   return erodeRaster(dilateRaster(halveRaster(luma), radius), radius);
 }
 
+/** Row `y` of the background, with the darker side at a fill's edge, which would else become ink. */
+function readBackgroundRow({ data, width, height }, y, levels) {
+  const above = Math.max(0, y - 1) * width;
+  const below = Math.min(height - 1, y + 1) * width;
+  for (let x = 0, index = y * width; x < width; x++, index++) {
+    const beside = getMinimum(
+      data[x > 0 ? index - 1 : index],
+      data[x < width - 1 ? index + 1 : index],
+    );
+    levels[x] = getMinimum(getMinimum(data[above + x], data[below + x]), beside);
+  }
+}
+
+function divideRow(data, output, offset, width, levels, gains) {
+  for (let x = 0; x < width; x++) {
+    const level = levels[x >> 1];
+    const darkness = (getMaximum(0, level - data[offset + x]) * gains[level]) >> 8;
+    output[offset + x] = getMaximum(0, WHITE - darkness);
+  }
+}
+
 /** Maps the background to white and `inkLevel` to black. */
 function divideByBackground({ data, width, height }, background, inkLevel = 0) {
-  // Taking the darker side of a fill's edge keeps the edge from becoming a line of ink.
-  const levels = erodeRaster(background, 1).data;
   const gains = Int32Array.from(
     { length: WHITE + 1 },
     (_, level) => (WHITE << 8) / Math.max(MIN_BACKGROUND_LEVEL, level - inkLevel),
   );
+  const levels = new Uint8Array(background.width);
   const gray = createRaster(width, height);
-  const output = new Uint8ClampedArray(gray.data.buffer);
   for (let y = 0; y < height; y++) {
-    const levelOffset = (y >> 1) * background.width;
-    for (let x = 0; x < width; x++) {
-      const level = levels[levelOffset + (x >> 1)];
-      output[y * width + x] = WHITE - (((level - data[y * width + x]) * gains[level]) >> 8);
-    }
+    if (y % BACKGROUND_STEP === 0) readBackgroundRow(background, y / BACKGROUND_STEP, levels);
+    divideRow(data, gray.data, y * width, width, levels, gains);
   }
   return gray;
 }

@@ -9,7 +9,7 @@ import { findMaximum, getFraction, getMean } from "../image/statistics.js";
 const RIDGE_LIMITS = { minContrast: 7, maxThickness: 3, maxGap: 8, minLength: 48 };
 const RULING_DEVIATION = 0.25;
 const STRIPS_PER_POINT = 8;
-const MIN_RULING_COVERAGE = 0.7;
+const MIN_RULING_COVERAGE = 0.55;
 // Measurement errors, in text heights. Ascenders and descenders shift a core up or down.
 const CENTERLINE_DEVIATION = 0.05;
 const ROW_DEVIATION = 0.08;

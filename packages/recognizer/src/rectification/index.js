@@ -1,6 +1,8 @@
+import { containsPoint } from "../image/box.js";
 import { resizeColorRaster } from "../image/codec.js";
-import { convertToLuma } from "../image/raster.js";
-import { scaleView, warpRaster } from "../image/warp.js";
+import { convertToLuma, getRasterBox } from "../image/raster.js";
+import { scaleView } from "../image/views.js";
+import { warpMask, warpRaster } from "../image/warp.js";
 import { dewarpView } from "./dewarping.js";
 import { flattenPage } from "./flattening.js";
 import { detectOrientedText } from "./orientation.js";
@@ -17,12 +19,13 @@ import { findTextRegions, fitRegionToStrokes, getDominantTextHeight } from "./te
  * @property {number} previewScale Preview pixels per pixel of `luma`.
  *
  * @typedef {object} RectifiedPage
- * @property {import("../image/warp.js").View} view Maps the rectified page to the photo.
+ * @property {import("../image/views.js").View} view Maps the rectified page to the photo.
  * @property {Raster} gray As in PageContent.
  * @property {Raster} background The luma without ink, at half size.
  * @property {import("./textRegions.js").TextRegion[]} regions
  * @property {number} coreScale Pixels of the regions' cores per pixel of the page.
  * @property {number} textHeight The detector's estimate.
+ * @property {(x: number, y: number) => boolean} isInPhoto
  * @property {(x: number, y: number) => boolean} isOnPaper
  */
 
@@ -55,7 +58,7 @@ export async function rectifyPage(color, ocr) {
   const planarView = createPlanarView(photo, text, isOnPaper);
   const view = dewarpView(planarView, photo, text.textMap, isOnPaper);
 
-  const textMap = warpRaster(text.textMap, scaleView(view, previewScale, previewScale), 0);
+  const textMap = warpMask(text.textMap, scaleView(view, previewScale, previewScale));
   const luma = warpRaster(photo.luma, view);
   const regions = findTextRegions(textMap, 1 / previewScale).map((region) =>
     fitRegionToStrokes(region, luma),
@@ -69,6 +72,7 @@ export async function rectifyPage(color, ocr) {
     regions,
     coreScale: previewScale,
     textHeight,
+    isInPhoto: (x, y) => containsPoint(getRasterBox(color), view.mapPoint(x, y)),
     isOnPaper: (x, y) => isOnPaper(...mapToPreview(x, y)),
   };
 }

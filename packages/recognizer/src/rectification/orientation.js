@@ -1,4 +1,4 @@
-import { createRaster, invertRaster, WHITE } from "../image/raster.js";
+import { invertRaster, WHITE } from "../image/raster.js";
 import {
   findMaximum,
   getMean,
@@ -6,18 +6,23 @@ import {
   getSum,
   getWeightedMedian,
 } from "../image/statistics.js";
-import { createRotatedImageView, createRotatedView, scaleView, warpRaster } from "../image/warp.js";
+import {
+  createRotatedImageView,
+  createRotatedView,
+  QUARTER_TURN,
+  scaleView,
+} from "../image/views.js";
+import { warpMask, warpRaster } from "../image/warp.js";
 import { LINE_HEIGHT } from "../ocr/index.js";
-import { findTextCores, getCoreMargin } from "./textRegions.js";
+import { binarizeTextMap, findTextCores, getCoreMargin } from "./textRegions.js";
 
-const QUARTER_TURN = Math.PI / 2;
 // Rounder cores, such as those of lone digits, show no direction.
 const MIN_ELONGATION = 2;
 const MAX_PROBE_COUNT = 6;
 // In line heights. Longer probes are more decisive, and time is linear in their length.
 const MAX_PROBE_LENGTH = 4;
 // The height of a probe, in text heights.
-const PROBE_HEIGHT = 1.5;
+const PROBE_HEIGHT = 1.35;
 // A probe with this score is upright beyond doubt; two of them end the search.
 const LEGIBLE_SCORE = 4.5;
 // Most pages are upright, and digits read almost as well upside down.
@@ -44,12 +49,13 @@ function measureCore({ runs, area }) {
 
 /** Runs the detector on the page turned by `baseAngle`, and keeps the lines near that angle. */
 async function detectLines(preview, baseAngle, ocr) {
-  const turn = (raster, angle) =>
-    angle === 0 ? raster : warpRaster(raster, createRotatedImageView(raster, angle));
-  const { data, width, height } = await ocr.detectText(turn(preview, baseAngle));
-  const turnedMap = createRaster(width, height);
-  for (let index = 0; index < data.length; index++) turnedMap.data[index] = WHITE * data[index];
-  const textMap = turn(turnedMap, -baseAngle);
+  const turnedPreview =
+    baseAngle === 0 ? preview : warpRaster(preview, createRotatedImageView(preview, baseAngle));
+  const turnedMap = binarizeTextMap(await ocr.detectText(turnedPreview));
+  const textMap =
+    baseAngle === 0
+      ? turnedMap
+      : warpMask(turnedMap, createRotatedImageView(turnedMap, -baseAngle));
 
   const allLines = findTextCores(textMap)
     .map(measureCore)
@@ -125,8 +131,8 @@ async function chooseDirection(detection, photo, ocr) {
  * Finds the text of a photo and the direction in which it reads.
  *
  * @param {import("./index.js").Photo} photo
- * @returns {Promise<{textMap: import("../pageContent.js").Raster, angle: number}>} The detector's
- *   probabilities for the preview, and the direction of the text in radians clockwise.
+ * @returns {Promise<{textMap: import("../pageContent.js").Raster, angle: number}>} The mask of
+ *   text cores in the preview, and the direction of the text in radians clockwise.
  */
 export async function detectOrientedText(photo, ocr) {
   const horizontal = await chooseDirection(await detectLines(photo.preview, 0, ocr), photo, ocr);

@@ -1,6 +1,6 @@
 import { findComponents, paintComponent } from "../image/components.js";
 import { dilateRaster, erodeRaster } from "../image/morphology.js";
-import { createRaster, WHITE } from "../image/raster.js";
+import { createRaster } from "../image/raster.js";
 import { getSum } from "../image/statistics.js";
 
 // Preview pixels per mask pixel.
@@ -45,7 +45,7 @@ function countTextPixels({ runs }, textMap) {
   for (const { y, left, right } of runs) {
     for (let x = left; x < right; x++) count += textMap.data[STEP * (y * textMap.width + x)];
   }
-  return count / WHITE;
+  return count;
 }
 
 /** Whether a point has set pixels on both sides of it, in its row or in its column. */

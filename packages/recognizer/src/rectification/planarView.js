@@ -17,10 +17,9 @@ import {
   uniteBoxes,
 } from "../image/box.js";
 import { findMaximum, getFraction, getWeightedMedian } from "../image/statistics.js";
-import { createBoxView, createRotatedImageView } from "../image/warp.js";
+import { createBoxView, createRotatedImageView, QUARTER_TURN } from "../image/views.js";
 import { findTextCores } from "./textRegions.js";
 
-const QUARTER_TURN = Math.PI / 2;
 // In radians. Smaller angles are within the error of the estimate, and are left to the dewarping.
 const MIN_SKEW = 0.006;
 // In radians. An outline that leaves the text more slanted than this is not the page's.
@@ -100,7 +99,7 @@ function createPerspectiveView({ preview, luma }, { textMap, lines, angle }, isO
  * the text, and otherwise by rotating the whole photo. It contains all detected text.
  *
  * @param {import("./index.js").Photo} photo
- * @returns {import("../image/warp.js").View}
+ * @returns {import("../image/views.js").View}
  */
 export function createPlanarView(photo, text, isOnPaper) {
   const rightAngle = QUARTER_TURN * Math.round(text.angle / QUARTER_TURN);

@@ -1,6 +1,6 @@
 import { expandBox, getHeight, getWidth, scaleBox } from "../image/box.js";
 import { findComponents } from "../image/components.js";
-import { clipBox } from "../image/raster.js";
+import { clipBox, createRaster } from "../image/raster.js";
 import { getMedian, getWeightedMedian } from "../image/statistics.js";
 
 /**
@@ -14,21 +14,29 @@ import { getMedian, getWeightedMedian } from "../image/statistics.js";
  * @property {import("../pageContent.js").Box} box The approximate extent of the text.
  */
 
-// Probability 0.4, of 255. Lower values fuse neighbouring rows, and higher ones lose lone digits.
-const TEXT_THRESHOLD = 102;
+// A probability. Lower values fuse neighbouring rows, and higher ones lose lone digits.
+const TEXT_THRESHOLD = 0.4;
 const MIN_CORE_AREA = 4;
 // The detector is trained on boxes that are shrunk by a multiple of area / perimeter.
 const UNCLIP_RATIO = 1.5;
 // In core thicknesses.
-const CENTERLINE_SPACING = 6;
+const CENTERLINE_SPACING = 5;
 
 // A row belongs to the text if its strongest edges reach this fraction of the strongest row's.
 const MIN_ROW_ENERGY = 0.06;
 // Font size per ink height, between that of digits (1.4) and of text with descenders (1.1).
 const FONT_SIZE_RATIO = 1.2;
 
+export function binarizeTextMap({ data, width, height }) {
+  const mask = createRaster(width, height);
+  const output = mask.data;
+  for (let index = 0; index < data.length; index++)
+    if (data[index] >= TEXT_THRESHOLD) output[index] = 1;
+  return mask;
+}
+
 export function findTextCores(textMap) {
-  return findComponents(textMap, TEXT_THRESHOLD).filter(({ area }) => area >= MIN_CORE_AREA);
+  return findComponents(textMap).filter(({ area }) => area >= MIN_CORE_AREA);
 }
 
 /** The distance from the edge of a core to the edge of its text. */
@@ -70,7 +78,7 @@ function createTextRegion(core, scale) {
 }
 
 /**
- * @param {import("../pageContent.js").Raster} textMap Probabilities of roughly horizontal text.
+ * @param {import("../pageContent.js").Raster} textMap The mask of roughly horizontal text.
  * @param {number} scale Output pixels per pixel of `textMap`.
  * @returns {TextRegion[]}
  */

@@ -4,8 +4,6 @@ import { createDarknessReader } from "./lines.js";
 
 // In gray levels: ink beside a line, and the margin by which ink on a line is darker than the line.
 const MIN_INK_DARKNESS = 50;
-// How far along the line a slanted stroke emerges on the other side, in pixels.
-const CROSSING_REACH = 2;
 
 function eraseLine(line, gray, output) {
   const { axis, start, path, extent, darkness } = line;
@@ -25,31 +23,31 @@ function eraseLine(line, gray, output) {
   }
 }
 
-/** Puts back the pixels of a line where the remaining ink touches it from both sides. */
-function restoreCrossings({ axis, start, path, extent }, gray, output) {
-  const { alongSize, alongStride, acrossStride } = getAxisLayout(gray, axis);
+/**
+ * Puts back the near half of a line wherever the remaining ink touches it: the line hides the tail
+ * of a comma there, or the bottom of a digit.
+ */
+function restoreContacts({ axis, start, path, extent }, gray, output) {
+  const { alongStride, acrossStride } = getAxisLayout(gray, axis);
   const readDarkness = createDarknessReader(output, axis);
-  const hasInk = (along, across) =>
-    along >= 0 && along < alongSize && readDarkness(along, across) >= MIN_INK_DARKNESS;
+  function restoreHalf(along, outside, step) {
+    const contact = Math.min(readDarkness(along, outside), readDarkness(along, outside - step));
+    if (contact < MIN_INK_DARKNESS) return;
+    for (let depth = 1; depth <= Math.ceil((extent.end - extent.start) / 2); depth++) {
+      const index = along * alongStride + (outside + step * depth) * acrossStride;
+      output.data[index] = Math.max(gray.data[index], WHITE - contact);
+    }
+  }
   for (let index = 0; index < path.length; index++) {
-    const along = start + index;
-    const before = path[index] + extent.start - 1;
-    const after = path[index] + extent.end;
-    let isCrossed = false;
-    for (let shift = -CROSSING_REACH; shift <= CROSSING_REACH && !isCrossed; shift++) {
-      isCrossed = hasInk(along + shift, before) && hasInk(along - shift, after);
-    }
-    for (let across = before + 1; isCrossed && across < after; across++) {
-      const pixelIndex = along * alongStride + across * acrossStride;
-      output.data[pixelIndex] = gray.data[pixelIndex];
-    }
+    restoreHalf(start + index, path[index] + extent.start - 1, 1);
+    restoreHalf(start + index, path[index] + extent.end, -1);
   }
 }
 
-/** A copy of `gray` without the lines from `findStrokes`. Writing that crosses them stays whole. */
+/** A copy of `gray` without the lines from `findStrokes`. Writing that touches them stays whole. */
 export function eraseStrokes(gray, { horizontal, vertical, leaders }) {
   const output = { ...gray, data: gray.data.slice() };
   for (const line of [...horizontal, ...vertical, ...leaders]) eraseLine(line, gray, output);
-  for (const line of horizontal) restoreCrossings(line, gray, output);
+  for (const line of horizontal) restoreContacts(line, gray, output);
   return output;
 }

@@ -1,15 +1,16 @@
-import { expandBox, getOverlapX } from "../image/box.js";
+import { expandBox, getOverlapX, getOverlapY, uniteBoxes } from "../image/box.js";
 import { createBoxIndex } from "../image/boxIndex.js";
 import { getAxisLayout, orientPoint } from "../image/ridges.js";
 import { getFraction, getMedian, getSum } from "../image/statistics.js";
 import { eraseStrokes } from "./erasure.js";
 import { findFillEdges } from "./fillEdges.js";
-import { convertToRuling, getRulingBox, sampleIndices } from "./lines.js";
+import { convertToRuling, createRulingIndex, getRulingBox, sampleIndices } from "./lines.js";
 import { findStrokes } from "./strokes.js";
 
 // In text heights. Closer parallel lines are one double line: no text fits between them.
 const MAX_DOUBLE_LINE_GAP = 0.35;
-const MAX_JOINED_GAP = 0.5;
+const MAX_JOINED_GAP = 0.25;
+const MAX_UNDERLINE_DISTANCE = 0.2;
 // The lines of lined paper are many, evenly spaced, pale (in gray levels) and span the sheet.
 const MIN_PAPER_LINE_COUNT = 10;
 const MAX_PAPER_LINE_DARKNESS = 95;
@@ -26,7 +27,7 @@ function mergeRulings(rulings, textHeight) {
     const index = merged.findIndex(
       (other) =>
         Math.abs(other.position - ruling.position) <= MAX_DOUBLE_LINE_GAP * textHeight &&
-        getOverlap(other, ruling) >= (-MAX_JOINED_GAP * textHeight) / 2,
+        getOverlap(other, ruling) >= -MAX_JOINED_GAP * textHeight,
     );
     if (index < 0) {
       merged.push(ruling);
@@ -72,6 +73,28 @@ function markPaperLines(strokes, axis, page) {
   return strokes.map((line) => (line.darkness <= maxDarkness ? { ...line, kind: "paper" } : line));
 }
 
+/** An underline runs right below text, from its start to its end, and meets no vertical ruling. */
+function markUnderlines(horizontal, vertical, { regions, textHeight }) {
+  const findRegions = createBoxIndex(regions);
+  const findVertical = createRulingIndex(vertical, "vertical");
+  function isUnderline(box) {
+    const texts = findRegions({ ...box, top: box.top - MAX_UNDERLINE_DISTANCE * textHeight })
+      .map((region) => region.box)
+      .filter(({ top }) => top < box.top - textHeight / 3);
+    if (texts.length === 0 || findVertical(expandBox(box, 3)).length > 0) return false;
+    const width = box.right - box.left;
+    return (
+      getSum(texts.map((text) => getOverlapX(text, box))) > 0.95 * width &&
+      getOverlapX(uniteBoxes(texts), box) > width - textHeight / 2
+    );
+  }
+  return horizontal.map((ruling) =>
+    ruling.kind === "stroke" && isUnderline(getRulingBox(ruling, "horizontal"))
+      ? { ...ruling, kind: "underline" }
+      : ruling,
+  );
+}
+
 function findAxisRulings(lines, axis, page) {
   const { regions, textHeight } = page;
   const strokes = mergeRulings(
@@ -81,11 +104,17 @@ function findAxisRulings(lines, axis, page) {
     textHeight,
   );
   const findRegions = createBoxIndex(regions);
-  // Dense text darkens the background slightly, which leaves edges along it.
+  // Dense text darkens the background slightly, which leaves edges along it and through it.
   function isTextEdge(edge) {
-    const box = expandBox(getRulingBox(edge, axis), 1);
-    const lengths = findRegions(box).map((region) => getOverlapX(region.box, box));
-    return axis === "horizontal" && getSum(lengths) > 0.8 * getLength(edge);
+    const box = getRulingBox(edge, axis);
+    if (axis === "horizontal") {
+      const lengths = findRegions(expandBox(box, 1)).map((region) => getOverlapX(region.box, box));
+      return getSum(lengths) > 0.8 * getLength(edge);
+    }
+    const lengths = findRegions(box)
+      .filter((region) => getOverlapX(expandBox(region.box, -0.4 * textHeight), box) > 0)
+      .map((region) => getOverlapY(region.box, box));
+    return getSum(lengths) > 0.2 * getLength(edge);
   }
   function isStroked(edge) {
     const overlaps = strokes
@@ -112,11 +141,10 @@ function findAxisRulings(lines, axis, page) {
  */
 export function extractRulings(page) {
   const strokes = findStrokes(page);
+  const vertical = findAxisRulings(strokes.vertical, "vertical", page);
+  const horizontal = findAxisRulings(strokes.horizontal, "horizontal", page);
   return {
-    rulings: {
-      horizontal: findAxisRulings(strokes.horizontal, "horizontal", page),
-      vertical: findAxisRulings(strokes.vertical, "vertical", page),
-    },
+    rulings: { horizontal: markUnderlines(horizontal, vertical, page), vertical },
     textGray: eraseStrokes(page.gray, strokes),
   };
 }

@@ -1,3 +1,4 @@
+import { createBoxIndex } from "../image/boxIndex.js";
 import { WHITE } from "../image/raster.js";
 import { getAxisLayout, orientPoint, STRIP_WIDTH } from "../image/ridges.js";
 import { clamp, getMedian } from "../image/statistics.js";
@@ -67,6 +68,11 @@ export function getRulingBox({ position, start, end, thickness }, axis) {
   const [left, top] = orientPoint(axis, start, position - thickness / 2);
   const [right, bottom] = orientPoint(axis, end, position + thickness / 2);
   return { left, top, right, bottom };
+}
+
+/** Returns a search for the rulings that touch a box, as `{box}` items. */
+export function createRulingIndex(rulings, axis) {
+  return createBoxIndex(rulings.map((ruling) => ({ box: getRulingBox(ruling, axis) })));
 }
 
 /** The boxes of a page's horizontal and vertical rulings that satisfy `predicate`. */

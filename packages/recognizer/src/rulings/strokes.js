@@ -6,8 +6,8 @@ import {
   convertToRuling,
   createDarknessReader,
   createLine,
+  createRulingIndex,
   getLinePoint,
-  getRulingBox,
   sampleIndices,
   sliceLine,
 } from "./lines.js";
@@ -25,8 +25,10 @@ const MIN_DASH_COUNT = 6;
 // Vertically, longer dashes are the digit 1 in consecutive rows.
 const MAX_DASH_LENGTH = { horizontal: Infinity, vertical: 0.5 };
 const MAX_DOT_LENGTH = 0.3;
+const MIN_VISIBLE_STRETCH_COUNT = 3;
 
 const getLength = ({ start, end }) => end - start;
+const containsRange = (outer, inner) => inner.start >= outer.start && inner.end <= outer.end;
 
 /** Joins ranges that are at most `maxGap` apart. Each result lists its `parts`. */
 function joinRanges(ranges, maxGap) {
@@ -102,7 +104,16 @@ function traceStrokes(gray, axis, findRegions, textHeight) {
     const dashes = findDashes(line, readDarkness);
     const freeDashes = dashes.filter((dash) => !isLetterStroke(line, dash, findRegions));
     const unusedDashes = new Set(dashes);
-    for (const range of joinRanges(freeDashes, maxGap)) {
+    const freeRanges = joinRanges(freeDashes, maxGap);
+    // A dotted line that is written on shows only between the entries, and continues under them.
+    const writtenRanges = joinRanges(dashes, maxGap / 2).filter(
+      (range) =>
+        freeRanges.filter((free) => free.parts.length >= 3 && containsRange(range, free)).length >=
+        MIN_VISIBLE_STRETCH_COUNT,
+    );
+    for (const range of writtenRanges) strokes.push({ ...sliceLine(line, range), isSolid: false });
+    for (const range of freeRanges) {
+      if (writtenRanges.some((written) => containsRange(written, range))) continue;
       const lengths = range.parts.map(getLength);
       const isSolid = Math.max(...lengths) >= minLength;
       const isDashed =
@@ -111,7 +122,9 @@ function traceStrokes(gray, axis, findRegions, textHeight) {
         getSum(lengths) >= 0.2 * getLength(range) &&
         getMedian(lengths) <= MAX_DASH_LENGTH[axis] * textHeight;
       if (!isSolid && !isDashed) continue;
-      const stroke = { ...sliceLine(line, range), isSolid };
+      // The pixel beyond each end holds the stroke's blurred fringe.
+      const fringed = { start: Math.max(0, range.start - 1), end: range.end + 1 };
+      const stroke = { ...sliceLine(line, fringed), isSolid };
       const isDotted = axis === "horizontal" && getMedian(lengths) <= MAX_DOT_LENGTH * textHeight;
       const isDotLeader = !isSolid && isDotted && isLeader(stroke, findRegions, textHeight);
       (isDotLeader ? leaders : strokes).push(stroke);
@@ -153,10 +166,11 @@ function measureProfile(line, gray, textHeight) {
   };
 }
 
-/** The short strokes whose ends both meet one of the `crossingStrokes`. */
-function findConnectors(shortStrokes, crossingStrokes) {
-  const findCrossings = createBoxIndex(
-    crossingStrokes.map((line) => ({ box: getRulingBox(convertToRuling(line), line.axis) })),
+/** The short strokes whose ends both meet one of the `horizontalStrokes`. */
+function findConnectors(shortStrokes, horizontalStrokes) {
+  const findCrossings = createRulingIndex(
+    horizontalStrokes.map((line) => convertToRuling(line, "stroke")),
+    "horizontal",
   );
   return shortStrokes.filter((line) =>
     [0, line.path.length - 1].every(

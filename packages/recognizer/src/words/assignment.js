@@ -1,7 +1,6 @@
 import {
   expandBox,
   getCenterX,
-  getCenterY,
   getHeight,
   getOverlapX,
   getOverlapY,
@@ -102,12 +101,13 @@ export function attachMarks(groups, components, textHeight, isSeparated) {
         !isSeparated(group.box, box)
       );
     });
-    return findMaximum(
-      candidates,
-      (group) =>
-        Math.min(0, getOverlapX(group.box, box)) -
-        Math.abs(getCenterY(group.box) - getCenterY(box)),
-    );
+    if (candidates.length < 2) return candidates[0];
+    const getGap = (other) =>
+      Math.hypot(
+        Math.min(0, getOverlapX(other.box, box)),
+        2 * Math.min(0, getOverlapY(other.box, box)),
+      );
+    return findMaximum(candidates, (group) => -Math.min(...group.components.map(getGap)));
   });
   return {
     groups: groups.map((group) =>

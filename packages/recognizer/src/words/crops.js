@@ -1,12 +1,30 @@
-import { expandBox, getCenter, getHeight, getWidth } from "../image/box.js";
+import {
+  expandBox,
+  getBoundingBox,
+  getCenterX,
+  getCenterY,
+  getHeight,
+  getWidth,
+  scaleBox,
+} from "../image/box.js";
 import { createBoxIndex } from "../image/boxIndex.js";
 import { clipBox, createRaster, halveRaster, WHITE } from "../image/raster.js";
-import { createRotatedView, warpRaster } from "../image/warp.js";
+import { clamp, getSum } from "../image/statistics.js";
+import { findStems } from "../image/stems.js";
+import { createRotatedView } from "../image/views.js";
+import { resampleBox, warpRaster } from "../image/warp.js";
 import { LINE_HEIGHT } from "../ocr/index.js";
 
 // In pixels of the crop. Reading time is linear in the font size.
 const FONT_SIZE = 33;
 const MARGIN = 8;
+const FRAME_WIDTH = 8;
+// The network drops letters whose stems are closer than those of a regular face at FONT_SIZE, so
+// condensed type and cramped handwriting are stretched to this pitch.
+const STEM_PITCH = 10.5;
+const MAX_STRETCH = 1.8;
+// The regular pitch counts as this many measured ones, which steadies the estimate for short text.
+const PRIOR_PITCH_COUNT = 8;
 // The blurred fringe of a stroke, in page pixels.
 const FRINGE = 2;
 // Paler ink, such as pencil, is darkened to this distance from white.
@@ -54,6 +72,16 @@ function isolateSegment(segment, box, gray, findComponents) {
   return patch;
 }
 
+function measureStretch({ lineBox, fontSize }, gray) {
+  const pitches = findStems(gray, lineBox)
+    .flatMap((stems) => stems.slice(1).map(({ x }, index) => x - stems[index].x))
+    .map((pitch) => (pitch * FONT_SIZE) / fontSize / STEM_PITCH)
+    // Longer distances span a space.
+    .filter((relativePitch) => relativePitch < 1.9);
+  const stretch = (pitches.length + PRIOR_PITCH_COUNT) / (getSum(pitches) + PRIOR_PITCH_COUNT);
+  return clamp(stretch, 1, MAX_STRETCH);
+}
+
 function darkenPaleInk({ data }) {
   let minimum = WHITE - 1;
   for (let index = 0; index < data.length; index++) minimum = Math.min(minimum, data[index]);
@@ -63,39 +91,55 @@ function darkenPaleInk({ data }) {
   }
 }
 
+/** The patch turned by `angle` and sheared by `slope` around `center`, which becomes its middle. */
+function straightenPatch(patch, center, angle, slope) {
+  const [width, height] = angle === 0 ? [patch.width, patch.height] : [patch.height, patch.width];
+  const view = createRotatedView(center, angle, width, height);
+  const mapPoint = (x, y) => view.mapPoint(x, y + slope * (x - width / 2));
+  return warpRaster(patch, { width, height, mapPoint });
+}
+
+/** Scales a box of the patch to the height that the network reads. */
+function scalePatch(patch, box, width) {
+  // Interpolation alone would skip the thin strokes of large text.
+  return getHeight(box) > 1.7 * LINE_HEIGHT
+    ? scalePatch(halveRaster(patch), scaleBox(box, 0.5), width)
+    : resampleBox(patch, box, width, LINE_HEIGHT);
+}
+
 /**
- * Returns `cropSegment(segment, angle)`, which renders a segment for `ocr.readLine`, with its text
- * along `angle`. The result has the `raster`, and `mapToPage(x)` and `mapToCrop(x)` for upright text.
+ * Returns `cropSegment(segment, angle)`, which renders a segment whose text runs along `angle` for
+ * `ocr.readLine`. Its result has the `raster` and, for upright text, conversions of x coordinates.
  *
- * @param {import("../image/components.js").Component[]} components All ink that crops should omit
- *   unless it is their own.
+ * @param {import("../image/components.js").Component[]} components The ink that a crop omits unless
+ *   it is the segment's own.
  */
 export function createCropper(gray, components) {
   const findComponents = createBoxIndex(components);
   return (segment, angle = 0) => {
-    const box = clipBox(expandBox(segment.box, 2 * FRINGE + 2), gray);
+    const { fontSize, slope, lineBox } = segment;
+    const box = expandBox(segment.box, Math.ceil(2 * FRINGE + fontSize / 8));
     let patch = isolateSegment(segment, box, gray, findComponents);
+    let center = [getCenterX(lineBox) - box.left, getCenterY(lineBox) - box.top];
     darkenPaleInk(patch);
-    const scale = FONT_SIZE / segment.fontSize;
-    // Interpolation alone would skip the thin strokes of large text.
-    let patchScale = 1;
-    for (; scale / patchScale < 0.6; patchScale /= 2) patch = halveRaster(patch);
-
-    const length = angle === 0 ? getWidth(segment.box) : getHeight(segment.box);
-    const width = 8 * Math.round((length * scale + 2 * MARGIN) / 8);
-    const [centerX, centerY] = getCenter(segment.lineBox);
-    const view = createRotatedView([0, 0], angle, width, LINE_HEIGHT);
-    function mapPoint(x, y) {
-      const [offsetX, offsetY] = view.mapPoint(x, y);
-      return [
-        (centerX + offsetX / scale - box.left) * patchScale,
-        (centerY + offsetY / scale - box.top) * patchScale,
-      ];
+    if (angle !== 0 || slope !== 0) {
+      patch = straightenPatch(patch, center, angle, slope);
+      center = [patch.width / 2, patch.height / 2];
     }
+
+    const scaleY = FONT_SIZE / fontSize;
+    const scaleX = segment.isTurned ? scaleY : scaleY * measureStretch(segment, gray);
+    const length = angle === 0 ? getWidth(segment.box) : getHeight(segment.box);
+    const width = FRAME_WIDTH * Math.round((length * scaleX + 2 * MARGIN) / FRAME_WIDTH);
+    const cropBox = expandBox(
+      getBoundingBox([center]),
+      width / scaleX / 2,
+      LINE_HEIGHT / scaleY / 2,
+    );
     return {
-      raster: warpRaster(patch, { ...view, mapPoint }),
-      mapToPage: (x) => centerX + (x - width / 2) / scale,
-      mapToCrop: (x) => width / 2 + (x - centerX) * scale,
+      raster: scalePatch(patch, cropBox, width),
+      mapToPage: (x) => getCenterX(lineBox) + (x - width / 2) / scaleX,
+      mapToCrop: (x) => width / 2 + (x - getCenterX(lineBox)) * scaleX,
     };
   };
 }

@@ -1,6 +1,6 @@
-import { expandBox, getCenterY, getHeight, getWidth } from "../image/box.js";
+import { expandBox, getCenterX, getCenterY, getHeight, getWidth } from "../image/box.js";
 import { createBoxIndex } from "../image/boxIndex.js";
-import { clamp, getQuantile, getWeightedMedian } from "../image/statistics.js";
+import { clamp, getMean, getQuantile, getSum, getWeightedMedian } from "../image/statistics.js";
 
 // In font sizes: the height of capitals, digits and ascenders, and the line box below the baseline.
 const ASCENT = 0.75;
@@ -9,19 +9,62 @@ const DESCENT = 0.2;
 const BODY_STROKE_FRACTION = 0.42;
 // Text that is longer than this many font sizes almost always has an ascender.
 const MIN_RELIABLE_LENGTH = 5;
+// Components below this fraction of the tallest one are accents and punctuation.
+const MIN_LETTER_HEIGHT = 0.3;
+// A line counts as slanted if straightening shrinks it to this fraction of its height.
+const MAX_SLANTED_HEIGHT = 0.88;
 
-/** The baseline and the font size that a group's own ink suggests. */
+/** The number of strokes in each row of the runs after a shear by `-slope`, and the first row's y. */
+function countStrokes(runs, slope, centerX) {
+  const rows = runs.map(({ y, left, right }) =>
+    Math.round(y - slope * ((left + right) / 2 - centerX)),
+  );
+  const top = rows.reduce((minimum, y) => Math.min(minimum, y));
+  const counts = new Int32Array(rows.reduce((maximum, y) => Math.max(maximum, y)) - top + 1);
+  for (const y of rows) counts[y - top]++;
+  return { top, counts, slope };
+}
+
+/** The least-squares slope of the runs. */
+function fitSlope(runs) {
+  const meanX = getMean(runs.map(({ left }) => left));
+  const variance = getSum(runs.map(({ left }) => (left - meanX) ** 2));
+  return getSum(runs.map(({ left, y }) => (left - meanX) * y)) / (variance || 1);
+}
+
+/** The baseline, slope and font size that a group's own ink suggests. */
 function measureGroup({ components, box }) {
-  const strokeCounts = new Int32Array(getHeight(box));
-  for (const { runs } of components) for (const { y } of runs) strokeCounts[y - box.top]++;
-  const bodyCount = getQuantile(strokeCounts, 0.8);
-  const bottom =
-    strokeCounts.findLastIndex((count) => count >= BODY_STROKE_FRACTION * bodyCount) + 1;
-  const top = strokeCounts.findIndex((count) => count >= 0.06 * bodyCount);
-  return {
-    baseline: box.top + bottom,
-    fontSize: Math.max((bottom - top) / ASCENT, 0.9 * getHeight(box)),
-  };
+  const tallest = Math.max(...components.map((component) => getHeight(component.box)));
+  const runs = components
+    .filter((component) => getHeight(component.box) >= MIN_LETTER_HEIGHT * tallest)
+    .flatMap((component) => component.runs);
+  const level = countStrokes(runs, 0, 0);
+  const isLong = getWidth(box) > 2.5 * getHeight(box);
+  const slanted = isLong ? countStrokes(runs, fitSlope(runs), getCenterX(box)) : level;
+  const { top, counts, slope } =
+    slanted.counts.length < MAX_SLANTED_HEIGHT * level.counts.length - 1 &&
+    Math.max(...slanted.counts) >= Math.max(...level.counts)
+      ? slanted
+      : level;
+
+  const bodyCount = getQuantile(counts, 0.8);
+  const start = counts.findIndex((count) => count >= 0.06 * bodyCount);
+  const end = counts.findLastIndex((count) => count >= BODY_STROKE_FRACTION * bodyCount) + 1;
+  const fontSize = Math.max(
+    (end - start) / ASCENT,
+    0.9 * counts.length,
+    slope ? 0 : 0.72 * getHeight(box),
+  );
+  return { baseline: top + end, fontSize, slope };
+}
+
+/** The bottom of the line of text, which contains the ink whatever the baseline's error. */
+function getLineBottom({ box, baseline, slope }, fontSize) {
+  const bottom = baseline + DESCENT * fontSize;
+  if (slope !== 0) return bottom;
+  const slack = Math.max(0, fontSize - getHeight(box)) / 2 + 0.05 * fontSize;
+  const centeredBottom = getCenterY(box) + fontSize / 2;
+  return clamp(bottom, centeredBottom - slack, centeredBottom + slack);
 }
 
 /**
@@ -51,17 +94,11 @@ export function addLineMetrics(groups, textHeight) {
       getTypicalSize(findOthers(2 * pageSize)) ??
       pageSize;
     const relativeHeight = getHeight(box) / nearbySize;
-    const isShort = getWidth(box) < MIN_RELIABLE_LENGTH * nearbySize;
+    const isShort = getWidth(box) < MIN_RELIABLE_LENGTH * group.fontSize;
     const isFlat = getHeight(box) < 0.35 * Math.min(nearbySize, pageSize);
     const fitsNearbySize = isFlat || (isShort && relativeHeight > 0.45 && relativeHeight <= 1.05);
     const fontSize = fitsNearbySize ? nearbySize : group.fontSize;
-    const bottom = isFlat
-      ? getCenterY(box) + fontSize / 2
-      : clamp(
-          group.baseline + DESCENT * fontSize,
-          box.bottom - 0.05 * fontSize,
-          box.top + 1.05 * fontSize + Math.max(0, 0.7 * fontSize - getHeight(box)),
-        );
+    const bottom = isFlat ? getCenterY(box) + fontSize / 2 : getLineBottom(group, fontSize);
     return { ...group, fontSize, lineBox: { ...box, top: bottom - fontSize, bottom } };
   });
 }

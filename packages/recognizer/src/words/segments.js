@@ -10,9 +10,9 @@ import {
   getOverlapY,
   getWidth,
 } from "../image/box.js";
-import { createBoxIndex, groupNeighbors } from "../image/boxIndex.js";
+import { groupNeighbors } from "../image/boxIndex.js";
 import { getMedian } from "../image/statistics.js";
-import { getRulingBox } from "../rulings/lines.js";
+import { createRulingIndex } from "../rulings/lines.js";
 import { assignInkToRegions, attachMarks } from "./assignment.js";
 import { measureDarkness } from "./ink.js";
 import { createGroup, mergeGroups } from "./inkGroups.js";
@@ -22,8 +22,8 @@ import { findGaps, isTurnedText, removeLeaders, splitAt, splitRows } from "./spl
 /**
  * An InkGroup that is read as one crop: part of one line, between column gaps and rulings.
  *
- * @typedef {import("./inkGroups.js").InkGroup & {fontSize: number, isTurned?: boolean,
- *   lineBox: import("../pageContent.js").Box}} Segment
+ * @typedef {import("./inkGroups.js").InkGroup & {fontSize: number, slope: number,
+ *   isTurned?: boolean, lineBox: import("../pageContent.js").Box}} Segment
  */
 
 // All in text heights. Wider gaps are cut, because reading blank space takes as long as text.
@@ -35,15 +35,10 @@ const MAX_LETTER_WIDTH = 8;
 // Undetected ink that is paler than this fraction of the text is noise, or shows through the sheet.
 const MIN_RELATIVE_DARKNESS = 0.35;
 
-function createRulingIndex(rulings, axis) {
-  const barriers = rulings[axis].filter(({ kind }) => kind !== "paper");
-  return createBoxIndex(barriers.map((ruling) => ({ box: getRulingBox(ruling, axis) })));
-}
-
 /** Returns a test for what erasing leaves along a ruling, or at its end. */
 function createRemnantTest(rulings, textHeight) {
   const [findHorizontal, findVertical] = ["horizontal", "vertical"].map((axis) =>
-    createBoxIndex(rulings[axis].map((ruling) => ({ box: getRulingBox(ruling, axis) }))),
+    createRulingIndex(rulings[axis], axis),
   );
   const maxThickness = Math.max(2, 0.16 * textHeight);
   return ({ box }) =>
@@ -87,8 +82,12 @@ function isCharacterSized({ box }, textHeight) {
  */
 export function findSegments(components, page, { rulings, textGray }) {
   const { textHeight, isOnPaper } = page;
-  const findVerticalRulings = createRulingIndex(rulings, "vertical");
-  const findHorizontalRulings = createRulingIndex(rulings, "horizontal");
+  const [findHorizontalRulings, findVerticalRulings] = ["horizontal", "vertical"].map((axis) =>
+    createRulingIndex(
+      rulings[axis].filter(({ kind }) => kind === "stroke" || kind === "fill_edge"),
+      axis,
+    ),
+  );
   function isSeparated(first, second) {
     const between = getBoundingBox([getCenter(first), getCenter(second)]);
     return getOverlapY(first, second) > 0
@@ -155,6 +154,7 @@ export function findSegments(components, page, { rulings, textGray }) {
   const turnedSegments = attached.groups.slice(0, turnedGroups.length).map((group) => ({
     ...group,
     isTurned: true,
+    slope: 0,
     fontSize: 1.1 * getWidth(group.box),
     lineBox: group.box,
   }));

@@ -1,0 +1,87 @@
+import { clamp } from "./statistics.js";
+
+/**
+ * A rectangle of pixels, and the point of another image that each of its points shows. Pixel
+ * centres are at half-integer coordinates.
+ *
+ * @typedef {object} View
+ * @property {number} width
+ * @property {number} height
+ * @property {(x: number, y: number) => [number, number]} mapPoint A smooth mapping.
+ */
+
+export const QUARTER_TURN = Math.PI / 2;
+// In pixels. Interpolating over this distance is exact to 0.1 px on a curled page.
+const TABLE_STEP = 32;
+
+/** The same view with `viewScale` times its size, of a source with `sourceScale` times its size. */
+export function scaleView({ width, height, mapPoint }, viewScale, sourceScale = 1) {
+  return {
+    width: Math.max(1, Math.round(width * viewScale)),
+    height: Math.max(1, Math.round(height * viewScale)),
+    mapPoint(x, y) {
+      const [sourceX, sourceY] = mapPoint(x / viewScale, y / viewScale);
+      return [sourceX * sourceScale, sourceY * sourceScale];
+    },
+  };
+}
+
+/** Replaces a costly mapping by interpolation in a table of its values. */
+export function tabulateView({ width, height, mapPoint }) {
+  const [columnCount, rowCount] = [width, height].map((size) => Math.ceil(size / TABLE_STEP) + 1);
+  const nodes = Array.from({ length: columnCount * rowCount }, (_, index) =>
+    mapPoint(
+      (index % columnCount) * TABLE_STEP + 0.5,
+      Math.floor(index / columnCount) * TABLE_STEP + 0.5,
+    ),
+  );
+  function interpolate(gridX, gridY, axis) {
+    const column = clamp(Math.floor(gridX), 0, columnCount - 2);
+    const row = clamp(Math.floor(gridY), 0, rowCount - 2);
+    const getInRow = (index) =>
+      nodes[index][axis] + (gridX - column) * (nodes[index + 1][axis] - nodes[index][axis]);
+    const upper = getInRow(row * columnCount + column);
+    return upper + (gridY - row) * (getInRow((row + 1) * columnCount + column) - upper);
+  }
+  return {
+    width,
+    height,
+    mapPoint: (x, y) =>
+      [0, 1].map((axis) => interpolate((x - 0.5) / TABLE_STEP, (y - 0.5) / TABLE_STEP, axis)),
+  };
+}
+
+/** The view of `box`, in the coordinates that `mapPoint` takes. */
+export function createBoxView({ left, top, right, bottom }, mapPoint = (x, y) => [x, y]) {
+  return {
+    width: Math.max(1, Math.round(right - left)),
+    height: Math.max(1, Math.round(bottom - top)),
+    mapPoint: (x, y) => mapPoint(left + x, top + y),
+  };
+}
+
+/** A view around `center` whose x axis points along `angle`, in radians clockwise. */
+export function createRotatedView([centerX, centerY], angle, width, height) {
+  const cosine = Math.cos(angle);
+  const sine = Math.sin(angle);
+  return {
+    width,
+    height,
+    mapPoint: (x, y) => [
+      centerX + (x - width / 2) * cosine - (y - height / 2) * sine,
+      centerY + (x - width / 2) * sine + (y - height / 2) * cosine,
+    ],
+  };
+}
+
+/** The smallest view that shows all of an image with its x axis along `angle`. */
+export function createRotatedImageView({ width, height }, angle) {
+  const cosine = Math.abs(Math.cos(angle));
+  const sine = Math.abs(Math.sin(angle));
+  return createRotatedView(
+    [width / 2, height / 2],
+    angle,
+    Math.round(width * cosine + height * sine),
+    Math.round(width * sine + height * cosine),
+  );
+}

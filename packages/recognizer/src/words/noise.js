@@ -1,0 +1,129 @@
+import {
+  expandBox,
+  getCenter,
+  getCenterY,
+  getDistance,
+  getHeight,
+  getOverlapX,
+  getOverlapY,
+  getWidth,
+  uniteBoxes,
+} from "../image/box.js";
+import { getFraction } from "../image/statistics.js";
+
+/** @typedef {import("./segments.js").Segment & {words: object[]}} ReadSegment */
+
+const MIN_LEGIBLE_CONFIDENCE = 0.8;
+// A facing page shows as a strip of at most this fraction of the width, with this many lines.
+const MAX_STRIP_WIDTH = 0.18;
+const MIN_STRIP_LINE_COUNT = 4;
+
+const hasLegibleText = ({ words }, pattern) =>
+  words.some(({ text, confidence }) => pattern.test(text) && confidence >= MIN_LEGIBLE_CONFIDENCE);
+const hasWord = (segment) => hasLegibleText(segment, /[\p{L}\p{N}]{2}/u);
+const hasCharacter = (segment) => hasLegibleText(segment, /./);
+
+/** The segments beyond a blank vertical band near one side; `getDepth(x)` is the distance to it. */
+function findEdgeStrips(segments, getDepth, maxDepth, textHeight) {
+  const spans = segments
+    .map((segment) => {
+      const depths = [segment.box.left, segment.box.right].map(getDepth);
+      return { segment, start: Math.min(...depths), end: Math.max(...depths) };
+    })
+    .sort((first, second) => first.start - second.start);
+  const strips = [];
+  let end = 0;
+  for (const [index, span] of spans.entries()) {
+    if (end > maxDepth) break;
+    if (index >= MIN_STRIP_LINE_COUNT && span.start > end + textHeight / 2) {
+      strips.unshift(spans.slice(0, index).map(({ segment }) => segment));
+    }
+    end = Math.max(end, span.end);
+  }
+  return strips;
+}
+
+/**
+ * The line fragments of a book's facing page: the photo's frame cuts them off, and unlike the
+ * outer column of a tightly cropped table, they are not in line with the page's own rows.
+ */
+function findFacingPage(segments, { gray, textHeight, isInPhoto }) {
+  const isCutOff = ({ box }) =>
+    [box.left - textHeight / 2, box.right + textHeight / 2].some(
+      (x) => !isInPhoto(x, getCenterY(box)),
+    );
+  function isFacingPage(strip) {
+    if (getFraction(strip, isCutOff) < 0.4) return false;
+    const rows = segments
+      .filter((segment) => !strip.includes(segment))
+      .map(({ lineBox }) => getCenterY(lineBox));
+    const isInRow = ({ lineBox }) =>
+      rows.some((y) => Math.abs(y - getCenterY(lineBox)) < 0.2 * textHeight);
+    return getFraction(strip, isInRow) < 0.6;
+  }
+  return [(x) => x, (x) => gray.width - x].flatMap(
+    (getDepth) =>
+      findEdgeStrips(segments, getDepth, MAX_STRIP_WIDTH * gray.width, textHeight).find(
+        isFacingPage,
+      ) ?? [],
+  );
+}
+
+function isBetweenRulings({ box }, { horizontal, vertical }) {
+  const [x, y] = getCenter(box);
+  const isEnclosed = (rulings, along, across) =>
+    [-1, 1].every((side) =>
+      rulings.some(
+        ({ position, start, end, kind }) =>
+          kind === "stroke" && start < along && end > along && side * (position - across) > 0,
+      ),
+    );
+  return isEnclosed(horizontal, x, y) && isEnclosed(vertical, y, x);
+}
+
+/**
+ * Drops what is not this page's text: the desk, specks in the margins and the facing page.
+ *
+ * @param {ReadSegment[]} segments
+ * @param {import("../rectification/index.js").RectifiedPage} page
+ */
+export function removeNoise(segments, page, rulings) {
+  const { isOnPaper, textHeight } = page;
+  const facingPage = new Set(findFacingPage(segments, page));
+  const candidates = segments.filter(
+    (segment) =>
+      !facingPage.has(segment) && (isOnPaper(...getCenter(segment.box)) || hasWord(segment)),
+  );
+  const isText = (segment) =>
+    hasWord(segment) ||
+    (segment.isDetected &&
+      getHeight(segment.box) > 0.35 * textHeight &&
+      (hasCharacter(segment) || getWidth(segment.box) > textHeight));
+  const textBoxes = candidates.filter(isText).map(({ box }) => box);
+  if (textBoxes.length === 0) return [];
+  const textArea = uniteBoxes(textBoxes);
+
+  return candidates.filter((segment) => {
+    if (isText(segment)) return true;
+    const { box } = segment;
+    if (getHeight(box) < 0.5 * textHeight && !hasCharacter(segment)) return false;
+    const row = textBoxes.filter((other) => getOverlapY(other, box) > 0.6 * getHeight(box));
+    const isInRow = row.length > 0;
+    const isInColumn = textBoxes.some((other) => getOverlapX(other, box) > 0);
+    const isListMark = row.some(({ left }) => left > box.left && left < box.right + 3 * textHeight);
+    // A dash outside every row of text is a piece of a ruling, or a scratch.
+    if (getHeight(box) < 0.3 * textHeight)
+      return (
+        isInRow &&
+        (isInColumn ||
+          isListMark ||
+          getOverlapX(textArea, box) > 0 ||
+          isBetweenRulings(segment, rulings))
+      );
+    return (
+      getDistance(textArea, box) < 2 * textHeight ||
+      ((isInRow || isInColumn) && hasCharacter(segment)) ||
+      isBetweenRulings(segment, rulings)
+    );
+  });
+}
