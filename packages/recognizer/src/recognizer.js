@@ -1,4 +1,5 @@
 import { createBlocks } from "./blocks/index.js";
+import { detectFigures } from "./figures/index.js";
 import { analyzeLayout } from "./layout/index.js";
 import { createOcr } from "./ocr/index.js";
 import { readPageContent } from "./readPageContent.js";
@@ -20,7 +21,7 @@ export async function createRecognizer({ modelDirectory, networks } = {}) {
    */
   async function recognizePage(jpegBytes) {
     const content = await readPageContent(jpegBytes, ocr);
-    return { blocks: await createBlocks(analyzeLayout(content, []), content) };
+    return { blocks: await createBlocks(analyzeLayout(content, detectFigures(content)), content) };
   }
 
   return { recognizePage };

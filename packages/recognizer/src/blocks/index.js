@@ -1,39 +1,73 @@
-import { getBounds, getTextHeight } from "../layout/lines.js";
+import { cropFigure } from "../figures/index.js";
+import { measureStyles } from "../formatting/index.js";
+import { getBounds, getTextHeight, listWords } from "../layout/lines.js";
 import { listPairs } from "../layout/sequences.js";
+import { measureAlignments } from "./alignment.js";
+import { findCaption, isHeading } from "./captions.js";
 import { createRecognizedText, mapCorners } from "./recognizedText.js";
 
-function createTableBlock(table, content) {
+/** The parts of an element that have text and a style of their own. */
+function listItems(element) {
+  if (element.type === "figure") return [];
+  const createItem = (lines, box) => ({ lines, box, words: listWords(lines) });
+  return element.type === "table"
+    ? element.cells.map((cell) => createItem(cell.fragments, cell.box))
+    : element.cells.map((lines) => createItem(lines, getBounds(lines)));
+}
+
+function createTableBlock(table, texts, caption, content) {
   const textHeight = getTextHeight(table.words);
   const measureSizes = (edges) =>
     listPairs(edges).map(([start, end]) => (end - start) / textHeight);
+  const alignments = measureAlignments(table);
   return {
     type: "table",
-    caption: null,
+    caption,
     headerRowCount: table.headerRowCount,
     columnWidths: measureSizes(table.columnEdges),
     rowHeights: measureSizes(table.rowEdges),
     corners: mapCorners(table.box, content),
-    cells: table.cells.map(({ fragments, box, borders, ...range }) => ({
-      ...range,
-      ...createRecognizedText({ lines: fragments, box, style: { borders } }, content),
+    cells: table.cells.map(({ row, column, rowSpan, columnSpan, borders }, index) => ({
+      ...texts[index],
+      row,
+      column,
+      rowSpan,
+      columnSpan,
+      // A sheet has one font size, as the measured sizes of short cells scatter.
+      style: { ...texts[index].style, fontSize: undefined, align: alignments[index], borders },
     })),
   };
 }
 
-function createTextBlock({ cells }, content) {
-  return {
-    type: cells.length > 1 ? "fields" : "paragraph",
-    cells: cells.map((lines) =>
-      createRecognizedText({ lines, box: getBounds(lines), style: {} }, content),
-    ),
-  };
+function getTextBlockType(row, content) {
+  if (row.cells.length > 1) return "fields";
+  return isHeading(row, content.textHeight) ? "heading" : "paragraph";
 }
 
-/** Converts the layout of a page to the blocks of a RecognizedPage. */
-export function createBlocks(elements, content) {
-  return elements.map((element) =>
-    element.type === "table"
-      ? createTableBlock(element, content)
-      : createTextBlock(element, content),
-  );
+/**
+ * Adds formatting, flags and source regions to the layout of a page.
+ *
+ * @returns {Promise<import("@quadrille/workbook").RecognizedPage["blocks"]>}
+ */
+export async function createBlocks(elements, content) {
+  const itemsByElement = elements.map(listItems);
+  const styles = measureStyles(content, itemsByElement.flat());
+  const styleByItem = new Map(itemsByElement.flat().map((item, index) => [item, styles[index]]));
+
+  const blocks = [];
+  for (const [index, element] of elements.entries()) {
+    const texts = itemsByElement[index].map((item) =>
+      createRecognizedText(item, styleByItem.get(item), content),
+    );
+    if (element.type === "table") {
+      const caption = findCaption(element, elements, content.textHeight);
+      blocks.push(createTableBlock(element, texts, caption, content));
+    } else if (element.type === "figure") {
+      const crop = await cropFigure(content, element.box);
+      blocks.push({ type: "figure", ...crop, corners: mapCorners(element.box, content) });
+    } else {
+      blocks.push({ type: getTextBlockType(element, content), cells: texts });
+    }
+  }
+  return blocks;
 }

@@ -13,8 +13,7 @@ function getFlag(words) {
 }
 
 /** @returns {import("@quadrille/workbook").RecognizedText} */
-export function createRecognizedText({ lines, box, style }, content) {
-  const words = lines.flatMap((line) => line.words);
+export function createRecognizedText({ lines, words, box }, style, content) {
   return {
     text: joinLines(lines),
     flag: getFlag(words),

@@ -1,11 +1,9 @@
 import { containsPoint, getCenter, getCenterY, getOverlapX, getOverlapY } from "../image/box.js";
 import { findAlignedTables, findRuledTables } from "../tables/index.js";
-import { groupLines, measureMaxSpaceWidth } from "./lines.js";
+import { groupLines, listWords, measureSpaceWidth } from "./lines.js";
 import { groupTextRows } from "./paragraphs.js";
 import { excludeItems, groupConsecutive, sortBy } from "./sequences.js";
 import { splitZones } from "./zones.js";
-
-const listWords = (tables) => tables.flatMap((table) => table.words);
 
 /** @returns {import("./lines.js").Page} */
 function createPage(content) {
@@ -14,7 +12,7 @@ function createPage(content) {
   return {
     ...content,
     rulings: { horizontal: horizontal.filter(isDrawn), vertical: vertical.filter(isDrawn) },
-    maxSpaceWidth: measureMaxSpaceWidth(content.words),
+    spaceWidth: measureSpaceWidth(content.words),
   };
 }
 

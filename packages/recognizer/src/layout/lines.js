@@ -22,7 +22,7 @@ import { isAmount, isBullet, isCurrencySign } from "./tokens.js";
 
 /** @typedef {Phrase & {phrases: Phrase[]}} Line All words at one height, from left to right. */
 
-/** @typedef {import("../pageContent.js").PageContent & {maxSpaceWidth: number}} Page */
+/** @typedef {import("../pageContent.js").PageContent & {spaceWidth: number}} Page */
 
 // Of the smaller height. A cell centred beside a two-line cell overlaps each line by up to 0.5.
 const MIN_LINE_OVERLAP = 0.55;
@@ -30,17 +30,21 @@ const MIN_LINE_OVERLAP = 0.55;
 const SPACE_MARGIN = 0.45;
 const DEFAULT_SPACE_WIDTH = 0.35;
 
-/** The widest gap that is still a space, in text heights. It depends on the typeface. */
-export function measureMaxSpaceWidth(words) {
+/** The usual gap between words, in text heights. It depends on the typeface. */
+export function measureSpaceWidth(words) {
   const spaceWidths = listPairs(words)
     .filter(([first, second]) => first.segmentIndex === second.segmentIndex)
     .filter(([first, second]) => /\p{L}$/u.test(first.text) && /^\p{L}/u.test(second.text))
     .map(([first, second]) => -getOverlapX(first.box, second.box) / getHeight(first.box));
-  return (spaceWidths.length < 3 ? DEFAULT_SPACE_WIDTH : getMedian(spaceWidths)) + SPACE_MARGIN;
+  return spaceWidths.length < 3 ? DEFAULT_SPACE_WIDTH : getMedian(spaceWidths);
 }
 
 export function getBounds(items) {
   return uniteBoxes(items.map((item) => item.box));
+}
+
+export function listWords(items) {
+  return items.flatMap((item) => item.words);
 }
 
 export function getTextHeight(items) {
@@ -53,6 +57,17 @@ export function createPhrase(words) {
   const bottom = getMedian(words.map((word) => word.box.bottom));
   const texts = words.map((word) => word.text).filter(Boolean);
   return { words, text: texts.join(" "), box: { ...getBounds(words), top, bottom } };
+}
+
+/** The parts of a phrase to the left and to the right of `x`; null for a part without words. */
+export function splitPhrase({ words }, x) {
+  return [words.filter(({ box }) => box.left < x), words.filter(({ box }) => box.left >= x)].map(
+    (part) => (part.length > 0 ? createPhrase(part) : null),
+  );
+}
+
+export function hasWordAt({ words }, x) {
+  return words.some(({ box }) => box.left < x && box.right > x);
 }
 
 function hasRulingBetween(first, second, page) {
@@ -74,7 +89,10 @@ function continuesPhrase(word, phraseWords, page) {
     if (isBullet(previous.text) && /\p{L}/u.test(word.text)) return gap < 3;
   }
   if (isAmount(previous.text) && isAmount(word.text) && !/^[([±]/.test(word.text)) return false;
-  return gap < page.maxSpaceWidth * (word.isHandwritten && previous.isHandwritten ? 1.3 : 1);
+  return (
+    gap <
+    (page.spaceWidth + SPACE_MARGIN) * (word.isHandwritten && previous.isHandwritten ? 1.3 : 1)
+  );
 }
 
 /** @returns {Line} */

@@ -3,8 +3,13 @@
 
 const MONTH =
   "(?:jan|ene|gen|f[eé][bv]|m[aä]r|a[pbv]r|ma[yig]|ju[nil]|giu|lug|aug|ago|aoû|se[pt]|o[ckut]t|nov|d[eéi][cz])\\p{L}{0,6}";
-const NUMERIC_PATTERN = /^(?:[A-Z]{2,3} ?(?=[\d,]+\.\d\d))?\P{L}*\d\P{L}*(?:\p{L}{1,3}\.?)?$/u;
-const DATE_PATTERN = new RegExp(`^(?=.*\\d)\\P{L}*${MONTH}\\P{L}*$`, "iu");
+const CURRENCY_PREFIX = "(?:[A-Z]{2,3} ?(?=[\\d,.' ]+[.,] ?\\d\\d)|[A-Z]{1,2}\\$)";
+const UNIT_SUFFIX = "(?:\\p{L}{1,3}\\.?|\\p{Ll}{4})";
+const NUMERIC_PATTERN = new RegExp(`^${CURRENCY_PREFIX}?(?=.*\\d)\\P{L}+${UNIT_SUFFIX}?$`, "u");
+const DATE_PATTERN = new RegExp(
+  `^(?=.*\\d)(?:\\p{L}{2,9},? (?=\\d))?\\P{L}*${MONTH}\\P{L}*$`,
+  "iu",
+);
 const PLACEHOLDER_PATTERN = /^(?:[-–—−:.…*†‡#✓✔✗×]{1,3}|n[./]?a\.?|x)$/i;
 const BULLET_PATTERN = /^[•·▪■□◦○●◆♦❖➢➤►▶‣]$/;
 const ENUMERATOR_PATTERN =
@@ -60,5 +65,5 @@ export function hasOpenEnding(text) {
 }
 
 export function countAlphabeticWords(text) {
-  return text.match(/\p{L}{2,}/gu)?.length ?? 0;
+  return text.split(" ").filter((word) => /\p{L}{2}/u.test(word)).length;
 }

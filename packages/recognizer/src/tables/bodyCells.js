@@ -1,6 +1,6 @@
 import { getCenterY } from "../image/box.js";
 import { getSum } from "../image/statistics.js";
-import { getBounds, getTextHeight } from "../layout/lines.js";
+import { createPhrase, getBounds, getTextHeight, listWords } from "../layout/lines.js";
 import { countMatches, groupConnected, listPairs, sortBy } from "../layout/sequences.js";
 import { createFragments, sharesColumn } from "./fragments.js";
 import { getCoverage, groupRulings } from "./rulingCoverage.js";
@@ -32,7 +32,7 @@ function selectLines(lines, top, bottom) {
       line.fragments.filter(({ box }) => getCenterY(box) >= top && getCenterY(box) < bottom),
     )
     .filter((fragments) => fragments.length > 0)
-    .map((fragments) => ({ fragments, box: getBounds(fragments) }));
+    .map((fragments) => ({ fragments, box: createPhrase(listWords(fragments)).box }));
 }
 
 /** A row that is evidently complete: it has a label and a value, or several values. */
@@ -79,12 +79,14 @@ export function buildBody(bodyLines, box, columns, page) {
     box: line.box,
     fragments: createFragments(line, columns),
   }));
-  const rulingPositions = findRowRulings(box, columns, getTextHeight(lines), page);
+  const textHeight = getTextHeight(lines);
+  const rulingPositions = findRowRulings(box, columns, textHeight, page);
   const bandEdges = listPairs([-Infinity, ...rulingPositions, Infinity]);
   const bands = bandEdges.map(([top, bottom]) => selectLines(lines, top, bottom));
   const isGrid = columns.some((column) => column.rulings.length > 0);
 
-  const rows = groupRows(bands, { columns, rowGap: measureRowGap(lines, columns) })
+  const rowGap = measureRowGap(lines, columns, textHeight);
+  const rows = groupRows(bands, { columns, rowGap, textHeight })
     .flatMap((bandRows, bandIndex) =>
       bandRows.map((rowLines, index) => ({
         lines: rowLines,

@@ -73,7 +73,7 @@ export function buildTable({ words, frame }, page) {
   const box = findOuterBox(lines, frame, page);
   const headerLines = lines.slice(0, countHeaderLines(lines, page));
   const bodyLines = lines.slice(headerLines.length);
-  const columns = findColumns({ headerLines, bodyLines, box, isRuled: Boolean(frame) }, page);
+  const columns = findColumns({ headerLines, bodyLines, box }, page);
   if (columns.length < 2) return null;
 
   const header = buildHeader(headerLines, columns, page);

@@ -1,10 +1,10 @@
 import { getCenterX, getCenterY, getOverlapX, getOverlapY } from "../image/box.js";
-import { findMaximum, getFraction } from "../image/statistics.js";
-import { getTextHeight } from "../layout/lines.js";
+import { getFraction } from "../image/statistics.js";
+import { getTextHeight, hasWordAt } from "../layout/lines.js";
 import { countMatches, groupConsecutive, listPairs, sortBy } from "../layout/sequences.js";
 import { splitAtAlignedSpaces } from "./narrowGaps.js";
 import { getCoverage, groupRulings } from "./rulingCoverage.js";
-import { createStrip, listOverlappedStrips, projectStrips } from "./strips.js";
+import { createStrip, findStrips, listOverlappedStrips, projectStrips } from "./strips.js";
 
 /**
  * @typedef {import("./strips.js").Strip & {start: number, end: number,
@@ -12,35 +12,6 @@ import { createStrip, listOverlappedStrips, projectStrips } from "./strips.js";
  *   `box` bounds the text of the body, `start` and `end` are the cell edges, and `rulings` lie on
  *   the left edge.
  */
-
-/** Splits a strip where more lines have a gap than cross it, and omits the crossing phrases. */
-function splitBridgedStrip(strip, lines) {
-  const members = new Set(strip.phrases);
-  const gaps = lines.flatMap((line) =>
-    listPairs(line.phrases.filter((phrase) => members.has(phrase))).map(([first, second]) => ({
-      left: first.box.right,
-      right: second.box.left,
-    })),
-  );
-  const contains = ({ left, right }, x) => left < x && right > x;
-  const getSupport = (x) =>
-    countMatches(gaps, (gap) => contains(gap, x)) -
-    countMatches(strip.phrases, ({ box }) => contains(box, x));
-  const x = findMaximum(
-    gaps.flatMap(({ left, right }) => [left + 0.5, right - 0.5]),
-    getSupport,
-  );
-  if (x === undefined || getSupport(x) <= 0) return [strip];
-  const strips = projectStrips(strip.phrases.filter(({ box }) => !contains(box, x)));
-  return strips.flatMap((part) => splitBridgedStrip(part, lines));
-}
-
-/** The strips that white space separates in the lines with more than one phrase. */
-export function findBodyStrips(lines) {
-  const rowLines = lines.filter((line) => line.phrases.length > 1);
-  const strips = projectStrips(rowLines.flatMap((line) => line.phrases));
-  return strips.flatMap((strip) => splitBridgedStrip(strip, rowLines));
-}
 
 function countSharedLines(first, second) {
   return countMatches(first.phrases, ({ box }) =>
@@ -63,26 +34,29 @@ function isSameColumn(first, second, headerLines) {
 
 /** Columns that have a header, but no entry. */
 function findEmptyStrips(strips, headerLines) {
-  const line = findMaximum(headerLines.toReversed(), ({ phrases }) => phrases.length);
-  if (!line || line.phrases.length < strips.length) return [];
-  const hasHeader = (strip) => line.phrases.some(({ box }) => getOverlapX(box, strip.box) > 0);
-  return line.phrases
-    .filter((phrase) => listOverlappedStrips(phrase, strips).length === 0)
-    .filter(({ box }) => {
-      const before = strips.slice(1).findLast((strip) => strip.box.right < box.left);
-      const after = strips.find((strip) => strip.box.left > box.right);
-      const isFirstHeader = box === line.phrases[0].box && !before && after !== strips[0];
-      return !isFirstHeader && [before, after].filter(Boolean).every(hasHeader);
-    })
-    .map((phrase) => createStrip([phrase]));
+  const phrases = headerLines.flatMap((line) => line.phrases);
+  const unassigned = phrases.filter((phrase) => listOverlappedStrips(phrase, strips).length === 0);
+  // A header between two columns belongs to one of them, unless both have a header beside it.
+  return projectStrips(unassigned).filter((candidate) => {
+    const hasHeaderBeside = (strip) =>
+      phrases.some(
+        ({ box }) =>
+          getOverlapX(box, strip.box) > 0 &&
+          getOverlapX(box, candidate.box) < 0 &&
+          getOverlapY(box, candidate.box) > 0,
+      );
+    const before = strips.findLast((strip) => strip.box.right <= candidate.box.left);
+    const after = strips.find((strip) => strip.box.left >= candidate.box.right);
+    return [before, after].filter(Boolean).every(hasHeaderBeside);
+  });
 }
 
-function findUnruledStrips(headerLines, bodyLines) {
-  const strips = groupConsecutive(findBodyStrips(bodyLines), (strip, group) =>
+function findUnruledStrips(headerLines, bodyLines, page) {
+  const strips = groupConsecutive(findStrips(bodyLines), (strip, group) =>
     group.every((other) => isSameColumn(other, strip, headerLines)),
   )
     .map((group) => createStrip(group.flatMap((strip) => strip.phrases)))
-    .flatMap((strip) => splitAtAlignedSpaces(strip, headerLines));
+    .flatMap((strip) => splitAtAlignedSpaces(strip, headerLines, page));
   return sortBy([...strips, ...findEmptyStrips(strips, headerLines)], ({ box }) => box.left);
 }
 
@@ -101,7 +75,7 @@ function findRuledStrips(headerLines, bodyLines, start, end) {
     .filter(({ box }) => box.left > start - 3 && box.right < end + 3);
   if (phrases.length === 0)
     return [{ phrases, box: { left: start, right: end }, hasValues: false }];
-  const strips = findBodyStrips(lines);
+  const strips = findStrips(lines);
   const headers = clipLines(headerLines, start, end);
   const hasSplitHeader = headers.some((line) => line.phrases.length > 1);
   const minLineCount = Math.max(
@@ -125,12 +99,16 @@ function findColumnRulings(lines, box, page) {
       position < box.right - 0.7 * textHeight &&
       lines.some((line) => start < getCenterY(line.box) && end > getCenterY(line.box)),
   );
+  const measureCoverage = ({ rulings }) => getCoverage(rulings, box.top, box.bottom);
   // A stray stroke is short, and the text of other lines runs across its position.
-  return groupRulings(inner, textHeight).filter(({ position, rulings }) => {
-    const isCrossed = (line) =>
-      line.phrases.some(({ box }) => box.left < position && box.right > position);
-    return getFraction(lines, isCrossed) < Math.max(0.2, getCoverage(rulings, box.top, box.bottom));
-  });
+  const groups = groupRulings(inner, textHeight).filter(
+    (group) =>
+      getFraction(lines, (line) => hasWordAt(line, group.position)) < measureCoverage(group),
+  );
+  const headerY = getCenterY(lines[0].box);
+  const dividesHeader = ({ rulings }) =>
+    rulings.some(({ start, end }) => start < headerY && end > headerY);
+  return groups.filter((group) => measureCoverage(group) > 0.3 || dividesHeader(group));
 }
 
 function createColumns(strips, start, end, rulings) {
@@ -151,10 +129,10 @@ function createColumns(strips, start, end, rulings) {
  *
  * @returns {Column[]}
  */
-export function findColumns({ headerLines, bodyLines, box, isRuled }, page) {
-  const groups = isRuled ? findColumnRulings([...headerLines, ...bodyLines], box, page) : [];
+export function findColumns({ headerLines, bodyLines, box }, page) {
+  const groups = findColumnRulings([...headerLines, ...bodyLines], box, page);
   if (groups.length === 0) {
-    return createColumns(findUnruledStrips(headerLines, bodyLines), box.left, box.right, []);
+    return createColumns(findUnruledStrips(headerLines, bodyLines, page), box.left, box.right, []);
   }
   const edges = [{ position: box.left, rulings: [] }, ...groups, { position: box.right }];
   return listPairs(edges).flatMap(([{ position: start, rulings }, { position: end }]) =>

@@ -1,9 +1,9 @@
 import { getHeight, getOverlapX, getWidth } from "../image/box.js";
 import { findMaximum } from "../image/statistics.js";
-import { createPhrase } from "../layout/lines.js";
+import { createPhrase, splitPhrase } from "../layout/lines.js";
 import { createRange, groupConsecutive } from "../layout/sequences.js";
-import { isValue } from "../layout/tokens.js";
-import { isAlignedWithStrip } from "./strips.js";
+import { isValue, startsInLowerCase } from "../layout/tokens.js";
+import { isAlignedWithStrip, listOverlappedStrips } from "./strips.js";
 
 /**
  * The part of one line that lies in one cell.
@@ -26,37 +26,62 @@ function findNearestColumn(box, columns) {
   );
 }
 
+/** The best way to cut a phrase into a part in `leftColumn` and a part after it. */
+function findCut(phrase, leftColumn, rightColumn) {
+  const height = getHeight(phrase.box);
+  const cuts = phrase.words
+    .slice(1)
+    .map((word) => splitPhrase(phrase, word.box.left))
+    .filter(
+      ([left, right]) =>
+        left &&
+        left.box.right < rightColumn.box.left + 0.3 * height &&
+        right.box.left > leftColumn.box.right - 0.3 * height,
+    )
+    .map(([left, right]) => ({
+      left,
+      right,
+      gap: -getOverlapX(left.box, right.box) / height,
+      alignedCount:
+        Number(isAlignedWithStrip(left, leftColumn, 0.4 * height)) +
+        Number(isAlignedWithStrip(right, rightColumn, 0.4 * height)),
+    }));
+  return findMaximum(
+    cuts,
+    ({ gap, alignedCount, right }) =>
+      gap + 0.2 * (alignedCount - Number(startsInLowerCase(right.text))),
+  );
+}
+
 /** Cuts a phrase that is the text of several close cells; leaves a spanning phrase whole. */
-function cutPhrase(phrase, columns, isLeafHeader) {
-  const pieces = groupConsecutive(
-    phrase.words,
-    (word, group) =>
-      findNearestColumn(word.box, columns) === findNearestColumn(group[0].box, columns),
-  ).map(createPhrase);
-  if (pieces.length === 1) return pieces;
-  const isCell = (piece) => {
-    const index = findNearestColumn(piece.box, columns);
-    const entersOtherColumn = columns.some(
-      (column, otherIndex) =>
-        otherIndex !== index && getOverlapX(column.box, piece.box) > 0.3 * getHeight(piece.box),
-    );
-    if (entersOtherColumn) return false;
-    return isLeafHeader || isAlignedWithStrip(piece, columns[index], 0.4 * getHeight(piece.box));
-  };
-  const isValueCell = (piece) =>
-    isValue(piece.text) && columns[findNearestColumn(piece.box, columns)].hasValues;
-  return pieces.every(isCell) || pieces.every(isValueCell) ? pieces : [phrase];
+function cutPhrase(phrase, columns, isCellBoundary) {
+  const [leftColumn, rightColumn] = listOverlappedStrips(phrase, columns);
+  const cut = rightColumn && findCut(phrase, leftColumn, rightColumn);
+  if (!cut || !isCellBoundary({ ...cut, phrase, rightColumn })) return [phrase];
+  return [
+    cut.left,
+    ...cutPhrase(cut.right, columns.slice(columns.indexOf(rightColumn)), isCellBoundary),
+  ];
+}
+
+function isBodyCellBoundary({ right, rightColumn, alignedCount }) {
+  if (rightColumn.hasValues) return isValue(right.words[0].text) || isValue(right.text);
+  return (
+    alignedCount > 1 ||
+    (rightColumn.rulings.length === 0 &&
+      isAlignedWithStrip(right, rightColumn, 0.4 * getHeight(right.box)))
+  );
 }
 
 /**
  * Distributes a line over the columns.
  *
- * @param {(phrase: import("../layout/lines.js").Phrase) => boolean} [isLeafHeader] Whether a phrase
- *   is a header with no other header below it, and is therefore unlikely to span columns.
+ * @param {(cut: object) => boolean} [isCellBoundary] Whether a phrase that reaches into two columns
+ *   is two cells.
  * @returns {Fragment[]} From left to right; no two share a column.
  */
-export function createFragments(line, columns, isLeafHeader = () => false) {
-  const pieces = line.phrases.flatMap((phrase) => cutPhrase(phrase, columns, isLeafHeader(phrase)));
+export function createFragments(line, columns, isCellBoundary = isBodyCellBoundary) {
+  const pieces = line.phrases.flatMap((phrase) => cutPhrase(phrase, columns, isCellBoundary));
   const phrases = groupConsecutive(
     pieces,
     (piece, group) =>

@@ -1,97 +1,17 @@
-import { getCenterX, getCenterY, getHeight, getOverlapX, getWidth } from "../image/box.js";
-import { findMaximum } from "../image/statistics.js";
+import { getCenterY, getOverlapX } from "../image/box.js";
 import { getBounds, getTextHeight } from "../layout/lines.js";
-import { countMatches, createRange, sortBy } from "../layout/sequences.js";
+import { countMatches, sortBy } from "../layout/sequences.js";
 import { createFragments, sharesColumn } from "./fragments.js";
-import { getCoverage, groupRulings, listRulingsBetween } from "./rulingCoverage.js";
-
-function isRuledAt(column, y) {
-  return column.rulings.some(({ start, end }) => start < y && end > y);
-}
-
-/** The columns that `fragment` can reach without meeting a ruling or another header. */
-function findFreeRange(fragment, fragments, columns) {
-  const y = getCenterY(fragment.box);
-  const neighbours = fragments.filter(
-    (other) =>
-      other !== fragment && Math.abs(getCenterY(other.box) - y) < 0.75 * getHeight(fragment.box),
-  );
-  const isFree = (column) =>
-    !neighbours.some((other) => sharesColumn(other, { column, columnSpan: 1 }));
-  let start = fragment.column;
-  let end = fragment.column + fragment.columnSpan;
-  while (start > 0 && !isRuledAt(columns[start], y) && isFree(start - 1)) start--;
-  while (end < columns.length && !isRuledAt(columns[end], y) && isFree(end)) end++;
-  return { start, end };
-}
-
-function findUnderlinedRange(fragment, nextBox, columns, page) {
-  const x = getCenterX(fragment.box);
-  const underline = listRulingsBetween(fragment.box, nextBox, page).find(
-    ({ start, end }) => start < x && end > x,
-  );
-  if (!underline) return null;
-  const covered = createRange(0, columns.length).filter((index) => {
-    const { box } = columns[index];
-    return getOverlapX(box, { left: underline.start, right: underline.end }) > 0.5 * getWidth(box);
-  });
-  const isPartial = covered.length > 1 && covered.length < columns.length;
-  return isPartial ? { start: covered[0], end: covered.at(-1) + 1 } : null;
-}
-
-/** The widest range of columns within `free` on which `fragment` is centred. */
-function findCenteredRange(fragment, free, columns) {
-  const starts = createRange(
-    Math.min(Math.max(1, free.start), fragment.column),
-    fragment.column + 1,
-  );
-  const ends = createRange(fragment.column + fragment.columnSpan, free.end + 1);
-  const getOffset = ({ start, end }) =>
-    Math.abs(
-      (columns[start].box.left + columns[end - 1].box.right) / 2 - getCenterX(fragment.box),
-    ) / getHeight(fragment.box);
-  const ranges = starts.flatMap((start) => ends.map((end) => ({ start, end })));
-  return findMaximum(
-    ranges,
-    (range) => (getOffset(range) < 1.5 ? range.end - range.start : 0) - getOffset(range),
-  );
-}
-
-function findSpannedRange(fragment, fragments, columns, page) {
-  const free = findFreeRange(fragment, fragments, columns);
-  const own = { start: fragment.column, end: fragment.column + fragment.columnSpan };
-  if (columns.slice(free.start + 1, free.end).every((column) => column.rulings.length > 0))
-    return free;
-
-  const lower = fragments.filter((other) => other.box.top > getCenterY(fragment.box));
-  const below = lower.find((other) => sharesColumn(other, fragment));
-  if (!below) return own;
-  const underlined = findUnderlinedRange(fragment, below.box, columns, page);
-  if (underlined && underlined.start >= free.start && underlined.end <= free.end) {
-    return { start: Math.min(own.start, underlined.start), end: Math.max(own.end, underlined.end) };
-  }
-  const tolerance = 0.5 * getHeight(fragment.box);
-  const isStacked =
-    fragment.columnSpan === 1 &&
-    !isSeparated(fragment, below, page) &&
-    [(box) => box.left, getCenterX, (box) => box.right].some(
-      (getEdge) => Math.abs(getEdge(fragment.box) - getEdge(below.box)) < tolerance,
-    );
-  return isStacked ? own : findCenteredRange(fragment, free, columns);
-}
-
-function isSeparated(upper, lower, page) {
-  const rulings = listRulingsBetween(upper.box, lower.box, page);
-  return [upper, lower].every(({ box }) => getCoverage(rulings, box.left, box.right) > 0.8);
-}
+import { findSpannedRange, isSeparated } from "./headerSpans.js";
+import { groupRulings, listRulingsBetween } from "./rulingCoverage.js";
 
 function createHeaderFragments(lines, columns, page) {
   const words = lines.flatMap((line) => line.words);
-  const isUnruled = columns.every((column) => column.rulings.length === 0);
-  const isLeaf = ({ box }) =>
-    isUnruled &&
-    !words.some((word) => word.box.top > getCenterY(box) && getOverlapX(word.box, box) > 0);
-  const fragments = lines.flatMap((line) => createFragments(line, columns, isLeaf));
+  const hasHeaderBelow = ({ box }) =>
+    words.some((word) => word.box.top > getCenterY(box) && getOverlapX(word.box, box) > 0);
+  const isCellBoundary = ({ phrase, gap, rightColumn }) =>
+    gap > page.spaceWidth + 0.25 || (rightColumn.rulings.length === 0 && !hasHeaderBelow(phrase));
+  const fragments = lines.flatMap((line) => createFragments(line, columns, isCellBoundary));
   // In place and from left to right, so that each span limits the next one.
   for (const fragment of fragments) {
     const { start, end } = findSpannedRange(fragment, fragments, columns, page);

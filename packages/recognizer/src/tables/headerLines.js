@@ -3,9 +3,8 @@ import { getFraction, getMedian } from "../image/statistics.js";
 import { getBounds } from "../layout/lines.js";
 import { countMatches, listPairs } from "../layout/sequences.js";
 import { isValue, startsInLowerCase } from "../layout/tokens.js";
-import { findBodyStrips } from "./columns.js";
 import { hasFullRulingBetween } from "./rulingCoverage.js";
-import { listOverlappedStrips } from "./strips.js";
+import { findStrips, listOverlappedStrips } from "./strips.js";
 
 const MAX_HEADER_LINE_COUNT = 9;
 const PERIOD_PATTERN = /^(?:19|20)\d\d(?:[-–/]\d{2,4})?(?!\d|[.,]\d)|^\d{1,3}(?:[-–]\d{1,3}|\+)$/;
@@ -55,7 +54,7 @@ function continuesHeader(line, previous, lines) {
 
 /** Counts the lines at the top of a table that label its columns. */
 export function countHeaderLines(lines, page) {
-  const strips = findBodyStrips(lines.slice(Math.floor(lines.length / 3) || 1));
+  const strips = findStrips(lines.slice(Math.floor(lines.length / 3) || 1));
   if (strips.length === 0) return 0;
   const box = getBounds(lines);
   const dataIndex = lines.findIndex((line) => isDataLine(line, strips));

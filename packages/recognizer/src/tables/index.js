@@ -1,12 +1,13 @@
 import { getCenterX, getCenterY, getHeight, getOverlapX } from "../image/box.js";
 import { getSum } from "../image/statistics.js";
-import { groupLines } from "../layout/lines.js";
+import { groupLines, listWords } from "../layout/lines.js";
 import { countMatches, excludeItems, groupConsecutive, sortBy } from "../layout/sequences.js";
 import { isCaption, isValue } from "../layout/tokens.js";
 import { buildTable } from "./buildTable.js";
 import { isPlausibleAlignedTable, isPlausibleRuledTable } from "./plausibility.js";
 import { growDownward, growTable } from "./regionGrowth.js";
 import { findRuledRegions } from "./ruledRegions.js";
+import { splitSideBySide } from "./sideBySide.js";
 
 /**
  * @typedef {object} Region
@@ -34,8 +35,6 @@ import { findRuledRegions } from "./ruledRegions.js";
  * @property {Array<TableCell & {box: import("../pageContent.js").Box, borders: string[]}>} cells
  *   In row order. They cover every position once.
  */
-
-const listWords = (lines) => lines.flatMap((line) => line.words);
 
 /** Adds the rows that continue below the rulings, such as the totals of an invoice. */
 function extendRuledRegion({ words, frame }, freeWords, page) {
@@ -113,7 +112,9 @@ function findTablesInLines(lines, page) {
     if (table && isPlausibleAlignedTable(table)) {
       const above = lines.slice(0, lines.indexOf(run[0]));
       const below = lines.slice(lines.indexOf(run.at(-1)) + 1);
-      return [...findTablesInLines(above, page), table, ...findTablesInLines(below, page)];
+      const sides = splitSideBySide(table, page);
+      const tables = sides ? sides.flatMap((words) => findAlignedTables(words, page)) : [table];
+      return [...findTablesInLines(above, page), ...tables, ...findTablesInLines(below, page)];
     }
     for (const line of run) rejectedLines.add(line);
   }

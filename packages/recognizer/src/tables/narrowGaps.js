@@ -1,7 +1,14 @@
+import { getCenterX, getOverlapX } from "../image/box.js";
 import { findMaximum, getFraction } from "../image/statistics.js";
-import { createPhrase } from "../layout/lines.js";
+import { getBounds, getTextHeight, hasWordAt, splitPhrase } from "../layout/lines.js";
 import { countMatches, listPairs } from "../layout/sequences.js";
-import { isAmount, isListMarker, isNamedDate, isValue } from "../layout/tokens.js";
+import {
+  isAmount,
+  isListMarker,
+  isNamedDate,
+  isValue,
+  startsInLowerCase,
+} from "../layout/tokens.js";
 import { createStrip } from "./strips.js";
 
 // Receipts and dense reports separate columns by one space. A space that lines up in every row also
@@ -16,7 +23,7 @@ function isSeparatePair(left, right, hasSplitHeader) {
   if (isQuantity(left) && startsWithName(right)) return true;
   if (isAmount(left) && isTaxCode(right)) return true;
   const isOneNumber = /(?:^| )\d{1,3}$/.test(left) && /^\d{3}(?!\d)/.test(right);
-  const hasDigit = (text) => isValue(text) && /\d/.test(text);
+  const hasDigit = (text) => isValue(text) && /\d/.test(text) && !/^\W | \W$/.test(text);
   const isComplete = (text) => hasDigit(text) || startsWithName(text);
   return (
     hasSplitHeader &&
@@ -26,37 +33,42 @@ function isSeparatePair(left, right, hasSplitHeader) {
   );
 }
 
-function splitPhrase({ words }, x) {
-  return [words.filter(({ box }) => box.left < x), words.filter(({ box }) => box.left >= x)].map(
-    (part) => (part.length > 0 ? createPhrase(part) : null),
+function splitUncrossedPhrases(strip, x) {
+  return strip.phrases
+    .filter((phrase) => !hasWordAt(phrase, x))
+    .map((phrase) => splitPhrase(phrase, x));
+}
+
+/** Whether the band that all pairs leave blank is clearly wider than a space. */
+function isWiderThanSpace(pairs, page) {
+  const [left, right] = [0, 1].map((side) => getBounds(pairs.map((pair) => pair[side])));
+  return (
+    pairs.length > 2 &&
+    -getOverlapX(left, right) > (page.spaceWidth + 0.25) * getTextHeight(pairs.flat())
   );
 }
 
-function isInsideWord({ words }, x) {
-  return words.some(({ box }) => box.left < x && box.right > x);
-}
+function countSeparatePairs(strip, x, headerLines, page) {
+  const parts = splitUncrossedPhrases(strip, x);
+  const pairs = parts.filter((pair) => pair.every(Boolean));
+  const headerWords = headerLines.at(-1)?.words ?? [];
+  const header = { words: headerWords.filter(({ box }) => getOverlapX(box, strip.box) > 0) };
+  if (parts.length < 0.3 * strip.phrases.length || hasWordAt(header, x)) return 0;
 
-function countSeparatePairs(strip, x, headerLines) {
-  const crossingCount = countMatches(strip.phrases, (phrase) => isInsideWord(phrase, x));
-  if (crossingCount > 0.5 * strip.phrases.length) return 0;
-  const pairs = strip.phrases
-    .filter((phrase) => !isInsideWord(phrase, x))
-    .map((phrase) => splitPhrase(phrase, x))
-    .filter((pair) => pair.every(Boolean));
-
-  const headerWords = (headerLines.at(-1)?.words ?? []).filter(
-    ({ box }) => box.right > strip.box.left && box.left < strip.box.right,
-  );
-  const header = { words: headerWords };
-  const [leftHeader, rightHeader] = splitPhrase(header, x);
-  if (isInsideWord(header, x) || /^\p{Ll}/u.test(rightHeader?.text ?? "")) return 0;
-  const hasSplitHeader = Boolean(leftHeader && rightHeader);
-  const isSeparate = ([left, right]) => isSeparatePair(left.text, right.text, hasSplitHeader);
   const isUnit = pairs.every(
     ([, right]) => right.text === pairs[0][1].text && !isTaxCode(right.text),
   );
-  const isPrefix = pairs.every(([left]) => left.text === pairs[0][0].text && !isValue(left.text));
-  return !isUnit && !isPrefix && getFraction(pairs, isSeparate) >= 0.7 ? pairs.length : 0;
+  const isPrefix = pairs.every(
+    ([left]) => isListMarker(left.text) || (left.text === pairs[0][0].text && !isValue(left.text)),
+  );
+  if (isUnit || isPrefix) return 0;
+  if (parts.length === strip.phrases.length && isWiderThanSpace(pairs, page)) return pairs.length;
+
+  const [leftHeader, rightHeader] = splitPhrase(header, x);
+  if (rightHeader && startsInLowerCase(rightHeader.text)) return 0;
+  const hasSplitHeader = Boolean(leftHeader && rightHeader);
+  const isSeparate = ([left, right]) => isSeparatePair(left.text, right.text, hasSplitHeader);
+  return getFraction(pairs, isSeparate) >= 0.7 ? pairs.length : 0;
 }
 
 /**
@@ -64,18 +76,20 @@ function countSeparatePairs(strip, x, headerLines) {
  *
  * @returns {import("./strips.js").Strip[]}
  */
-export function splitAtAlignedSpaces(strip, headerLines) {
-  const positions = strip.phrases.flatMap(({ words }) =>
-    listPairs(words).map(([first, second]) => Math.round((first.box.right + second.box.left) / 2)),
+export function splitAtAlignedSpaces(strip, headerLines, page) {
+  const minPairCount = Math.max(2, 0.25 * strip.phrases.length);
+  const spaces = strip.phrases.flatMap(({ words }) =>
+    listPairs(words).map(([first, second]) => ({ left: first.box.right, right: second.box.left })),
   );
-  const getPairCount = (x) => countSeparatePairs(strip, x, headerLines);
-  const x = findMaximum([...new Set(positions)], getPairCount);
-  if (x === undefined || getPairCount(x) < Math.max(2, 0.3 * strip.phrases.length)) return [strip];
+  const positions = [...new Set(spaces.map((space) => Math.round(getCenterX(space))))].filter(
+    (x) => countMatches(spaces, ({ left, right }) => left <= x && right >= x) >= minPairCount,
+  );
+  const getPairCount = (x) => countSeparatePairs(strip, x, headerLines, page);
+  const x = findMaximum(positions, getPairCount);
+  if (x === undefined || getPairCount(x) < minPairCount) return [strip];
 
-  const pairs = strip.phrases
-    .filter((phrase) => !isInsideWord(phrase, x))
-    .map((phrase) => splitPhrase(phrase, x));
+  const parts = splitUncrossedPhrases(strip, x);
   return [0, 1]
-    .map((side) => createStrip(pairs.map((pair) => pair[side]).filter(Boolean)))
-    .flatMap((part) => splitAtAlignedSpaces(part, headerLines));
+    .map((side) => createStrip(parts.map((part) => part[side]).filter(Boolean)))
+    .flatMap((part) => splitAtAlignedSpaces(part, headerLines, page));
 }

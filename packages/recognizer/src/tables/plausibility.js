@@ -30,7 +30,11 @@ export function isPlausibleAlignedTable(table) {
   const valueFraction = getFraction(records, (texts) => texts.slice(1).some(isValue));
   const amountFraction = getFraction(records, (texts) => texts.slice(1).some(isAmount));
   const isList =
-    getFraction(records, (texts) => texts.length === 2 && isListMarker(texts[0])) > 0.6;
+    getFraction(
+      records,
+      (texts) =>
+        texts.length === 2 && (isListMarker(texts[0]) || /^[^\p{N}\p{Lu}]$/u.test(texts[0])),
+    ) > 0.6;
   const isForm =
     getFraction(records, (texts) => texts.some((text) => /\p{L} ?:( |$)/u.test(text))) >= 0.5;
   if (records.length < 2 || (isList && valueFraction < 0.5) || (isForm && amountFraction < 0.6))

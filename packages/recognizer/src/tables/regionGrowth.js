@@ -1,17 +1,17 @@
 import { getCenterX, getHeight, getOverlapX, getOverlapY, getWidth } from "../image/box.js";
-import { getMedian } from "../image/statistics.js";
+import { getFraction, getMedian } from "../image/statistics.js";
 import { getBounds, getTextHeight } from "../layout/lines.js";
 import { countMatches, listPairs, sortBy } from "../layout/sequences.js";
 import {
   countAlphabeticWords,
+  isAmount,
   isCaption,
   isTableNote,
   isValue,
   startsInLowerCase,
 } from "../layout/tokens.js";
-import { findBodyStrips } from "./columns.js";
 import { hasFullRulingBetween, listRulingsBetween } from "./rulingCoverage.js";
-import { isAlignedWithStrip, listOverlappedStrips } from "./strips.js";
+import { findStrips, isAlignedWithStrip, listOverlappedStrips } from "./strips.js";
 
 // Lines without values, such as wrapped text and section labels, between two rows.
 const MAX_PENDING_LINE_COUNT = 8;
@@ -23,11 +23,26 @@ const MAX_ROW_GAP = 0.7;
 /** What a line must agree with to be part of the table that `lines` belong to. */
 function createModel(lines) {
   const textHeight = getTextHeight(lines);
-  const strips = findBodyStrips(lines);
+  const strips = findStrips(lines);
   const gaps = listPairs(sortBy(lines, ({ box }) => box.top)).map(([upper, lower]) =>
     getGap(upper, lower),
   );
-  return { strips, textHeight, box: getBounds(lines), lineGap: Math.max(0, getMedian(gaps) ?? 0) };
+  const hasAmounts =
+    getFraction(
+      lines.filter((line) => line.phrases.length > 1),
+      hasAmount,
+    ) > 0.8 && strips.length <= 4;
+  return {
+    strips,
+    textHeight,
+    hasAmounts,
+    box: getBounds(lines),
+    lineGap: Math.max(0, getMedian(gaps) ?? 0),
+  };
+}
+
+function hasAmount(line) {
+  return line.words.some(({ text }) => isAmount(text));
 }
 
 function getGap(first, second) {
@@ -81,6 +96,15 @@ function classifyLine(line, model) {
   return !hasValueColumn && counts.alignedCount > 1 ? "row" : "partial";
 }
 
+/** Cells that are centred vertically share no line with the wrapped cells beside them. */
+function isBesideLine(line, neighbour, model) {
+  return (
+    getGap(line, neighbour) < -0.2 * model.textHeight &&
+    classifyLine(line, model) === "partial" &&
+    compareLine(line, model).alignedCount > 0
+  );
+}
+
 /**
  * Takes lines from the start of `candidates` while they continue the body.
  *
@@ -92,7 +116,9 @@ function countBodyLines(bodyLines, edgeLine, candidates) {
   for (const [index, line] of candidates.entries()) {
     const pending = candidates.slice(acceptedCount, index);
     const excessGap = getExcessGap(candidates[index - 1] ?? edgeLine, line, model);
-    const kind = classifyLine(line, model);
+    const kind = isBesideLine(line, candidates[index - 1] ?? edgeLine, model)
+      ? "row"
+      : classifyLine(line, model);
     if (kind === "foreign" || excessGap > MAX_SECTION_GAP) break;
     if (pending.length > MAX_PENDING_LINE_COUNT) break;
 
@@ -108,6 +134,7 @@ function countBodyLines(bodyLines, edgeLine, candidates) {
     if (pendingKinds.includes("header") && (isDetached || pendingKinds.includes("spanning"))) break;
     const { alignedCount, fittingCount, strayCount } = compareLine(line, model);
     if (isDetached && (alignedCount === 0 || strayCount > fittingCount)) break;
+    if (isDetached && model.hasAmounts && !hasAmount(line)) break;
 
     acceptedCount = index + 1;
     model = createModel([...bodyLines, ...candidates.slice(0, acceptedCount)]);
@@ -189,7 +216,11 @@ function countLeadingLines(bodyLines, candidates, page) {
     const isFirstHeaderLine = !hasHeader && line.phrases.length > 1;
     if (isFirstHeaderLine) {
       const coversColumns = line.phrases.length > model.strips.length / 2;
-      if (!isClose && !coversColumns) break;
+      const startsWithValue =
+        isValue(line.phrases[0].text) &&
+        line.box.left < model.strips[0].box.right &&
+        line.phrases.length <= 3;
+      if ((!isClose && !coversColumns) || startsWithValue) break;
       hasHeader = true;
     }
     const isEnclosed = hasRulingAbove && !hasRulingBelow;

@@ -1,7 +1,7 @@
 import { getCenterX, getOverlapX } from "../image/box.js";
-import { getFraction, getMedian } from "../image/statistics.js";
-import { getBounds } from "../layout/lines.js";
-import { groupConsecutive, sortBy } from "../layout/sequences.js";
+import { findMaximum, getFraction, getMedian, getSum } from "../image/statistics.js";
+import { getBounds, hasWordAt, splitPhrase } from "../layout/lines.js";
+import { countMatches, groupConsecutive, listPairs, sortBy } from "../layout/sequences.js";
 import { isValue } from "../layout/tokens.js";
 
 /**
@@ -13,6 +13,8 @@ import { isValue } from "../layout/tokens.js";
  * @property {boolean} hasValues Most phrases are numbers, dates or the like.
  */
 
+// How much a phrase counts against a column gap if it crosses the gap with a space, not a word.
+const SPACE_CROSSING_WEIGHT = 0.2;
 const EDGE_GETTERS = [(box) => box.left, getCenterX, (box) => box.right];
 
 /** @returns {Strip} */
@@ -43,4 +45,42 @@ export function isAlignedWithStrip(phrase, strip, tolerance) {
     const edge = getMedian(strip.phrases.map(({ box }) => getEdge(box)));
     return Math.abs(getEdge(phrase.box) - edge) < tolerance;
   });
+}
+
+/** Splits a strip where more lines have a gap than cross it, and omits the crossing phrases. */
+function splitBridgedStrip(strip, gaps) {
+  const innerGaps = gaps.filter(
+    ({ left, right }) => left > strip.box.left && right < strip.box.right,
+  );
+  const contains = ({ left, right }, x) => left < x && right > x;
+  const getSupport = (x) => {
+    const crossing = strip.phrases.filter(({ box }) => contains(box, x));
+    return (
+      countMatches(innerGaps, (gap) => contains(gap, x)) -
+      getSum(crossing.map((phrase) => (hasWordAt(phrase, x) ? 1 : SPACE_CROSSING_WEIGHT)))
+    );
+  };
+  const positions = innerGaps.flatMap(({ left, right }) => [
+    Math.floor(left) + 1,
+    Math.ceil(right) - 1,
+  ]);
+  const x = findMaximum([...new Set(positions)], getSupport);
+  if (x === undefined || getSupport(x) <= 0) return [strip];
+  const parts = strip.phrases
+    .filter((phrase) => !hasWordAt(phrase, x))
+    .flatMap((phrase) => (contains(phrase.box, x) ? splitPhrase(phrase, x) : phrase));
+  return projectStrips(parts).flatMap((part) => splitBridgedStrip(part, innerGaps));
+}
+
+/**
+ * The strips that white space separates in the lines with more than one phrase.
+ *
+ * @returns {Strip[]} From left to right.
+ */
+export function findStrips(lines) {
+  const rows = lines.map((line) => line.phrases).filter((phrases) => phrases.length > 1);
+  const gaps = rows
+    .flatMap(listPairs)
+    .map(([first, second]) => ({ left: first.box.right, right: second.box.left }));
+  return projectStrips(rows.flat()).flatMap((strip) => splitBridgedStrip(strip, gaps));
 }

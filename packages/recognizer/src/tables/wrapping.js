@@ -1,4 +1,5 @@
-import { getHeight, getOverlapY, getWidth } from "../image/box.js";
+import { isBoldText } from "../formatting/fontWeight.js";
+import { getCenterY, getHeight, getWidth } from "../image/box.js";
 import { getFraction, getMean, getQuantile } from "../image/statistics.js";
 import { createRange, listPairs, sortBy } from "../layout/sequences.js";
 import { hasOpenEnding, isValue, startsInLowerCase } from "../layout/tokens.js";
@@ -20,7 +21,9 @@ const WEIGHTS = {
   lowerCaseStart: 2,
   openEnding: 2,
   wordWouldFit: -1.5,
-  missingLabel: 1.5,
+  completeLines: -1.75,
+  missingLabelBelow: 1.5,
+  missingLabelAbove: 1.25,
   hangingIndent: 1.25,
   labelAboveValues: 4,
   sectionLabel: -3,
@@ -38,18 +41,19 @@ function hasValueConflict(upperLines, lowerLines, columns) {
   return upper.some((first) => lower.some((second) => sharesColumn(first, second)));
 }
 
-function getGap(upper, lower) {
-  return -getOverlapY(upper.box, lower.box) / Math.min(getHeight(upper.box), getHeight(lower.box));
+/** In text heights. The distance of the centres is less noisy than that of the edges. */
+function getGap(upper, lower, textHeight) {
+  return (getCenterY(lower.box) - getCenterY(upper.box)) / textHeight - 1;
 }
 
 /** The gap between rows, in text heights, from the lines that are in different rows for certain. */
-export function measureRowGap(lines, columns) {
+export function measureRowGap(lines, columns, textHeight) {
+  const listGaps = (pairs) => pairs.map((pair) => getGap(...pair, textHeight));
   const pairs = listPairs(lines);
   const rowPairs = pairs.filter(([upper, lower]) => hasValueConflict([upper], [lower], columns));
-  const listGaps = (selected) => selected.map((pair) => getGap(...pair));
   return rowPairs.length > 1
     ? getQuantile(listGaps(rowPairs), 0.3)
-    : (getQuantile(listGaps(pairs), 0.8) ?? 0);
+    : (getQuantile(listGaps(pairs), 0.85) ?? 0);
 }
 
 function scoreSpacing(gap, rowGap) {
@@ -61,6 +65,11 @@ function scoreSpacing(gap, rowGap) {
 
 function scoreText(upper, lower, column) {
   const isCapitalized = getFraction(column.phrases, ({ text }) => startsInLowerCase(text)) < 0.8;
+  const isSectionLabel =
+    upper.column === 0 &&
+    (upper.text.endsWith(":") ||
+      (column.hasValues && isValue(lower.text)) ||
+      (isBoldText(upper.words) && !isBoldText(lower.words)));
   const wordWouldFit =
     getWidth(upper.box) + getWidth(lower.words[0].box) + getHeight(upper.box) <
     getWidth(column.box);
@@ -68,39 +77,42 @@ function scoreText(upper, lower, column) {
     (startsInLowerCase(lower.text) && isCapitalized ? WEIGHTS.lowerCaseStart : 0) +
     (hasOpenEnding(upper.text) ? WEIGHTS.openEnding : 0) +
     (wordWouldFit ? WEIGHTS.wordWouldFit : 0) +
-    (upper.text.endsWith(":") && upper.column === 0 ? WEIGHTS.sectionLabel : 0)
+    (isSectionLabel ? WEIGHTS.sectionLabel : 0)
   );
 }
 
-function scoreLink(upper, lower, { columns, rowGap }) {
+function scoreLink(upper, lower, { columns, rowGap, textHeight }) {
   const stackedPairs = lower.fragments.flatMap((second) =>
     upper.fragments.filter((first) => sharesColumn(first, second)).map((first) => [first, second]),
   );
-  const [upperHasValues, lowerHasValues] = [upper, lower].map((line) =>
-    listValues(line, columns).some(({ column }) => column > 0),
-  );
-  const lacksLabel = lower.fragments[0].column > 0 && listValues(lower, columns).length === 0;
-  let score = WEIGHTS.prior + scoreSpacing(getGap(upper, lower), rowGap);
+  const hasValues = (line) => listValues(line, columns).some(({ column }) => column > 0);
+  const lacksLabel = (line) => line.fragments[0].column > 0 && !hasValues(line);
+  const isComplete = (line) =>
+    line.fragments.length >= Math.min(4, columns.length) &&
+    !line.fragments.every(({ text }) => startsInLowerCase(text));
+
+  let score = WEIGHTS.prior + scoreSpacing(getGap(upper, lower, textHeight), rowGap);
   if (stackedPairs.length === 0) {
     const followsLabel =
-      !upperHasValues && lowerHasValues && lower.fragments.every(({ text }) => isValue(text));
+      !hasValues(upper) && hasValues(lower) && lower.fragments.every(({ text }) => isValue(text));
     return score + (followsLabel ? WEIGHTS.labelAboveValues : 0);
   }
   score += getMean(
     stackedPairs.map(([first, second]) => scoreText(first, second, columns[first.column])),
   );
   const [first, second] = stackedPairs[0];
-  const isIndented = second.box.left - first.box.left > 0.25 * getHeight(first.box);
-  if (lacksLabel) score += WEIGHTS.missingLabel;
-  else if (upperHasValues && !lowerHasValues && isIndented) score += WEIGHTS.hangingIndent;
-  return score;
+  const isIndented = second.box.left - first.box.left > 0.25 * textHeight;
+  if (isComplete(upper) && isComplete(lower)) return score + WEIGHTS.completeLines;
+  if (lacksLabel(lower)) return score + WEIGHTS.missingLabelBelow;
+  if (lacksLabel(upper) && hasValues(lower)) return score + WEIGHTS.missingLabelAbove;
+  return score + (hasValues(upper) && !hasValues(lower) && isIndented ? WEIGHTS.hangingIndent : 0);
 }
 
 /**
  * Groups lines into rows, joining the pairs with the strongest evidence first.
  *
  * @param {TableLine[]} lines
- * @param {{columns: import("./columns.js").Column[], rowGap: number}} table
+ * @param {{columns: import("./columns.js").Column[], rowGap: number, textHeight: number}} table
  * @returns {TableLine[][]}
  */
 export function groupWrappedLines(lines, table) {

@@ -1,0 +1,76 @@
+import { getCenterX } from "../image/box.js";
+import { findMaximum, getFraction, getMedian } from "../image/statistics.js";
+import { getBounds, getTextHeight } from "../layout/lines.js";
+import { createRange } from "../layout/sequences.js";
+import { isValue } from "../layout/tokens.js";
+
+const ALIGNMENTS = ["left", "right", "center"];
+// In text heights: margins that differ by less than this are equal.
+const MARGIN_TOLERANCE = 0.35;
+
+function getEdge(box, alignment) {
+  return alignment === "center" ? getCenterX(box) : box[alignment];
+}
+
+/** The alignment that the margins of the text in its cell suggest. */
+function getAlignmentInBox(textBox, box, textHeight) {
+  const offset = (getCenterX(textBox) - getCenterX(box)) / textHeight;
+  if (Math.abs(offset) < MARGIN_TOLERANCE) return "center";
+  return offset < 0 ? "left" : "right";
+}
+
+function measureColumn(cells, headerRowCount, textHeight) {
+  const bodyCells = cells.filter((cell) => cell.row >= headerRowCount);
+  const lines = (bodyCells.length > 0 ? bodyCells : cells).flatMap((cell) => cell.fragments);
+  const edges = Object.fromEntries(
+    ALIGNMENTS.map((alignment) => [
+      alignment,
+      getMedian(lines.map(({ box }) => getEdge(box, alignment))),
+    ]),
+  );
+  const fits = (cell, alignment) =>
+    Math.abs(getEdge(getBounds(cell.fragments), alignment) - edges[alignment]) <
+    MARGIN_TOLERANCE * textHeight;
+  const hasValues = getFraction(lines, ({ text }) => isValue(text)) > 0.5;
+  // Texts of equal width share all three edges, so their margins in the cells break the tie.
+  const getScore = (alignment) =>
+    getFraction(cells, (cell) => fits(cell, alignment)) +
+    0.05 *
+      getFraction(
+        cells,
+        (cell) =>
+          cell.borders.includes("left") &&
+          getAlignmentInBox(getBounds(cell.fragments), cell.box, textHeight) === alignment,
+      ) +
+    0.01 * Number(alignment === (hasValues ? "right" : "left"));
+  return { fits, alignment: findMaximum(ALIGNMENTS, getScore) };
+}
+
+/**
+ * Body cells take the alignment of their column, which is steadier than their own margins.
+ *
+ * @param {import("../tables/index.js").Table} table
+ * @returns {Array<"left" | "center" | "right" | undefined>} One for each of `table.cells`.
+ */
+export function measureAlignments({ cells, columnEdges, headerRowCount, words }) {
+  const textHeight = getTextHeight(words);
+  const columns = createRange(0, columnEdges.length - 1).map((column) =>
+    measureColumn(
+      cells.filter(
+        (cell) => cell.column === column && cell.columnSpan === 1 && cell.fragments.length > 0,
+      ),
+      headerRowCount,
+      textHeight,
+    ),
+  );
+  return cells.map((cell) => {
+    if (cell.fragments.length === 0) return undefined;
+    const { fits, alignment } = columns[cell.column];
+    const isBodyCell = cell.row >= headerRowCount && cell.columnSpan === 1;
+    const followsColumn =
+      isBodyCell || (fits(cell, alignment) && (cell.columnSpan === 1 || alignment === "left"));
+    return followsColumn
+      ? alignment
+      : getAlignmentInBox(getBounds(cell.fragments), cell.box, textHeight * cell.columnSpan ** 2);
+  });
+}

@@ -1,0 +1,105 @@
+import { getCenterX, getCenterY, getHeight, getOverlapX, getWidth } from "../image/box.js";
+import { findMaximum } from "../image/statistics.js";
+import { joinLines } from "../layout/lines.js";
+import { createRange } from "../layout/sequences.js";
+import { sharesColumn } from "./fragments.js";
+import { getCoverage, listRulingsBetween } from "./rulingCoverage.js";
+
+function isRuledAt(column, y) {
+  return column.rulings.some(({ start, end }) => start < y && end > y);
+}
+
+/** The columns that `fragment` can reach without meeting a ruling or another header. */
+function findFreeRange(fragment, fragments, columns) {
+  const y = getCenterY(fragment.box);
+  const neighbours = fragments.filter(
+    (other) =>
+      other !== fragment && Math.abs(getCenterY(other.box) - y) < 0.75 * getHeight(fragment.box),
+  );
+  const isFree = (column) =>
+    !neighbours.some((other) => sharesColumn(other, { column, columnSpan: 1 }));
+  let start = fragment.column;
+  let end = fragment.column + fragment.columnSpan;
+  while (start > 0 && !isRuledAt(columns[start], y) && isFree(start - 1)) start--;
+  while (end < columns.length && !isRuledAt(columns[end], y) && isFree(end)) end++;
+  return { start, end };
+}
+
+function findUnderlinedRange(fragment, nextBox, columns, page) {
+  const x = getCenterX(fragment.box);
+  const underline = listRulingsBetween(fragment.box, nextBox, page).find(
+    ({ start, end }) => start < x && end > x,
+  );
+  if (!underline) return null;
+  const covered = createRange(0, columns.length).filter((index) => {
+    const { box } = columns[index];
+    return getOverlapX(box, { left: underline.start, right: underline.end }) > 0.5 * getWidth(box);
+  });
+  const isPartial = covered.length > 1 && covered.length < columns.length;
+  return isPartial ? { start: covered[0], end: covered.at(-1) + 1 } : null;
+}
+
+/** Where the headers below repeat, as in `No. % No. %`, the repetition that `fragment` heads. */
+function findRepeatedRange(fragment, lowerFragments, columns) {
+  const labels = columns.map((_, column) =>
+    joinLines(lowerFragments.filter((other) => other.column === column && other.columnSpan === 1)),
+  );
+  const first = labels.findIndex(
+    (label, index) => label !== "" && labels.includes(label, index + 2),
+  );
+  const period = labels.indexOf(labels[first], first + 1) - first;
+  if (first < 0 || period < 2 || labels[first + 1] !== labels[first + period + 1]) return null;
+  const start = first + period * Math.floor((fragment.column - first) / period);
+  return labels[start] === labels[first] ? { start, end: start + period } : null;
+}
+
+/** The widest range of columns within `free` on which `fragment` is centred. */
+function findCenteredRange(fragment, free, columns) {
+  const starts = createRange(
+    Math.min(Math.max(1, free.start), fragment.column),
+    fragment.column + 1,
+  );
+  const ends = createRange(fragment.column + fragment.columnSpan, free.end + 1);
+  const getOffset = ({ start, end }) =>
+    Math.abs(
+      (columns[start].box.left + columns[end - 1].box.right) / 2 - getCenterX(fragment.box),
+    ) / getHeight(fragment.box);
+  const ranges = starts.flatMap((start) => ends.map((end) => ({ start, end })));
+  return findMaximum(
+    ranges,
+    (range) => (getOffset(range) < 1.5 ? range.end - range.start : 0) - getOffset(range),
+  );
+}
+
+/** The columns that a header labels, from `start` up to, but excluding, `end`. */
+export function findSpannedRange(fragment, fragments, columns, page) {
+  const free = findFreeRange(fragment, fragments, columns);
+  const own = { start: fragment.column, end: fragment.column + fragment.columnSpan };
+  if (columns.slice(free.start + 1, free.end).every((column) => column.rulings.length > 0))
+    return free;
+
+  const lower = fragments.filter((other) => other.box.top > getCenterY(fragment.box));
+  const below = lower.find((other) => sharesColumn(other, fragment));
+  if (!below) return own;
+  const marked = [
+    findUnderlinedRange(fragment, below.box, columns, page),
+    findRepeatedRange(fragment, lower, columns),
+  ].find((range) => range && range.start >= free.start && range.end <= free.end);
+  if (marked)
+    return { start: Math.min(own.start, marked.start), end: Math.max(own.end, marked.end) };
+
+  const tolerance = 0.5 * getHeight(fragment.box);
+  const isStacked =
+    fragment.columnSpan === 1 &&
+    below.box.top - fragment.box.bottom < getHeight(fragment.box) &&
+    !isSeparated(fragment, below, page) &&
+    [(box) => box.left, getCenterX, (box) => box.right].some(
+      (getEdge) => Math.abs(getEdge(fragment.box) - getEdge(below.box)) < tolerance,
+    );
+  return isStacked ? own : findCenteredRange(fragment, free, columns);
+}
+
+export function isSeparated(upper, lower, page) {
+  const rulings = listRulingsBetween(upper.box, lower.box, page);
+  return [upper, lower].every(({ box }) => getCoverage(rulings, box.left, box.right) > 0.8);
+}
