@@ -26,18 +26,16 @@ function listRulingPositions(top, bottom, box, page) {
 function findOuterBox(lines, frame, page) {
   const textHeight = getTextHeight(lines);
   const text = getBounds(lines);
-  if (frame) return uniteBoxes([frame, text]);
-  const reach = 1.5 * textHeight;
-  const padded = expandBox(text, 0.3 * textHeight);
-  return {
+  const [firstY, lastY] = [lines[0], lines.at(-1)].map(({ box }) => getCenterY(box));
+  const rulingsAbove = listRulingPositions(text.top - 1.5 * textHeight, firstY, text, page);
+  const rulingsBelow = listRulingPositions(lastY, text.bottom + 1.5 * textHeight, text, page);
+  const padded = expandBox(text, frame ? 0 : 0.3 * textHeight);
+  const box = {
     ...padded,
-    top:
-      listRulingPositions(text.top - reach, getCenterY(lines[0].box), text, page).at(-1) ??
-      padded.top,
-    bottom:
-      listRulingPositions(getCenterY(lines.at(-1).box), text.bottom + reach, text, page)[0] ??
-      padded.bottom,
+    top: rulingsAbove.at(-1) ?? padded.top,
+    bottom: rulingsBelow[0] ?? padded.bottom,
   };
+  return uniteBoxes([box, frame ?? box]);
 }
 
 function findHeaderBottom(headerLines, bodyLines, box, page) {

@@ -6,7 +6,7 @@ import { isValue, startsInLowerCase } from "../layout/tokens.js";
 import { hasFullRulingBetween } from "./rulingCoverage.js";
 import { findStrips, listOverlappedStrips } from "./strips.js";
 
-const MAX_HEADER_LINE_COUNT = 9;
+export const MAX_HEADER_LINE_COUNT = 9;
 const PERIOD_PATTERN = /^(?:19|20)\d\d(?:[-–/]\d{2,4})?(?!\d|[.,]\d)|^\d{1,3}(?:[-–]\d{1,3}|\+)$/;
 
 /** Years, ranges and 1, 2, 3 label columns more often than they are data. */

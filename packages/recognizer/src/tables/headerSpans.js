@@ -75,8 +75,10 @@ function findCenteredRange(fragment, free, columns) {
 export function findSpannedRange(fragment, fragments, columns, page) {
   const free = findFreeRange(fragment, fragments, columns);
   const own = { start: fragment.column, end: fragment.column + fragment.columnSpan };
-  if (columns.slice(free.start + 1, free.end).every((column) => column.rulings.length > 0))
-    return free;
+  const isEnclosed =
+    columns.slice(free.start + 1, free.end).every((column) => column.rulings.length > 0) &&
+    columns.some((column) => isRuledAt(column, getCenterY(fragment.box)));
+  if (isEnclosed) return free;
 
   const lower = fragments.filter((other) => other.box.top > getCenterY(fragment.box));
   const below = lower.find((other) => sharesColumn(other, fragment));

@@ -4,6 +4,7 @@ import { groupLines, listWords } from "../layout/lines.js";
 import { countMatches, excludeItems, groupConsecutive, sortBy } from "../layout/sequences.js";
 import { isCaption, isValue } from "../layout/tokens.js";
 import { buildTable } from "./buildTable.js";
+import { countLeadingLines } from "./leadingLines.js";
 import { isPlausibleAlignedTable, isPlausibleRuledTable } from "./plausibility.js";
 import { growDownward, growTable } from "./regionGrowth.js";
 import { findRuledRegions } from "./ruledRegions.js";
@@ -36,17 +37,18 @@ import { splitSideBySide } from "./sideBySide.js";
  *   In row order. They cover every position once.
  */
 
-/** Adds the rows that continue below the rulings, such as the totals of an invoice. */
+/** Adds a header above the rulings, and rows below them, such as the totals of an invoice. */
 function extendRuledRegion({ words, frame }, freeWords, page) {
   const lines = groupLines(words, page);
   if (!lines.some((line) => line.phrases.length > 1)) return { words, frame };
-  const wordsBelow = freeWords.filter(
-    ({ box }) =>
-      getCenterY(box) >= frame.bottom &&
-      getCenterX(box) > frame.left &&
-      getCenterX(box) < frame.right,
+  const freeLines = groupLines(
+    freeWords.filter(({ box }) => getCenterX(box) > frame.left && getCenterX(box) < frame.right),
+    page,
   );
-  return { words: listWords(growDownward(lines, groupLines(wordsBelow, page))), frame };
+  const linesAbove = freeLines.filter(({ box }) => getCenterY(box) < frame.top).reverse();
+  const leadingLines = linesAbove.slice(0, countLeadingLines(lines, linesAbove, page));
+  const bodyLines = growDownward(lines, excludeItems(freeLines, linesAbove));
+  return { words: listWords([...leadingLines, ...bodyLines]), frame };
 }
 
 /**

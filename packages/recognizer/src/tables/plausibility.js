@@ -1,6 +1,6 @@
 import { getFraction } from "../image/statistics.js";
 import { joinLines } from "../layout/lines.js";
-import { createRange } from "../layout/sequences.js";
+import { countMatches, createRange } from "../layout/sequences.js";
 import { isAmount, isListMarker, isValue } from "../layout/tokens.js";
 
 /** The texts of each row that has more than one. */
@@ -39,7 +39,8 @@ export function isPlausibleAlignedTable(table) {
     getFraction(records, (texts) => texts.some((text) => /\p{L} ?:( |$)/u.test(text))) >= 0.5;
   if (records.length < 2 || (isList && valueFraction < 0.5) || (isForm && amountFraction < 0.6))
     return false;
-  if (getFraction(records, (texts) => texts.length >= 0.4 * columnCount) < 0.3) return false;
+  const denseRecordCount = countMatches(records, (texts) => texts.length > 0.4 * columnCount);
+  if (denseRecordCount < Math.max(2, 0.3 * records.length)) return false;
 
   if (columnCount === 2)
     return (

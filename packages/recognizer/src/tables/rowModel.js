@@ -1,0 +1,91 @@
+import { getOverlapY, getWidth } from "../image/box.js";
+import { getFraction, getMedian } from "../image/statistics.js";
+import { getBounds, getTextHeight } from "../layout/lines.js";
+import { countMatches, listPairs, sortBy } from "../layout/sequences.js";
+import {
+  countAlphabeticWords,
+  isAmount,
+  isCaption,
+  isTableNote,
+  isValue,
+} from "../layout/tokens.js";
+import { findStrips, isAlignedWithStrip, listOverlappedStrips } from "./strips.js";
+
+// In text heights, beyond the usual gap between lines.
+export const MAX_SECTION_GAP = 3;
+
+/** What a line must agree with to be part of the table that `lines` belong to. */
+export function createRowModel(lines) {
+  const textHeight = getTextHeight(lines);
+  const strips = findStrips(lines);
+  const gaps = listPairs(sortBy(lines, ({ box }) => box.top)).map(([upper, lower]) =>
+    getLineGap(upper, lower),
+  );
+  const hasAmounts =
+    getFraction(
+      lines.filter((line) => line.phrases.length > 1),
+      hasAmount,
+    ) > 0.8 && strips.length <= 4;
+  return {
+    strips,
+    textHeight,
+    hasAmounts,
+    hasValues: strips.some((strip) => strip.hasValues),
+    box: getBounds(lines),
+    lineGap: Math.max(0, getMedian(gaps) ?? 0),
+  };
+}
+
+export function hasAmount(line) {
+  return line.words.some(({ text }) => isAmount(text));
+}
+
+export function getLineGap(first, second) {
+  return -getOverlapY(first.box, second.box);
+}
+
+export function getExcessGap(first, second, model) {
+  return (getLineGap(first, second) - model.lineGap) / model.textHeight;
+}
+
+/** Counts how the phrases of a line relate to the columns of the model. */
+export function compareLine(line, { strips, textHeight }) {
+  const matches = line.phrases.map((phrase) => ({
+    phrase,
+    strips: listOverlappedStrips(phrase, strips),
+  }));
+  const fitting = matches.filter((match) => match.strips.length === 1);
+  const aligned = fitting.filter((match) =>
+    isAlignedWithStrip(match.phrase, match.strips[0], textHeight),
+  );
+  const inValueColumns = fitting.filter((match) => match.strips[0].hasValues);
+  return {
+    fittingCount: new Set(fitting.map((match) => match.strips[0])).size,
+    alignedCount: aligned.length,
+    bridgingCount: countMatches(
+      matches,
+      (match) => match.strips.length > 1 && !isValue(match.phrase.text),
+    ),
+    strayCount: countMatches(matches, (match) => match.strips.length === 0),
+    valueCount: countMatches(inValueColumns, (match) => isValue(match.phrase.text)),
+    labelCount: countMatches(inValueColumns, (match) => !isValue(match.phrase.text)),
+  };
+}
+
+/** @returns {"row" | "header" | "partial" | "spanning" | "foreign"} */
+export function classifyLine(line, model) {
+  if (isCaption(line.text) || isTableNote(line.text)) return "foreign";
+  const counts = compareLine(line, model);
+  if (line.phrases.length === 1) {
+    if (counts.bridgingCount === 0) return "partial";
+    const isProse =
+      countAlphabeticWords(line.text) > 6 && getWidth(line.box) > 0.75 * getWidth(model.box);
+    return isProse ? "foreign" : "spanning";
+  }
+  if (counts.valueCount === 0 && counts.labelCount > 0) return "header";
+  if (counts.labelCount > counts.valueCount + 1) return "header";
+  if (counts.valueCount > 0)
+    return counts.bridgingCount <= 1 || counts.fittingCount > 2 ? "row" : "foreign";
+  if (counts.bridgingCount > 0) return counts.fittingCount > 2 ? "row" : "foreign";
+  return !model.hasValues && counts.alignedCount > 1 ? "row" : "partial";
+}
