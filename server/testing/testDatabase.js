@@ -29,3 +29,15 @@ export async function createTestDatabase() {
   url.pathname = name;
   return { url: url.href, drop: () => runQuery(ADMIN_URL, `DROP DATABASE ${name} WITH (FORCE)`) };
 }
+
+/** @returns {Promise<{jobs: number, pages: number, results: number, slots: number}>} */
+export async function countStoredRows(connectionString) {
+  const [counts] = await runQuery(
+    connectionString,
+    `SELECT (SELECT count(*) FROM jobs)::integer AS jobs,
+            (SELECT count(*) FROM job_pages)::integer AS pages,
+            (SELECT count(*) FROM job_results)::integer AS results,
+            (SELECT count(*) FROM free_slots)::integer AS slots`,
+  );
+  return counts;
+}

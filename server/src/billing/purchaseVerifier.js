@@ -31,11 +31,7 @@ const RETRY_AFTER_SECONDS = 15;
  * @returns {VerifyPurchase}
  */
 export function createPurchaseVerifier(stores, { timeoutMs = STORE_TIMEOUT_MS } = {}) {
-  const expiryByTokenHash = new LRUCache({
-    max: MAX_CACHE_SIZE,
-    ttl: CACHE_TTL_MS,
-    ttlAutopurge: true,
-  });
+  const expiryByTokenHash = new LRUCache({ max: MAX_CACHE_SIZE });
 
   async function fetchExpiry(billingPlatform, purchaseToken) {
     try {
@@ -57,7 +53,7 @@ export function createPurchaseVerifier(stores, { timeoutMs = STORE_TIMEOUT_MS } 
 
     const expiry = await fetchExpiry(billingPlatform, purchaseToken);
     const isPremium = expiry !== null && expiry > Date.now();
-    if (isPremium) expiryByTokenHash.set(tokenHash, expiry);
+    if (isPremium) expiryByTokenHash.set(tokenHash, Math.min(expiry, Date.now() + CACHE_TTL_MS));
     return isPremium;
   };
 }

@@ -15,12 +15,22 @@ async function logResponse(request, reply) {
   );
 }
 
-/** After `server.close()`, Node neither times requests out nor closes newly idle connections. */
+/**
+ * Closes the connections once no request is in progress, or after `timeoutMs`. On its own,
+ * `server.close()` waits for stalled uploads, and for connections that are unused or become idle.
+ */
 function closeConnectionsOnShutdown(app, timeoutMs) {
   const { server } = app;
+  let requestCount = 0;
+  server.on("request", (request, response) => {
+    requestCount += 1;
+    response.once("close", () => (requestCount -= 1));
+  });
   app.addHook("preClose", async () => {
-    setInterval(() => server.closeIdleConnections(), CONNECTION_CHECK_INTERVAL_MS).unref();
-    setTimeout(() => server.closeAllConnections(), timeoutMs).unref();
+    const deadline = performance.now() + timeoutMs;
+    setInterval(() => {
+      if (requestCount === 0 || performance.now() > deadline) server.closeAllConnections();
+    }, CONNECTION_CHECK_INTERVAL_MS).unref();
   });
 }
 

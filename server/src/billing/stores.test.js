@@ -1,0 +1,46 @@
+import assert from "node:assert/strict";
+import { writeFile } from "node:fs/promises";
+import { mock, test } from "node:test";
+import { createSigner, generateKeyPair } from "../../testing/mockAppStore.js";
+import { createTemporaryPath } from "../../testing/temporaryFiles.js";
+import { readConfig } from "../config.js";
+import { createStores } from "./stores.js";
+
+async function writeTemporaryFile(t, content) {
+  const path = createTemporaryPath(t);
+  await writeFile(path, content);
+  return path;
+}
+
+test("warns at start about each store without credentials", async () => {
+  const logger = { warn: mock.fn() };
+
+  const stores = await createStores(readConfig({ DATABASE_URL: "unused" }), logger);
+
+  assert.deepEqual(stores, {});
+  assert.deepEqual(
+    logger.warn.mock.calls.flatMap((call) => call.arguments),
+    [
+      "APPLE_PRIVATE_KEY_FILE is not set: App Store purchases grant no premium",
+      "GOOGLE_SERVICE_ACCOUNT_FILE is not set: Google Play purchases grant no premium",
+    ],
+  );
+});
+
+test("creates both stores from their credential files", async (t) => {
+  const { privateKey } = generateKeyPair();
+  const serviceAccount = { client_email: "server@example.test", private_key: privateKey };
+  const config = readConfig({
+    DATABASE_URL: "unused",
+    APPLE_APP_ID: "123",
+    APPLE_ISSUER_ID: "issuer",
+    APPLE_KEY_ID: "key",
+    APPLE_PRIVATE_KEY_FILE: await writeTemporaryFile(t, privateKey),
+    APPLE_ROOT_CERTIFICATE_FILES: await writeTemporaryFile(t, createSigner().rootCertificate),
+    GOOGLE_SERVICE_ACCOUNT_FILE: await writeTemporaryFile(t, JSON.stringify(serviceAccount)),
+  });
+
+  const stores = await createStores(config, { warn: assert.fail });
+
+  assert.deepEqual(Object.keys(stores), ["apple", "google"]);
+});
