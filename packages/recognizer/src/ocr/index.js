@@ -78,3 +78,4 @@ export async function createOcr({ modelDirectory, networks } = {}) {
     },
   };
 }
+export { decodeColumn } from "./columnDecoding.js";

@@ -1,0 +1,8 @@
+// Higher flags more of the misread cells, and more of the right ones.
+const MIN_PRINT_CONFIDENCE = 0.9;
+const MIN_HANDWRITING_CONFIDENCE = 0.95;
+
+/** Whether a reading, or a word or cell made of readings, is flagged for review. */
+export function isLowConfidence({ confidence, isHandwritten }) {
+  return confidence < (isHandwritten ? MIN_HANDWRITING_CONFIDENCE : MIN_PRINT_CONFIDENCE);
+}

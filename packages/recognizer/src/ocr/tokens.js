@@ -1,0 +1,118 @@
+// A token is the part of a line between two certain spaces. The language model has no context
+// beyond a word, so tokens are decoded independently, each with its own list of alternatives.
+import { findMaximum, findRanges, getMean, getSum, groupBy } from "../image/statistics.js";
+import { searchBeam } from "./beamSearch.js";
+
+/**
+ * @typedef {object} Token
+ * @property {number} left
+ * @property {number} right
+ * @property {{text: string, probability: number, positions: number[]}[]} alternatives Most
+ *   probable first.
+ */
+
+const MIN_CERTAIN_SPACE_PROBABILITY = 0.95;
+// The probability of a text that one view does not propose. Lower lets a single view veto it.
+const ABSENT_TEXT_PROBABILITY = 1e-4;
+
+function getSpaceProbability({ candidates }) {
+  return candidates.find(({ character }) => character === " ")?.probability ?? 0;
+}
+
+/** Returns the `{left, right}` of each token of a line. */
+export function findTokenRanges(steps, lineWidth) {
+  const boundaries = findRanges(
+    steps,
+    (step) => getSpaceProbability(step) + step.blankProbability > 0.9,
+  )
+    .map(({ start, end }) => steps.slice(start, end))
+    .filter((gapSteps) => {
+      const noSpaceProbability = gapSteps.reduce(
+        (product, step) => product * (1 - getSpaceProbability(step)),
+        1,
+      );
+      return 1 - noSpaceProbability >= MIN_CERTAIN_SPACE_PROBABILITY;
+    })
+    .map((gapSteps) => getMean(gapSteps.map(({ x }) => x)));
+  return [0, ...boundaries].map((left, index) => ({ left, right: boundaries[index] ?? lineWidth }));
+}
+
+/** Texts that differ only in a leader's length or in spaces around punctuation are one reading. */
+export function getReadingKey(text) {
+  return text.replace(/(?<![\p{L}\d]) | (?![\p{L}\d])/gu, "").replace(/\.{3,}/g, "...");
+}
+
+/** Converts each item's `score` to a `probability`, and sorts the most probable first. */
+export function normalizeScores(items) {
+  const totalScore = getSum(items.map(({ score }) => score));
+  return items
+    .map(({ score, ...item }) => ({ ...item, probability: score / totalScore }))
+    .sort((first, second) => second.probability - first.probability);
+}
+
+function mergeAlternatives(alternatives, combineProbabilities) {
+  const groups = groupBy(alternatives, ({ text }) => getReadingKey(text));
+  return normalizeScores(
+    [...groups.values()].map((group) => ({
+      ...findMaximum(group, ({ probability }) => probability),
+      score: combineProbabilities(group.map(({ probability }) => probability)),
+    })),
+  );
+}
+
+/**
+ * Decodes a range of a line from one or more views of it, whose probabilities are combined by their
+ * geometric mean.
+ *
+ * @param {import("./outputLayer.js").Step[][]} views With `x` in pixels of the line.
+ * @returns {Token}
+ */
+export function decodeToken({ left, right }, views, getPrior) {
+  const alternatives = views.flatMap((steps) => {
+    const tokenSteps = steps.filter(({ x }) => x > left && x <= right);
+    return mergeAlternatives(normalizeScores(searchBeam(tokenSteps, getPrior)), getSum);
+  });
+  const getGeometricMean = (probabilities) =>
+    Math.exp(
+      getMean(views.map((_, index) => Math.log(probabilities[index] ?? ABSENT_TEXT_PROBABILITY))),
+    );
+  return { left, right, alternatives: mergeAlternatives(alternatives, getGeometricMean) };
+}
+
+/** Returns the characters of `text` that `otherText` changes or, for an insertion, adjoins. */
+function findDifference(text, otherText) {
+  const commonLength = Math.min(text.length, otherText.length);
+  let start = 0;
+  while (start < commonLength && text[start] === otherText[start]) start++;
+  let suffixLength = 0;
+  while (
+    start + suffixLength < commonLength &&
+    text.at(-1 - suffixLength) === otherText.at(-1 - suffixLength)
+  ) {
+    suffixLength++;
+  }
+  const end = text.length - suffixLength;
+  return text.slice(start, end).trim() === "" ? { start: start - 1, end: end + 1 } : { start, end };
+}
+
+/** Returns the characters of a token's best text. Each loses the alternatives that dispute it. */
+export function listCharacters(token) {
+  const [{ text, positions }, ...others] = token.alternatives;
+  const differences = others.map((other) => ({
+    ...findDifference(text, other.text),
+    probability: other.probability,
+  }));
+  const alternatives = token.alternatives.map((item) => ({
+    text: item.text,
+    probability: item.probability,
+  }));
+  return [...text].map((character, index) => {
+    const disputes = differences.filter(({ start, end }) => index >= start && index < end);
+    return {
+      text: character,
+      probability: 1 - getSum(disputes.map(({ probability }) => probability)),
+      x: positions[index],
+      alternatives,
+    };
+  });
+}
