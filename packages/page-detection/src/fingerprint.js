@@ -1,5 +1,7 @@
 /**
- * @typedef {Int16Array} Fingerprint The fine detail of a page's print, one value per pixel.
+ * @typedef {object} Fingerprint
+ * @property {Int16Array} detail The fine detail of a page's print, one value per pixel.
+ * @property {number[]} amplitudes The root mean square of `detail` in each block.
  */
 
 /** Large enough to tell two sheets of one form apart by their entries. */
@@ -12,22 +14,39 @@ const DIFFERENCE_DISTANCE = 2;
 
 /** Blocks are aligned one by one, since paper is not flat. */
 const BLOCK_SIZE = 24;
-const MAX_SHIFT = 3;
+const MAX_SHIFT = 2;
 
 /** Skips the border, where the desk may show. At least `MAX_SHIFT` plus `DIFFERENCE_DISTANCE`. */
 const MARGIN = 12;
 
-/** Root mean square, in gray levels, above which a block has print and not only noise. */
-const MIN_BLOCK_DETAIL = 7;
+/** A block has print, and not only noise, above this many gray levels and this part of the most. */
+const MIN_AMPLITUDE = 8;
+const MIN_RELATIVE_AMPLITUDE = 0.4;
 
 /** Higher tells more similar sheets apart, but takes a shaken copy for a new page. */
-const MIN_CORRELATION = 0.6;
+const MIN_CORRELATION = 0.48;
 
 /** Fraction of the printed blocks that may differ, as under a thumb or a reflection. */
-const MAX_MISMATCH_FRACTION = 0.15;
+const MAX_MISMATCH_FRACTION = 0.25;
+
+/** More blocks estimate that fraction better, and take longer. */
+const MAX_COMPARED_BLOCK_COUNT = 40;
 
 /** Index offsets of every shift, the shortest first, since it is the likeliest to match. */
 const SHIFTS = listShifts();
+
+/** The index of the first pixel of each block. */
+const BLOCK_STARTS = listBlockStarts();
+
+function listBlockStarts() {
+  const starts = [];
+  for (let y = MARGIN; y + BLOCK_SIZE <= HEIGHT - MARGIN; y += BLOCK_SIZE) {
+    for (let x = MARGIN; x + BLOCK_SIZE <= WIDTH - MARGIN; x += BLOCK_SIZE) {
+      starts.push(y * WIDTH + x);
+    }
+  }
+  return starts;
+}
 
 function listShifts() {
   const distances = Array.from({ length: 2 * MAX_SHIFT + 1 }, (_, index) => index - MAX_SHIFT);
@@ -37,60 +56,64 @@ function listShifts() {
     .map(({ offset }) => offset);
 }
 
+/** The mean product of two blocks, over every other row: neighbouring rows are much alike. */
 function multiplyBlocks(first, firstStart, second, secondStart) {
   const shift = secondStart - firstStart;
   let sum = 0;
-  for (let row = 0; row < BLOCK_SIZE; row++) {
+  for (let row = 0; row < BLOCK_SIZE; row += 2) {
     for (let index = firstStart + row * WIDTH, end = index + BLOCK_SIZE; index < end; index++) {
       sum += first[index] * second[index + shift];
     }
   }
-  return sum;
+  return (2 * sum) / BLOCK_SIZE ** 2;
 }
 
-function computeBlockNorm(fingerprint, start) {
-  return Math.sqrt(multiplyBlocks(fingerprint, start, fingerprint, start));
+function computeRootMeanSquare(detail, start) {
+  return Math.sqrt(multiplyBlocks(detail, start, detail, start));
 }
 
-/** Returns the start index of each block that has print in either fingerprint. */
-function findPrintedBlocks(first, second) {
-  const minNorm = MIN_BLOCK_DETAIL * BLOCK_SIZE;
-  const starts = [];
-  for (let y = MARGIN; y + BLOCK_SIZE <= HEIGHT - MARGIN; y += BLOCK_SIZE) {
-    for (let x = MARGIN; x + BLOCK_SIZE <= WIDTH - MARGIN; x += BLOCK_SIZE) {
-      const start = y * WIDTH + x;
-      if (computeBlockNorm(first, start) > minNorm || computeBlockNorm(second, start) > minNorm) {
-        starts.push(start);
-      }
-    }
+/** The mixed second difference of the green channel. */
+function extractDetail({ data, channels }) {
+  const right = DIFFERENCE_DISTANCE * channels;
+  const down = right * WIDTH;
+  const detail = new Int16Array(WIDTH * HEIGHT);
+  const end = data.length - down - right;
+  for (let index = 0, offset = 1; offset < end; index++, offset += channels) {
+    detail[index] =
+      data[offset] - data[offset + right] - data[offset + down] + data[offset + down + right];
   }
-  return starts;
+  return detail;
+}
+
+/** Returns the starts of the blocks that have the most print in either fingerprint. */
+function selectPrintedBlocks(first, second) {
+  const blocks = BLOCK_STARTS.map((start, index) => ({
+    start,
+    amplitude: Math.max(first.amplitudes[index], second.amplitudes[index]),
+  })).sort((left, right) => right.amplitude - left.amplitude);
+  const minAmplitude = Math.max(MIN_AMPLITUDE, MIN_RELATIVE_AMPLITUDE * blocks[0].amplitude);
+  return blocks
+    .slice(0, MAX_COMPARED_BLOCK_COUNT)
+    .filter(({ amplitude }) => amplitude > minAmplitude)
+    .map(({ start }) => start);
 }
 
 function isSameBlock(first, second, start) {
-  const minProduct = MIN_CORRELATION * computeBlockNorm(first, start);
+  const minProduct = MIN_CORRELATION * computeRootMeanSquare(first, start);
   return SHIFTS.some((shift) => {
     const product = multiplyBlocks(first, start, second, start + shift);
-    return product > 0 && product > minProduct * computeBlockNorm(second, start + shift);
+    return product > 0 && product > minProduct * computeRootMeanSquare(second, start + shift);
   });
 }
 
 /**
- * Keeps the mixed second difference of the green channel. It cancels lighting, fills and rulings,
- * which different sheets share, and leaves the characters.
+ * Describes a page by its characters. Lighting, fills and rulings, which sheets share, cancel out.
  * @param {import("./index.js").Image} image A page rectified to `FINGERPRINT_SIZE`.
  * @returns {Fingerprint}
  */
-export function createFingerprint({ data, channels }) {
-  const right = DIFFERENCE_DISTANCE * channels;
-  const down = right * WIDTH;
-  const fingerprint = new Int16Array(WIDTH * HEIGHT);
-  const end = data.length - down - right;
-  for (let index = 0, offset = 1; offset < end; index++, offset += channels) {
-    fingerprint[index] =
-      data[offset] - data[offset + right] - data[offset + down] + data[offset + down + right];
-  }
-  return fingerprint;
+export function createFingerprint(image) {
+  const detail = extractDetail(image);
+  return { detail, amplitudes: BLOCK_STARTS.map((start) => computeRootMeanSquare(detail, start)) };
 }
 
 /**
@@ -99,10 +122,10 @@ export function createFingerprint({ data, channels }) {
  * @returns {boolean} Whether both show the same print, the same way up. Blank pages are the same.
  */
 export function isSamePage(first, second) {
-  const starts = findPrintedBlocks(first, second);
+  const starts = selectPrintedBlocks(first, second);
   let mismatchCount = 0;
   for (const start of starts) {
-    if (!isSameBlock(first, second, start)) mismatchCount++;
+    if (!isSameBlock(first.detail, second.detail, start)) mismatchCount++;
     if (mismatchCount > MAX_MISMATCH_FRACTION * starts.length) return false;
   }
   return true;

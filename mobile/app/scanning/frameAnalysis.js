@@ -1,0 +1,56 @@
+import {
+  computePageSize,
+  createFingerprint,
+  detectPageCorners,
+  FINGERPRINT_SIZE,
+  isBlurry,
+  LIVE_LONG_SIDE,
+  measureBrightness,
+  REFINEMENT_LONG_SIDE,
+  refinePageCorners,
+} from "@quadrille/page-detection";
+import { limitLongSide } from "../utils/pageSize";
+
+/**
+ * @typedef {object} Frame What one picture shows, in the orientation of the preview.
+ * @property {{width: number, height: number}} size
+ * @property {number} brightness From 0 to 1.
+ * @property {{corners: number[][], isBlurry: boolean, fingerprint: object} | null} page
+ */
+
+function describePage(bitmap, detectedCorners) {
+  const corners = refinePageCorners(bitmap.readPixels(), detectedCorners);
+  const rectified = bitmap.warp(corners, computePageSize(corners, bitmap));
+  return {
+    corners,
+    isBlurry: isBlurry(rectified.readPixels()),
+    fingerprint: createFingerprint(rectified.resize(FINGERPRINT_SIZE).readPixels()),
+  };
+}
+
+function describeFrame(bitmap) {
+  const pixels = bitmap.resize(limitLongSide(bitmap, LIVE_LONG_SIDE)).readPixels();
+  const detection = detectPageCorners(pixels);
+  return {
+    size: { width: bitmap.width, height: bitmap.height },
+    brightness: measureBrightness(pixels),
+    page: detection && describePage(bitmap, detection.corners),
+  };
+}
+
+/**
+ * @param {import("../services/camera").Picture} picture
+ * @returns {Promise<Frame>}
+ */
+export async function analyzePicture({ source, previewRotation }, { images, files, bitmaps }) {
+  // Skia cannot read a native picture, so a small copy passes through a file.
+  const { uri } = await images.saveJpeg(source, {
+    maxLongSide: REFINEMENT_LONG_SIDE,
+    rotation: previewRotation,
+  });
+  try {
+    return bitmaps.processImage(await files.readCachedBytes(uri), describeFrame);
+  } finally {
+    await files.deleteCached(uri);
+  }
+}

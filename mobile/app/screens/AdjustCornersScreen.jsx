@@ -1,0 +1,91 @@
+import { FULL_FRAME } from "@quadrille/page-detection";
+import { useMutation } from "@tanstack/react-query";
+import { useState } from "react";
+import { Text, View } from "react-native";
+import { useSharedValue } from "react-native-reanimated";
+import Button from "../components/Button";
+import ButtonRow from "../components/ButtonRow";
+import CornerEditor from "../components/CornerEditor";
+import Screen from "../components/Screen";
+import ScreenFooter from "../components/ScreenFooter";
+import ScreenHeader from "../components/ScreenHeader";
+import { useServices } from "../context/ServicesContext";
+import useFeedback from "../hooks/useFeedback";
+import useLayoutSize from "../hooks/useLayoutSize";
+import { isWholePhoto } from "../scanning/outlineGeometry";
+import { getSourceImage } from "../scanning/pageFactory";
+import { MAX_BAR_FONT_SCALE } from "../theme";
+import styles from "./AdjustCornersScreen.styles";
+
+export default function AdjustCornersScreen({ navigation, route }) {
+  const { draftStore, files, pageFactory } = useServices();
+  const { getPages, updatePage } = draftStore.getState();
+  const { showNotice, showSaveError } = useFeedback();
+  const [page] = useState(() => getPages().find(({ id }) => id === route.params.pageId));
+  const photo = getSourceImage(page);
+  const corners = useSharedValue(photo.corners ?? FULL_FRAME);
+  const [bounds, onLayout] = useLayoutSize();
+
+  const reset = useMutation({
+    mutationFn: () => pageFactory.detectCorners(page),
+    onSuccess(detectedCorners) {
+      corners.set(detectedCorners ?? FULL_FRAME);
+      if (!detectedCorners) showNotice("No page edges found");
+    },
+    onError: () => showNotice("The photo could not be read"),
+  });
+
+  const save = useMutation({
+    async mutationFn() {
+      const newCorners = isWholePhoto(corners.get()) ? null : corners.get();
+      await updatePage(page.id, await pageFactory.cropPage(page, newCorners));
+    },
+    onError: showSaveError,
+  });
+
+  const isBusy = reset.isPending || save.isPending;
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title="Adjust corners"
+        onBack={navigation.goBack}
+        backIcon="close"
+        backLabel="Cancel"
+      />
+      <Text maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} style={styles.instruction}>
+        Drag each circle to a corner of the page.
+      </Text>
+      <View testID="corner-editor" onLayout={onLayout} style={styles.editor}>
+        {bounds && (
+          <CornerEditor
+            uri={files.getUri(photo.path)}
+            photoSize={photo}
+            bounds={bounds}
+            corners={corners}
+          />
+        )}
+      </View>
+      <ScreenFooter>
+        <ButtonRow
+          buttons={[
+            { label: "Reset", variant: "secondary", disabled: isBusy, onPress: reset.mutate },
+            {
+              label: "Whole photo",
+              variant: "secondary",
+              disabled: isBusy,
+              onPress: () => corners.set(FULL_FRAME),
+            },
+          ]}
+        />
+        <Button
+          label="Save"
+          isBusy={save.isPending}
+          disabled={reset.isPending}
+          // This callback, unlike the mutation's own, is skipped if the user has left meanwhile.
+          onPress={() => save.mutate(undefined, { onSuccess: () => navigation.goBack() })}
+        />
+      </ScreenFooter>
+    </Screen>
+  );
+}
