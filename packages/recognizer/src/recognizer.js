@@ -3,15 +3,19 @@ import { detectFigures } from "./figures/index.js";
 import { analyzeLayout } from "./layout/index.js";
 import { createOcr } from "./ocr/index.js";
 import { readPageContent } from "./readPageContent.js";
+import { createVisionReader } from "./vision/index.js";
 
 /**
  * Loads the networks. Recognition blocks the event loop, so a server calls it in a child process.
  *
  * @param {object} [options]
  * @param {string} [options.modelDirectory] Replaces the packaged PP-OCR files.
+ * @param {{url?: string, modelName?: string, apiKey?: string, timeoutMs?: number}}
+ *   [options.visionModel] An OpenAI-compatible model that reads low-confidence crops again.
  * @param {object} [options.networks] Replaces the loaded networks, for example by cached ones.
  */
-export async function createRecognizer({ modelDirectory, networks } = {}) {
+export async function createRecognizer({ modelDirectory, visionModel, networks } = {}) {
+  const rereadWords = visionModel?.url ? createVisionReader(visionModel) : null;
   const ocr = await createOcr({ modelDirectory, networks });
 
   /**
@@ -21,6 +25,7 @@ export async function createRecognizer({ modelDirectory, networks } = {}) {
    */
   async function recognizePage(jpegBytes) {
     const content = await readPageContent(jpegBytes, ocr);
+    if (rereadWords) content.words = await rereadWords(content);
     return { blocks: await createBlocks(analyzeLayout(content, detectFigures(content)), content) };
   }
 

@@ -1,18 +1,17 @@
 import { cropFigure } from "../figures/index.js";
 import { measureStyles } from "../formatting/index.js";
-import { getBounds, getTextHeight, listWords } from "../layout/lines.js";
+import { getTextHeight } from "../layout/lines.js";
 import { listPairs } from "../layout/sequences.js";
 import { measureAlignments } from "./alignment.js";
 import { findCaption, isHeading } from "./captions.js";
+import { createReading, readCells } from "./readings.js";
 import { createRecognizedText, mapCorners } from "./recognizedText.js";
 
-/** The parts of an element that have text and a style of their own. */
-function listItems(element) {
+function listReadings(element) {
   if (element.type === "figure") return [];
-  const createItem = (lines, box) => ({ lines, box, words: listWords(lines) });
   return element.type === "table"
-    ? element.cells.map((cell) => createItem(cell.fragments, cell.box))
-    : element.cells.map((lines) => createItem(lines, getBounds(lines)));
+    ? readCells(element)
+    : element.cells.map((lines) => createReading(lines));
 }
 
 function createTableBlock(table, texts, caption, content) {
@@ -50,14 +49,16 @@ function getTextBlockType(row, content) {
  * @returns {Promise<import("@quadrille/workbook").RecognizedPage["blocks"]>}
  */
 export async function createBlocks(elements, content) {
-  const itemsByElement = elements.map(listItems);
-  const styles = measureStyles(content, itemsByElement.flat());
-  const styleByItem = new Map(itemsByElement.flat().map((item, index) => [item, styles[index]]));
+  const readingsByElement = elements.map(listReadings);
+  const styles = measureStyles(content, readingsByElement.flat());
+  const styleByReading = new Map(
+    readingsByElement.flat().map((reading, index) => [reading, styles[index]]),
+  );
 
   const blocks = [];
   for (const [index, element] of elements.entries()) {
-    const texts = itemsByElement[index].map((item) =>
-      createRecognizedText(item, styleByItem.get(item), content),
+    const texts = readingsByElement[index].map((reading) =>
+      createRecognizedText(reading, styleByReading.get(reading), content),
     );
     if (element.type === "table") {
       const caption = findCaption(element, elements, content.textHeight);

@@ -1,5 +1,4 @@
 import { getCorners } from "../image/box.js";
-import { joinLines } from "../layout/lines.js";
 import { isLowConfidence } from "../ocr/index.js";
 
 export function mapCorners(box, content) {
@@ -7,17 +6,18 @@ export function mapCorners(box, content) {
   return getCorners(box).map(([x, y]) => content.mapToSource(x, y).map(roundFraction));
 }
 
-function getFlag(words) {
-  if (words.length > 0 && words.every(({ text }) => text === "")) return "unreadable";
-  return words.some((word) => word.text === "" || isLowConfidence(word)) ? "low_confidence" : null;
+function getFlag(reading) {
+  const hasUnreadInk = reading.words.some(({ text }) => text === "");
+  if (reading.text === "") return hasUnreadInk ? "unreadable" : null;
+  return hasUnreadInk || isLowConfidence(reading) ? "low_confidence" : null;
 }
 
 /** @returns {import("@quadrille/workbook").RecognizedText} */
-export function createRecognizedText({ lines, words, box }, style, content) {
+export function createRecognizedText(reading, style, content) {
   return {
-    text: joinLines(lines),
-    flag: getFlag(words),
-    corners: mapCorners(box, content),
-    style: lines.length > 1 ? { ...style, wrap: true } : style,
+    text: reading.text,
+    flag: getFlag(reading),
+    corners: mapCorners(reading.box, content),
+    style: reading.lineCount > 1 ? { ...style, wrap: true } : style,
   };
 }

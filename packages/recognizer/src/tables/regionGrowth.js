@@ -37,9 +37,8 @@ function countBodyLines(bodyLines, edgeLine, candidates) {
   for (const [index, line] of candidates.entries()) {
     const pending = candidates.slice(acceptedCount, index);
     const excessGap = getExcessGap(candidates[index - 1] ?? edgeLine, line, model);
-    const kind = isBesideLine(line, candidates[index - 1] ?? edgeLine, model)
-      ? "row"
-      : classifyLine(line, model);
+    const isBeside = isBesideLine(line, candidates[index - 1] ?? edgeLine, model);
+    const kind = isBeside ? "row" : classifyLine(line, model);
     if (kind === "foreign" || excessGap > MAX_SECTION_GAP) break;
     if (pending.length > MAX_PENDING_LINE_COUNT) break;
 
@@ -54,7 +53,7 @@ function countBodyLines(bodyLines, edgeLine, candidates) {
     // Text in the value columns is a row only within an unbroken body. Otherwise it is a header.
     if (pendingKinds.includes("header") && (isDetached || pendingKinds.includes("spanning"))) break;
     const { alignedCount, fittingCount, strayCount } = compareLine(line, model);
-    const minAlignedCount = model.hasValues ? 1 : 0.6 * model.strips.length;
+    const minAlignedCount = model.hasValues || isBeside ? 1 : 0.6 * model.strips.length;
     if (isDetached && (alignedCount < minAlignedCount || strayCount > fittingCount)) break;
     if (isDetached && model.hasAmounts && !hasAmount(line)) break;
 
