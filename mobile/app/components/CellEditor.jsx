@@ -29,11 +29,14 @@ const SAVE_ERROR = "Could not save. Free up some space on this phone and try aga
  */
 export default function CellEditor({ cell, position, pages, onSave, onNext }) {
   const { height: windowHeight } = useWindowDimensions();
-  const [initialText] = useState(getCellText(cell));
-  const [text, setText] = useState(initialText);
-  const [selectedValue, setSelectedValue] = useState(cell.v);
+  const [enteredText, setEnteredText] = useState(null);
+  const [chosenValue, setChosenValue] = useState(null);
   const [isTyping, setIsTyping] = useState(false);
-  const isEdited = text !== initialText;
+  const cellText = getCellText(cell);
+  const text = enteredText ?? cellText;
+  const selectedValue = chosenValue ?? cell.v;
+  const isEdited = text !== cellText;
+  const isLong = cellText.length > MAX_SINGLE_LINE_LENGTH;
   const confirmDiscard = useDiscardGuard(isEdited);
   const interpretations = listInterpretations(cell);
   const page = pages[cell.source?.pageIndex];
@@ -82,24 +85,24 @@ export default function CellEditor({ cell, position, pages, onSave, onNext }) {
           placeholder="Empty"
           error={save.isError ? SAVE_ERROR : undefined}
           maxLength={MAX_CELL_TEXT_LENGTH}
-          multiline={initialText.length > MAX_SINGLE_LINE_LENGTH}
+          multiline={isLong}
           // A number pad lacks the signs and separators of amounts and dates.
           keyboardType={typeof cell.v === "number" ? "numbers-and-punctuation" : "default"}
           autoCapitalize="none"
           autoCorrect={false}
           returnKeyType="done"
           submitBehavior="blurAndSubmit"
-          onChangeText={setText}
+          onChangeText={setEnteredText}
           onFocus={() => setIsTyping(true)}
           onBlur={() => setIsTyping(false)}
           onSubmitEditing={() => isEdited && !save.isPending && save.mutate()}
-          style={initialText.length > MAX_SINGLE_LINE_LENGTH ? styles.longValue : styles.shortValue}
+          style={isLong ? styles.longValue : styles.shortValue}
         />
         <CellNotes
           cell={cell}
           interpretations={interpretations}
           selectedValue={selectedValue}
-          onSelectValue={setSelectedValue}
+          onSelectValue={setChosenValue}
         />
       </ScreenBody>
       <ScreenFooter>

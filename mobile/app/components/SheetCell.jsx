@@ -14,13 +14,14 @@ const BORDER_STYLES = {
 
 /** `scale` converts workbook points to screen points, and includes the system's text scale. */
 function SheetCell({ cell, cellStyle, row, column, scale, left, top, width, height, onPress }) {
-  const { align, bold, borders, color, fill, wrap } = cellStyle;
+  const { align, bold, borders, color, fill } = cellStyle;
   const text = getCellText(cell);
+  const isNumber = typeof cell.v === "number";
   const fontSize = (cellStyle.fontSize ?? DEFAULT_FONT_SIZE) * scale;
   const textStyle = {
     fontSize,
     lineHeight: fontSize * LINE_HEIGHT_FACTOR,
-    textAlign: align ?? (typeof cell.v === "number" ? "right" : "left"),
+    textAlign: align ?? (isNumber ? "right" : "left"),
     // The tint replaces the fill, on which a light text colour relies.
     color: cell.lowConf ? colors.paperText : (color ?? colors.paperText),
   };
@@ -45,7 +46,7 @@ function SheetCell({ cell, cellStyle, row, column, scale, left, top, width, heig
       {text !== "" && (
         <Text
           allowFontScaling={false}
-          numberOfLines={wrap ? undefined : 1}
+          numberOfLines={isNumber ? 1 : undefined}
           style={[styles.text, bold && styles.bold, textStyle]}
         >
           {text}

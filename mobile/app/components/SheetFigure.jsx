@@ -1,12 +1,11 @@
 import { Image } from "expo-image";
-import { memo } from "react";
 import { View } from "react-native";
 import styles from "./SheetFigure.styles";
 
 /** Covers the row of a figure with its image. */
-function SheetFigure({ figure, top, width, height }) {
+export default function SheetFigure({ figure, frame }) {
   return (
-    <View style={[styles.row, { top, width, height }]}>
+    <View style={[styles.row, frame]}>
       <Image
         accessible
         accessibilityLabel={`Figure in row ${figure.row + 1}`}
@@ -20,5 +19,3 @@ function SheetFigure({ figure, top, width, height }) {
     </View>
   );
 }
-
-export default memo(SheetFigure);

@@ -1,17 +1,11 @@
-import { formatColumnName, getCellStyle } from "@quadrille/workbook";
+import { formatColumnName } from "@quadrille/workbook";
 import { useCallback, useMemo, useState } from "react";
 import { Animated, ScrollView, useWindowDimensions, View } from "react-native";
 import useScrollWindow from "../hooks/useScrollWindow";
-import {
-  createSheetLayout,
-  getAreaFrame,
-  listAreas,
-  listIndexesBetween,
-} from "../utils/sheetLayout";
-import SheetCell from "./SheetCell";
-import SheetFigure from "./SheetFigure";
+import { addMergeRows, createSheetLayout, listIndexesBetween } from "../utils/sheetLayout";
 import styles from "./SheetGrid.styles";
 import SheetHeading from "./SheetHeading";
+import SheetRow from "./SheetRow";
 
 /** Scrolls a sheet both ways under its headings, and mounts only the cells near the viewport. */
 export default function SheetGrid({ sheet, sheetIndex, width, height, onCellPress }) {
@@ -83,35 +77,17 @@ export default function SheetGrid({ sheet, sheetIndex, width, height, onCellPres
           onScroll={onVerticalScroll}
         >
           <View style={[styles.cells, sheetSize, { marginLeft: rowNumberWidth }]}>
-            {listAreas(sheet, rows, columns).map((area) => {
-              const key = `${area.row}:${area.column}`;
-              const frame = getAreaFrame(layout, area);
-              const cell = sheet.rows[area.row]?.[area.column];
-              if (!cell) return <View key={key} style={[styles.fillerCell, frame]} />;
-              return (
-                <SheetCell
-                  key={key}
-                  cell={cell}
-                  cellStyle={getCellStyle(sheet, cell)}
-                  row={area.row}
-                  column={area.column}
-                  scale={scale}
-                  {...frame}
-                  onPress={handleCellPress}
-                />
-              );
-            })}
-            {sheet.figures
-              .filter(({ row }) => rows.includes(row))
-              .map((figure) => (
-                <SheetFigure
-                  key={figure.row}
-                  figure={figure}
-                  top={rowOffsets[figure.row]}
-                  width={sheetSize.width}
-                  height={rowOffsets[figure.row + 1] - rowOffsets[figure.row]}
-                />
-              ))}
+            {addMergeRows(sheet, rows).map((row) => (
+              <SheetRow
+                key={row}
+                sheet={sheet}
+                layout={layout}
+                row={row}
+                firstColumn={columns[0]}
+                lastColumn={columns.at(-1)}
+                onCellPress={handleCellPress}
+              />
+            ))}
           </View>
           <Animated.View aria-hidden style={pinnedStyle}>
             {rows.map((row) => (

@@ -29,10 +29,10 @@ function scrollGrid(testId, contentOffset) {
   fireEvent.scroll(screen.getByTestId(testId), { nativeEvent: { contentOffset } });
 }
 
-test("shows column letters and row numbers", () => {
+test("shows column letters, and row numbers down to the end of the viewport", () => {
   renderPreview([TABLE]);
   const headings = screen.getAllByText(/^\w$/, { includeHiddenElements: true });
-  expect(headings.map(({ props }) => props.children)).toEqual(["A", "B", "1", "2", "3"]);
+  expect(headings.map(({ props }) => props.children).join("")).toBe("AB123456789");
 });
 
 test("shows a number as printed, on the right", () => {
@@ -95,4 +95,11 @@ test("mounts the last cell, and unmounts the first, after scrolling both ways", 
   scrollGrid("sheet-rows", { x: 0, y: 200_000 });
   expect(screen.getByLabelText("T2000, Apples")).toBeOnTheScreen();
   expect(screen.queryByLabelText("A1, Apples")).toBeNull();
+});
+
+test("keeps a tall merge mounted after its first row has scrolled away", () => {
+  const rows = Array.from({ length: 60 }, () => [null, "Apples"]);
+  renderPreview([createTableBlock([[{ text: "Fruit", rowSpan: 61 }, "Pears"], ...rows])]);
+  scrollGrid("sheet-rows", { x: 0, y: 1200 });
+  expect(screen.getByLabelText("A1, Fruit")).toBeOnTheScreen();
 });

@@ -1,9 +1,11 @@
+import { useNavigation } from "@react-navigation/native";
 import { PixelRatio, StyleSheet, View } from "react-native";
 import Svg, { Polygon } from "react-native-svg";
 import useLayoutSize from "../hooks/useLayoutSize";
 import { colors } from "../theme";
 import { getRotatedSize } from "../utils/pageSize";
 import { frameSourceRegion } from "../utils/sourceRegion";
+import IconButton from "./IconButton";
 import PageImage from "./PageImage";
 import styles from "./SourceRegion.styles";
 
@@ -38,16 +40,32 @@ function FramedPage({ page, corners, viewSize }) {
 
 /** Shows the part of `page` around `corners`, upright, with that region outlined. */
 export default function SourceRegion({ page, corners, height }) {
+  const navigation = useNavigation();
   const [viewSize, onLayout] = useLayoutSize();
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={`This cell on page ${page.index + 1}`}
-      onLayout={onLayout}
-      style={[styles.frame, { height }]}
-    >
-      {viewSize && <FramedPage page={page} corners={corners} viewSize={viewSize} />}
+    <View style={[styles.frame, { height }]}>
+      <View
+        accessible
+        role="img"
+        aria-label={`This cell on page ${page.index + 1}`}
+        onLayout={onLayout}
+        style={StyleSheet.absoluteFill}
+      >
+        {viewSize && <FramedPage page={page} corners={corners} viewSize={viewSize} />}
+      </View>
+      <View style={styles.expand}>
+        <IconButton
+          icon="expand-outline"
+          size={20}
+          label="Show the whole page"
+          onPress={() =>
+            navigation.navigate("PageViewer", {
+              documentId: page.documentId,
+              pageIndex: page.index,
+            })
+          }
+        />
+      </View>
     </View>
   );
 }

@@ -60,26 +60,28 @@ export function listIndexesBetween(offsets, { start, end }) {
   return Array.from({ length: findIndex(offsets, end) - first + 1 }, (_, index) => first + index);
 }
 
-function overlapsIndexes(start, span, indexes) {
-  return start <= indexes.at(-1) && start + span > indexes[0];
+function containsIndex(start, span, index) {
+  return start <= index && index < start + span;
 }
 
-/** Returns the areas of the cells in `rows` and `columns`, in reading order. A merge is one area. */
-export function listAreas(sheet, rows, columns) {
-  const merges = sheet.merges.filter((merge) => overlapsIndexes(merge.row, merge.rowSpan, rows));
-  const areas = rows.flatMap((row) => {
-    const rowMerges = merges.filter((merge) => overlapsIndexes(merge.row, merge.rowSpan, [row]));
-    return columns.map(
-      (column) =>
-        rowMerges.find((merge) => overlapsIndexes(merge.column, merge.columnSpan, [column])) ?? {
-          row,
-          column,
-          rowSpan: 1,
-          columnSpan: 1,
-        },
-    );
-  });
-  return [...new Set(areas)];
+function listMergesInRow(sheet, row) {
+  return sheet.merges.filter((merge) => containsIndex(merge.row, merge.rowSpan, row));
+}
+
+/** Returns `rows`, preceded by the earlier rows from which a merge reaches into them. */
+export function addMergeRows(sheet, rows) {
+  return [...new Set([...listMergesInRow(sheet, rows[0]).map(({ row }) => row), ...rows])];
+}
+
+/** Returns the areas that start in `row` and overlap the given columns. A merge is one area. */
+export function listRowAreas(sheet, row, firstColumn, lastColumn) {
+  const merges = listMergesInRow(sheet, row);
+  const areas = new Set();
+  for (let column = firstColumn; column <= lastColumn; column += 1) {
+    const merge = merges.find((area) => containsIndex(area.column, area.columnSpan, column));
+    areas.add(merge ?? { row, column, rowSpan: 1, columnSpan: 1 });
+  }
+  return [...areas].filter((area) => area.row === row);
 }
 
 export function getAreaFrame({ columnOffsets, rowOffsets }, { row, column, rowSpan, columnSpan }) {

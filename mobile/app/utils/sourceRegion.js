@@ -4,6 +4,13 @@ import { computeDistance, scaleCorners } from "@quadrille/page-detection";
 const MAX_REGION_SHARE = 0.8;
 /** The view shows at least this share of the page's long side. A closer view only adds blur. */
 const MIN_VISIBLE_PAGE_SHARE = 0.2;
+/** Moves each corner of the outline outwards, in points, so that its stroke covers no ink. */
+const OUTLINE_OFFSETS = [
+  [-3, -3],
+  [3, -3],
+  [3, 3],
+  [-3, 3],
+];
 
 /**
  * Computes how to draw a page so that a region of it is upright and centred in a view.
@@ -32,9 +39,15 @@ export function frameSourceRegion(corners, pageSize, viewSize) {
       { translateX: pageSize.width / 2 - centerX },
       { translateY: pageSize.height / 2 - centerY },
     ],
-    outline: points.map(([x, y]) => [
-      viewSize.width / 2 + (x - centerX) * cosine - (y - centerY) * sine,
-      viewSize.height / 2 + (x - centerX) * sine + (y - centerY) * cosine,
+    outline: points.map(([x, y], index) => [
+      viewSize.width / 2 +
+        (x - centerX) * cosine -
+        (y - centerY) * sine +
+        OUTLINE_OFFSETS[index][0],
+      viewSize.height / 2 +
+        (x - centerX) * sine +
+        (y - centerY) * cosine +
+        OUTLINE_OFFSETS[index][1],
     ]),
   };
 }

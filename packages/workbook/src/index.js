@@ -1,4 +1,3 @@
-export { listFormulaPositions } from "./arithmetic/formulas.js";
 export { buildWorkbook } from "./buildWorkbook.js";
 export { formatCellAddress, formatColumnName, getCellStyle, getCellText } from "./cells.js";
 export {

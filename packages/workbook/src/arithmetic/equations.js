@@ -20,7 +20,8 @@ const MAX_ROUNDING_SHARE = 0.05;
 
 /** Removes the binary rounding error of a sum, so that 0.1 + 0.2 is 0.3. Never returns -0. */
 export function roundToDecimals(value, decimalCount) {
-  return Number(value.toFixed(decimalCount)) + 0;
+  const scale = 10 ** decimalCount;
+  return Math.round(value * scale) / scale + 0;
 }
 
 /** @returns {Equation} For `result` = the sum of `operands`, each multiplied by its sign. */
@@ -78,14 +79,23 @@ function holdsWithOperand(equation, index, value) {
   return createProductEquation(equation.result, [{ value }, equation.operands[1 - index]]).isExact;
 }
 
+function canOperandBeMisread(equation, index) {
+  const operand = equation.operands[index];
+  const solution = solveForOperand(equation, index);
+  const explainsAt = (decimalCount) => {
+    const value = roundToDecimals(solution, decimalCount);
+    return isMisreadingOf(operand, value, decimalCount) && holdsWithOperand(equation, index, value);
+  };
+  // An operand that lost its decimal point has fewer decimals than its true value.
+  const hasFewerDecimals = operand.decimalCount < equation.decimalCount;
+  return (
+    explainsAt(operand.decimalCount) || (hasFewerDecimals && explainsAt(equation.decimalCount))
+  );
+}
+
 /** Returns the terms of an inexact equation in which one misread character would explain it. */
 export function listMisreadCandidates(equation) {
   const { result, operands, computed, decimalCount } = equation;
-  const candidates = operands.filter((operand, index) =>
-    [operand.decimalCount, decimalCount].some((count) => {
-      const value = roundToDecimals(solveForOperand(equation, index), count);
-      return isMisreadingOf(operand, value, count) && holdsWithOperand(equation, index, value);
-    }),
-  );
+  const candidates = operands.filter((_, index) => canOperandBeMisread(equation, index));
   return isMisreadingOf(result, computed, decimalCount) ? [...candidates, result] : candidates;
 }

@@ -43,11 +43,7 @@ function parseRanges(formula) {
   });
 }
 
-/**
- * @param {string} formula The `formula` of a cell.
- * @returns {Array<{row: number, column: number}>} The cells that it adds up.
- */
-export function listFormulaPositions(formula) {
+function listFormulaPositions(formula) {
   return parseRanges(formula).flatMap(({ start, end }) => listPositions(start, end));
 }
 

@@ -1,8 +1,8 @@
 import { countMatches, sumValues } from "../arrays.js";
 import { countMatchingDigits } from "./equations.js";
 import { isCarryLabel } from "./labels.js";
+import { createOpenLines } from "./openLines.js";
 import { createSums, FIT_SCORES } from "./sumFit.js";
-import { isParsed } from "./terms.js";
 
 /**
  * A row or a column that holds numbers.
@@ -20,7 +20,8 @@ import { isParsed } from "./terms.js";
 /** Digits that must match before a line is a total. The less it looks like one, the more. */
 const MIN_MATCHING_DIGITS = { labelled: 2, emphasized: 3, last: 4, other: 8 };
 /** Bounds the search: a total adds up at most this many sections, or else everything before it. */
-const MAX_SECTION_COUNT = 32;
+const MAX_SECTION_COUNT = { labelled: 16, other: 3 };
+const MAX_CANDIDATE_COUNT = 3;
 /** Candidates with a smaller share of exact sums are dropped early. Rounded tables reach 0.4. */
 const MIN_EXACT_SHARE = 0.2;
 
@@ -74,45 +75,18 @@ function countOperands({ sums }) {
   return sumValues(sums.map(({ operands }) => operands.length));
 }
 
-/**
- * The lines that no total has covered yet. A total replaces its addends, so a grand total finds
- * the subtotals, and never their items. Running sums make the test of a candidate constant-time.
- */
-function createOpenLines(termCount) {
-  const lines = [];
-  const runningSums = [Array(termCount).fill(0)];
-  let sectionStarts = [];
-  return {
-    addLine(line, startsSection) {
-      if (startsSection) sectionStarts.push(lines.length);
-      runningSums.push(
-        runningSums[lines.length].map((sum, index) => sum + (line.terms[index]?.value ?? 0)),
-      );
-      lines.push(line);
-    },
-    removeLines(count) {
-      lines.length -= count;
-      runningSums.length -= count;
-      sectionStarts = sectionStarts.filter((start) => start < lines.length);
-    },
-    /** Nearest first. */
-    listStarts() {
-      return lines.length === 0
-        ? []
-        : [...new Set([...sectionStarts.slice(-MAX_SECTION_COUNT).reverse(), 0])];
-    },
-    listLinesFrom: (start) => lines.slice(start),
-    /** Returns the share of the numbers of `line` that equal the sum of the lines from `start`. */
-    measureMatch(line, start) {
-      const [before, after] = [runningSums[start], runningSums[lines.length]];
-      const matchCount = countMatches(
-        line.terms,
-        (term, index) =>
-          isParsed(term) && Math.abs(after[index] - before[index] - term.value) < 1e-4,
-      );
-      return matchCount === 0 ? 0 : matchCount / countMatches(line.terms, isParsed);
-    },
-  };
+/** Returns the few runs that are worth a full comparison. */
+function selectRuns(runs, includesInexact) {
+  const hasExactShare = ({ exactCount, numberCount }) =>
+    exactCount > 0 && exactCount >= MIN_EXACT_SHARE * numberCount;
+  const bestRuns = runs
+    .filter((run) => includesInexact || hasExactShare(run))
+    .sort((first, second) => second.exactCount - first.exactCount || first.error - second.error)
+    .slice(0, MAX_CANDIDATE_COUNT);
+  const exactRuns = bestRuns.filter(({ exactCount, numberCount }) => exactCount > numberCount / 2);
+  if (exactRuns.length > 0) return exactRuns;
+  // After a misread leading digit, the right run is the shortest one rather than the closest.
+  return includesInexact ? [...new Set([...runs.slice(0, 1), ...bestRuns])] : bestRuns;
 }
 
 /**
@@ -131,10 +105,12 @@ export function findTotals(lines, rule, { trustsLabels }) {
   lines.forEach((line, position) => {
     const isTrusted = trustsLabels && line.hasTotalLabel;
     const isLast = !isAdjacent(line, lines[position + 1]);
-    const [total] = openLines
-      .listStarts()
-      .filter((start) => isTrusted || openLines.measureMatch(line, start) >= MIN_EXACT_SHARE)
-      .map((start) => {
+    const sectionCount =
+      line.hasTotalLabel || rule === "row_sum"
+        ? MAX_SECTION_COUNT.labelled
+        : MAX_SECTION_COUNT.other;
+    const [total] = selectRuns(openLines.measureRuns(line, sectionCount), isTrusted)
+      .map(({ start }) => {
         const addendLines = openLines.listLinesFrom(start);
         return { line, addendLines, sums: createSums(rule, line, addendLines) };
       })
@@ -148,7 +124,7 @@ export function findTotals(lines, rule, { trustsLabels }) {
     const previous = lines[position - 1];
     const followsBreak = !isAdjacent(line, previous) || totals.at(-1)?.line === previous;
     if (total) {
-      openLines.removeLines(total.addendLines.length);
+      openLines.removeLastLines(total.addendLines.length);
       totals.push(total);
     }
     openLines.addLine(

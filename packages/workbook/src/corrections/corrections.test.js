@@ -50,6 +50,18 @@ test("gives a bare number the format of its column", () => {
   assert.deepEqual([v, text], [1234.5, "£1,234.50"]);
 });
 
+test("does not keep the format of a misread value", () => {
+  const workbook = buildTableWorkbook([
+    ["Sales"],
+    ["45,61"],
+    ["46,127"],
+    ["46,539"],
+    ["46,857"],
+    ["47,204"],
+  ]);
+  assert.equal(getCell(enterText(workbook, "A2", "45611"), "A2").text, "45,611");
+});
+
 test("hides no digit that the format of the column lacks", () => {
   assert.equal(getCell(enterText(buildReceipt(), "C3", "6.125"), "C3").text, "6.125");
 });

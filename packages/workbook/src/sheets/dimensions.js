@@ -57,7 +57,12 @@ function listContents(sheet, positions) {
     .map(({ row, column }) => {
       const cell = sheet.rows[row][column];
       const area = mergeByCell.get(cell) ?? { row, column, rowSpan: 1, columnSpan: 1 };
-      return { area, text: getCellText(cell), style: getCellStyle(sheet, cell) };
+      return {
+        area,
+        text: getCellText(cell),
+        isText: typeof cell.v === "string",
+        style: getCellStyle(sheet, cell),
+      };
     })
     .filter(({ text }) => text !== "")
     .sort((first, second) => first.area.columnSpan - second.area.columnSpan);
@@ -106,7 +111,7 @@ export function fitDimensions(sheet, positions) {
 
 /**
  * Lays a sheet out for a narrow screen: its columns shrink towards a total of `width` digit widths,
- * as far as their text allows, and wrapped text takes more lines. The result is for display only.
+ * as far as their text allows, and all text wraps. The result is for display only.
  *
  * @param {import("../model.js").Sheet} sheet
  * @param {number} width
@@ -114,17 +119,22 @@ export function fitDimensions(sheet, positions) {
  */
 export function fitSheetToWidth(sheet, width) {
   const positions = sheet.rows.flatMap((cells, row) => cells.map((_, column) => ({ row, column })));
-  const contents = listContents(sheet, positions);
+  const contents = listContents(sheet, positions).map((content) =>
+    content.isText ? { ...content, style: { ...content.style, wrap: true } } : content,
+  );
   const minWidths = fitColumnWidths(
     sheet.columnWidths.map(() => MIN_COLUMN_WIDTH),
     contents,
     Infinity,
   );
-  const scale = Math.max(1, width / sumValues(minWidths));
-  const columnWidths = minWidths.map((minWidth) => minWidth * scale);
-  return {
-    ...sheet,
-    columnWidths,
-    rowHeights: fitRowHeights(sheet.rowHeights, columnWidths, contents, Infinity),
-  };
+  // Spare width goes to the columns that have shrunk most.
+  const spareWidth = Math.max(0, width - sumValues(minWidths));
+  const weights = minWidths.map((minWidth, column) =>
+    Math.max(1, sheet.columnWidths[column] - minWidth),
+  );
+  const columnWidths = minWidths.map(
+    (minWidth, column) => minWidth + (spareWidth * weights[column]) / sumValues(weights),
+  );
+  const rowHeights = fitRowHeights(sheet.rowHeights, columnWidths, contents, Infinity);
+  return { ...sheet, columnWidths, rowHeights };
 }

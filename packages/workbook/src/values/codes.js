@@ -12,7 +12,9 @@ const CODE_LABEL = new RegExp(
 );
 const PHONE_LABEL = /\b(?:tel|phone|telephone|telefon[eo]?|fax|mobile?|movil|cell|celular|handy)\b/;
 const SECTION_LABEL =
-  /^(?:§|#|no|nr|pos|section|sec|clause|chapter|version|abschnitt|kapitel|chapitre|seccion|sezione|secao)\.?$/;
+  /^(?:§|section|clause|chapter|version|abschnitt|kapitel|chapitre|seccion|sezione|secao)\.?$/;
+/** "No" also heads the answers of a survey, so the numbers below it must ascend. */
+const NUMBERING_LABEL = /^(?:#|no|nr|pos|item)\.?$/;
 const STATISTIC_LABEL = /\((?:%|n|s\.?[de]\.?)\)$/;
 const OUTLINE_NUMBER = /^\d{1,2}(?:\.\d{1,2})*\.?$/;
 const PARENTHESIZED_NUMBER = /^\([\d.,]+%?\)$/;
@@ -42,6 +44,8 @@ function hasSectionNumbers(label, entries) {
   if (SECTION_LABEL.test(label) || CODE_LABEL.test(label)) return true;
   const sortKeys = texts.map((text) => text.replace(/\d+/g, (digits) => digits.padStart(2, "0")));
   if (!isAscending(sortKeys) || texts.some((text) => /\.0\d/.test(text))) return false;
+  if (NUMBERING_LABEL.test(label) && texts.length > 1 && /^\d+(?:\.1)?$/.test(texts[0]))
+    return true;
   if (texts.some((text) => /\.\d+\.\d$/.test(text))) return true;
   const isNumeric = entries.every(({ readings }) => readings[0]?.kind === "number");
   return isNumeric && texts.some((text) => /\.\d0$/.test(text)) && !isAscending(texts.map(Number));

@@ -1,6 +1,6 @@
 import { countMatches } from "../arrays.js";
 import { listWords } from "../text.js";
-import { isAmbiguous, listReadings, NOTATION_KEYS } from "./readings.js";
+import { isAmbiguous, listReadings } from "./readings.js";
 
 /**
  * What a column or a page shows about its notation. A property is undefined without evidence.
@@ -37,15 +37,6 @@ function electValue(values) {
   });
 }
 
-/** Returns the evidence of the values that have only one reading, such as 12.5 and 25/03/26. */
-function findDirectEvidence(readingLists) {
-  const readings = readingLists.filter((list) => list.length === 1).flat();
-  return {
-    decimalSeparator: electValue(readings.map((item) => item.decimalSeparator)),
-    dateOrder: electValue(readings.map((item) => item.dateOrder)),
-  };
-}
-
 /** Returns the reading of an ambiguous number in which its separator groups thousands. */
 export function findIntegerReading(readings) {
   return isAmbiguous(readings)
@@ -70,16 +61,40 @@ function hasSmallIntegers(readingLists) {
   );
 }
 
+/** One "45,61" among many numbers like "45,611" has lost a digit. Only "0,611" would be proof. */
+function isOutnumbered(decimalSeparator, votes, readingLists) {
+  const contradictedCount = countMatches(
+    readingLists.map(findIntegerReading),
+    (reading) => reading && reading.decimalSeparator !== decimalSeparator,
+  );
+  const hasProof = votes.some(
+    ({ value, decimalCount }) => decimalCount === 3 && Math.abs(value) < 1,
+  );
+  return !hasProof && contradictedCount > MIN_VOTE_RATIO * votes.length;
+}
+
 /**
- * @param {import("./readings.js").Reading[][]} readingLists The readings of each cell of a column.
- * @returns {NotationEvidence}
+ * @param {import("./readings.js").Reading[][]} readingLists The readings of each text.
+ * @returns {NotationEvidence} From the texts that have only one reading, such as 12.5 and 25/03/26.
  */
-export function findColumnEvidence(readingLists) {
-  const evidence = findDirectEvidence(readingLists);
-  if (!evidence.decimalSeparator && hasSmallIntegers(readingLists)) {
-    evidence.decimalSeparator = findIntegerSeparator(readingLists);
-  }
-  return evidence;
+export function findEvidence(readingLists) {
+  const readings = readingLists.filter((list) => list.length === 1).flat();
+  const votes = readings.filter((reading) => reading.decimalSeparator);
+  const decimalSeparator = electValue(votes.map((reading) => reading.decimalSeparator));
+  return {
+    decimalSeparator: isOutnumbered(decimalSeparator, votes, readingLists)
+      ? undefined
+      : decimalSeparator,
+    dateOrder: electValue(readings.map(({ dateOrder }) => dateOrder)),
+  };
+}
+
+/** Returns `evidence` with its gaps filled from `weakerEvidence`. */
+export function mergeEvidence(evidence, weakerEvidence) {
+  return {
+    decimalSeparator: evidence.decimalSeparator ?? weakerEvidence.decimalSeparator,
+    dateOrder: evidence.dateOrder ?? weakerEvidence.dateOrder,
+  };
 }
 
 /**
@@ -88,12 +103,10 @@ export function findColumnEvidence(readingLists) {
  * @returns {PageContext} In which what the table's columns show takes precedence over the page.
  */
 export function addTableEvidence(page, columnTexts) {
-  const columns = columnTexts.map((texts) => findColumnEvidence(texts.map(listReadings)));
-  const evidence = {};
-  for (const key of Object.values(NOTATION_KEYS)) {
-    evidence[key] = electValue(columns.map((column) => column[key])) ?? page.evidence[key];
-  }
-  return { ...page, evidence };
+  const columns = columnTexts.map((texts) => texts.map(listReadings));
+  const evidence = findEvidence(columns.flat());
+  evidence.decimalSeparator ??= findIntegerSeparator(columns.filter(hasSmallIntegers).flat());
+  return { ...page, evidence: mergeEvidence(evidence, page.evidence) };
 }
 
 /** In running text, "2.1" is as likely a section number, so only amounts and commas count. */
@@ -114,7 +127,7 @@ function listEmbeddedReadings(text) {
  * @returns {PageContext}
  */
 export function createPageContext(texts) {
-  const { decimalSeparator, dateOrder } = findDirectEvidence(
+  const { decimalSeparator, dateOrder } = findEvidence(
     texts.flatMap((text) => {
       const readings = listReadings(text);
       return readings.length > 0 ? [readings] : listEmbeddedReadings(text);

@@ -1,7 +1,7 @@
 import { countMatches } from "../arrays.js";
 import { isCodeColumn } from "./codes.js";
 import { hasDateShape } from "./dates.js";
-import { findColumnEvidence, findIntegerReading, findIntegerSeparator } from "./notation.js";
+import { findEvidence, findIntegerReading, mergeEvidence } from "./notation.js";
 import { isAmbiguous, listReadings, NOTATION_KEYS, selectReading } from "./readings.js";
 
 /** A column has a regular form if this share of its cells, and this many, are written in it. */
@@ -10,6 +10,7 @@ const MIN_REGULAR_COUNT = 4;
 
 /** Digits and separators, mixed with the letters that recognition confuses with digits. */
 const MALFORMED_VALUE = /^[-($€£]?[\dOoIlSB|.,:' ]+[)%€]?$/;
+const UNSEPARATED_DIGITS = /^\D*\d{3,}\D*$/;
 
 function isRegular(entries, hasForm) {
   const count = countMatches(entries, hasForm);
@@ -17,24 +18,32 @@ function isRegular(entries, hasForm) {
 }
 
 /** Returns a predicate for the entries that look like a misread value of their column. */
-function createIrregularityTest(entries) {
+function createIrregularityTest(entries, notation) {
   const digitEntries = entries.filter(({ text }) => /\d/.test(text));
   const hasValues = isRegular(digitEntries, ({ reading }) => reading);
   const hasCents = isRegular(digitEntries, ({ reading }) => reading?.decimalCount === 2);
+  const hasIntegers = isRegular(digitEntries, ({ reading }) => reading?.decimalCount === 0);
   return ({ text, reading }) => {
-    if (reading) return hasCents && reading.decimalCount === 0 && /^\D*\d{3,}\D*$/.test(text);
-    return hasValues && /\d/.test(text) && (MALFORMED_VALUE.test(text) || hasDateShape(text));
+    if (!reading)
+      return hasValues && /\d/.test(text) && (MALFORMED_VALUE.test(text) || hasDateShape(text));
+    if (reading.decimalCount === 0) return hasCents && UNSEPARATED_DIGITS.test(text);
+    return (
+      hasIntegers &&
+      reading.decimalCount > 0 &&
+      reading.decimalSeparator !== notation.decimalSeparator
+    );
   };
 }
 
 /**
- * In a column of integers such as 2,345, a lone 1.094 has a misread separator. Returns its integer
+ * In a column of integers such as 2,345, 1.094 has a misread separator. Returns its integer
  * reading, since the decimal one would be wrong by a factor of 1,000.
  */
 function createStraySeparatorReader(readingLists, notation) {
   const isIntegerColumn =
-    findIntegerSeparator(readingLists) === notation.decimalSeparator &&
-    !readingLists.some((readings) => readings.length === 1 && readings[0].decimalCount > 0);
+    readingLists.some(
+      (readings) => findIntegerReading(readings)?.decimalSeparator === notation.decimalSeparator,
+    ) && !readingLists.some((readings) => readings.length === 1 && readings[0].decimalCount > 0);
   return ({ readings, reading }) =>
     isIntegerColumn && reading?.decimalCount > 0 ? findIntegerReading(readings) : undefined;
 }
@@ -57,14 +66,8 @@ function isUndecided({ readings, reading }, evidence, page) {
  */
 export function parseColumn(texts, label, page) {
   const readingLists = texts.map(listReadings);
-  const columnEvidence = findColumnEvidence(readingLists);
-  const evidence = {};
-  const notation = {};
-  for (const key of Object.values(NOTATION_KEYS)) {
-    evidence[key] = columnEvidence[key] ?? page.evidence[key];
-    notation[key] = evidence[key] ?? page.fallback[key];
-  }
-
+  const evidence = mergeEvidence(findEvidence(readingLists), page.evidence);
+  const notation = mergeEvidence(evidence, page.fallback);
   const entries = readingLists.map((readings, index) => ({
     text: texts[index],
     readings,
@@ -74,7 +77,7 @@ export function parseColumn(texts, label, page) {
     return { notation: { ...notation, isCode: true }, values: texts.map(() => ({})) };
   }
 
-  const isIrregular = createIrregularityTest(entries);
+  const isIrregular = createIrregularityTest(entries, notation);
   const readStraySeparator = createStraySeparatorReader(readingLists, notation);
   const values = entries.map((entry) => {
     const { reading } = entry;

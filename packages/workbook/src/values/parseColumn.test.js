@@ -62,6 +62,7 @@ const CODE_COLUMNS = [
   ["section numbers in sequence", "X", ["1.8", "1.9", "1.10", "1.11"]],
   ["section numbers of several levels", "X", ["1", "1.1", "1.1.1", "1.1.10", "1.2"]],
   ["section numbers under their header", "Section", ["1.10", "4.2"]],
+  ["item numbers", "Pos.", ["1.1", "1.2", "2.1"]],
   ["percentages in parentheses", "(%)", ["(4.7)", "(5.9)"]],
 ];
 for (const [kind, header, texts] of CODE_COLUMNS) {
@@ -72,6 +73,7 @@ for (const [kind, header, texts] of CODE_COLUMNS) {
 
 const NUMBER_COLUMNS = [
   ["ascending prices", "Price", ["1.10", "1.20", "1.90"], [1.1, 1.2, 1.9]],
+  ["the answers of a survey", "No", ["12.5", "45.5"], [12.5, 45.5]],
   ["telephone costs", "Telephone", ["1097", "586"], [1097, 586]],
   ["losses that are all in parentheses", "Result", ["(120)", "(45)"], [-120, -45]],
   ["counts of which one has a leading zero", "Count", ["5", "120", "07"], [5, 120, "07"]],
@@ -107,4 +109,18 @@ for (const [fault, text] of [
 test("reads a misread thousands separator as one, and flags it", () => {
   const [cell] = buildColumn("Number of cases", ["1.094", "2,345", "3,456", "4,567"]);
   assert.deepEqual(summarizeCell(cell), [1094, "irregular"]);
+});
+
+test("does not let one lost digit turn a column of thousands into decimals", () => {
+  const cells = buildColumn("Number of cases", ["45,61", "46,127", "46,539", "46,857", "47,204"]);
+  assert.deepEqual(cells.slice(0, 2).map(summarizeCell), [[45.61, "irregular"], [46127]]);
+});
+
+test("reads a weight among counts as a decimal where the prices have decimal points", () => {
+  const sheet = buildSheet([
+    ["Qty", "Price"],
+    ["1.250", "3.99"],
+    ["12", "0.40"],
+  ]);
+  assert.deepEqual(summarizeCell(sheet.rows[1][0]), [1.25]);
 });

@@ -7,8 +7,10 @@ import { DEFAULT_FONT_SIZE } from "../model.js";
 /** Every platform has Arial or a font with its metrics, on which the column widths rely. */
 const FONT_FAMILY = "Arial";
 const TEXT_FORMAT = "@";
-/** Text that a spreadsheet program would turn into a formula or a number when it is edited. */
-const CONVERTIBLE_TEXT = /^[-=+@(\d]/;
+/** Text that a spreadsheet program would turn into a formula, a number or a date when edited. */
+const CONVERTIBLE_TEXT = /^(?:[-=+@].|0\d|\d{16}|\d+[-/]\d+$)/;
+/** Marks ink that could not be read, which would otherwise look like an empty cell. */
+const UNREADABLE_STYLE = { backgroundColor: "#ffe9b8" };
 /** At 72 dots per inch, the size of an image is given in points. */
 const POINTS_PER_INCH = 72;
 /** A higher frozen header, in points, would leave a small window no room to scroll. */
@@ -32,14 +34,19 @@ function convertRows(sheet) {
   const defaultStyle = convertStyle({}, sheet);
   const styles = sheet.styles.map((style) => convertStyle(style, sheet));
   const rows = sheet.rows.map((cells, row) =>
-    cells.map(({ v, format, formula, styleIndex }) => ({
-      ...(styles[styleIndex] ?? defaultStyle),
-      value: v,
-      type: typeof v === "number" ? Number : String,
-      format: typeof v === "string" && CONVERTIBLE_TEXT.test(v) ? TEXT_FORMAT : format,
-      formula,
-      height: sheet.rowHeights[row],
-    })),
+    cells.map(({ v, lowConf, format, formula, styleIndex }, column) => {
+      const mustStayText =
+        typeof v === "string" && (sheet.notations[column].isCode || CONVERTIBLE_TEXT.test(v));
+      return {
+        ...(styles[styleIndex] ?? defaultStyle),
+        ...(v === null && lowConf && UNREADABLE_STYLE),
+        value: v,
+        type: typeof v === "number" ? Number : String,
+        format: mustStayText ? TEXT_FORMAT : format,
+        formula,
+        height: sheet.rowHeights[row],
+      };
+    }),
   );
   for (const { row, column, rowSpan, columnSpan } of sheet.merges) {
     const anchor = { ...rows[row][column], rowSpan, columnSpan };

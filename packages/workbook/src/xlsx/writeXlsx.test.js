@@ -37,6 +37,15 @@ for (const text of ["=1+1", "+cmd|' /C calc'!A0", "-2+3", "@SUM(A1)"]) {
   });
 }
 
+test("lets a number replace a dash when it is edited", async () => {
+  assert.equal((await readBackTable([["A"], ["-"]])).getCell("A2").numFmt, undefined);
+});
+
+test("tints a cell whose ink could not be read", async () => {
+  const sheet = await readBackTable([["A"], [{ text: "", flag: "unreadable" }]]);
+  assert.equal(sheet.getCell("A2").fill.fgColor.argb, "FFFFE9B8");
+});
+
 test("writes a formula with its cached value", async () => {
   const sheet = await readBackTable([
     ["Item", "Qty"],
