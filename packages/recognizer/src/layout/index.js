@@ -1,4 +1,5 @@
 import { containsPoint, getCenter, getCenterY, getOverlapX, getOverlapY } from "../image/box.js";
+import { joinContinuedTables } from "../tables/continuation.js";
 import { findAlignedTables, findRuledTables } from "../tables/index.js";
 import { groupLines, listWords, measureSpaceWidth } from "./lines.js";
 import { groupTextRows } from "./paragraphs.js";
@@ -7,11 +8,14 @@ import { splitZones } from "./zones.js";
 
 /** @returns {import("./lines.js").Page} */
 function createPage(content) {
-  const isDrawn = (ruling) => ruling.kind !== "paper";
+  const isStructural = ({ kind }) => kind === "stroke" || kind === "fill_edge";
   const { horizontal, vertical } = content.rulings;
   return {
     ...content,
-    rulings: { horizontal: horizontal.filter(isDrawn), vertical: vertical.filter(isDrawn) },
+    rulings: {
+      horizontal: horizontal.filter(isStructural),
+      vertical: vertical.filter(isStructural),
+    },
     spaceWidth: measureSpaceWidth(content.words),
   };
 }
@@ -27,9 +31,18 @@ function sortElements(elements) {
 }
 
 function analyzeZone(zone, page) {
-  const alignedTables = findAlignedTables(zone.words, page);
-  const floats = [...zone.floats, ...alignedTables];
-  const lines = groupLines(excludeItems(zone.words, listWords(alignedTables)), page);
+  const figures = zone.floats.filter(({ type }) => type === "figure");
+  const tableParts = [
+    ...excludeItems(zone.floats, figures),
+    ...findAlignedTables(zone.words, page),
+  ];
+  const tables = joinContinuedTables(
+    tableParts,
+    excludeItems(zone.words, listWords(tableParts)),
+    page,
+  );
+  const floats = [...figures, ...tables];
+  const lines = groupLines(excludeItems(zone.words, listWords(tables)), page);
   const hasFloatBetween = (upper, lower) =>
     floats.some(({ box }) => box.top > getCenterY(upper.box) && box.bottom < getCenterY(lower.box));
   const runs = groupConsecutive(lines, (line, run) => !hasFloatBetween(run.at(-1), line));

@@ -1,4 +1,6 @@
 import {
+  containsPoint,
+  getCenter,
   getCenterX,
   getCenterY,
   getHeight,
@@ -45,6 +47,10 @@ export function getBounds(items) {
 
 export function listWords(items) {
   return items.flatMap((item) => item.words);
+}
+
+export function selectWords(words, box) {
+  return words.filter((word) => containsPoint(box, getCenter(word.box)));
 }
 
 export function getTextHeight(items) {

@@ -31,7 +31,7 @@ export function isNamedDate(text) {
 
 /** A number that is complete by itself, as it has a decimal or thousands separator. */
 export function isAmount(text) {
-  return /\d[.,]\d/.test(text) && NUMERIC_PATTERN.test(text) && !/[-–,/]$|^\//.test(text);
+  return /\d[.,] ?\d/.test(text) && NUMERIC_PATTERN.test(text) && !/[-–,/]$|^\//.test(text);
 }
 
 export function isCurrencySign(text) {

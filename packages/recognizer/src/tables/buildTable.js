@@ -93,6 +93,7 @@ export function buildTable({ words, frame }, page) {
     type: "table",
     box,
     words,
+    frame,
     columnEdges,
     rowEdges,
     headerRowCount,

@@ -51,12 +51,26 @@ function findEmptyStrips(strips, headerLines) {
   });
 }
 
+/** Adds wrapped lines and section labels to the strip that they lie in. */
+function addLonePhrases(strips, lines) {
+  const lonePhrases = lines
+    .filter((line) => line.phrases.length === 1 && listOverlappedStrips(line, strips).length === 1)
+    .map((line) => line.phrases[0]);
+  return strips.map((strip) =>
+    createStrip([
+      ...strip.phrases,
+      ...lonePhrases.filter(({ box }) => getOverlapX(box, strip.box) > 0),
+    ]),
+  );
+}
+
 function findUnruledStrips(headerLines, bodyLines, page) {
-  const strips = groupConsecutive(findStrips(bodyLines), (strip, group) =>
+  const joinedStrips = groupConsecutive(findStrips(bodyLines), (strip, group) =>
     group.every((other) => isSameColumn(other, strip, headerLines)),
-  )
-    .map((group) => createStrip(group.flatMap((strip) => strip.phrases)))
-    .flatMap((strip) => splitAtAlignedSpaces(strip, headerLines, page));
+  ).map((group) => createStrip(group.flatMap((strip) => strip.phrases)));
+  const strips = addLonePhrases(joinedStrips, bodyLines).flatMap((strip) =>
+    splitAtAlignedSpaces(strip, headerLines, page),
+  );
   return sortBy([...strips, ...findEmptyStrips(strips, headerLines)], ({ box }) => box.left);
 }
 

@@ -1,10 +1,10 @@
-import { getHeight, getOverlapY } from "../image/box.js";
+import { getCenterY, getHeight, getOverlapY } from "../image/box.js";
 import { getFraction, getMedian } from "../image/statistics.js";
 import { getBounds } from "../layout/lines.js";
 import { countMatches, listPairs } from "../layout/sequences.js";
 import { isValue, startsInLowerCase } from "../layout/tokens.js";
 import { hasFullRulingBetween } from "./rulingCoverage.js";
-import { findStrips, listOverlappedStrips } from "./strips.js";
+import { createStrip, findStrips, listOverlappedStrips } from "./strips.js";
 
 export const MAX_HEADER_LINE_COUNT = 9;
 const PERIOD_PATTERN = /^(?:19|20)\d\d(?:[-–/]\d{2,4})?(?!\d|[.,]\d)|^\d{1,3}(?:[-–]\d{1,3}|\+)$/;
@@ -19,7 +19,11 @@ function isLabelSequence(texts) {
 }
 
 function isDataLine(line, strips) {
-  const valueStrips = strips.filter((strip) => strip.hasValues);
+  // The upper half of a short table's column may still be header.
+  const valueStrips = strips.filter(
+    ({ phrases, box }) =>
+      createStrip(phrases.filter((phrase) => phrase.box.bottom >= getCenterY(box))).hasValues,
+  );
   const entries = line.phrases.filter(
     (phrase) => listOverlappedStrips(phrase, valueStrips).length > 0,
   );

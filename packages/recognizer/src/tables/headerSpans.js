@@ -2,6 +2,7 @@ import { getCenterX, getCenterY, getHeight, getOverlapX, getWidth } from "../ima
 import { findMaximum } from "../image/statistics.js";
 import { joinLines } from "../layout/lines.js";
 import { createRange } from "../layout/sequences.js";
+import { startsInLowerCase } from "../layout/tokens.js";
 import { sharesColumn } from "./fragments.js";
 import { getCoverage, listRulingsBetween } from "./rulingCoverage.js";
 
@@ -60,15 +61,13 @@ function findCenteredRange(fragment, free, columns) {
     fragment.column + 1,
   );
   const ends = createRange(fragment.column + fragment.columnSpan, free.end + 1);
-  const getOffset = ({ start, end }) =>
-    Math.abs(
-      (columns[start].box.left + columns[end - 1].box.right) / 2 - getCenterX(fragment.box),
-    ) / getHeight(fragment.box);
   const ranges = starts.flatMap((start) => ends.map((end) => ({ start, end })));
-  return findMaximum(
-    ranges,
-    (range) => (getOffset(range) < 1.5 ? range.end - range.start : 0) - getOffset(range),
-  );
+  return findMaximum(ranges, ({ start, end }) => {
+    const extent = { left: columns[start].box.left, right: columns[end - 1].box.right };
+    const tolerance = getHeight(fragment.box) + 0.05 * getWidth(extent);
+    const offset = Math.abs(getCenterX(extent) - getCenterX(fragment.box)) / tolerance;
+    return (offset < 1 ? end - start : 0) - offset;
+  });
 }
 
 /** The columns that a header labels, from `start` up to, but excluding, `end`. */
@@ -83,9 +82,17 @@ export function findSpannedRange(fragment, fragments, columns, page) {
   const lower = fragments.filter((other) => other.box.top > getCenterY(fragment.box));
   const below = lower.find((other) => sharesColumn(other, fragment));
   if (!below) return own;
+  const hasSpannerAbove = fragments.some(
+    (other) =>
+      other.box.bottom < getCenterY(fragment.box) &&
+      other.columnSpan > 1 &&
+      sharesColumn(other, fragment),
+  );
   const marked = [
     findUnderlinedRange(fragment, below.box, columns, page),
-    findRepeatedRange(fragment, lower, columns),
+    !startsInLowerCase(below.text) &&
+      !hasSpannerAbove &&
+      findRepeatedRange(fragment, lower, columns),
   ].find((range) => range && range.start >= free.start && range.end <= free.end);
   if (marked)
     return { start: Math.min(own.start, marked.start), end: Math.max(own.end, marked.end) };

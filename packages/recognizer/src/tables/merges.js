@@ -1,6 +1,6 @@
 import { getHeight, getOverlapY } from "../image/box.js";
 import { createRange, listPairs } from "../layout/sequences.js";
-import { isValue } from "../layout/tokens.js";
+import { isValue, startsInLowerCase } from "../layout/tokens.js";
 
 // A side is open below this ruled fraction. It is low, as a faint ruling is found only in parts.
 const MAX_OPEN_COVERAGE = 0.35;
@@ -43,7 +43,8 @@ function isOneText(cells) {
     return (
       upper.column === lower.column &&
       upper.columnSpan === lower.columnSpan &&
-      -getOverlapY(last.box, next.box) < 0.7 * getHeight(last.box) &&
+      -getOverlapY(last.box, next.box) <
+        (startsInLowerCase(next.text) ? 1.2 : 0.7) * getHeight(last.box) &&
       !(isValue(last.text) && isValue(next.text))
     );
   });

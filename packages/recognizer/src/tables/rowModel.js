@@ -37,7 +37,7 @@ export function createRowModel(lines) {
 }
 
 export function hasAmount(line) {
-  return line.words.some(({ text }) => isAmount(text));
+  return [...line.phrases, ...line.words].some(({ text }) => isAmount(text));
 }
 
 export function getLineGap(first, second) {

@@ -1,12 +1,5 @@
-import {
-  containsPoint,
-  getCenter,
-  getCenterX,
-  getOverlapX,
-  getOverlapY,
-  uniteBoxes,
-} from "../image/box.js";
-import { groupLines } from "../layout/lines.js";
+import { getCenterX, getOverlapX, getOverlapY, uniteBoxes } from "../image/box.js";
+import { groupLines, selectWords } from "../layout/lines.js";
 import { groupConnected, sortBy } from "../layout/sequences.js";
 import { isCaption } from "../layout/tokens.js";
 import { getCoverage } from "./rulingCoverage.js";
@@ -19,10 +12,6 @@ function meets(vertical, horizontal, page) {
   const reaches = (ruling, { position }) =>
     position > ruling.start - tolerance && position < ruling.end + tolerance;
   return reaches(vertical, horizontal) && reaches(horizontal, vertical);
-}
-
-function selectWords(words, box) {
-  return words.filter((word) => containsPoint(box, getCenter(word.box)));
 }
 
 /** The area that a vertical ruling divides, or null unless it has text on both sides. */

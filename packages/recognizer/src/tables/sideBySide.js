@@ -5,6 +5,8 @@ import { createRange } from "../layout/sequences.js";
 import { isValue } from "../layout/tokens.js";
 
 const MIN_COLUMN_COUNT = 2;
+// Totals fill only the right columns of the last rows of one table.
+const MAX_TOTAL_ROW_COUNT = 4;
 
 /** Whether each side has a ruling along its whole width, and none crosses the gap between them. */
 function hasSeparateRulings(table, leftBox, rightBox, page) {
@@ -35,11 +37,13 @@ function hasSeparateRows(leftCells, rightCells, column) {
   ]);
   const isContiguous = (rows) => rows.at(-1) - rows[0] === rows.length - 1;
   return (
+    createRange(0, column).some((index) => getValueFraction(leftCells, index) < 0.4) &&
     getValueFraction(leftCells, column - 1) > 0.6 &&
     getValueFraction(rightCells, column) < 0.4 &&
     getValueFraction(rightCells, rightCells.at(-1).column) > 0.6 &&
     [leftRows, rightRows].every(isContiguous) &&
-    Math.abs(leftRows.length - rightRows.length) > 1
+    (leftRows.length > rightRows.length + 1 ||
+      rightRows.length > leftRows.length + MAX_TOTAL_ROW_COUNT)
   );
 }
 

@@ -51,7 +51,7 @@ export function measureRowGap(lines, columns, textHeight) {
   const listGaps = (pairs) => pairs.map((pair) => getGap(...pair, textHeight));
   const pairs = listPairs(lines);
   const rowPairs = pairs.filter(([upper, lower]) => hasValueConflict([upper], [lower], columns));
-  return rowPairs.length > 1
+  return rowPairs.length > 0
     ? getQuantile(listGaps(rowPairs), 0.3)
     : (getQuantile(listGaps(pairs), 0.85) ?? 0);
 }
@@ -103,6 +103,9 @@ function scoreLink(upper, lower, { columns, rowGap, textHeight }) {
   const [first, second] = stackedPairs[0];
   const isIndented = second.box.left - first.box.left > 0.25 * textHeight;
   if (isComplete(upper) && isComplete(lower)) return score + WEIGHTS.completeLines;
+  const hasOnlyKeyAbove = listValues(upper, columns)[0]?.column === 0 && !hasValues(upper);
+  if (hasOnlyKeyAbove && hasValues(lower) && lower.fragments[0].column > 0)
+    return score + WEIGHTS.labelAboveValues;
   if (lacksLabel(lower)) return score + WEIGHTS.missingLabelBelow;
   if (lacksLabel(upper) && hasValues(lower)) return score + WEIGHTS.missingLabelAbove;
   return score + (hasValues(upper) && !hasValues(lower) && isIndented ? WEIGHTS.hangingIndent : 0);

@@ -1,0 +1,175 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+
+import { readTables } from "../layout/testing/textPage.js";
+
+test("separates a borderless table from the prose around it", () => {
+  const tables = readTables(`
+    The fees for the coming year are listed in the table below.
+
+    Term      Fee
+    Autumn    210.00
+    Spring    185.50
+
+    Please speak to the office before the start of the term.
+  `);
+
+  const expected = [
+    [
+      ["Term", "Fee"],
+      ["Autumn", "210.00"],
+      ["Spring", "185.50"],
+    ],
+  ];
+  assert.deepEqual(tables, expected);
+});
+
+test("keeps section labels and blank lines inside one table", () => {
+  const tables = readTables(`
+    Account         Budget
+    Operations
+    Cleaning        1,200
+    Postage           340
+
+    Administration
+    Telephone         560
+  `);
+
+  const expected = [
+    [
+      ["Account", "Budget"],
+      ["Operations", ""],
+      ["Cleaning", "1,200"],
+      ["Postage", "340"],
+      ["Administration", ""],
+      ["Telephone", "560"],
+    ],
+  ];
+  assert.deepEqual(tables, expected);
+});
+
+test("starts a new table at a second header", () => {
+  const tables = readTables(`
+    Earnings      Amount
+    Basic pay     2,508.00
+    Overtime      185.63
+
+    Deductions    Amount
+    Income tax    353.20
+    Pension       140.68
+  `);
+
+  const expected = [
+    [
+      ["Earnings", "Amount"],
+      ["Basic pay", "2,508.00"],
+      ["Overtime", "185.63"],
+    ],
+    [
+      ["Deductions", "Amount"],
+      ["Income tax", "353.20"],
+      ["Pension", "140.68"],
+    ],
+  ];
+  assert.deepEqual(tables, expected);
+});
+
+test("joins a part without a header to the table above it", () => {
+  const tables = readTables(`
+    County     Cases
+    Lake       16
+    Luce       5
+
+
+
+    Macomb     253
+    Mason      27
+    Monroe     59
+  `);
+
+  const expected = [
+    [
+      ["County", "Cases"],
+      ["Lake", "16"],
+      ["Luce", "5"],
+      ["Macomb", "253"],
+      ["Mason", "27"],
+      ["Monroe", "59"],
+    ],
+  ];
+  assert.deepEqual(tables, expected);
+});
+
+test("separates side-by-side tables that have their own rulings", () => {
+  const tables = readTables(`
+    Tea      Price      Cake     Price
+    --------------      --------------
+    Green    2.10       Lemon    3.40
+    Black    1.90       Plum     3.80
+  `);
+
+  const expected = [
+    [
+      ["Tea", "Price"],
+      ["Green", "2.10"],
+      ["Black", "1.90"],
+    ],
+    [
+      ["Cake", "Price"],
+      ["Lemon", "3.40"],
+      ["Plum", "3.80"],
+    ],
+  ];
+  assert.deepEqual(tables, expected);
+});
+
+test("leaves the date and time of a receipt out of its items", () => {
+  const tables = readTables(`
+    12/03/2025     14:22
+
+    Rye bread       3.20
+    Olive oil       8.95
+    Total          12.15
+  `);
+
+  const expected = [
+    [
+      ["Rye bread", "3.20"],
+      ["Olive oil", "8.95"],
+      ["Total", "12.15"],
+    ],
+  ];
+  assert.deepEqual(tables, expected);
+});
+
+test("does not take a numbered list for a table", () => {
+  const tables = readTables(`
+    1.   Open the valve
+    2.   Check the gauge
+    3.   Close the valve
+    4.   Sign the log
+    5.   Lock the door
+  `);
+
+  assert.deepEqual(tables, []);
+});
+
+test("does not take labelled fields for a table", () => {
+  const tables = readTables(`
+    Name:       Ada Byron
+    Account:    10442
+    Branch:     Leeds
+  `);
+
+  assert.deepEqual(tables, []);
+});
+
+test("does not take two address blocks for a table", () => {
+  const tables = readTables(`
+    Harlow Supplies         Marsh Builders
+    Foundry Lane            Quarry Road
+    Leeds                   York
+  `);
+
+  assert.deepEqual(tables, []);
+});

@@ -1,0 +1,110 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+
+import { readTables } from "../layout/testing/textPage.js";
+
+test("keeps debit and credit in their own columns", () => {
+  const tables = readTables(`
+    Details    Debit     Credit    Balance
+    Rent       950.00              1,460.55
+    Refund               24.99     1,485.54
+    Grocer     63.18               1,422.36
+  `);
+
+  const expected = [
+    [
+      ["Details", "Debit", "Credit", "Balance"],
+      ["Rent", "950.00", "", "1,460.55"],
+      ["Refund", "", "24.99", "1,485.54"],
+      ["Grocer", "63.18", "", "1,422.36"],
+    ],
+  ];
+  assert.deepEqual(tables, expected);
+});
+
+test("keeps a column that has a header but no entry", () => {
+  const tables = readTables(`
+    Details    Debit     Credit    Balance
+    Rent       950.00              1,460.55
+    Grocer     63.18               1,397.37
+  `);
+
+  const expected = [
+    [
+      ["Details", "Debit", "Credit", "Balance"],
+      ["Rent", "950.00", "", "1,460.55"],
+      ["Grocer", "63.18", "", "1,397.37"],
+    ],
+  ];
+  assert.deepEqual(tables, expected);
+});
+
+test("separates amounts that are one space apart", () => {
+  const tables = readTables(`
+    Region      Actual   Planned
+    North    2,753,438 2,799,250
+    South    1,485,670 1,503,528
+  `);
+
+  const expected = [
+    [
+      ["Region", "Actual", "Planned"],
+      ["North", "2,753,438", "2,799,250"],
+      ["South", "1,485,670", "1,503,528"],
+    ],
+  ];
+  assert.deepEqual(tables, expected);
+});
+
+test("separates the quantity, item and tax code of a receipt", () => {
+  const tables = readTables(`
+    4 Iced tea       10.00 A
+    1 Lamb curry     13.50 B
+    2 Onion rings    21.00 A
+  `);
+
+  const expected = [
+    [
+      ["4", "Iced tea", "10.00", "A"],
+      ["1", "Lamb curry", "13.50", "B"],
+      ["2", "Onion rings", "21.00", "A"],
+    ],
+  ];
+  assert.deepEqual(tables, expected);
+});
+
+test("keeps dates and amounts whole although their spaces line up", () => {
+  const tables = readTables(`
+    Date           Amount
+    03 Sep 2025    1 022,50 €
+    14 Oct 2025    2 310,00 €
+    27 Nov 2025    4 905,75 €
+  `);
+
+  const expected = [
+    [
+      ["Date", "Amount"],
+      ["03 Sep 2025", "1 022,50 €"],
+      ["14 Oct 2025", "2 310,00 €"],
+      ["27 Nov 2025", "4 905,75 €"],
+    ],
+  ];
+  assert.deepEqual(tables, expected);
+});
+
+test("keeps a currency sign at the left of a cell with its amount", () => {
+  const tables = readTables(`
+    Item          Amount
+    Revenue    $   9,120
+    Costs      $     870
+  `);
+
+  const expected = [
+    [
+      ["Item", "Amount"],
+      ["Revenue", "$ 9,120"],
+      ["Costs", "$ 870"],
+    ],
+  ];
+  assert.deepEqual(tables, expected);
+});

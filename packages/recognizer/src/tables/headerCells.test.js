@@ -1,0 +1,81 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+
+import { readTables } from "../layout/testing/textPage.js";
+
+test("joins the lines of a wrapped header", () => {
+  const tables = readTables(`
+              Initial    Final
+    Sample    weight     weight
+    A         24.5       38.3
+    B         102.5      160.3
+  `);
+
+  const expected = [
+    [
+      ["Sample", "Initial weight", "Final weight"],
+      ["A", "24.5", "38.3"],
+      ["B", "102.5", "160.3"],
+    ],
+  ];
+  assert.deepEqual(tables, expected);
+});
+
+test("spans a header over the columns that its ruling covers", () => {
+  const tables = readTables(`
+              Public           Private
+              -------------    -------------
+    Region    Lower   Upper    Day     Board
+    ----------------------------------------
+    North     12.5    14.0     4.7     1.2
+    South     11.9    13.2     4.1     1.3
+  `);
+
+  const expected = [
+    [
+      ["Region", "Public", null, "Private", null],
+      [null, "Lower", "Upper", "Day", "Board"],
+      ["North", "12.5", "14.0", "4.7", "1.2"],
+      ["South", "11.9", "13.2", "4.1", "1.3"],
+    ],
+  ];
+  assert.deepEqual(tables, expected);
+});
+
+test("spans a header over each repetition of the headers below it", () => {
+  const tables = readTables(`
+              Men              Women
+    Region    Count   Share    Count   Share
+    North     125     14.0     147     16.2
+    South     119     13.2     141     15.3
+  `);
+
+  const expected = [
+    [
+      ["Region", "Men", null, "Women", null],
+      [null, "Count", "Share", "Count", "Share"],
+      ["North", "125", "14.0", "147", "16.2"],
+      ["South", "119", "13.2", "141", "15.3"],
+    ],
+  ];
+  assert.deepEqual(tables, expected);
+});
+
+test("spans a header over the columns on which it is centred", () => {
+  const tables = readTables(`
+                         Price by quantity
+    Product         Single    Dozen    Hundred
+    Hinge           22.25     17.25    15.80
+    Bracket         21.99     19.00    12.00
+  `);
+
+  const expected = [
+    [
+      ["Product", "Price by quantity", null, null],
+      [null, "Single", "Dozen", "Hundred"],
+      ["Hinge", "22.25", "17.25", "15.80"],
+      ["Bracket", "21.99", "19.00", "12.00"],
+    ],
+  ];
+  assert.deepEqual(tables, expected);
+});

@@ -1,0 +1,82 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+
+import { readTables } from "../layout/testing/textPage.js";
+
+test("joins a description that wraps below its row", () => {
+  const tables = readTables(`
+    Date     Details                   Amount
+    03/09    CARD PAYMENT TO RAILWAY   145.84
+             TICKETS ONLINE
+    04/09    SALARY                    951.33
+    05/09    RENT                      700.00
+  `);
+
+  const expected = [
+    [
+      ["Date", "Details", "Amount"],
+      ["03/09", "CARD PAYMENT TO RAILWAY TICKETS ONLINE", "145.84"],
+      ["04/09", "SALARY", "951.33"],
+      ["05/09", "RENT", "700.00"],
+    ],
+  ];
+  assert.deepEqual(tables, expected);
+});
+
+test("joins a label that wraps above its values", () => {
+  const tables = readTables(`
+    Measure                  Value
+    ------------------------------
+    Median income            49.4
+    Years of potential life
+    lost before retirement   7.1
+    Mean index               0.8
+  `);
+
+  const expected = [
+    [
+      ["Measure", "Value"],
+      ["Median income", "49.4"],
+      ["Years of potential life lost before retirement", "7.1"],
+      ["Mean index", "0.8"],
+    ],
+  ];
+  assert.deepEqual(tables, expected);
+});
+
+test("joins a price to the item on the line above it", () => {
+  const tables = readTables(`
+    Rye bread                3.20
+    Extra virgin olive oil
+                             8.95
+    Soap                     1.10
+  `);
+
+  const expected = [
+    [
+      ["Rye bread", "3.20"],
+      ["Extra virgin olive oil", "8.95"],
+      ["Soap", "1.10"],
+    ],
+  ];
+  assert.deepEqual(tables, expected);
+});
+
+test("keeps the rows of a table without numbers apart", () => {
+  const tables = readTables(`
+    Name     Team       City
+    Ada      Sales      Leeds
+    Boris    Support    Porto
+    Clara    Finance    Lyon
+  `);
+
+  const expected = [
+    [
+      ["Name", "Team", "City"],
+      ["Ada", "Sales", "Leeds"],
+      ["Boris", "Support", "Porto"],
+      ["Clara", "Finance", "Lyon"],
+    ],
+  ];
+  assert.deepEqual(tables, expected);
+});
