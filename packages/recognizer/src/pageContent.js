@@ -38,6 +38,8 @@
  *   text (about one font size), also for a dash or a point.
  * @property {number} segmentIndex Words that were read from one crop share this index.
  * @property {boolean} isHandwritten
+ * @property {object[]} [alternatives] Other readings, for `decodeColumn`.
+ * @property {boolean} isBold
  * @property {boolean} isDetected False for ink that the text detector missed.
  * @property {boolean} [isTurned] A whole line, with its spaces, that is turned by 90°. Its box is the
  *   extent of its ink.
@@ -49,6 +51,7 @@
  * @property {number} start
  * @property {number} end
  * @property {number} thickness
+ * @property {number} [darkness] The distance of its gray level from white; absent for a fill edge.
  * @property {"stroke" | "underline" | "fill_edge" | "paper"} kind A printed or drawn line (solid or
  *   dashed), a line that spans just the text above it, the edge of a filled area, or a line of lined
  *   or squared paper.

@@ -23,13 +23,14 @@ export async function readPageContent(jpegBytes, ocr) {
   const page = await rectifyPage(photo, ocr);
   const extraction = extractRulings(page);
   const { words, drawings } = await readWords(page, extraction, ocr);
+  const textHeight = getMedian(words.map(({ box }) => getHeight(box))) ?? page.textHeight;
   const { width, height, mapPoint } = page.view;
   return {
     width,
     height,
     gray: page.gray,
-    textHeight: getMedian(words.map(({ box }) => getHeight(box))) ?? page.textHeight,
-    words: addFontWeights(words, page.gray),
+    textHeight,
+    words: addFontWeights(words, page.gray, textHeight),
     drawings: [...drawings, ...findShapes(page, extraction.rulings)],
     getColor: (x, y) => getColorPixel(photo, ...mapPoint(x, y)),
     rulings: extraction.rulings,

@@ -15,12 +15,10 @@ const MIN_TICK_COUNT = 4;
 // In text heights.
 const MAX_TICK_SPACING = 12;
 const MAX_AXIS_DISTANCE = 2;
-// A scale starts within this many steps of zero; years and serial numbers do not.
-const MAX_OFFSET_STEPS = 12;
 
 function parseTick(text) {
   const digits = text
-    .replace(/[\s%$€£kKM]|,(?=\d{3})/g, "")
+    .replace(/[\s%$€£kKM]|,(?=\d{3})|[-–—]$/g, "")
     .replace(",", ".")
     .replace(/[oO]/g, "0");
   return /^-?\d+(\.\d+)?$/.test(digits) ? Number(digits) : NaN;
@@ -46,7 +44,7 @@ function findScales(ticks, getSearchBox, getPosition) {
     const second = successors.get(first);
     if (!second || usedTicks.has(first)) continue;
     const step = second.value - first.value;
-    if (step <= 0 || Math.abs(first.value) > MAX_OFFSET_STEPS * step) continue;
+    if (step <= 0) continue;
     const spacing = getPosition(second.box) - getPosition(first.box);
     const scale = [first];
     for (let next = second; next; next = successors.get(next)) {

@@ -3,44 +3,34 @@ import {
   expandBox,
   getArea,
   getCenter,
-  getDistance,
   getHeight,
   getOverlapArea,
-  getOverlapX,
   getWidth,
   uniteBoxes,
 } from "../image/box.js";
 import { groupNeighbors } from "../image/boxIndex.js";
 import { encodeJpeg } from "../image/codec.js";
 import { clipBox } from "../image/raster.js";
-import { getSum, groupBy } from "../image/statistics.js";
+import { getSum } from "../image/statistics.js";
 import { getRulingBoxes } from "../rulings/lines.js";
 import { findPlotAreas } from "./chartAxes.js";
+import { findBars, findHatching } from "./linePatterns.js";
+import { containsTable, findDrawnLabels, getLabels, includeLabels } from "./labels.js";
 
 /** @typedef {import("../pageContent.js").Box} Box */
 
 // In text heights.
 const MIN_FIGURE_SIZE = 2;
 const MAX_PART_GAP = 1.5;
-const MAX_LABEL_GAP = 1.1;
-const MAX_LABEL_OVERHANG = 9;
+// Smaller pictures are logos, and the text beside them is not their label.
+const MIN_CHART_SIZE = 7;
 // Legible text covers at most this fraction of a figure, and about twice as much of a table.
-const MAX_TEXT_COVERAGE = 0.14;
+const MAX_TEXT_COVERAGE = 0.18;
 // A drawing that fills less of a frame is an illustration in a box of text.
 const MIN_FRAME_COVERAGE = 0.15;
 const MAX_CROP_SIDE = 1000;
-const CAPTION_PATTERN = /^(fig|chart|graph|gr[aá]fico|abb|tab|source|quelle|fuente|fonte|note)/i;
 
-function getLabels(words) {
-  return Array.from(groupBy(words, ({ segmentIndex }) => segmentIndex).values(), (items) => ({
-    text: items.map(({ text }) => text).join(" "),
-    box: uniteBoxes(items.map(({ box }) => box)),
-    isLegible: items.some(
-      ({ text, confidence, isDetected }) =>
-        isDetected && confidence > 0.5 && /[\p{L}\p{N}]/u.test(text),
-    ),
-  }));
-}
+const getShortSide = (box) => Math.min(getWidth(box), getHeight(box));
 
 /** Groups of the boxes that are at most `maxGap` apart. */
 function clusterBoxes(boxes, maxGap) {
@@ -51,33 +41,18 @@ function clusterBoxes(boxes, maxGap) {
   return groups.map((group) => group.map(({ box }) => box));
 }
 
-/** Connected rulings, and whether they divide their box into rows and columns. */
+/** Connected rulings, from the smallest box to the largest. A grid has rows and columns. */
 function findFrames(rulingBoxes, textHeight) {
-  return clusterBoxes(rulingBoxes, textHeight / 3).map((lines) => {
-    const box = uniteBoxes(lines);
-    const countSpanning = (getSize) =>
-      lines.filter((line) => getSize(line) > 0.85 * getSize(box)).length;
-    return { box, isGrid: countSpanning(getWidth) >= 3 && countSpanning(getHeight) >= 3 };
-  });
-}
-
-/** Extends a figure over its tick labels, axis titles and legend, but not its caption. */
-function includeLabels(figure, labels, textHeight) {
-  const limit = expandBox(figure, MAX_LABEL_OVERHANG * textHeight, 0);
-  const candidates = labels.filter(
-    ({ text, box }) =>
-      !CAPTION_PATTERN.test(text) &&
-      getOverlapX(box, limit) >= getWidth(box) &&
-      getWidth(box) < Math.min(0.6 * getWidth(figure), 2 * MAX_LABEL_OVERHANG * textHeight),
-  );
-  const includeNearest = (box) =>
-    uniteBoxes([
-      box,
-      ...candidates
-        .map((label) => label.box)
-        .filter((other) => getDistance(other, box) < MAX_LABEL_GAP * textHeight),
-    ]);
-  return includeNearest(includeNearest(figure));
+  return clusterBoxes(rulingBoxes, textHeight / 3)
+    .map((lines) => {
+      const box = uniteBoxes(lines);
+      const countSpanning = (getSize) =>
+        lines.filter((line) => getSize(line) > 0.85 * getSize(box)).length;
+      const spanningCount = Math.min(countSpanning(getWidth), countSpanning(getHeight));
+      return { box, isClosed: spanningCount >= 2, isGrid: spanningCount >= 3 };
+    })
+    .filter(({ box }) => getShortSide(box) > textHeight)
+    .sort((first, second) => getArea(first.box) - getArea(second.box));
 }
 
 /**
@@ -88,41 +63,56 @@ function includeLabels(figure, labels, textHeight) {
  */
 export function detectFigures(content) {
   const { words, rulings, drawings, textHeight } = content;
-  const labels = getLabels(words);
   const rulingBoxes = getRulingBoxes(rulings, ({ kind }) => kind !== "paper");
   const frames = findFrames(rulingBoxes, textHeight);
-  const hasLittleText = (box) =>
-    getSum(labels.map((label) => (label.isLegible ? getOverlapArea(label.box, box) : 0))) <=
-    MAX_TEXT_COVERAGE * getArea(box);
+  const labels = getLabels(words);
   const freeLabels = labels.filter(
     (label) =>
       !frames.some(({ box, isGrid }) => isGrid && containsPoint(box, getCenter(label.box))),
   );
+  const drawnLabels = findDrawnLabels(freeLabels, textHeight);
+  const legibleLabels = labels.filter((label) => label.isLegible && !drawnLabels.includes(label));
+  const hasLittleText = (box) =>
+    getSum(legibleLabels.map((label) => getOverlapArea(label.box, box))) <=
+    MAX_TEXT_COVERAGE * getArea(box);
 
-  function completeFigure(box, isPlot) {
-    const ownFrames = frames.filter(
-      (frame) =>
-        (isPlot || !frame.isGrid) &&
-        getOverlapArea(frame.box, box) >= MIN_FRAME_COVERAGE * getArea(frame.box) &&
-        hasLittleText(uniteBoxes([frame.box, box])),
-    );
-    const figure = uniteBoxes([box, ...ownFrames.map((frame) => frame.box)]);
-    const isEnclosed = ownFrames.some((frame) => getArea(frame.box) > 0.98 * getArea(figure));
-    const isLogo = Math.min(getWidth(figure), getHeight(figure)) < 4 * MIN_FIGURE_SIZE * textHeight;
-    return isEnclosed || (isLogo && !isPlot)
-      ? figure
-      : includeLabels(figure, freeLabels, textHeight);
+  const parts = [
+    ...drawings,
+    ...findHatching(rulings, textHeight),
+    ...drawnLabels.map(({ box }) => box),
+  ];
+  const pictures = clusterBoxes(parts.filter(hasLittleText), MAX_PART_GAP * textHeight)
+    .map(uniteBoxes)
+    .filter((box) => getShortSide(box) >= MIN_FIGURE_SIZE * textHeight)
+    .filter((box) => hasLittleText(box) && !containsTable(box, legibleLabels));
+  const plots = [
+    ...findPlotAreas(labels, [...rulingBoxes, ...drawings], textHeight),
+    ...findBars(rulings, legibleLabels, textHeight).filter(hasLittleText),
+  ];
+
+  function completeFigure(box) {
+    const isPlot = plots.includes(box);
+    // From the inside out: the axes around the bars, then the frame around the axes.
+    let figure = box;
+    let isFramed = false;
+    for (const frame of frames.filter(({ isGrid }) => isPlot || !isGrid)) {
+      const contents = [
+        figure,
+        ...pictures.filter((other) => containsPoint(frame.box, getCenter(other))),
+      ];
+      const isOwnFrame =
+        getOverlapArea(frame.box, figure) > 0 &&
+        getOverlapArea(frame.box, uniteBoxes(contents)) >= MIN_FRAME_COVERAGE * getArea(frame.box);
+      const union = uniteBoxes([frame.box, figure]);
+      if (!isOwnFrame || !hasLittleText(union)) continue;
+      figure = union;
+      isFramed = frame.isClosed && getArea(frame.box) > 0.98 * getArea(figure);
+    }
+    const isChart = isPlot || getShortSide(figure) >= MIN_CHART_SIZE * textHeight;
+    return isChart ? includeLabels(figure, freeLabels, textHeight, isFramed) : figure;
   }
 
-  const plots = findPlotAreas(labels, [...rulingBoxes, ...drawings], textHeight);
-  const pictures = clusterBoxes(drawings.filter(hasLittleText), MAX_PART_GAP * textHeight)
-    .map(uniteBoxes)
-    .filter((box) => Math.min(getWidth(box), getHeight(box)) >= MIN_FIGURE_SIZE * textHeight)
-    .filter(hasLittleText);
-  const figures = [
-    ...plots.map((box) => completeFigure(box, true)),
-    ...pictures.map((box) => completeFigure(box, false)),
-  ];
+  const figures = [...plots, ...pictures].map(completeFigure);
   return clusterBoxes(figures, 0).map((boxes) => clipBox(expandBox(uniteBoxes(boxes), 3), content));
 }
 

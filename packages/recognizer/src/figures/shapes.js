@@ -1,6 +1,7 @@
 import { expandBox, getCorners, getHeight, getWidth, scaleBox } from "../image/box.js";
 import { findComponents } from "../image/components.js";
 import { createRaster, fillBox } from "../image/raster.js";
+import { getSum } from "../image/statistics.js";
 import { getRulingBoxes } from "../rulings/lines.js";
 import { BACKGROUND_STEP } from "../rectification/flattening.js";
 
@@ -8,6 +9,8 @@ import { BACKGROUND_STEP } from "../rectification/flattening.js";
 const MIN_STEP = 26;
 // In text heights. Smaller outlines are the rounded corners of fills.
 const MIN_SIZE = 1.5;
+// The short ends of a filled row are too short for fill edges, and make up less than this.
+const MIN_UNEXPLAINED_FRACTION = 0.33;
 
 function findSharpEdges({ data, width, height }) {
   const edges = createRaster(width, height);
@@ -31,10 +34,19 @@ function findSharpEdges({ data, width, height }) {
  */
 export function findShapes({ background, regions, textHeight, isOnPaper }, rulings) {
   const edges = findSharpEdges(background);
+  const outlines = findComponents(edges);
   for (const box of [...getRulingBoxes(rulings), ...regions.map((region) => region.box)]) {
-    fillBox(edges, expandBox(scaleBox(box, 1 / BACKGROUND_STEP), 3), 0);
+    fillBox(edges, expandBox(scaleBox(box, 1 / BACKGROUND_STEP), 2), 0);
   }
-  return findComponents(edges)
+  const countUnexplained = ({ runs }) =>
+    getSum(
+      runs.map(
+        ({ y, left, right }) =>
+          (right - left) * edges.data[y * edges.width + ((left + right) >> 1)],
+      ),
+    );
+  return outlines
+    .filter((outline) => countUnexplained(outline) >= MIN_UNEXPLAINED_FRACTION * outline.area)
     .map(({ box }) => scaleBox(box, BACKGROUND_STEP))
     .filter(
       (box) =>

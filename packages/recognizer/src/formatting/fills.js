@@ -5,25 +5,43 @@ import { getColorDistance, getColorLuma, getMedianColor, PAPER_COLOR } from "./c
 
 // In levels of a channel. Smaller steps are noise, and paler fills are not worth reproducing.
 const MIN_STEP = 7;
-const MIN_FILL_DISTANCE = 10;
+const MIN_FILL_DISTANCE = 11;
+// The errors of the steps of a long table add up to about this much.
+const MAX_ERROR = 18;
 // Distances from a ruling at which the colours beside it are read, in pixels. JPEG blurs colour
 // over several pixels, so the farthest one without ink is used.
-const SAMPLE_DISTANCES = [6, 4, 3];
+const NEAR_DISTANCES = [7, 5, 4, 3];
+// In text heights: about the middle of the neighbouring row.
+const FAR_DISTANCES = [0.6, 0.75, 0.45, 0.9, 0.3, 0.15];
 const SAMPLE_OFFSETS = [-8, -4, 0, 4, 8];
-const MIN_BLANK_LEVEL = 238;
+const MIN_BLANK_LEVEL = 244;
 // Positions at which a box is probed, as fractions of its width.
 const PROBE_FRACTIONS = [0.15, 0.5, 0.85];
 
-function sampleBeside(ruling, x, direction, { gray, getColor }) {
+/** The colour near `x` at the first of the `ys` without ink. */
+function sampleBackground(x, ys, { gray, getColor }) {
   return getMedianColor(
     SAMPLE_OFFSETS.map((offset) => {
-      const positions = SAMPLE_DISTANCES.map(
-        (distance) => ruling.position + direction * (ruling.thickness / 2 + distance),
-      );
       const getBlankness = (y) => Math.min(MIN_BLANK_LEVEL, getPixel(gray, x + offset, y));
-      return getColor(x + offset, findMaximum(positions, getBlankness));
+      return getColor(x + offset, findMaximum(ys, getBlankness));
     }),
   );
+}
+
+/** The colours above and below a ruling. They are equal unless they differ farther away too. */
+function measureStep({ position, thickness }, x, content) {
+  const sampleSides = (distances) =>
+    [-1, 1].map((side) =>
+      sampleBackground(
+        x,
+        distances.map((distance) => position + side * (thickness / 2 + distance)),
+        content,
+      ),
+    );
+  const farColors = sampleSides(FAR_DISTANCES.map((distance) => distance * content.textHeight));
+  return getColorDistance(...farColors) < MIN_STEP
+    ? [PAPER_COLOR, PAPER_COLOR]
+    : sampleSides(NEAR_DISTANCES);
 }
 
 /** The fill before and after each of the steps `[colorBefore, colorAfter]`, starting on paper. */
@@ -43,15 +61,16 @@ function accumulateSteps(steps) {
 /** Returns the fill at each y of the vertical line through `x`. */
 function scanColumn(x, content) {
   const rulings = content.rulings.horizontal.filter(({ start, end }) => start <= x && x <= end);
-  const steps = rulings.map((ruling) =>
-    [-1, 1].map((side) => sampleBeside(ruling, x, side, content)),
-  );
+  const steps = rulings.map((ruling) => measureStep(ruling, x, content));
   const fromAbove = accumulateSteps(steps);
   const fromBelow = accumulateSteps(steps.map((step) => step.toReversed()).reverse()).reverse();
   return (y) => {
     const index = rulings.findLastIndex(({ position }) => position < y) + 1;
     // A fill has an edge on both sides; the edge of a shadow darkens only one of the estimates.
-    return findMaximum([fromAbove[index], fromBelow[index]], getColorLuma);
+    const estimates = [fromAbove[index], fromBelow[index]];
+    const fill = findMaximum(estimates, getColorLuma);
+    const error = Math.min(MAX_ERROR, 2 * getColorDistance(...estimates));
+    return getColorDistance(fill, PAPER_COLOR) > error ? fill : PAPER_COLOR;
   };
 }
 

@@ -1,5 +1,6 @@
-import { getHeight, getWidth } from "../image/box.js";
-import { getMedian, getQuantile, getSum, groupBy } from "../image/statistics.js";
+import { expandBox, getHeight, getWidth } from "../image/box.js";
+import { createBoxIndex } from "../image/boxIndex.js";
+import { getMedian, getQuantile, getSum } from "../image/statistics.js";
 import { findStems } from "../image/stems.js";
 
 // Bold stems are 1.4 to 1.9 times as heavy as regular ones; blur narrows the difference.
@@ -8,43 +9,53 @@ const BOLD_RATIO = 1.27;
 const REGULAR_QUANTILE = 0.35;
 // Below 1, because blur widens the strokes of small text more than those of large text.
 const SIZE_EXPONENT = 0.85;
+// Blur hardly affects text of this many times the usual size, so its stems are judged by their width.
+const LARGE_TEXT_RATIO = 1.3;
+const MIN_BOLD_STEM_WIDTH = 0.115;
+// Text with fewer characters has too few stems to be judged without its neighbours.
+const MIN_RELIABLE_LENGTH = 6;
 
-/** The typical ink per stem, relative to the font size; undefined if the word has no stem. */
-function measureStemWeight({ box }, gray) {
+const hasLetters = ({ text }) => /[\p{L}\p{N}]/u.test(text);
+
+/** The typical ink (`weight`) and `width` of a word's stems, relative to its size; null without stems. */
+function measureStems({ text, box, isHandwritten, isTurned }, gray) {
+  if (!hasLetters({ text }) || isHandwritten || isTurned) return null;
   const stems = findStems(gray, box).flat();
-  if (stems.length < 2) return undefined;
-  const masses = stems.map(({ mass }) => mass);
+  if (stems.length < 2) return null;
+  const mass = getQuantile(
+    stems.map((stem) => stem.mass),
+    0.4,
+  );
   const peak = Math.max(...stems.map((stem) => stem.peak));
   // Ink mass survives blur but depends on the ink's colour; mass / peak does the opposite.
-  return getQuantile(masses, 0.4) / Math.sqrt(peak) / getHeight(box) ** SIZE_EXPONENT;
+  const weight = mass / Math.sqrt(peak) / getHeight(box) ** SIZE_EXPONENT;
+  return { weight, width: mass / peak / getHeight(box) };
 }
 
 /** Adds `isBold` to each word, by comparing its stems with those of the page's regular text. */
-export function addFontWeights(words, gray) {
-  const weights = new Map(
-    words
-      .filter(
-        ({ text, isHandwritten, isTurned }) =>
-          /[\p{L}\p{N}]/u.test(text) && !isHandwritten && !isTurned,
-      )
-      .map((word) => [word, measureStemWeight(word, gray)])
-      .filter(([, weight]) => weight > 0),
-  );
-  const threshold = BOLD_RATIO * getQuantile([...weights.values()], REGULAR_QUANTILE);
-  const segments = groupBy([...weights.keys()], ({ segmentIndex }) => segmentIndex);
-  return words.map((word) => {
-    const neighbors = segments.get(word.segmentIndex) ?? [];
-    const segmentWeight = getMedian(neighbors.map((neighbor) => weights.get(neighbor)));
-    // A short word has too few stems to be judged without its neighbours.
-    const ownShare = weights.has(word) ? Math.min(0.7, word.text.length / 8) : 0;
-    const weight = ownShare * (weights.get(word) ?? 0) + (1 - ownShare) * segmentWeight;
-    return { ...word, isBold: weight > threshold };
-  });
+export function addFontWeights(words, gray, textHeight) {
+  const measurements = words.map((word) => ({ word, box: word.box, ...measureStems(word, gray) }));
+  const references = measurements.filter(({ weight }) => weight > 0);
+  const getWeights = (items) => items.map(({ weight }) => weight);
+  const threshold = BOLD_RATIO * getQuantile(getWeights(references), REGULAR_QUANTILE);
+  const findReferences = createBoxIndex(references);
+
+  function isBold({ word, box, weight, width }) {
+    if (word.isHandwritten) return false;
+    const row = findReferences(expandBox(box, gray.width, -0.4 * getHeight(box)));
+    const segment = row.filter((other) => other.word.segmentIndex === word.segmentIndex);
+    if (getHeight(box) >= LARGE_TEXT_RATIO * textHeight && width >= MIN_BOLD_STEM_WIDTH)
+      return true;
+    const neighborWeight = getMedian(getWeights(segment.length > 1 ? segment : row));
+    const ownShare = weight ? 0.75 * Math.min(1, word.text.length / MIN_RELIABLE_LENGTH) : 0;
+    return ownShare * (weight ?? 0) + (1 - ownShare) * neighborWeight > threshold;
+  }
+  return measurements.map((measurement) => ({ ...measurement.word, isBold: isBold(measurement) }));
 }
 
 /** Whether most of the letters and digits of the words are bold. */
 export function isBoldText(words) {
-  const letters = words.filter(({ text }) => /[\p{L}\p{N}]/u.test(text));
+  const letters = words.filter(hasLetters);
   const getLength = (items) => getSum(items.map(({ box }) => getWidth(box)));
   return getLength(letters.filter(({ isBold }) => isBold)) > getLength(letters) / 2;
 }

@@ -1,5 +1,5 @@
 import { getHeight } from "../image/box.js";
-import { clamp, getMedian } from "../image/statistics.js";
+import { clamp, findMaximum, getMedian, groupBy } from "../image/statistics.js";
 import { formatColor, getColorLuma, PAPER_COLOR, unifyColors } from "./colors.js";
 import { createFillMeter } from "./fills.js";
 import { isBoldText } from "./fontWeight.js";
@@ -9,21 +9,35 @@ import { measureTextColor } from "./textColor.js";
 const BODY_FONT_SIZE = 11;
 const MIN_FONT_SIZE = 8;
 const MAX_FONT_SIZE = 28;
-// Sizes within this ratio of the body text's are within the error of the measurement.
-const BODY_SIZE_TOLERANCE = 1.2;
+// Sizes within this ratio of each other are within the error of the measurement.
+const SIZE_TOLERANCE = 1.2;
 // Measurements of one printed colour differ by up to this much in a channel.
 const FILL_TOLERANCE = 20;
 const TEXT_COLOR_TOLERANCE = 50;
 // Black text is illegible on a darker fill.
 const MIN_LIGHT_FILL_LUMA = 90;
 
-function measureFontSize(words, textHeight) {
-  const heights = words
-    .filter(({ text, isHandwritten, isTurned }) => text.length > 1 && !isHandwritten && !isTurned)
-    .map(({ box }) => getHeight(box));
-  const ratio = (getMedian(heights) ?? textHeight) / textHeight;
-  if (Math.max(ratio, 1 / ratio) < BODY_SIZE_TOLERANCE) return null;
-  return clamp(Math.round(BODY_FONT_SIZE * ratio), MIN_FONT_SIZE, MAX_FONT_SIZE);
+function measureTextHeight(words) {
+  const printedWords = words.filter(
+    ({ text, isHandwritten, isTurned }) => text && !isHandwritten && !isTurned,
+  );
+  return getMedian(printedWords.map(({ box }) => getHeight(box)));
+}
+
+/** The size of each item in points, or null for body text. Similar sizes become the commonest one. */
+function measureFontSizes(items, textHeight) {
+  const sizes = items.map(({ words }) =>
+    Math.round((BODY_FONT_SIZE * (measureTextHeight(words) ?? textHeight)) / textHeight),
+  );
+  const isSimilar = (first, second) => Math.max(first / second, second / first) < SIZE_TOLERANCE;
+  const distinctSizes = [BODY_FONT_SIZE];
+  const groups = [...groupBy(sizes, (size) => size).values()];
+  for (const [size] of groups.sort((first, second) => second.length - first.length)) {
+    if (!distinctSizes.some((other) => isSimilar(size, other))) distinctSizes.push(size);
+  }
+  return sizes
+    .map((size) => findMaximum(distinctSizes, (other) => -Math.abs(other - size)))
+    .map((size) => (size === BODY_FONT_SIZE ? null : clamp(size, MIN_FONT_SIZE, MAX_FONT_SIZE)));
 }
 
 /**
@@ -49,13 +63,11 @@ export function measureStyles(content, items) {
     ),
     TEXT_COLOR_TOLERANCE,
   );
-  return items.map(({ words }, index) => {
-    const fontSize = measureFontSize(words, content.textHeight);
-    return {
-      ...(isBoldText(words) && { bold: true }),
-      ...(fontSize && { fontSize }),
-      ...(colors[index] && { color: formatColor(colors[index]) }),
-      ...(fills[index] && { fill: formatColor(fills[index]) }),
-    };
-  });
+  const fontSizes = measureFontSizes(items, content.textHeight);
+  return items.map(({ words }, index) => ({
+    ...(isBoldText(words) && { bold: true }),
+    ...(fontSizes[index] && { fontSize: fontSizes[index] }),
+    ...(colors[index] && { color: formatColor(colors[index]) }),
+    ...(fills[index] && { fill: formatColor(fills[index]) }),
+  }));
 }

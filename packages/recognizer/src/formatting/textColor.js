@@ -1,9 +1,9 @@
 import { getCenterY } from "../image/box.js";
-import { getPixel, WHITE } from "../image/raster.js";
+import { getPixel } from "../image/raster.js";
 import { getChroma, getColorLuma, getMedianColor, PAPER_COLOR } from "./colors.js";
 
 // Black ink shows up to this much chroma under coloured light and JPEG compression.
-const MIN_CHROMA = 36;
+const MIN_CHROMA = 32;
 // Light text is kept only on a fill that is darker than this, so that it stays legible.
 const MAX_DARK_FILL_LUMA = 175;
 const MAX_WORD_COUNT = 6;
@@ -36,9 +36,10 @@ export function measureTextColor(words, fill, content) {
   if (getColorLuma(ink) > getColorLuma(background)) {
     return fill && getColorLuma(fill) < MAX_DARK_FILL_LUMA ? PAPER_COLOR : null;
   }
-  const balanceInk = (reference) =>
-    ink.map((value, channel) => (value * reference[channel]) / (background[channel] + 1));
-  const color = balanceInk(fill ?? PAPER_COLOR);
   // JPEG spreads the chroma of a fill over the thin strokes on it.
+  if (fill && getChroma(fill) >= MIN_CHROMA) return null;
+  const color = ink.map(
+    (value, channel) => (value * (fill ?? PAPER_COLOR)[channel]) / (background[channel] + 1),
+  );
   return getChroma(color) >= MIN_CHROMA + getChroma(fill ?? PAPER_COLOR) ? color : null;
 }

@@ -6,11 +6,14 @@
  * @typedef {{along: number, across: number}} RidgePoint
  */
 import { getMaximum } from "./morphology.js";
+import { WHITE } from "./raster.js";
 
 /** Pixels averaged along a line. Wider strips suppress more noise and follow less slope. */
 export const STRIP_WIDTH = 4;
 // The farthest that a line moves sideways between two of its points, in pixels.
 const MAX_STEP = 1.3;
+// Ripples on the floor of a thick line, in summed gray levels of a strip.
+const NOISE_DEPTH = 80;
 
 /** Converts (along, across) to [x, y], and the reverse. */
 export function orientPoint(axis, along, across) {
@@ -24,23 +27,28 @@ export function getAxisLayout({ width, height }, axis) {
   return { alongSize, acrossSize, alongStride, acrossStride };
 }
 
+/** The highest value within `radius` of `index` toward `step`, before the next valley begins. */
+function findRim(profile, index, step, radius) {
+  let rim = profile[index];
+  for (let offset = 1; offset <= radius; offset++) {
+    const cursor = index + step * offset;
+    if (cursor < 0 || cursor >= profile.length || profile[cursor] < profile[index]) break;
+    rim = getMaximum(rim, profile[cursor]);
+    if (profile[cursor] < (rim + profile[index]) / 2 && rim - profile[index] > NOISE_DEPTH) break;
+  }
+  return rim;
+}
+
 /** Subpixel positions of the minima that are `minDepth` below both sides within `radius`. */
 function findValleys(profile, radius, minDepth) {
   const positions = [];
-  const last = profile.length - 1;
-  for (let index = 1; index < last; index++) {
+  const maxValue = STRIP_WIDTH * WHITE - minDepth;
+  for (let index = 1; index < profile.length - 1; index++) {
     const value = profile[index];
-    const before = getMaximum(
-      profile[index < 2 ? 0 : index - 2],
-      profile[index < radius ? 0 : index - radius],
-    );
-    if (before - value < minDepth || value >= profile[index - 1] || value > profile[index + 1]) {
-      continue;
-    }
-    const after = Math.max(
-      profile[Math.min(last, index + 2)],
-      profile[Math.min(last, index + radius)],
-    );
+    if (value > maxValue || value >= profile[index - 1] || value > profile[index + 1]) continue;
+    const before = findRim(profile, index, -1, radius);
+    if (before - value < minDepth) continue;
+    const after = findRim(profile, index, 1, radius);
     if (after - value < minDepth) continue;
 
     // The centroid of the part below half depth is stable on the flat floor of a thick line.

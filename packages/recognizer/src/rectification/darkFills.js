@@ -1,4 +1,4 @@
-import { containsPoint, expandBox, getCenter, getHeight, getWidth } from "../image/box.js";
+import { containsPoint, expandBox, getCenter, getWidth } from "../image/box.js";
 import { clipBox, WHITE } from "../image/raster.js";
 import { getAxisLayout } from "../image/ridges.js";
 import { getSum } from "../image/statistics.js";
@@ -35,13 +35,19 @@ function measureLevels(luma, region) {
 }
 
 /** The regions whose text is lighter than its background, with the levels of both. */
-export function findLightText(luma, regions) {
+function findLightText(luma, regions) {
   return regions.flatMap((region) => {
     const { dark, lowerQuartile, median, light } = measureLevels(luma, region);
     const isLight =
       light - median > Math.max(MIN_TEXT_CONTRAST, LIGHT_TEXT_RATIO * (median - dark));
     return isLight ? [{ ...region, fillLevel: lowerQuartile, textLevel: light }] : [];
   });
+}
+
+/** Whether most text is lighter than its background, as in a screenshot in dark mode. */
+export function isDarkPage(luma, regions) {
+  const getLength = (items) => getSum(items.map(({ box }) => getWidth(box)));
+  return getLength(findLightText(luma, regions)) > 0.6 * getLength(regions);
 }
 
 /**

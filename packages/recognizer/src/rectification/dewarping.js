@@ -1,16 +1,12 @@
 import { getBoundingBox, getCenter, getCorners, scaleBox, expandBox } from "../image/box.js";
-import { convertToLuma, getRasterBox } from "../image/raster.js";
+import { getRasterBox } from "../image/raster.js";
 import { getAxisLayout } from "../image/ridges.js";
 import { getQuantile } from "../image/statistics.js";
 import { createBoxView, scaleView, tabulateView } from "../image/views.js";
 import { warpMask, warpRaster } from "../image/warp.js";
+import { traceBaseline } from "./baselines.js";
 import { getLoss, refitField, ZERO_FIELD } from "./displacementField.js";
-import {
-  findColumnGuides,
-  findRowGuides,
-  findRulingGuides,
-  getCenterlineGuides,
-} from "./guides.js";
+import { findColumnGuides, findRowGuides, findRulingGuides, getBaselineGuides } from "./guides.js";
 import { findTextRegions } from "./textRegions.js";
 
 // As the fit improves, outliers are judged more strictly, and cells are linked across wider gaps
@@ -42,7 +38,9 @@ function isSignificant(field, guides) {
 
 function fitField(axis, { luma, regions, isOnPaper }, findTextGuides) {
   const rulingGuides = findRulingGuides(luma, axis, regions, isOnPaper);
-  const size = getAxisLayout(luma, axis);
+  const { alongSize, acrossSize } = getAxisLayout(luma, axis);
+  // A narrow receipt bends no more tightly than a wide page.
+  const size = { alongSize: Math.max(alongSize, acrossSize / 2), acrossSize };
   let field = ZERO_FIELD;
   let guides;
   for (const { tolerance, maxRowGap } of ITERATIONS) {
@@ -60,18 +58,23 @@ function fitField(axis, { luma, regions, isOnPaper }, findTextGuides) {
  * @param {import("./index.js").Photo} photo
  * @returns {import("../image/views.js").View}
  */
-export function dewarpView(planarView, { preview, previewScale }, textMap, isOnPaper) {
+export function dewarpView(planarView, { previewLuma, previewScale }, textMap, isOnPaper) {
   const view = scaleView(planarView, previewScale, previewScale);
   const allRegions = findTextRegions(warpMask(textMap, view));
   const evidence = {
-    luma: warpRaster(convertToLuma(preview), view),
+    luma: warpRaster(previewLuma, view),
     regions: allRegions.filter(({ box }) => isOnPaper(...view.mapPoint(...getCenter(box)))),
     isOnPaper: (x, y) => isOnPaper(...view.mapPoint(x, y)),
   };
-  const centerlineGuides = getCenterlineGuides(evidence.regions);
+  const baselines = evidence.regions
+    .map((region) => ({
+      points: traceBaseline(region, evidence.luma),
+      textHeight: region.textHeight,
+    }))
+    .filter(({ points }) => points.length > 0);
   const getShiftY = fitField("horizontal", evidence, (field, maxRowGap) => [
-    ...centerlineGuides,
-    ...findRowGuides(evidence.regions, field, maxRowGap),
+    ...getBaselineGuides(baselines),
+    ...findRowGuides(baselines, field, maxRowGap),
   ]);
   const getShiftX = fitField("vertical", evidence, (field) =>
     findColumnGuides(evidence.regions, field),

@@ -29,30 +29,26 @@ const OUTLIER_SCALE = 2;
 
 export const ZERO_FIELD = () => 0;
 
-function getSplineWeights(value, size, intervalCount) {
-  const position = clamp(value / size, 0, 0.999999) * intervalCount;
-  const start = Math.floor(position);
-  const t = position - start;
-  const s = 1 - t;
-  return {
-    start,
-    weights: [
-      (s * s * s) / 6,
-      (3 * t * t * t - 6 * t * t + 4) / 6,
-      (3 * s * s * s - 6 * s * s + 4) / 6,
-      (t * t * t) / 6,
-    ],
-  };
+/** The weight of the `index`th of the four coefficients of an interval, at `fraction` of it. */
+function getSplineWeight(index, fraction) {
+  const distance = Math.abs(fraction + 1 - index);
+  const remainder = 2 - distance;
+  return distance < 1
+    ? 2 / 3 - (distance * distance * remainder) / 2
+    : (remainder * remainder * remainder) / 6;
 }
 
-/** Calls `visit(coefficientIndex, weight)` for the 16 coefficients that affect a point. */
+/** Calls `visit(coefficientIndex, weight)` for the 16 coefficients that affect a point, in order. */
 function visitBasis(along, across, { alongSize, acrossSize }, visit) {
-  const columns = getSplineWeights(along, alongSize, ALONG_INTERVAL_COUNT);
-  const rows = getSplineWeights(across, acrossSize, ACROSS_INTERVAL_COUNT);
+  const x = clamp(along / alongSize, 0, 0.999999) * ALONG_INTERVAL_COUNT;
+  const y = clamp(across / acrossSize, 0, 0.999999) * ACROSS_INTERVAL_COUNT;
+  const firstColumn = Math.floor(x);
+  const firstRow = Math.floor(y);
   for (let row = 0; row < 4; row++) {
+    const rowWeight = getSplineWeight(row, y - firstRow);
     for (let column = 0; column < 4; column++) {
-      const index = (rows.start + row) * ROW_LENGTH + columns.start + column;
-      visit(index, rows.weights[row] * columns.weights[column]);
+      const index = (firstRow + row) * ROW_LENGTH + firstColumn + column;
+      visit(index, rowWeight * getSplineWeight(column, x - firstColumn));
     }
   }
 }
@@ -104,23 +100,36 @@ function getResiduals({ points, deviation }, field) {
 }
 
 /** Adds the weighted variance of the guide's shifted points to the normal equations. */
-function addGuide(matrix, vector, { points }, weights, size) {
+function addGuide(matrix, vector, { points, deviation }, residuals, { size, tolerance }) {
+  const weights = residuals.map(
+    (residual) => deviation ** -2 / (1 + (residual / (tolerance * OUTLIER_SCALE)) ** 2),
+  );
   const totalWeight = getSum(weights);
   const mean = getSum(points.map(({ across }, index) => weights[index] * across)) / totalWeight;
-  const sums = new Map();
+  const sums = new Array(COEFFICIENT_COUNT).fill(0);
+  const usedIndices = [];
   points.forEach(({ along, across }, pointIndex) => {
     const weight = weights[pointIndex];
     const indices = [];
     const values = [];
-    visitBasis(along, across, size, (index, value) => {
+    // The field is evaluated on the fitted line. At the measured point, squeezing the page would
+    // shrink the measurement errors too, and so pass for a better fit.
+    visitBasis(along, across - residuals[pointIndex] * deviation, size, (index, value) => {
+      if (value === 0) return;
+      if (sums[index] === 0) usedIndices.push(index);
       indices.push(index);
       values.push(value);
-      sums.set(index, (sums.get(index) ?? 0) + weight * value);
+      sums[index] += weight * value;
       vector[index] -= weight * value * (across - mean);
     });
     addOuterProduct(matrix, indices, values, weight);
   });
-  addOuterProduct(matrix, [...sums.keys()], [...sums.values()], -1 / totalWeight);
+  addOuterProduct(
+    matrix,
+    usedIndices,
+    usedIndices.map((index) => sums[index]),
+    -1 / totalWeight,
+  );
 }
 
 /** How far the guides are from straight after `field`: a Cauchy loss, which discounts outliers. */
@@ -143,10 +152,7 @@ export function refitField(guides, previousField, { size, stiffness, tolerance }
   const matrix = createPenaltyMatrix(stiffness);
   const vector = new Float64Array(COEFFICIENT_COUNT);
   for (const guide of guides) {
-    const weights = getResiduals(guide, previousField).map(
-      (residual) => guide.deviation ** -2 / (1 + (residual / (tolerance * OUTLIER_SCALE)) ** 2),
-    );
-    addGuide(matrix, vector, guide, weights, size);
+    addGuide(matrix, vector, guide, getResiduals(guide, previousField), { size, tolerance });
   }
   const coefficients = new CholeskyDecomposition(new Matrix(matrix))
     .solve(Matrix.columnVector(vector))

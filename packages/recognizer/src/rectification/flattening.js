@@ -1,4 +1,4 @@
-import { expandBox, getWidth, scaleBox } from "../image/box.js";
+import { expandBox, scaleBox } from "../image/box.js";
 import { dilateRaster, erodeRaster, getMaximum, getMinimum } from "../image/morphology.js";
 import {
   clipBox,
@@ -10,8 +10,7 @@ import {
   pasteRaster,
   WHITE,
 } from "../image/raster.js";
-import { getSum } from "../image/statistics.js";
-import { findDarkFills, findLightText } from "./darkFills.js";
+import { findDarkFills } from "./darkFills.js";
 
 /** Page pixels per pixel of the background. */
 export const BACKGROUND_STEP = 2;
@@ -24,10 +23,10 @@ const MIN_BACKGROUND_LEVEL = 70;
 // The blurred edge of a dark fill, in pixels to either side.
 const FILL_EDGE_WIDTH = 2;
 
-/** The page without its ink, at half size: a morphological closing. */
-function estimateBackground(luma, textHeight) {
+/** A morphological closing of a half-size image. */
+function removeStrokes(halfLuma, textHeight) {
   const radius = Math.max(2, Math.round((MAX_STROKE_WIDTH * textHeight - 2) / 4));
-  return erodeRaster(dilateRaster(halveRaster(luma), radius), radius);
+  return erodeRaster(dilateRaster(halfLuma, radius), radius);
 }
 
 /** Row `y` of the background, with the darker side at a fill's edge, which would else become ink. */
@@ -66,33 +65,29 @@ function divideByBackground({ data, width, height }, background, inkLevel = 0) {
   return gray;
 }
 
-function flattenPatch(patch, textHeight, inkLevel) {
-  return divideByBackground(patch, estimateBackground(patch, textHeight), inkLevel);
-}
-
-/** Whether most text is lighter than its background, as in a screenshot in dark mode. */
-function isDarkPage(luma, regions) {
-  const getLength = (items) => getSum(items.map(({ box }) => getWidth(box)));
-  return getLength(findLightText(luma, regions)) > 0.6 * getLength(regions);
-}
-
 /**
  * Removes lighting and fills, and turns light text into dark text.
  *
- * @param {import("../pageContent.js").Raster} pageLuma
+ * @param {import("../pageContent.js").Raster} luma
  * @param {import("./textRegions.js").TextRegion[]} regions
  * @returns `gray` as in PageContent, and `background`, the page without ink at half size.
  */
-export function flattenPage(pageLuma, regions, textHeight) {
-  const luma = isDarkPage(pageLuma, regions) ? invertRaster(pageLuma) : pageLuma;
-  const background = estimateBackground(luma, textHeight);
-  const gray = divideByBackground(luma, background);
-
+export function flattenPage(luma, regions, textHeight) {
+  const background = removeStrokes(halveRaster(luma), textHeight);
   for (const region of regions) {
     if (region.textHeight < LARGE_TEXT_RATIO * textHeight) continue;
-    const box = clipBox(expandBox(region.box, region.textHeight / 4), luma);
-    pasteRaster(gray, flattenPatch(cropRaster(luma, box), region.textHeight / 2), box);
+    const margin = region.textHeight / 3;
+    const backgroundBox = clipBox(
+      scaleBox(expandBox(region.box, margin), 1 / BACKGROUND_STEP),
+      background,
+    );
+    const localBackground = removeStrokes(
+      cropRaster(background, backgroundBox),
+      0.6 * region.textHeight,
+    );
+    pasteRaster(background, localBackground, backgroundBox);
   }
+  const gray = divideByBackground(luma, background);
 
   const darkFills = findDarkFills(luma, regions);
   for (const { box, fillLevel } of darkFills) {
@@ -102,7 +97,8 @@ export function flattenPage(pageLuma, regions, textHeight) {
   for (const fill of darkFills) {
     const box = clipBox(expandBox(fill.box, -1), luma);
     const patch = invertRaster(cropRaster(luma, box));
-    pasteRaster(gray, flattenPatch(patch, fill.textHeight, WHITE - 1.1 * fill.textLevel), box);
+    const fillBackground = removeStrokes(halveRaster(patch), fill.textHeight);
+    pasteRaster(gray, divideByBackground(patch, fillBackground, WHITE - 1.1 * fill.textLevel), box);
   }
   return { gray, background };
 }

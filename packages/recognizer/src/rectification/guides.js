@@ -10,9 +10,9 @@ const RIDGE_LIMITS = { minContrast: 7, maxThickness: 3, maxGap: 8, minLength: 48
 const RULING_DEVIATION = 0.25;
 const STRIPS_PER_POINT = 8;
 const MIN_RULING_COVERAGE = 0.55;
-// Measurement errors, in text heights. Ascenders and descenders shift a core up or down.
-const CENTERLINE_DEVIATION = 0.05;
-const ROW_DEVIATION = 0.08;
+// Measurement errors, in text heights.
+const BASELINE_DEVIATION = 0.025;
+const ROW_DEVIATION = 0.05;
 const COLUMN_DEVIATION = 0.12;
 // Text that is offset by more than this many text heights is in another row or column.
 const LINK_TOLERANCE = 0.4;
@@ -51,17 +51,11 @@ export function findRulingGuides(luma, axis, regions, isOnPaper) {
   return guides;
 }
 
-const convertCenterline = ({ centerline }) =>
-  centerline.map(([along, across]) => ({ along, across }));
-
 /** @returns {Guide[]} */
-export function getCenterlineGuides(regions) {
-  return regions
-    .filter(({ centerline }) => centerline.length > 1)
-    .map((region) => ({
-      points: convertCenterline(region),
-      deviation: CENTERLINE_DEVIATION * region.textHeight,
-    }));
+export function getBaselineGuides(baselines) {
+  return baselines
+    .filter(({ points }) => points.length > 1)
+    .map(({ points, textHeight }) => ({ points, deviation: BASELINE_DEVIATION * textHeight }));
 }
 
 /**
@@ -98,12 +92,8 @@ function createChainGuide(chain, relativeDeviation) {
 }
 
 /** @returns {Guide[]} Rows of separate regions, such as the cells of a borderless table. */
-export function findRowGuides(regions, field, maxGap) {
-  const items = regions.map((region) => ({
-    points: convertCenterline(region),
-    textHeight: region.textHeight,
-  }));
-  return linkItems(items, field, maxGap)
+export function findRowGuides(baselines, field, maxGap) {
+  return linkItems(baselines, field, maxGap)
     .filter((chain) => chain.length > 1)
     .map((chain) => createChainGuide(chain, ROW_DEVIATION));
 }
@@ -115,13 +105,26 @@ export function findColumnGuides(regions, field) {
     ({ core, centerline }) => ({ along: centerline.at(-1)[1], across: core.box.right }),
     ({ box }) => ({ along: getCenterY(box), across: getCenterX(box) }),
   ];
-  return anchorGetters.flatMap((getAnchor) => {
-    const items = regions.map((region) => ({
-      points: [getAnchor(region)],
-      textHeight: region.textHeight,
-    }));
-    return linkItems(items, field, MAX_COLUMN_GAP)
-      .filter((chain) => chain.length >= MIN_COLUMN_LENGTH)
-      .map((chain) => createChainGuide(chain, COLUMN_DEVIATION));
-  });
+  const chains = anchorGetters
+    .flatMap((getAnchor) => {
+      const items = regions.map((region) => ({
+        region,
+        points: [getAnchor(region)],
+        textHeight: region.textHeight,
+      }));
+      return linkItems(items, field, MAX_COLUMN_GAP);
+    })
+    .filter((chain) => chain.length >= MIN_COLUMN_LENGTH)
+    .sort((first, second) => first.length - second.length);
+  // A column has one alignment. Where its ragged side lines up for a few rows, that is chance.
+  const longestLengths = new Map(
+    chains.flatMap((chain) => chain.map(({ region }) => [region, chain.length])),
+  );
+  return chains
+    .filter(
+      (chain) =>
+        getFraction(chain, ({ region }) => longestLengths.get(region) > chain.length) < 0.5 ||
+        chain.length >= 3 * MIN_COLUMN_LENGTH,
+    )
+    .map((chain) => createChainGuide(chain, COLUMN_DEVIATION));
 }

@@ -1,8 +1,9 @@
 import { containsPoint } from "../image/box.js";
 import { resizeColorRaster } from "../image/codec.js";
-import { convertToLuma, getRasterBox } from "../image/raster.js";
+import { convertToLuma, getRasterBox, invertRaster } from "../image/raster.js";
 import { scaleView } from "../image/views.js";
 import { warpMask, warpRaster } from "../image/warp.js";
+import { isDarkPage } from "./darkFills.js";
 import { dewarpView } from "./dewarping.js";
 import { flattenPage } from "./flattening.js";
 import { detectOrientedText } from "./orientation.js";
@@ -16,6 +17,7 @@ import { findTextRegions, fitRegionToStrokes, getDominantTextHeight } from "./te
  * @typedef {object} Photo
  * @property {Raster} luma At full size.
  * @property {Raster} preview In colour, at the size on which text is detected.
+ * @property {Raster} previewLuma
  * @property {number} previewScale Preview pixels per pixel of `luma`.
  *
  * @typedef {object} RectifiedPage
@@ -40,7 +42,16 @@ async function createPhoto(color) {
     Math.max(1, Math.round(size * previewScale)),
   );
   const preview = await resizeColorRaster(color, width, height);
-  return { luma: convertToLuma(color), preview, previewScale };
+  return { luma: convertToLuma(color), preview, previewLuma: convertToLuma(preview), previewScale };
+}
+
+/** @returns {Photo} The photo, inverted if its text is light on dark. */
+function normalizePolarity(photo, textMap) {
+  if (!isDarkPage(photo.previewLuma, findTextRegions(textMap))) return photo;
+  const [luma, preview, previewLuma] = [photo.luma, photo.preview, photo.previewLuma].map(
+    invertRaster,
+  );
+  return { ...photo, luma, preview, previewLuma };
 }
 
 /**
@@ -51,9 +62,10 @@ async function createPhoto(color) {
  * @returns {Promise<RectifiedPage>}
  */
 export async function rectifyPage(color, ocr) {
-  const photo = await createPhoto(color);
+  const original = await createPhoto(color);
+  const text = await detectOrientedText(original, ocr);
+  const photo = normalizePolarity(original, text.textMap);
   const { previewScale } = photo;
-  const text = await detectOrientedText(photo, ocr);
   const isOnPaper = createPaperTest(photo.preview, text.textMap);
   const planarView = createPlanarView(photo, text, isOnPaper);
   const view = dewarpView(planarView, photo, text.textMap, isOnPaper);

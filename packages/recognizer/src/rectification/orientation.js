@@ -1,11 +1,5 @@
 import { invertRaster, WHITE } from "../image/raster.js";
-import {
-  findMaximum,
-  getMean,
-  getQuantile,
-  getSum,
-  getWeightedMedian,
-} from "../image/statistics.js";
+import { getMean, getQuantile, getSum, getWeightedMedian } from "../image/statistics.js";
 import {
   createRotatedImageView,
   createRotatedView,
@@ -30,6 +24,8 @@ const UPRIGHT_PREFERENCE = 1.2;
 // The detector also marks columns of sideways numbers as lines, so it is run on the turned page
 // too unless at least this fraction of the text's length is horizontal.
 const MIN_HORIZONTAL_FRACTION = 0.8;
+// Turned column headers can be longer than all the upright text of a small table.
+const HORIZONTAL_PREFERENCE = 6;
 
 /** The center, direction and size of a core, from its second moments. */
 function measureCore({ runs, area }) {
@@ -141,5 +137,8 @@ export async function detectOrientedText(photo, ocr) {
   }
   const verticalLines = await detectLines(photo.preview, QUARTER_TURN, ocr);
   const vertical = await chooseDirection(verticalLines, photo, ocr);
-  return findMaximum([horizontal, vertical], ({ score, fraction }) => score * fraction);
+  const getSupport = ({ score, fraction }) => Math.min(score, 0.8 * LEGIBLE_SCORE) ** 3 * fraction;
+  return getSupport(vertical) > HORIZONTAL_PREFERENCE * getSupport(horizontal)
+    ? vertical
+    : horizontal;
 }

@@ -1,7 +1,9 @@
+import { containsPoint, getCenter } from "../image/box.js";
 import { findComponents, paintComponent } from "../image/components.js";
 import { dilateRaster, erodeRaster } from "../image/morphology.js";
-import { createRaster } from "../image/raster.js";
-import { getSum } from "../image/statistics.js";
+import { createRaster, getRasterBox } from "../image/raster.js";
+import { getFraction, getSum } from "../image/statistics.js";
+import { findTextCores } from "./textRegions.js";
 
 // Preview pixels per mask pixel.
 const STEP = 2;
@@ -12,7 +14,8 @@ const EDGE_CONTRAST = 0.16;
 // In gray levels; keeps noise on a dark background from counting as an edge.
 const MIN_EDGE_STEP = 12;
 // A surface with less of the text is the desk, or an object on it.
-const MIN_TEXT_FRACTION = 0.03;
+const MIN_TEXT_FRACTION = 0.02;
+const MIN_COVERED_FRACTION = 0.85;
 
 /** The darkest channel, in which a coloured desk differs most from paper. */
 function sampleWhiteness({ data, width, height }) {
@@ -81,11 +84,13 @@ export function createPaperTest(preview, textMap) {
   surfaces.forEach((surface, index) => {
     if (textCounts[index] >= minTextCount) paintComponent(mask, surface, 1);
   });
-  // Many small surfaces, such as the filled rows of a screenshot, leave no paper to single out.
-  const paperTextCount = getSum(textCounts.filter((count) => count >= minTextCount));
-  if (paperTextCount < getSum(textCounts) / 2) {
-    surfaces.forEach((surface, index) => textCounts[index] > 1 && paintComponent(mask, surface, 1));
-  }
   const isInMask = createSpanTest(mask);
-  return (x, y) => isInMask(x / STEP, y / STEP);
+  const isOnPaper = (x, y) => isInMask(x / STEP, y / STEP);
+  // Many small surfaces, such as the filled rows of a screenshot, leave no paper to single out.
+  const coveredFraction = getFraction(findTextCores(textMap), ({ box }) =>
+    isOnPaper(...getCenter(box)),
+  );
+  return coveredFraction >= MIN_COVERED_FRACTION
+    ? isOnPaper
+    : (x, y) => containsPoint(getRasterBox(preview), [x, y]);
 }

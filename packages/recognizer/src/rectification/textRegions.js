@@ -26,6 +26,8 @@ const CENTERLINE_SPACING = 5;
 const MIN_ROW_ENERGY = 0.06;
 // Font size per ink height, between that of digits (1.4) and of text with descenders (1.1).
 const FONT_SIZE_RATIO = 1.2;
+// In text heights.
+const MAX_LETTER_GAP = 0.35;
 
 export function binarizeTextMap({ data, width, height }) {
   const mask = createRaster(width, height);
@@ -87,23 +89,40 @@ export function findTextRegions(textMap, scale = 1) {
 }
 
 /**
- * Narrows a region to the rows in which `luma` shows strokes. Only changes along a row count, so
- * polarity, fills and horizontal rulings do not matter.
- *
- * @returns {TextRegion}
+ * How strongly each row of `box` shows strokes. Only changes along a row count, so polarity, fills
+ * and horizontal rulings do not matter.
  */
-export function fitRegionToStrokes(region, luma) {
-  const inset = 0.2 * region.textHeight;
-  const { left, top, right, bottom } = clipBox(expandBox(region.box, -inset, 1), luma);
-  const energies = Array.from({ length: bottom - top }, (_, row) => {
-    const offset = (top + row) * luma.width;
+export function measureRowEnergies({ data, width }, { left, top, right, bottom }) {
+  const energies = [];
+  for (let y = top; y < bottom; y++) {
     let energy = 0;
-    for (let index = offset + left; index < offset + right - 2; index++) {
-      const difference = luma.data[index + 2] - luma.data[index];
+    for (let index = y * width + left; index < y * width + right - 2; index++) {
+      const difference = data[index + 2] - data[index];
       energy += difference * difference;
     }
-    return energy;
-  });
+    energies.push(energy);
+  }
+  return energies;
+}
+
+/** The last column from `origin` toward `limit` that shows a stroke before a gap of `maxGap`. */
+function findTextEnd({ data, width }, { top, bottom }, origin, limit, minDifference, maxGap) {
+  const step = Math.sign(limit - origin);
+  let last = origin;
+  for (let x = origin + step; x !== limit && Math.abs(x - last) <= maxGap; x += step) {
+    for (let index = top * width + x; index < bottom * width; index += width) {
+      if (Math.abs(data[index] - data[index - step]) >= minDifference) last = x;
+    }
+  }
+  return last;
+}
+
+/** @returns {TextRegion} The region, narrowed to where `luma` shows its strokes. */
+export function fitRegionToStrokes(region, luma) {
+  const inset = 0.2 * region.textHeight;
+  const searchBox = clipBox(expandBox(region.box, -inset, 1), luma);
+  const { top } = searchBox;
+  const energies = measureRowEnergies(luma, searchBox);
   const floor = Math.min(...energies);
   const threshold = floor + MIN_ROW_ENERGY * (Math.max(...energies) - floor);
   let start = energies.length >> 1;
@@ -113,8 +132,15 @@ export function fitRegionToStrokes(region, luma) {
   // A dash says nothing about the height of its line.
   if (end - start < 0.3 * region.textHeight) return region;
   const textHeight = Math.min(region.textHeight, FONT_SIZE_RATIO * (end - start));
-  const box = expandBox(region.box, (textHeight - region.textHeight) / 4);
-  return { ...region, textHeight, box: { ...box, top: top + start, bottom: top + end } };
+  const box = { ...clipBox(region.box, luma), top: top + start, bottom: top + end };
+  const minDifference = Math.sqrt(Math.max(...energies) / getWidth(searchBox)) / 2;
+  const findEnd = (origin, limit) =>
+    findTextEnd(luma, box, origin, limit, minDifference, MAX_LETTER_GAP * textHeight);
+  // The search starts inside the core.
+  const coreInset = Math.floor(Math.min(0.4 * region.textHeight, getWidth(box) / 2));
+  const left = findEnd(box.left + coreInset, box.left - 1);
+  const right = findEnd(box.right - 1 - coreInset, box.right) + 1;
+  return { ...region, textHeight, box: { ...box, left, right: Math.max(left + 1, right) } };
 }
 
 /** The text height of most characters. */

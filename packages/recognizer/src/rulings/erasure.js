@@ -2,11 +2,17 @@ import { WHITE } from "../image/raster.js";
 import { getAxisLayout } from "../image/ridges.js";
 import { createDarknessReader } from "./lines.js";
 
-// In gray levels: ink beside a line, and the margin by which ink on a line is darker than the line.
+// In gray levels.
 const MIN_INK_DARKNESS = 50;
 
+/** Ink on a line that is darker than this is writing, not a variation of the line itself. */
+export function getMaxLineDarkness({ darkness = MIN_INK_DARKNESS }) {
+  return 1.3 * darkness + 40;
+}
+
 function eraseLine(line, gray, output) {
-  const { axis, start, path, extent, darkness } = line;
+  const { axis, start, path, extent } = line;
+  const maxDarkness = getMaxLineDarkness(line);
   const { acrossSize, alongStride, acrossStride } = getAxisLayout(gray, axis);
   const readDarkness = createDarknessReader(gray, axis);
   for (let index = 0; index < path.length; index++) {
@@ -17,7 +23,7 @@ function eraseLine(line, gray, output) {
     if (readDarkness(along, first - 2) < MIN_INK_DARKNESS) first--;
     if (readDarkness(along, last + 2) < MIN_INK_DARKNESS) last++;
     for (let across = Math.max(0, first); across <= Math.min(acrossSize - 1, last); across++) {
-      if (readDarkness(along, across) > 1.3 * darkness + MIN_INK_DARKNESS) continue;
+      if (readDarkness(along, across) > maxDarkness) continue;
       output.data[along * alongStride + across * acrossStride] = WHITE;
     }
   }
@@ -45,9 +51,9 @@ function restoreContacts({ axis, start, path, extent }, gray, output) {
 }
 
 /** A copy of `gray` without the lines from `findStrokes`. Writing that touches them stays whole. */
-export function eraseStrokes(gray, { horizontal, vertical, leaders }) {
+export function eraseStrokes(gray, { horizontal, vertical }) {
   const output = { ...gray, data: gray.data.slice() };
-  for (const line of [...horizontal, ...vertical, ...leaders]) eraseLine(line, gray, output);
+  for (const line of [...horizontal, ...vertical]) eraseLine(line, gray, output);
   for (const line of horizontal) restoreContacts(line, gray, output);
   return output;
 }

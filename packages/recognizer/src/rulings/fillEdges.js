@@ -3,8 +3,8 @@ import { getAxisLayout, orientPoint, STRIP_WIDTH, traceRidges } from "../image/r
 import { getMedian, getQuantile } from "../image/statistics.js";
 import { BACKGROUND_STEP } from "../rectification/flattening.js";
 
-// In gray levels. Lower values find paler fills, and the edges of JPEG blocks.
-const MIN_STEP = 5;
+// In gray levels. Lower values find paler fills, and the blur around columns of text.
+const MIN_STEP = { horizontal: 5, vertical: 9 };
 // In text heights.
 const MIN_LENGTH = { horizontal: 3, vertical: 2.5 };
 const MAX_GAP = 1;
@@ -41,7 +41,7 @@ const createEdge = (position, start, end) => ({
  */
 export function findFillEdges({ background, textHeight, isOnPaper }, axis) {
   const ridges = traceRidges(renderSteps(background, axis), axis, {
-    minContrast: MIN_STEP,
+    minContrast: MIN_STEP[axis],
     maxThickness: 3,
     maxGap: (MAX_GAP * textHeight) / BACKGROUND_STEP,
     minLength: (MIN_LENGTH[axis] * textHeight) / BACKGROUND_STEP,

@@ -4,7 +4,13 @@ import { getAxisLayout, orientPoint } from "../image/ridges.js";
 import { getFraction, getMedian, getSum } from "../image/statistics.js";
 import { eraseStrokes } from "./erasure.js";
 import { findFillEdges } from "./fillEdges.js";
-import { convertToRuling, createRulingIndex, getRulingBox, sampleIndices } from "./lines.js";
+import {
+  convertToRuling,
+  createRulingIndex,
+  getLength,
+  getRulingBox,
+  sampleIndices,
+} from "./lines.js";
 import { findStrokes } from "./strokes.js";
 
 // In text heights. Closer parallel lines are one double line: no text fits between them.
@@ -16,7 +22,6 @@ const MIN_PAPER_LINE_COUNT = 10;
 const MAX_PAPER_LINE_DARKNESS = 95;
 const MIN_PAPER_LINE_LENGTH = 0.92;
 
-const getLength = ({ start, end }) => end - start;
 const getOverlap = (first, second) =>
   Math.min(first.end, second.end) - Math.max(first.start, second.start);
 
@@ -84,8 +89,8 @@ function markUnderlines(horizontal, vertical, { regions, textHeight }) {
     if (texts.length === 0 || findVertical(expandBox(box, 3)).length > 0) return false;
     const width = box.right - box.left;
     return (
-      getSum(texts.map((text) => getOverlapX(text, box))) > 0.95 * width &&
-      getOverlapX(uniteBoxes(texts), box) > width - textHeight / 2
+      getSum(texts.map((text) => getOverlapX(text, box))) > 0.85 * width &&
+      getOverlapX(uniteBoxes(texts), box) > width - 0.7 * textHeight
     );
   }
   return horizontal.map((ruling) =>
@@ -99,8 +104,8 @@ function findAxisRulings(lines, axis, page) {
   const { regions, textHeight } = page;
   const strokes = mergeRulings(
     lines
-      .filter((line) => isLineOnPaper(line, page))
-      .map((line) => ({ ...convertToRuling(line, "stroke"), darkness: line.darkness })),
+      .filter((line) => line.pattern !== "leader" && isLineOnPaper(line, page))
+      .map(convertToRuling),
     textHeight,
   );
   const findRegions = createBoxIndex(regions);
@@ -112,7 +117,7 @@ function findAxisRulings(lines, axis, page) {
       return getSum(lengths) > 0.8 * getLength(edge);
     }
     const lengths = findRegions(box)
-      .filter((region) => getOverlapX(expandBox(region.box, -0.4 * textHeight), box) > 0)
+      .filter((region) => getOverlapX(expandBox(region.box, -0.15 * textHeight), box) > 0)
       .map((region) => getOverlapY(region.box, box));
     return getSum(lengths) > 0.2 * getLength(edge);
   }

@@ -14,6 +14,9 @@ import { clamp, getMedian } from "../image/statistics.js";
 
 // Ridge points to either side whose median gives the path. Touching text displaces single points.
 const SMOOTHING_RADIUS = 4;
+const GOLDEN_RATIO = 1.618;
+
+export const getLength = ({ start, end }) => end - start;
 
 /** Reads `WHITE - value` at (along, across); 0 outside the raster. */
 export function createDarknessReader(raster, axis) {
@@ -53,14 +56,15 @@ export function getLinePoint({ axis, start, path }, index) {
   return orientPoint(axis, start + index + 0.5, path[clamp(index, 0, path.length - 1)] + 0.5);
 }
 
-/** At most `count` evenly spaced indices of the path. */
+/** At most `count` indices of the path. Uneven steps keep them from always missing the dashes. */
 export function sampleIndices({ path }, count) {
   const length = Math.min(count, path.length);
-  return Array.from({ length }, (_, index) => Math.floor(((index + 0.5) * path.length) / length));
-}
-
-export function getLinePosition(line) {
-  return getMedian(sampleIndices(line, 31).map((index) => line.path[index])) + 0.5;
+  const indices = [];
+  for (let index = 0; index < length; index++) {
+    const jitter = (0.5 + index * GOLDEN_RATIO) % 1;
+    indices.push(Math.floor(((index + jitter) * path.length) / length));
+  }
+  return indices;
 }
 
 /** The box of a Ruling of the given axis. */
@@ -70,9 +74,9 @@ export function getRulingBox({ position, start, end, thickness }, axis) {
   return { left, top, right, bottom };
 }
 
-/** Returns a search for the rulings that touch a box, as `{box}` items. */
+/** Returns a search for the rulings that touch a box, as `{ruling, box}` items. */
 export function createRulingIndex(rulings, axis) {
-  return createBoxIndex(rulings.map((ruling) => ({ box: getRulingBox(ruling, axis) })));
+  return createBoxIndex(rulings.map((ruling) => ({ ruling, box: getRulingBox(ruling, axis) })));
 }
 
 /** The boxes of a page's horizontal and vertical rulings that satisfy `predicate`. */
@@ -83,7 +87,8 @@ export function getRulingBoxes(rulings, predicate = () => true) {
 }
 
 /** @returns {import("../pageContent.js").Ruling} */
-export function convertToRuling(line, kind) {
-  const { start, path, thickness = 1 } = line;
-  return { position: getLinePosition(line), start, end: start + path.length, thickness, kind };
+export function convertToRuling(stroke) {
+  const { start, path, thickness, darkness } = stroke;
+  const position = getMedian(sampleIndices(stroke, 31).map((index) => path[index])) + 0.5;
+  return { position, start, end: start + path.length, thickness, darkness, kind: "stroke" };
 }

@@ -1,211 +1,179 @@
-import { expandBox, getBoundingBox, getHeight } from "../image/box.js";
+import { expandBox, getBoundingBox } from "../image/box.js";
 import { createBoxIndex } from "../image/boxIndex.js";
 import { orientPoint, traceRidges } from "../image/ridges.js";
 import { findRanges, getFraction, getMedian, getQuantile, getSum } from "../image/statistics.js";
+import {
+  findDashes,
+  isCrossing,
+  isLetterStroke,
+  joinDashes,
+  MIN_CONTRAST,
+  sampleClearIndices,
+} from "./dashes.js";
+import { extendLeader, isLeader } from "./leaders.js";
 import {
   convertToRuling,
   createDarknessReader,
   createLine,
   createRulingIndex,
+  getLength,
   getLinePoint,
-  sampleIndices,
   sliceLine,
 } from "./lines.js";
 
-// In gray levels. Lower values find fainter lines, and more noise.
-const MIN_CONTRAST = 9;
+/**
+ * A Line that is printed or drawn. `extent` is the range of offsets from the path that its ink covers.
+ *
+ * @typedef {import("./lines.js").Line & {pattern: "solid" | "dashed" | "leader", darkness: number,
+ *   thickness: number, extent: {start: number, end: number}}} Stroke
+ */
+
 // All lengths are in text heights.
-const MAX_THICKNESS = 0.25;
+const MAX_THICKNESS = 0.5;
 const MAX_DASH_GAP = 0.7;
 // Longer than an em dash, and than a bracket.
 const MIN_LENGTH = { horizontal: 1.9, vertical: 1.7 };
-// A shorter stroke is a ruling if both its ends meet other rulings.
+// A shorter vertical stroke is a ruling if both its ends meet horizontal ones.
 const MIN_CONNECTOR_LENGTH = 0.9;
-const MIN_DASH_COUNT = 6;
 // Vertically, longer dashes are the digit 1 in consecutive rows.
 const MAX_DASH_LENGTH = { horizontal: Infinity, vertical: 0.5 };
-const MAX_DOT_LENGTH = 0.3;
+// JPEG ringing beside text and lines forms faint ridges of up to these lengths.
+const MAX_RINGING_LENGTH = { solid: 5, dashed: 15, leader: 15 };
+const MIN_DASH_COUNT = 6;
 const MIN_VISIBLE_STRETCH_COUNT = 3;
 
-const getLength = ({ start, end }) => end - start;
 const containsRange = (outer, inner) => inner.start >= outer.start && inner.end <= outer.end;
 
-/** Joins ranges that are at most `maxGap` apart. Each result lists its `parts`. */
-function joinRanges(ranges, maxGap) {
-  const joined = [];
-  for (const range of ranges) {
-    const last = joined.at(-1);
-    if (last && range.start - last.end <= maxGap) {
-      last.end = range.end;
-      last.parts.push(range);
-    } else joined.push({ start: range.start, end: range.end, parts: [range] });
-  }
-  return joined;
-}
-
-/** The uninterrupted stretches of ink along a line. */
-function findDashes({ start, path }, readDarkness) {
-  const darkness = new Uint8Array(path.length);
-  for (let index = 0; index < path.length; index++) {
-    const along = start + index;
-    darkness[index] = Math.max(
-      readDarkness(along, path[index] - 1),
-      readDarkness(along, path[index]),
-      readDarkness(along, path[index] + 1),
-    );
-  }
-  const threshold = Math.max(MIN_CONTRAST, 0.45 * getQuantile(darkness, 0.7));
-  return findRanges(darkness, (value) => value > threshold);
-}
-
-/** Whether a stretch of ink is part of the letters of a text region. */
-function isLetterStroke(line, dash, findRegions) {
-  const part = sliceLine(line, dash);
-  const regionLists = sampleIndices(part, Math.ceil(getLength(dash) / 6)).map((index) =>
-    findRegions(getBoundingBox([getLinePoint(part, index)])),
+function isDashed(line, range, context) {
+  const lengths = range.dashes.filter((dash) => !isCrossing(line, dash, context)).map(getLength);
+  return (
+    lengths.length >= MIN_DASH_COUNT &&
+    getLength(range) >= 2 * MIN_LENGTH[line.axis] * context.textHeight &&
+    getSum(lengths) >= 0.15 * getLength(range) &&
+    getQuantile(lengths, 0.8) <= MAX_DASH_LENGTH[line.axis] * context.textHeight
   );
-  const textFraction = getFraction(regionLists, (regions) => regions.length > 0);
-  if (textFraction === 0) return false;
-  const textHeight = Math.max(...regionLists.flat().map((region) => region.textHeight));
-  if (line.axis === "vertical") return textFraction > 0.4 && getLength(dash) < 2.2 * textHeight;
-  const freeLength = (1 - textFraction) * getLength(dash);
-  return textFraction > 0.4 && freeLength < 1.5 * textHeight && getLength(dash) < 12 * textHeight;
 }
 
-/** Whether a dotted line runs at the height of the text that it starts or ends at. */
-function isLeader(line, findRegions, textHeight) {
-  return [0, line.path.length - 1].some((index) => {
-    const [x, y] = getLinePoint(line, index);
-    return findRegions(expandBox(getBoundingBox([[x, y]]), 2 * textHeight, 1)).some(
-      ({ box }) => y > box.top + 0.3 * getHeight(box),
-    );
-  });
+/** Whether dashes follow each other at a constant pitch that is shorter than that of rows. */
+function hasRegularDashes({ dashes }, { textHeight }) {
+  if (dashes.length < 2 * MIN_DASH_COUNT) return false;
+  const pitches = dashes.slice(1).map(({ start }, index) => start - dashes[index].start);
+  const pitch = getMedian(pitches);
+  return (
+    pitch < 0.8 * textHeight && getFraction(pitches, (other) => Math.abs(other - pitch) <= 1) >= 0.5
+  );
 }
 
-function traceStrokes(gray, axis, findRegions, textHeight) {
-  const readDarkness = createDarknessReader(gray, axis);
-  const minLength = MIN_LENGTH[axis] * textHeight;
+/** A dashed line that is written on shows clearly only between the entries. */
+function isDashedThroughText(line, range, freeRanges, context) {
+  if (line.axis === "vertical") return hasRegularDashes(range, context);
+  const stretches = freeRanges.filter(
+    (free) => containsRange(range, free) && free.dashes.length >= 3,
+  );
+  return stretches.length >= MIN_VISIBLE_STRETCH_COUNT && isDashed(line, range, context);
+}
+
+/** The parts of a traced line that are not letters, each with its `pattern`. */
+function classifyParts(line, context) {
+  const { axis } = line;
+  const { textHeight } = context;
   const maxGap = MAX_DASH_GAP * textHeight;
-  const ridges = traceRidges(gray, axis, {
-    minContrast: MIN_CONTRAST,
-    maxThickness: Math.max(4, Math.round(MAX_THICKNESS * textHeight)),
+  const dashes = findDashes(line, context);
+  const freeRanges = joinDashes(
+    dashes.filter((dash) => !isLetterStroke(line, dash, context)),
     maxGap,
-    minLength: (axis === "vertical" ? 0.7 : 1.5) * textHeight,
-  });
-  const isInText = ({ along, across }) =>
-    findRegions(getBoundingBox([orientPoint(axis, along, across)])).length > 0;
+  );
+  const parts = joinDashes(dashes, maxGap / 2)
+    .filter((range) => isDashedThroughText(line, range, freeRanges, context))
+    .map((range) => ({ range, pattern: "dashed" }));
+  const isUnused = (range) => !parts.some((part) => containsRange(part.range, range));
 
-  const [strokes, leaders, shortStrokes] = [[], [], []];
-  for (const ridge of ridges) {
-    // Most horizontal ridges are baselines and x-lines; skipping them early saves time.
-    if (axis === "horizontal" && ridge.every((point, index) => index % 4 || isInText(point)))
-      continue;
-    const line = createLine(ridge, axis, gray);
-    const dashes = findDashes(line, readDarkness);
-    const freeDashes = dashes.filter((dash) => !isLetterStroke(line, dash, findRegions));
-    const unusedDashes = new Set(dashes);
-    const freeRanges = joinRanges(freeDashes, maxGap);
-    // A dotted line that is written on shows only between the entries, and continues under them.
-    const writtenRanges = joinRanges(dashes, maxGap / 2).filter(
-      (range) =>
-        freeRanges.filter((free) => free.parts.length >= 3 && containsRange(range, free)).length >=
-        MIN_VISIBLE_STRETCH_COUNT,
-    );
-    for (const range of writtenRanges) strokes.push({ ...sliceLine(line, range), isSolid: false });
-    for (const range of freeRanges) {
-      if (writtenRanges.some((written) => containsRange(written, range))) continue;
-      const lengths = range.parts.map(getLength);
-      const isSolid = Math.max(...lengths) >= minLength;
-      const isDashed =
-        lengths.length >= MIN_DASH_COUNT &&
-        getLength(range) >= 2 * minLength &&
-        getSum(lengths) >= 0.2 * getLength(range) &&
-        getMedian(lengths) <= MAX_DASH_LENGTH[axis] * textHeight;
-      if (!isSolid && !isDashed) continue;
-      // The pixel beyond each end holds the stroke's blurred fringe.
-      const fringed = { start: Math.max(0, range.start - 1), end: range.end + 1 };
-      const stroke = { ...sliceLine(line, fringed), isSolid };
-      const isDotted = axis === "horizontal" && getMedian(lengths) <= MAX_DOT_LENGTH * textHeight;
-      const isDotLeader = !isSolid && isDotted && isLeader(stroke, findRegions, textHeight);
-      (isDotLeader ? leaders : strokes).push(stroke);
-      for (const dash of range.parts) unusedDashes.delete(dash);
-    }
-    for (const dash of unusedDashes) {
-      if (getLength(dash) >= MIN_CONNECTOR_LENGTH * textHeight) {
-        shortStrokes.push({ ...sliceLine(line, dash), isSolid: true });
-      }
+  for (const range of freeRanges.filter(isUnused)) {
+    if (range.dashes.some((dash) => getLength(dash) >= MIN_LENGTH[axis] * textHeight)) {
+      parts.push({ range, pattern: "solid" });
+    } else if (isDashed(line, range, context)) {
+      parts.push(
+        axis === "horizontal" && isLeader(line, range, context)
+          ? { range: extendLeader(line, range, dashes, context), pattern: "leader" }
+          : { range, pattern: "dashed" },
+      );
     }
   }
-  return { strokes, leaders, shortStrokes };
+  for (const range of axis === "vertical" ? dashes.filter(isUnused) : []) {
+    if (getLength(range) >= MIN_CONNECTOR_LENGTH * textHeight) {
+      parts.push({ range, pattern: "solid", isShort: true });
+    }
+  }
+  // The pixel beyond each end holds the stroke's blurred fringe.
+  return parts.map(({ range, ...part }) => ({
+    ...sliceLine(line, { start: Math.max(0, range.start - 1), end: range.end + 1 }),
+    ...part,
+  }));
 }
 
-/** Adds `profile`, the line's typical darkness at each offset across it, and `thickness`. */
-function measureProfile(line, gray, textHeight) {
-  const readDarkness = createDarknessReader(gray, line.axis);
-  const radius = Math.max(4, Math.round(MAX_THICKNESS * textHeight));
-  const indices = sampleIndices(line, 48);
-  const profile = Array.from({ length: 2 * radius + 1 }, (_, offset) =>
-    getQuantile(
-      indices.map((index) => readDarkness(line.start + index, line.path[index] + offset - radius)),
-      line.isSolid ? 0.5 : 0.8,
-    ),
-  );
+/** Measures the typical cross-section of a line; null if it is too faint for a Stroke. */
+function measureStroke(line, context) {
+  const { readDarkness, textHeight } = context;
+  const isSolid = line.pattern === "solid";
+  const radius = Math.max(4, Math.round((MAX_THICKNESS * textHeight) / 2) + 1);
+  const indices = sampleClearIndices(line, context);
+  const profile = Array.from({ length: 2 * radius + 1 }, (_, offset) => {
+    const values = indices.map((index) =>
+      readDarkness(line.start + index, line.path[index] + offset - radius),
+    );
+    return isSolid ? getMedian(values) : getQuantile(values, 0.85);
+  });
   const darkness = Math.max(...profile.slice(radius - 1, radius + 2));
   const floor = Math.min(...profile);
   const getExtent = (fraction) =>
     findRanges(profile, (value) => value > floor + fraction * (darkness - floor)).find(
       ({ start, end }) => start <= radius + 1 && end >= radius,
-    ) ?? { start: radius, end: radius + 1 };
+    );
+  const isLong = line.path.length > MAX_RINGING_LENGTH[line.pattern] * textHeight;
+  if (darkness - floor < MIN_CONTRAST * (isLong ? 1 : 2.5) * (isSolid ? 1 : 1.5)) return null;
+  const thickness = getLength(getExtent(0.5));
+  // Undetected letters in a row resemble a dashed line, but are thicker.
+  if (!isSolid && thickness > radius) return null;
   const { start, end } = getExtent(0.2);
-  return {
-    ...line,
-    darkness,
-    contrast: darkness - floor,
-    thickness: getLength(getExtent(0.5)),
-    extent: { start: start - radius, end: end - radius },
-  };
+  return { ...line, darkness, thickness, extent: { start: start - radius, end: end - radius } };
 }
 
-/** The short strokes whose ends both meet one of the `horizontalStrokes`. */
-function findConnectors(shortStrokes, horizontalStrokes) {
-  const findCrossings = createRulingIndex(
-    horizontalStrokes.map((line) => convertToRuling(line, "stroke")),
-    "horizontal",
-  );
-  return shortStrokes.filter((line) =>
-    [0, line.path.length - 1].every(
-      (index) =>
-        findCrossings(expandBox(getBoundingBox([getLinePoint(line, index)]), 2)).length > 0,
-    ),
-  );
+function traceStrokes({ gray, regions, textHeight }, axis) {
+  const findRegions = createBoxIndex(regions);
+  const context = { readDarkness: createDarknessReader(gray, axis), findRegions, textHeight };
+  const isClear = ({ along, across }) =>
+    findRegions(getBoundingBox([orientPoint(axis, along, across)])).length === 0;
+  const ridges = traceRidges(gray, axis, {
+    minContrast: MIN_CONTRAST,
+    maxThickness: Math.max(4, Math.round(MAX_THICKNESS * textHeight)),
+    maxGap: MAX_DASH_GAP * textHeight,
+    minLength: 0.8 * (axis === "vertical" ? MIN_CONNECTOR_LENGTH : MIN_LENGTH[axis]) * textHeight,
+  });
+  return ridges
+    .filter((ridge) => ridge.some(isClear))
+    .flatMap((ridge) => classifyParts(createLine(ridge, axis, gray), context))
+    .flatMap((line) => measureStroke(line, context) ?? []);
 }
 
 /**
- * Finds printed and drawn lines, solid or dashed, and tells them from the strokes of letters.
+ * Finds printed and drawn lines and dot leaders, and tells them from the strokes of letters.
  *
  * @param {import("../rectification/index.js").RectifiedPage} page
- * @returns Lines with their `darkness`, `thickness` and `extent` across the path: `horizontal`,
- *   `vertical`, and `leaders`, the dots that lead from a label to its value.
+ * @returns {{horizontal: Stroke[], vertical: Stroke[]}}
  */
-export function findStrokes({ gray, regions, textHeight }) {
-  const findRegions = createBoxIndex(regions);
-  const horizontal = traceStrokes(gray, "horizontal", findRegions, textHeight);
-  const vertical = traceStrokes(gray, "vertical", findRegions, textHeight);
-  const measureLines = (lines) =>
-    lines
-      .map((line) => measureProfile(line, gray, textHeight))
-      // JPEG ringing beside text and lines forms faint, short or broken ridges.
-      .filter(({ contrast, isSolid, path }) => {
-        const isLong = path.length > (isSolid ? 5 : 15) * textHeight;
-        return contrast >= (isLong ? 1 : 2.5) * MIN_CONTRAST * (isSolid ? 1 : 1.5);
-      });
-  const horizontalStrokes = measureLines(horizontal.strokes);
-  return {
-    horizontal: horizontalStrokes,
-    vertical: measureLines([
-      ...vertical.strokes,
-      ...findConnectors(vertical.shortStrokes, horizontalStrokes),
-    ]),
-    leaders: measureLines(horizontal.leaders),
-  };
+export function findStrokes(page) {
+  const horizontal = traceStrokes(page, "horizontal");
+  const vertical = traceStrokes(page, "vertical");
+  const longVertical = vertical.filter(({ isShort }) => !isShort);
+  const findHorizontal = createRulingIndex(horizontal.map(convertToRuling), "horizontal");
+  const findRegions = createBoxIndex(page.regions);
+  function isConnector(line) {
+    const getPointBox = (index) => getBoundingBox([getLinePoint(line, index)]);
+    const meetsRuling = (index) => findHorizontal(expandBox(getPointBox(index), 2.5)).length > 0;
+    // In a tight row, a stem can touch both rulings too.
+    const isClear = findRegions(getPointBox(line.path.length >> 1)).length === 0;
+    const isInColumn = longVertical.some(({ path }) => Math.abs(path[0] - line.path[0]) <= 2);
+    return meetsRuling(0) && meetsRuling(line.path.length - 1) && (isClear || isInColumn);
+  }
+  return { horizontal, vertical: vertical.filter((line) => !line.isShort || isConnector(line)) };
 }

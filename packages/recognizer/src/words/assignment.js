@@ -88,19 +88,26 @@ export function assignInkToRegions(components, page) {
  * @returns The extended `groups`, and the `remainingComponents`.
  */
 export function attachMarks(groups, components, textHeight, isSeparated) {
-  const findGroups = createBoxIndex(groups);
+  const findGroups = createBoxIndex(
+    groups.map((group) => ({
+      group,
+      box: expandBox(group.box, Math.max(textHeight, getHeight(group.box)) / 2),
+    })),
+  );
   const marksByGroup = groupBy(components, ({ box }) => {
-    const candidates = findGroups(expandBox(box, textHeight)).filter((group) => {
-      const height = Math.max(getHeight(group.box), 0.7 * textHeight);
-      const isBeside = getOverlapY(group.box, box) > 0;
-      return (
-        getHeight(box) <= (isBeside ? 0.8 : 0.4) * height &&
-        getWidth(box) <= (isBeside ? 1.2 : 0.6) * height &&
-        getOverlapX(group.box, box) >= (isBeside ? -ATTACHMENT_REACH_X * height : 0) &&
-        getOverlapY(group.box, box) >= -ATTACHMENT_REACH_Y * height &&
-        !isSeparated(group.box, box)
-      );
-    });
+    const candidates = findGroups(box)
+      .map(({ group }) => group)
+      .filter((group) => {
+        const height = Math.max(getHeight(group.box), 0.7 * textHeight);
+        const isBeside = getOverlapY(group.box, box) > 0;
+        return (
+          getHeight(box) - Math.max(0, getOverlapY(group.box, box)) <= 0.4 * height &&
+          getWidth(box) <= (isBeside ? 1.2 : 0.6) * height &&
+          getOverlapX(group.box, box) >= (isBeside ? -ATTACHMENT_REACH_X * height : 0) &&
+          getOverlapY(group.box, box) >= -ATTACHMENT_REACH_Y * height &&
+          !isSeparated(group.box, box)
+        );
+      });
     if (candidates.length < 2) return candidates[0];
     const getGap = (other) =>
       Math.hypot(

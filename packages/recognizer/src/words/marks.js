@@ -33,19 +33,14 @@ export function readLoneMark({ components, box, fontSize }) {
  * The text of a printed word, with raised characters at its start and end as superscripts, so that
  * a footnote mark does not become a digit of the number that it annotates.
  */
-export function spellWord({ characters, left, right }, { components, fontSize }) {
+export function spellWord({ characters, left, right }, { components, fontSize, baseline }) {
   const boxes = components
     .map(({ box }) => box)
     .filter((box) => getCenterX(box) > left && getCenterX(box) < right)
     .filter((box) => getHeight(box) >= MIN_SUPERSCRIPT_HEIGHT * fontSize);
-  const tallest = Math.max(...boxes.map(getHeight));
-  const baseline = Math.min(
-    ...boxes
-      .filter((box) => getHeight(box) > 0.8 * tallest)
-      .map((box) => Math.min(box.bottom, box.top + 0.8 * fontSize)),
-  );
   const isRaised = (box) => box.bottom < baseline - MIN_SUPERSCRIPT_RISE * fontSize;
   const bodyBoxes = boxes.filter((box) => !isRaised(box));
+  if (bodyBoxes.length === 0) return characters.map(({ text }) => text).join("");
   const bodyTop = Math.min(...bodyBoxes.map((box) => box.top));
   const bodyLeft = Math.min(...bodyBoxes.map((box) => box.left));
   const bodyRight = Math.max(...bodyBoxes.map((box) => box.right));

@@ -1,5 +1,4 @@
 import {
-  expandBox,
   getCenter,
   getCenterY,
   getDistance,

@@ -5,6 +5,7 @@ import { readLoneMark, spellWord } from "./marks.js";
 import { splitIntoWords } from "./wordBoundaries.js";
 
 const MIN_CERTAIN_CONFIDENCE = 0.9;
+const LEADER_REMNANT_PATTERN = /^(\.{1,2}|\.{4,})$/;
 
 /** Reads a tall segment upward, downward and upright, until one reading is certain. */
 async function readTurnedSegment(segment, cropSegment, ocr) {
@@ -46,8 +47,10 @@ export async function readSegment(segment, cropSegment, ocr) {
       confidence:
         probabilities.length === 0 || isUnsupportedScript ? 0 : Math.min(...probabilities),
       isHandwritten,
+      alternatives: word.characters[0]?.alternatives,
       box: { ...segment.lineBox, left: word.left, right: word.right },
     };
   });
-  return { words, isUnsupportedScript };
+  const remainingWords = words.filter(({ text }) => !LEADER_REMNANT_PATTERN.test(text));
+  return { words: remainingWords.length > 0 ? remainingWords : words, isUnsupportedScript };
 }

@@ -11,13 +11,16 @@ import {
   getWidth,
 } from "../image/box.js";
 import { groupNeighbors } from "../image/boxIndex.js";
+import { WHITE } from "../image/raster.js";
 import { getMedian } from "../image/statistics.js";
+import { getMaxLineDarkness } from "../rulings/erasure.js";
 import { createRulingIndex } from "../rulings/lines.js";
 import { assignInkToRegions, attachMarks } from "./assignment.js";
 import { measureDarkness } from "./ink.js";
-import { createGroup, mergeGroups } from "./inkGroups.js";
+import { createGroup, divideGroup, mergeGroups } from "./inkGroups.js";
 import { addLineMetrics } from "./lineMetrics.js";
-import { findGaps, isTurnedText, removeLeaders, splitAt, splitRows } from "./splitting.js";
+import { removeLeaders, splitAt, splitAtGaps, splitRows } from "./splitting.js";
+import { findTurnedText } from "./turnedText.js";
 
 /**
  * An InkGroup that is read as one crop: part of one line, between column gaps and rulings.
@@ -26,25 +29,31 @@ import { findGaps, isTurnedText, removeLeaders, splitAt, splitRows } from "./spl
  *   isTurned?: boolean, lineBox: import("../pageContent.js").Box}} Segment
  */
 
-// All in text heights. Wider gaps are cut, because reading blank space takes as long as text.
-const MAX_GAP = 1.1;
+// All in text heights.
 const MAX_JOINED_GAP = 0.55;
 // Undetected ink beyond these sizes is a drawing.
 const MAX_LETTER_HEIGHT = 2.5;
 const MAX_LETTER_WIDTH = 8;
-// Undetected ink that is paler than this fraction of the text is noise, or shows through the sheet.
+// As a fraction of the darkness of the detected text.
 const MIN_RELATIVE_DARKNESS = 0.35;
 
 /** Returns a test for what erasing leaves along a ruling, or at its end. */
-function createRemnantTest(rulings, textHeight) {
+function createRemnantTest({ rulings, textGray }, textHeight) {
   const [findHorizontal, findVertical] = ["horizontal", "vertical"].map((axis) =>
     createRulingIndex(rulings[axis], axis),
   );
   const maxThickness = Math.max(2, 0.16 * textHeight);
-  return ({ box }) =>
-    (getHeight(box) <= maxThickness &&
-      findHorizontal(expandBox(box, textHeight / 2, 1.5)).length > 0) ||
-    (getWidth(box) <= maxThickness && findVertical(expandBox(box, 1.5, textHeight / 2)).length > 0);
+  return ({ box, runs, components = [{ runs }] }) => {
+    const nearby = [
+      ...(getHeight(box) <= maxThickness
+        ? findHorizontal(expandBox(box, textHeight / 2, 1.5))
+        : []),
+      ...(getWidth(box) <= maxThickness ? findVertical(expandBox(box, 1.5, textHeight / 2)) : []),
+    ];
+    return nearby.some(
+      ({ ruling }) => measureDarkness(components[0], textGray) <= getMaxLineDarkness(ruling),
+    );
+  };
 }
 
 /** Joins groups that continue each other on a line, such as a number and its undetected sign. */
@@ -73,6 +82,50 @@ function isCharacterSized({ box }, textHeight) {
   return height >= 0.33 * textHeight || (width >= 0.2 * textHeight && width >= 1.3 * height);
 }
 
+/** Returns the tests and cuts by which rulings keep text apart. */
+function createBarriers(rulings) {
+  const isBarrier = ({ kind }) => kind === "stroke" || kind === "fill_edge";
+  const [findHorizontal, findVertical] = ["horizontal", "vertical"].map((axis) =>
+    createRulingIndex(rulings[axis].filter(isBarrier), axis),
+  );
+  return {
+    isSeparated(first, second) {
+      const between = getBoundingBox([getCenter(first), getCenter(second)]);
+      return getOverlapY(first, second) > 0
+        ? getOverlapX(first, second) <= 0 && findVertical(between).length > 0
+        : findHorizontal(between).length > 0;
+    },
+    splitAtRulings(group) {
+      const crossings = findVertical(expandBox(group.box, 0, -0.4 * getHeight(group.box)));
+      return splitAt(
+        group,
+        crossings.map(({ box }) => getCenterX(box)),
+      );
+    },
+  };
+}
+
+/** The ink that the detector missed, without noise and what shows through the sheet. */
+function findUndetectedInk({ groups, remainingComponents }, textGray) {
+  const textDarkness = getMedian(
+    groups.map(({ components }) => measureDarkness(components[0], textGray)),
+  );
+  const minDarkness = MIN_RELATIVE_DARKNESS * (textDarkness ?? WHITE);
+  return remainingComponents.filter(
+    (component) => measureDarkness(component, textGray) >= minDarkness,
+  );
+}
+
+function createTurnedSegment(group) {
+  return {
+    ...group,
+    isTurned: true,
+    slope: 0,
+    fontSize: 1.15 * getWidth(group.box),
+    lineBox: group.box,
+  };
+}
+
 /**
  * Divides the ink of a page into segments of text. The detector says where lines are, and the ink
  * gives their exact extent and all that the detector missed.
@@ -82,84 +135,47 @@ function isCharacterSized({ box }, textHeight) {
  */
 export function findSegments(components, page, { rulings, textGray }) {
   const { textHeight, isOnPaper } = page;
-  const [findHorizontalRulings, findVerticalRulings] = ["horizontal", "vertical"].map((axis) =>
-    createRulingIndex(
-      rulings[axis].filter(({ kind }) => kind === "stroke" || kind === "fill_edge"),
-      axis,
-    ),
-  );
-  function isSeparated(first, second) {
-    const between = getBoundingBox([getCenter(first), getCenter(second)]);
-    return getOverlapY(first, second) > 0
-      ? getOverlapX(first, second) <= 0 && findVerticalRulings(between).length > 0
-      : findHorizontalRulings(between).length > 0;
-  }
-  const splitAtRulings = (group) =>
-    splitAt(
-      group,
-      findVerticalRulings(expandBox(group.box, 0, -0.4 * getHeight(group.box))).map(({ box }) =>
-        getCenterX(box),
-      ),
-    );
-  function splitAtGaps(group) {
-    const maxGap = MAX_GAP * Math.max(0.8 * textHeight, getHeight(group.box));
-    return splitAt(
-      group,
-      findGaps(group)
-        .filter((gap) => getWidth(gap) > maxGap)
-        .map(getCenterX),
-    );
-  }
-
-  const isRemnant = createRemnantTest(rulings, textHeight);
+  const { isSeparated, splitAtRulings } = createBarriers(rulings);
+  const isRemnant = createRemnantTest({ rulings, textGray }, textHeight);
   const assigned = assignInkToRegions(components, page);
-  const turnedGroups = assigned.groups.filter((group) => isTurnedText(group, textHeight));
+  const undetectedInk = findUndetectedInk(assigned, textGray);
+
+  const isLevelLine = ({ box }) =>
+    getWidth(box) > (getHeight(box) < 1.6 * textHeight ? 2 : 12) * getHeight(box);
+  const turnedGroups = findTurnedText(
+    [
+      ...assigned.groups.flatMap((group) => (isLevelLine(group) ? [] : group.components)),
+      ...undetectedInk,
+    ].filter((component) => !isRemnant(component)),
+    textHeight,
+    isSeparated,
+  );
+  const turnedComponents = new Set(turnedGroups.flatMap((group) => group.components));
+  const isUpright = (component) => !turnedComponents.has(component);
+
   const detectedGroups = assigned.groups
-    .filter((group) => !turnedGroups.includes(group))
+    .flatMap((group) => divideGroup(group, isUpright))
+    .filter((group) => isUpright(group.components[0]))
     .flatMap(splitAtRulings)
     .flatMap((group) => splitRows(group, textHeight))
     .filter((group) => !isRemnant(group));
-
-  const textDarkness = getMedian(
-    detectedGroups.map((group) => measureDarkness(group.components[0], textGray)),
-  );
-  const undetected = assigned.remainingComponents.filter(
-    (component) =>
-      measureDarkness(component, textGray) >= MIN_RELATIVE_DARKNESS * (textDarkness ?? 255) &&
-      !isRemnant(component) &&
-      getCorners(expandBox(component.box, 3)).every((corner) => isOnPaper(...corner)),
+  const marks = undetectedInk.filter((component) => isUpright(component) && !isRemnant(component));
+  const attached = attachMarks(detectedGroups, marks, textHeight, isSeparated);
+  const looseInk = attached.remainingComponents.filter(({ box }) =>
+    getCorners(expandBox(box, 3)).every((corner) => isOnPaper(...corner)),
   );
   const isDrawing = ({ box }) =>
     getHeight(box) > MAX_LETTER_HEIGHT * textHeight ||
     getWidth(box) > MAX_LETTER_WIDTH * textHeight;
-  const letters = undetected.filter((component) => !isDrawing(component));
-  const attached = attachMarks(
-    [...turnedGroups, ...detectedGroups],
-    letters,
-    textHeight,
-    isSeparated,
-  );
-
-  const groups = joinGroups(
-    [
-      ...attached.groups.slice(turnedGroups.length),
-      ...attached.remainingComponents.map((component) => createGroup([component], false)),
-    ],
-    textHeight,
-    isSeparated,
-  )
+  const undetectedGroups = looseInk
+    .filter((item) => !isDrawing(item))
+    .map((item) => createGroup([item], false));
+  const groups = joinGroups([...attached.groups, ...undetectedGroups], textHeight, isSeparated)
     .flatMap((group) => removeLeaders(group, textHeight))
-    .flatMap(splitAtGaps)
+    .flatMap((group) => splitAtGaps(group, textHeight))
     .filter((group) => isCharacterSized(group, textHeight));
-  const turnedSegments = attached.groups.slice(0, turnedGroups.length).map((group) => ({
-    ...group,
-    isTurned: true,
-    slope: 0,
-    fontSize: 1.1 * getWidth(group.box),
-    lineBox: group.box,
-  }));
   return {
-    segments: [...addLineMetrics(groups, textHeight), ...turnedSegments],
-    drawings: undetected.filter(isDrawing),
+    segments: [...addLineMetrics(groups, textHeight), ...turnedGroups.map(createTurnedSegment)],
+    drawings: looseInk.filter(isDrawing),
   };
 }

@@ -1,5 +1,5 @@
 import { getCenterX, getCenterY, getHeight, getWidth } from "../image/box.js";
-import { findMaximum, findRanges, getSum } from "../image/statistics.js";
+import { findMaximum, findRanges } from "../image/statistics.js";
 import { getInkProfiles } from "./ink.js";
 import { createGroup, cutComponent, divideGroup } from "./inkGroups.js";
 
@@ -9,16 +9,10 @@ const MAX_VALLEY_RATIO = 0.12;
 const MIN_ROW_HEIGHT = 0.5;
 const MAX_DOT_SIZE = 0.3;
 const MAX_LEADER_GAP = 0.9;
+// Wider gaps are cut, because reading blank space takes as long as reading text.
+const MAX_GAP = 1.1;
 // An ellipsis has three dots.
 const MIN_LEADER_DOT_COUNT = 4;
-
-/** Whether a tall group is text that is turned by 90°: stacked digits have wider gaps. */
-export function isTurnedText(group, textHeight) {
-  const [width, height] = [getWidth(group.box), getHeight(group.box)];
-  if (height < 1.6 * width || height < 1.4 * textHeight || width < 0.35 * textHeight) return false;
-  const gaps = findRanges(getInkProfiles(group).rows, (count) => count === 0);
-  return getSum(gaps.map(({ start, end }) => end - start)) < 0.24 * height;
-}
 
 /** Separates rows that the detector fused. */
 export function splitRows(group, textHeight) {
@@ -66,6 +60,12 @@ export function findGaps(group) {
     left: group.box.left + range.start,
     right: group.box.left + range.end,
   }));
+}
+
+export function splitAtGaps(group, textHeight) {
+  const maxGap = MAX_GAP * Math.max(0.8 * textHeight, getHeight(group.box));
+  const wideGaps = findGaps(group).filter((gap) => getWidth(gap) > maxGap);
+  return splitAt(group, wideGaps.map(getCenterX));
 }
 
 /** The group without its rows of dots, in a list that is empty if nothing else remains. */

@@ -1,0 +1,96 @@
+import {
+  containsPoint,
+  expandBox,
+  getCenter,
+  getDistance,
+  getHeight,
+  getOverlapX,
+  getOverlapY,
+  getWidth,
+  uniteBoxes,
+} from "../image/box.js";
+import { getFraction, getMean, groupBy } from "../image/statistics.js";
+
+/**
+ * The words of one segment.
+ *
+ * @typedef {{text: string, box: import("../pageContent.js").Box, confidence: number,
+ *   isLegible: boolean, isHandwritten: boolean, isTurned: boolean}} Label
+ */
+
+// All in text heights.
+const MAX_LABEL_GAP = 1.2;
+const MAX_LABEL_OVERHANG = 9;
+const MIN_SIGNATURE_HEIGHT = 2;
+// Illegible "text" of this height is a curve or a picture that the detector mistook.
+const MIN_PICTURE_HEIGHT = 5;
+const MIN_LEGIBLE_CONFIDENCE = 0.5;
+// A page with more handwriting is a filled-in form, whose entries must stay editable.
+const MAX_SIGNATURE_COUNT = 4;
+const MIN_CELL_COUNT = 4;
+const CAPTION_PATTERN = /^(fig|chart|graph|gr[aá]fico|abb|tab|source|quelle|fuente|fonte|note)/i;
+const TICK_PATTERN = /^\W*\d[\d\s.,%]*$/;
+
+/** @returns {Label[]} */
+export function getLabels(words) {
+  return Array.from(groupBy(words, ({ segmentIndex }) => segmentIndex).values(), (items) => ({
+    text: items.map(({ text }) => text).join(" "),
+    box: uniteBoxes(items.map(({ box }) => box)),
+    confidence: getMean(items.map(({ confidence }) => confidence)),
+    isLegible: items.some(
+      ({ text, confidence, isDetected }) =>
+        isDetected && confidence > MIN_LEGIBLE_CONFIDENCE && /[\p{L}\p{N}]/u.test(text),
+    ),
+    isHandwritten: items[0].isHandwritten,
+    isTurned: items[0].isTurned === true,
+  }));
+}
+
+/** Whether the labels in `box` stand in rows and columns, as under a stamp or in a drawn grid. */
+export function containsTable(box, labels) {
+  const boxes = labels
+    .map((label) => label.box)
+    .filter((other) => containsPoint(box, getCenter(other)));
+  const isCell = (cell) =>
+    boxes.some((other) => other !== cell && getOverlapY(cell, other) > 0.7 * getHeight(cell)) &&
+    boxes.some((other) => other !== cell && getOverlapX(cell, other) > 0);
+  return boxes.length >= MIN_CELL_COUNT && getFraction(boxes, isCell) > 0.75;
+}
+
+/** The labels that are really signatures or parts of pictures. */
+export function findDrawnLabels(labels, textHeight) {
+  const isLarge = ({ box }, minHeight) =>
+    getHeight(box) >= minHeight * textHeight && getWidth(box) >= MIN_SIGNATURE_HEIGHT * textHeight;
+  const handwriting = labels.filter(({ isHandwritten, text }) => isHandwritten && text.length > 1);
+  const isSignature = (label) =>
+    handwriting.length <= MAX_SIGNATURE_COUNT &&
+    isLarge(label, MIN_SIGNATURE_HEIGHT) &&
+    !/\d\W?\d/.test(label.text);
+  return labels.filter(
+    (label) =>
+      (label.confidence < MIN_LEGIBLE_CONFIDENCE && isSignature(label)) ||
+      ((!label.isLegible || label.text.length < 2) && isLarge(label, MIN_PICTURE_HEIGHT)),
+  );
+}
+
+/**
+ * Extends a figure over its tick labels, axis titles and legend, but not its caption. A frame
+ * without tick labels around it already encloses all of them.
+ */
+export function includeLabels(figure, labels, textHeight, isFramed) {
+  const limit = expandBox(figure, MAX_LABEL_OVERHANG * textHeight, 0);
+  const candidates = labels.filter(
+    ({ text, box }) =>
+      !CAPTION_PATTERN.test(text) &&
+      getOverlapX(box, limit) >= getWidth(box) &&
+      getWidth(box) < Math.min(0.7 * getWidth(figure), 2 * MAX_LABEL_OVERHANG * textHeight),
+  );
+  const findNearest = (box) =>
+    candidates.filter((label) => getDistance(label.box, box) < MAX_LABEL_GAP * textHeight);
+  const outerTicks = findNearest(figure).filter(
+    ({ text, box }) => TICK_PATTERN.test(text) && getDistance(box, figure) > -textHeight / 2,
+  );
+  if (isFramed && outerTicks.length < 3) return figure;
+  const includeNearest = (box) => uniteBoxes([box, ...findNearest(box).map((label) => label.box)]);
+  return includeNearest(includeNearest(figure));
+}

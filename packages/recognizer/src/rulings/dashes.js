@@ -1,0 +1,86 @@
+/** A dash is an uninterrupted stretch of ink along a Line: a range of its path's indices. */
+import { expandBox, getBoundingBox } from "../image/box.js";
+import { findRanges, getFraction, getQuantile } from "../image/statistics.js";
+import { getLength, getLinePoint, sampleIndices, sliceLine } from "./lines.js";
+
+/** In gray levels. Lower values find fainter lines, and more noise. */
+export const MIN_CONTRAST = 9;
+const SAMPLE_COUNT = 40;
+// In text heights: how far the blur and the accents of text reach beyond its region.
+const TEXT_CLEARANCE = 0.3;
+// In text heights. No stem is longer than the first, and no letters fuse for longer than the second.
+const MAX_STEM_LENGTH = 2.2;
+const MAX_FUSED_LENGTH = 12;
+
+/** Indices along a line that are clear of text or, if too few are, spread over all of it. */
+export function sampleClearIndices(line, { findRegions, textHeight }) {
+  const indices = sampleIndices(line, SAMPLE_COUNT);
+  if (line.path.length < 4 * textHeight) return indices;
+  const clearIndices = indices.filter((index) => {
+    const box = getBoundingBox([getLinePoint(line, index)]);
+    return findRegions(expandBox(box, TEXT_CLEARANCE * textHeight)).length === 0;
+  });
+  return clearIndices.length >= indices.length / 3 ? clearIndices : indices;
+}
+
+export function findDashes(line, context) {
+  const { start, path } = line;
+  const { readDarkness } = context;
+  const darkness = new Uint8Array(path.length);
+  for (let index = 0; index < path.length; index++) {
+    const along = start + index;
+    darkness[index] = Math.max(
+      readDarkness(along, path[index] - 1),
+      readDarkness(along, path[index]),
+      readDarkness(along, path[index] + 1),
+    );
+  }
+  const typicalDarkness = getQuantile(
+    sampleClearIndices(line, context).map((index) => darkness[index]),
+    0.7,
+  );
+  const threshold = Math.max(
+    MIN_CONTRAST,
+    0.45 * typicalDarkness,
+    0.15 * getQuantile(darkness, 0.9),
+  );
+  return findRanges(darkness, (value) => value > threshold);
+}
+
+/** Joins dashes that are at most `maxGap` apart into ranges, each of which lists its `dashes`. */
+export function joinDashes(dashes, maxGap) {
+  const ranges = [];
+  for (const dash of dashes) {
+    const last = ranges.at(-1);
+    if (last && dash.start - last.end <= maxGap) {
+      last.end = dash.end;
+      last.dashes.push(dash);
+    } else ranges.push({ ...dash, dashes: [dash] });
+  }
+  return ranges;
+}
+
+export function isLetterStroke(line, dash, { findRegions }) {
+  const part = sliceLine(line, dash);
+  const regionLists = sampleIndices(
+    part,
+    Math.min(SAMPLE_COUNT, Math.ceil(getLength(dash) / 6)),
+  ).map((index) => findRegions(getBoundingBox([getLinePoint(part, index)])));
+  const textFraction = getFraction(regionLists, (regions) => regions.length > 0);
+  if (textFraction <= 0.4) return false;
+  const length =
+    getLength(dash) / Math.max(...regionLists.flat().map(({ textHeight }) => textHeight));
+  if (line.axis === "vertical") return length < MAX_STEM_LENGTH;
+  return length < MAX_FUSED_LENGTH && (1 - textFraction) * length < 1.5;
+}
+
+/** Whether a dash is only the place where a perpendicular line crosses the path. */
+export function isCrossing({ start, path }, dash, { readDarkness }) {
+  const index = (dash.start + dash.end) >> 1;
+  const minDarkness = readDarkness(start + index, path[index]) / 2;
+  return [-1, 1].some((side) =>
+    [4, 7].every(
+      (offset) => readDarkness(start + index, path[index] + side * offset) > minDarkness,
+    ),
+  );
+}
