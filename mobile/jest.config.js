@@ -6,6 +6,7 @@ const TRANSFORMED_PACKAGE_PREFIXES = [
   "@shopify",
   "expo",
   "numfmt",
+  "p-timeout",
   "react-native",
   "standard-navigation",
   "write-excel-file",

@@ -1,4 +1,5 @@
 import { createPortableServices } from "@quadrille/mobile/app/services/createPortableServices";
+import { createBrowserCamera } from "./browserCamera";
 import { createBrowserFiles } from "./browserFiles";
 
 const DEVICE_ID_KEY = "deviceId";
@@ -29,6 +30,7 @@ export function createBrowserServices({ apiUrl, billing }) {
   return {
     ...createPortableServices({ apiUrl, files, deviceIdentity }),
     billing,
+    camera: createBrowserCamera(),
     deviceIdentity,
     files,
     sharing: createBrowserSharing({ files }),

@@ -1,6 +1,8 @@
 import { getRotatedSize } from "@quadrille/mobile/app/utils/pageSize";
 import { createFakeBilling } from "../fakeBilling";
 import { createFakeApi } from "./fakeApi";
+import { createFakeBitmaps } from "./fakeBitmaps";
+import { createFakeCamera } from "./fakeCamera";
 import { createMemoryFiles } from "./memoryFiles";
 import { createMemoryStorage } from "./memoryStorage";
 
@@ -67,6 +69,8 @@ export function createFakeServices(overrides = {}) {
   return {
     api: createFakeApi(),
     billing: createFakeBilling(),
+    bitmaps: createFakeBitmaps(),
+    camera: createFakeCamera(),
     files,
     images: createFakeImages(files),
     network: createFakeNetwork(),

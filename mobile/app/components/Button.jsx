@@ -44,7 +44,10 @@ export default function Button({
       <View style={styles.labelRow}>
         {isBusy && <ActivityIndicator color={color} aria-hidden />}
         {!isBusy && icon && <Icon name={icon} color={color} />}
-        <Text maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} style={[styles.label, { color }]}>
+        <Text
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          style={[styles.label, variant === "plain" && styles.plainLabel, { color }]}
+        >
           {label}
         </Text>
       </View>

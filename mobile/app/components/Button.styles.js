@@ -11,6 +11,7 @@ export default StyleSheet.create({
     borderRadius: radii.card,
   },
   plain: { minHeight: TOUCH_TARGET_SIZE },
+  plainLabel: { fontSize: 14 },
   disabled: { opacity: 0.4 },
   labelRow: { maxWidth: "100%", flexDirection: "row", alignItems: "center", gap: spacing.sm },
   label: { flexShrink: 1, fontSize: 16, fontWeight: "700", textAlign: "center" },

@@ -1,3 +1,4 @@
+import { useRecyclingState } from "@shopify/flash-list";
 import { memo, useEffect, useRef } from "react";
 import { Pressable, View } from "react-native";
 import Swipeable from "react-native-gesture-handler/ReanimatedSwipeable";
@@ -19,8 +20,8 @@ const ACCESSIBILITY_ACTIONS = [
 function DocumentRow({ id, isSelecting, isSelected, onOpen, onToggle, onRename, onDelete }) {
   const document = useDocument(id);
   const swipeableRef = useRef(null);
-
-  // FlashList reuses a row for another document.
+  // FlashList reuses a row for another document, so the swipe is reset when `id` changes.
+  const [isSwiped, setIsSwiped] = useRecyclingState(false, [id, isSelecting]);
   useEffect(() => {
     swipeableRef.current?.reset();
   }, [id, isSelecting]);
@@ -33,12 +34,16 @@ function DocumentRow({ id, isSelecting, isSelected, onOpen, onToggle, onRename, 
     if (name === "delete") onDelete([id]);
   }
 
+  function handlePress() {
+    if (isSelecting) onToggle(id);
+    else if (!isSwiped) onOpen(id);
+  }
+
   function renderActions() {
-    // Screen readers get the same actions from the row itself.
     return (
-      <View aria-hidden style={styles.actions}>
+      <View aria-hidden={!isSwiped} style={styles.actions}>
         <ToolButton
-          icon="pencil-outline"
+          icon="create-outline"
           label="Rename"
           onPress={() => runAction("rename")}
           style={styles.action}
@@ -60,6 +65,8 @@ function DocumentRow({ id, isSelecting, isSelected, onOpen, onToggle, onRename, 
       enabled={!isSelecting}
       overshootRight={false}
       renderRightActions={renderActions}
+      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
+      onSwipeableClose={() => setIsSwiped(false)}
       onSwipeableWillOpen={playSelectionHaptic}
       containerStyle={styles.container}
     >
@@ -68,7 +75,7 @@ function DocumentRow({ id, isSelecting, isSelected, onOpen, onToggle, onRename, 
         aria-checked={isSelecting ? isSelected : undefined}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={({ nativeEvent }) => runAction(nativeEvent.actionName)}
-        onPress={() => (isSelecting ? onToggle(id) : onOpen(id))}
+        onPress={handlePress}
         onLongPress={() => onToggle(id)}
         style={({ pressed }) => [
           styles.card,

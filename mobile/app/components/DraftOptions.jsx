@@ -49,7 +49,7 @@ export default function DraftOptions({ draft }) {
           role="heading"
           style={[styles.pageCount, draft.pageCount > pageLimit && styles.overLimit]}
         >
-          {draft.pageCount} of {pageLimit} pages
+          {formatCount(draft.pageCount, "page")} · limit {pageLimit}
         </Text>
         {draft.pageCount > 1 && <Text style={styles.hint}>Hold and drag to reorder</Text>}
       </View>

@@ -8,12 +8,13 @@ export default function ScreenHeader({
   onBack,
   backIcon = "chevron-back",
   backLabel = "Back",
+  left,
   right,
 }) {
   return (
     <View style={styles.header}>
       <View style={styles.side}>
-        {onBack && <IconButton icon={backIcon} label={backLabel} onPress={onBack} />}
+        {onBack ? <IconButton icon={backIcon} label={backLabel} onPress={onBack} /> : left}
       </View>
       <Text
         role="heading"

@@ -4,7 +4,8 @@ import { cardStyle, colors, radii, spacing, TOUCH_TARGET_SIZE } from "../theme";
 export default StyleSheet.create({
   control: { ...cardStyle, flexDirection: "row", padding: 3 },
   segment: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     minHeight: TOUCH_TARGET_SIZE,
     justifyContent: "center",
     padding: spacing.xs,

@@ -5,6 +5,8 @@ import { formatCount } from "../utils/formatting";
 import useFeedback from "./useFeedback";
 
 const PAGE_LIMIT_TEXT = `A batch holds up to ${PREMIUM_PAGE_LIMIT} pages`;
+// The iOS picker returns before it has slid away, and no dialog can be presented until it has.
+const PICKER_DISMISSAL_MS = 500;
 
 /**
  * Returns a function that opens the photo picker, adds the photos to the open draft, and resolves
@@ -28,6 +30,7 @@ export default function useImportPhotos() {
     if (addedCount < photos.length) {
       const lines = failures.map(({ name, reason }) => `${name}: ${reason}`);
       if (photos.length > capacity) lines.push(PAGE_LIMIT_TEXT);
+      await new Promise((resolve) => setTimeout(resolve, PICKER_DISMISSAL_MS));
       showAlert({
         title: `${formatCount(photos.length - addedCount, "photo")} not added`,
         message: lines.join("\n"),

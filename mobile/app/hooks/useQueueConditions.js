@@ -1,11 +1,12 @@
 import { useEffect } from "react";
-import { AppState } from "react-native";
 import { useServices } from "../context/ServicesContext";
+import useIsForeground from "./useIsForeground";
 
 /** Tells the queue whether the app is online and in the foreground. */
 export default function useQueueConditions() {
   const { network, conversionQueue } = useServices();
   const { setConditions } = conversionQueue;
+  const isForeground = useIsForeground();
 
   useEffect(
     () => network.subscribe((isOnline) => setConditions({ isOnline })),
@@ -13,13 +14,7 @@ export default function useQueueConditions() {
   );
 
   useEffect(() => {
-    // iOS reports "inactive" under a system sheet, where the app keeps running.
-    const applyAppState = (state) => setConditions({ isForeground: state !== "background" });
-    applyAppState(AppState.currentState);
-    const subscription = AppState.addEventListener("change", applyAppState);
-    return () => {
-      subscription.remove();
-      setConditions({ isForeground: false });
-    };
-  }, [setConditions]);
+    setConditions({ isForeground });
+    return () => setConditions({ isForeground: false });
+  }, [isForeground, setConditions]);
 }

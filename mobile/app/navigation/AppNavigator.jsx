@@ -7,6 +7,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import useEntitlementRefresh from "../hooks/useEntitlementRefresh";
 import useJobEndFeedback from "../hooks/useJobEndFeedback";
 import useQueueConditions from "../hooks/useQueueConditions";
+import AdjustCornersScreen from "../screens/AdjustCornersScreen";
 import BatchReviewScreen from "../screens/BatchReviewScreen";
 import CellReviewScreen from "../screens/CellReviewScreen";
 import ConversionDetailScreen from "../screens/ConversionDetailScreen";
@@ -14,6 +15,7 @@ import LegalScreen from "../screens/LegalScreen";
 import PageViewerScreen from "../screens/PageViewerScreen";
 import PaywallScreen from "../screens/PaywallScreen";
 import ProgressScreen from "../screens/ProgressScreen";
+import ScannerScreen from "../screens/ScannerScreen";
 import { colors } from "../theme";
 import TabNavigator from "./TabNavigator";
 
@@ -50,6 +52,8 @@ export default function AppNavigator({ children }) {
         <Stack.Screen name="Legal" component={LegalScreen} />
         {/* Not native modals, which iOS would draw above FeedbackOverlay. */}
         <Stack.Group screenOptions={{ animation: "slide_from_bottom", gestureEnabled: false }}>
+          <Stack.Screen name="Scanner" component={ScannerScreen} />
+          <Stack.Screen name="AdjustCorners" component={AdjustCornersScreen} />
           <Stack.Screen name="PageViewer" component={PageViewerScreen} />
           <Stack.Screen name="CellReview" component={CellReviewScreen} />
           <Stack.Screen name="Paywall" component={PaywallScreen} />

@@ -45,7 +45,7 @@ export default function ConversionDetailScreen({ navigation, route }) {
       <ScreenFooter style={styles.footer}>
         <View style={styles.tools}>
           <ToolButton
-            icon="pencil-outline"
+            icon="create-outline"
             label="Rename"
             onPress={() => setIsRenaming(true)}
             style={styles.tool}

@@ -7,6 +7,7 @@ import DocumentRow from "../components/DocumentRow";
 import EmptyLibraryIllustration from "../components/EmptyLibraryIllustration";
 import IconButton from "../components/IconButton";
 import LibraryHeader from "../components/LibraryHeader";
+import Logo from "../components/Logo";
 import MessageView from "../components/MessageView";
 import RenameDialog from "../components/RenameDialog";
 import Screen from "../components/Screen";
@@ -78,6 +79,7 @@ export default function HomeScreen({ navigation }) {
       ) : (
         <ScreenHeader
           title="Quadrille"
+          left={<Logo />}
           right={
             !isEmpty && (
               <IconButton

@@ -1,4 +1,6 @@
 import { createApi } from "./api";
+import { createBitmaps } from "./bitmaps";
+import { createCamera } from "./camera";
 import { createImages } from "./images";
 import { createNetwork } from "./network";
 import { createPhotoPicker } from "./photoPicker";
@@ -8,6 +10,8 @@ import { createStorage } from "./storage";
 export function createPortableServices({ apiUrl, files, deviceIdentity }) {
   return {
     api: createApi({ apiUrl, files, deviceIdentity }),
+    bitmaps: createBitmaps(),
+    camera: createCamera(),
     images: createImages(),
     network: createNetwork(),
     photoPicker: createPhotoPicker(),

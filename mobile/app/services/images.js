@@ -1,5 +1,5 @@
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
-import { getContainedSize } from "../utils/pageSize";
+import { limitLongSide } from "../utils/pageSize";
 
 const JPEG_QUALITY = 0.8;
 
@@ -19,8 +19,7 @@ export function createImages() {
       try {
         original = await context.renderAsync();
         if (Math.max(original.width, original.height) > maxLongSide) {
-          const size = getContainedSize(original, { width: maxLongSide, height: maxLongSide });
-          context.resize({ width: Math.round(size.width), height: Math.round(size.height) });
+          context.resize(limitLongSide(original, maxLongSide));
         }
         if (rotation !== 0) context.rotate(rotation);
         result = await context.renderAsync();

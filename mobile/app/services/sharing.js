@@ -13,7 +13,9 @@ export function createSharing({ files }) {
       const urls = await Promise.all(
         workbooks.map(({ path, fileName }) => files.createSharedCopy(path, fileName)),
       );
-      await Share.open({ urls, type: XLSX_MEDIA_TYPE, failOnCancel: false });
+      // On Android `urls` sends a multiple-file intent, which fewer apps accept.
+      const content = urls.length === 1 ? { url: urls[0] } : { urls };
+      await Share.open({ ...content, type: XLSX_MEDIA_TYPE, failOnCancel: false });
     },
   };
 }

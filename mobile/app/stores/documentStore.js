@@ -28,6 +28,7 @@ function addDerivedFields(document) {
  */
 export function createDocumentStore({ storage, files }) {
   const repository = createDocumentRepository(storage);
+  const unsavedIds = new Set();
 
   async function listDataFiles() {
     const pathLists = await Promise.all(DATA_DIRECTORIES.map((directory) => files.list(directory)));
@@ -44,6 +45,18 @@ export function createDocumentStore({ storage, files }) {
   return createStore((set, get) => {
     function setDocuments(documents) {
       set({ documents, documentIds: getIdsNewestFirst(documents) });
+    }
+
+    /** Also writes the documents whose last write failed. */
+    async function writeRecords(ids) {
+      const pendingIds = [...new Set([...unsavedIds, ...ids])];
+      unsavedIds.clear();
+      try {
+        await repository.save(get().getDocuments(pendingIds));
+      } catch (error) {
+        for (const id of pendingIds) unsavedIds.add(id);
+        throw error;
+      }
     }
 
     return {
@@ -76,7 +89,7 @@ export function createDocumentStore({ storage, files }) {
         if (keepsOrder) set({ documents });
         else setDocuments(documents);
 
-        await repository.save(saved);
+        await writeRecords(saved.map(({ id }) => id));
         await deleteUnreferencedFiles(replaced.flatMap(getFilePaths), saved);
       },
 

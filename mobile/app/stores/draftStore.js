@@ -23,7 +23,8 @@ export function createDraftStore({ documentStore }) {
       close: () => set({ documentId: null }),
 
       addPages(pages) {
-        if (getDraft()) return updateDraft({ pages: [...getPages(), ...pages] });
+        if (getDraft()?.status === "draft")
+          return updateDraft({ pages: [...getPages(), ...pages] });
 
         const existingTitles = [...documentStore.getState().documents.values()].map(
           ({ title }) => title,

@@ -8,6 +8,10 @@ function createBaseName(title) {
     ...title
       // Windows and cloud drives reject these characters.
       .replace(/[\\/:*?"<>|]/g, "-")
+      // expo-file-system leaves these unescaped in a URI, which Android then fails to parse.
+      .replaceAll("[", "(")
+      .replaceAll("]", ")")
+      .replaceAll("^", "-")
       // A leading dot hides the file.
       .replace(/^[.\s]+|\.xlsx$/gi, ""),
   ];
