@@ -1,8 +1,12 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { timeoutManager } from "@tanstack/react-query";
+import { notifyManager, timeoutManager } from "@tanstack/react-query";
+import { configure } from "@testing-library/react-native";
 import { setUpTests } from "react-native-reanimated";
 
 setUpTests();
+
+// Generous, because a first render transpiles modules while the cache is cold.
+configure({ asyncUtilTimeout: 30_000 });
 
 jest.mock("@react-native-async-storage/async-storage", () =>
   require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
@@ -33,5 +37,8 @@ timeoutManager.setTimeoutProvider({
   setInterval: (callback, delay) => setInterval(callback, delay).unref(),
   clearInterval: (timer) => clearInterval(timer),
 });
+
+// By default React Query renders from a timer, after the act scope that caused it has ended.
+notifyManager.setScheduler((callback) => Promise.resolve().then(callback));
 
 beforeEach(() => AsyncStorage.clear());

@@ -5,8 +5,6 @@ import { useEffect } from "react";
 import App from "../App";
 import { useServices } from "../context/ServicesContext";
 
-const LOAD_TIMEOUT_MS = 60_000;
-
 function ContextProbe({ onRender }) {
   const services = useServices();
   const navigation = useNavigation();
@@ -27,7 +25,7 @@ export async function renderApp(services = createFakeServices()) {
       <ContextProbe onRender={(context) => (app = context)} />
     </App>,
   );
-  await waitFor(() => expect(app?.navigation.isReady()).toBe(true), { timeout: LOAD_TIMEOUT_MS });
+  await waitFor(() => expect(app?.navigation.isReady()).toBe(true));
   // Lets the first quota request and the list's first layout finish.
   await act(async () => {});
   return {

@@ -1,12 +1,8 @@
-import { spawn } from "node:child_process";
-import { once } from "node:events";
-import path from "node:path";
-import { createInterface } from "node:readline";
 import fastifyStatic from "@fastify/static";
 import { createFixtureApi } from "@quadrille/dev/server/fixtureApi.js";
-import { createTestDatabase } from "@quadrille/server/testing";
+import { createTestDatabase, startServerProcess } from "@quadrille/server/testing";
 import Fastify from "fastify";
-import { DEV_DIRECTORY, WEB_EXPORT_DIRECTORY } from "./paths.js";
+import { WEB_EXPORT_DIRECTORY } from "./paths.js";
 
 export const HOST = "127.0.0.1";
 
@@ -27,37 +23,14 @@ export async function startFixtureApi() {
   return listenOnFreePort(await createFixtureApi());
 }
 
-function readListeningPort(serverProcess) {
-  return new Promise((resolve, reject) => {
-    createInterface({ input: serverProcess.stdout }).on("line", (line) => {
-      const match = line.match(/Server listening at http:\/\/[\d.]+:(\d+)/);
-      if (match) resolve(Number(match[1]));
-    });
-    serverProcess.on("exit", (code) => reject(new Error(`The API exited with code ${code}.`)));
-  });
-}
-
 /** Starts the server's dev entry point, with the real recognizer, on a database of its own. */
 export async function startRealApi() {
   const database = await createTestDatabase();
-  const serverProcess = spawn(process.execPath, [path.join(DEV_DIRECTORY, "server/main.js")], {
-    env: {
-      ...process.env,
-      DATABASE_URL: database.url,
-      HOST,
-      PORT: "0",
-      WORKER_COUNT: "1",
-      LOG_LEVEL: "info",
-    },
-    stdio: ["ignore", "pipe", "inherit"],
+  const entryUrl = new URL("../../../dev/server/main.js", import.meta.url);
+  const server = await startServerProcess(entryUrl, {
+    DATABASE_URL: database.url,
+    HOST,
+    WORKER_COUNT: 1,
   });
-  const cleanup = once(serverProcess, "exit").then(database.drop);
-
-  return {
-    port: await readListeningPort(serverProcess),
-    async close() {
-      serverProcess.kill();
-      await cleanup;
-    },
-  };
+  return { port: new URL(server.url).port, close: () => server.stop().then(database.drop) };
 }

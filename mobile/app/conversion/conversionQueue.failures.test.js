@@ -1,0 +1,219 @@
+import { createResponseError, FAKE_XLSX_BYTES } from "@quadrille/dev-mobile/testing/fakeApi";
+import { advanceTime, startRuntime } from "../testing/startRuntime";
+import { ApiError } from "./errors";
+
+let app;
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  app = await startRuntime();
+});
+
+afterEach(() => jest.clearAllTimers());
+
+function expectFailure(id, errorCode) {
+  expect(app.getDocument(id)).toMatchObject({ status: "failed", errorCode });
+}
+
+async function retryDocument(id) {
+  await app.conversionQueue.retry(id);
+  await advanceTime();
+}
+
+describe("responses", () => {
+  test("fails on a 500, and Retry succeeds with the same requestId", async () => {
+    app.api.submitError = createResponseError(500, "server_error");
+    const id = await app.convertPages();
+    expectFailure(id, "server_error");
+
+    app.api.submitError = null;
+    await retryDocument(id);
+
+    const [first, second] = app.api.submissions;
+    expect(app.getStatus(id)).toBe("done");
+    expect(second.fields.requestId).toBe(first.fields.requestId);
+  });
+
+  test("fails on a 402, and adopts the server's quota", async () => {
+    app.api.spendQuota();
+
+    const id = await app.convertPages();
+
+    expectFailure(id, "quota_exceeded");
+    expect(app.quotaStore.getState().lastFreeConversionAt).not.toBeNull();
+  });
+
+  test("shows the free conversion again when the job fails", async () => {
+    app.api.jobStatus = "processing";
+    const id = await app.convertPages();
+    expect(app.quotaStore.getState().lastFreeConversionAt).not.toBeNull();
+
+    Object.assign(app.api, { jobStatus: "failed", jobErrorCode: "no_content" });
+    await advanceTime();
+
+    expectFailure(id, "no_content");
+    expect(app.quotaStore.getState().lastFreeConversionAt).toBeNull();
+  });
+
+  test("continues after one poll responds with a 500", async () => {
+    jest.spyOn(app.api, "getJob").mockRejectedValueOnce(createResponseError(500, "server_error"));
+
+    const id = await app.convertPages();
+    await advanceTime(2000);
+
+    expect(app.getStatus(id)).toBe("done");
+  });
+
+  test.each([
+    [429, "overloaded"],
+    [503, "store_unavailable"],
+  ])("stays queued until Retry-After on a %i %s", async (status, errorCode) => {
+    app.api.submitError = createResponseError(status, errorCode, { retryAfterMs: 20_000 });
+    const id = await app.convertPages();
+    app.api.submitError = null;
+
+    await advanceTime(19_000);
+    expect(app.getStatus(id)).toBe("queued");
+    await advanceTime(1000);
+    expect(app.getStatus(id)).toBe("done");
+  });
+});
+
+describe("time limits", () => {
+  test.each([
+    ["uploading", 60_000, { isUploadStalled: true }],
+    ["processing", 120_000, { jobStatus: "processing" }],
+  ])("%s ends in timeout after %i ms, and cancels the job", async (status, timeoutMs, apiState) => {
+    Object.assign(app.api, apiState);
+    const id = await app.convertPages();
+
+    await advanceTime(timeoutMs - 1000);
+    expect(app.getStatus(id)).toBe(status);
+    await advanceTime(1000);
+
+    expectFailure(id, "timeout");
+    expect(app.api.jobs.size).toBe(0);
+  });
+
+  test("an upload does not time out while the app is in the background", async () => {
+    app.api.isUploadStalled = true;
+    const id = await app.convertPages();
+
+    app.conversionQueue.setConditions({ isForeground: false });
+    await advanceTime(300_000);
+    app.api.isUploadStalled = false;
+    app.conversionQueue.setConditions({ isForeground: true });
+    await advanceTime();
+
+    expect(app.getStatus(id)).toBe("done");
+  });
+});
+
+describe("connection", () => {
+  test("sends nothing while offline, and starts when the connection returns", async () => {
+    app.conversionQueue.setConditions({ isOnline: false });
+    const id = await app.convertPages();
+    await advanceTime(600_000);
+    expect(app.api.submissions).toEqual([]);
+
+    app.conversionQueue.setConditions({ isOnline: true });
+    await advanceTime();
+
+    expect(app.getStatus(id)).toBe("done");
+  });
+
+  test("starts when the server returns, with no change of network", async () => {
+    app.api.isReachable = false;
+    const id = await app.convertPages();
+    await advanceTime(600_000);
+    expect(app.getStatus(id)).toBe("queued");
+
+    app.api.isReachable = true;
+    await advanceTime(4000);
+
+    expect(app.getStatus(id)).toBe("done");
+  });
+
+  test("receives a job that finished during a long outage", async () => {
+    app.api.jobStatus = "processing";
+    const id = await app.convertPages();
+    app.api.isReachable = false;
+    await advanceTime(300_000);
+
+    Object.assign(app.api, { isReachable: true, jobStatus: "done" });
+    await advanceTime(4000);
+
+    expect(app.getStatus(id)).toBe("done");
+    expect(app.api.submissions).toHaveLength(1);
+  });
+
+  test("gives up an upload that always breaks off while the API responds", async () => {
+    app.api.submitError = new ApiError("Network Error");
+
+    const id = await app.convertPages();
+    await advanceTime(30_000);
+
+    expectFailure(id, "upload_failed");
+  });
+});
+
+describe("files", () => {
+  test("rejects a truncated download and saves nothing", async () => {
+    app.api.xlsxBytes = FAKE_XLSX_BYTES.slice(0, 10);
+
+    const id = await app.convertPages();
+    await advanceTime(5000);
+
+    expectFailure(id, "download_failed");
+    expect(await app.files.list("workbooks")).toEqual([]);
+  });
+
+  test("leaves the result on the server for Retry when the disk is full", async () => {
+    app.api.jobStatus = "processing";
+    const id = await app.convertPages();
+
+    app.files.isFull = true;
+    app.api.jobStatus = "done";
+    await advanceTime();
+
+    expectFailure(id, "storage_failed");
+    expect(app.api.jobs.size).toBe(1);
+  });
+
+  test("keeps the previous workbook when the disk fills during a Reconvert", async () => {
+    await app.entitlementStore.getState().buy("monthly");
+    const { id, xlsxPath } = app.getDocument(await app.convertPages());
+    app.files.isFull = true;
+
+    await app.conversionQueue.reconvert(id);
+    await advanceTime();
+
+    expect(app.getDocument(id)).toMatchObject({
+      status: "done",
+      errorCode: "storage_failed",
+      xlsxPath,
+    });
+    expect(await app.files.readBytes(xlsxPath)).toEqual(FAKE_XLSX_BYTES);
+  });
+
+  test("sends nothing if the requestId cannot be stored", async () => {
+    const id = await app.createDraft();
+    app.storage.isFull = true;
+
+    await app.conversionQueue.convert(id);
+    await advanceTime();
+
+    expectFailure(id, "storage_failed");
+    expect(app.api.submissions).toEqual([]);
+  });
+
+  test("names a page whose file is missing", async () => {
+    const id = await app.createDraft([{ rotation: 90 }]);
+    app.files.stored.clear();
+
+    await app.conversionQueue.convert(id);
+    await advanceTime();
+
+    expectFailure(id, "page_unreadable");
+  });
+});

@@ -1,0 +1,176 @@
+import { createFakeServices } from "@quadrille/dev-mobile/testing/fakeServices";
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { BackHandler } from "react-native";
+import { storeDocument } from "../testing/documentFixtures";
+import { renderApp } from "../testing/renderApp";
+import { enterText, press } from "../testing/userActions";
+
+let services;
+let invoice;
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  services = createFakeServices();
+  invoice = await storeDocument(services, {
+    title: "Invoice",
+    pageCount: 2,
+    createdAt: new Date(2024, 2, 12).toISOString(),
+  });
+  await storeDocument(services, {
+    title: "Timetable",
+    createdAt: new Date(2024, 3, 1).toISOString(),
+  });
+});
+
+async function runRowAction(title, actionName) {
+  const row = screen.getByRole("button", { name: new RegExp(`^${title}`) });
+  await act(async () => fireEvent(row, "accessibilityAction", { nativeEvent: { actionName } }));
+}
+
+test("lists title, page count, date and status, newest first", async () => {
+  await renderApp(services);
+
+  const [first, second] = screen.getAllByRole("button", { name: /2024/ });
+  expect(first).toHaveTextContent(/^Timetable1 page · 1 Apr 2024.*Done/);
+  expect(second).toHaveTextContent(/^Invoice2 pages · 12 Mar 2024.*Done/);
+});
+
+test("renders only the row whose status changes", async () => {
+  const { documentStore, files } = await renderApp(services);
+  const getUri = jest.spyOn(files, "getUri");
+
+  await act(() => documentStore.getState().updateDocument(invoice.id, { status: "cancelled" }));
+
+  expect(getUri.mock.calls).toEqual([[invoice.pages[0].imagePath]]);
+});
+
+test("counts the quota banner down to the next free conversion", async () => {
+  services.api.spendQuota();
+  await renderApp(services);
+  expect(screen.getByText("Next free conversion in 3 h 59 min")).toBeOnTheScreen();
+
+  jest.setSystemTime(Date.now() + 4 * 60 * 60 * 1000);
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+
+  expect(screen.getByText("1 free conversion available")).toBeOnTheScreen();
+});
+
+test("opens the Paywall from Upgrade", async () => {
+  const { navigation } = await renderApp(services);
+
+  await press("Upgrade");
+
+  expect(navigation.getCurrentRoute().name).toBe("Paywall");
+});
+
+test("says that a record is unreadable, and lists the others", async () => {
+  await services.storage.setItem("document:damaged", "{");
+
+  await renderApp(services);
+
+  expect(screen.getByText("1 document could not be opened")).toBeOnTheScreen();
+  expect(screen.getByText("Invoice")).toBeOnTheScreen();
+});
+
+test("shows a queued document as waiting until the connection returns", async () => {
+  await storeDocument(services, { status: "queued" });
+  services.network.setOnline(false);
+  await renderApp(services);
+  expect(screen.getByText("Will convert when online")).toBeOnTheScreen();
+
+  await act(async () => services.network.setOnline(true));
+
+  expect(screen.getAllByText("Done")).toHaveLength(3);
+});
+
+describe("search", () => {
+  test("filters the rows by title", async () => {
+    await renderApp(services);
+
+    await enterText("Search by title", "inv");
+
+    expect(screen.getByText("Invoice")).toBeOnTheScreen();
+    expect(screen.queryByText("Timetable")).toBeNull();
+  });
+
+  test("says when nothing matches", async () => {
+    await renderApp(services);
+
+    await enterText("Search by title", "receipt");
+
+    expect(screen.getByText("No matching documents")).toBeOnTheScreen();
+  });
+});
+
+describe("row actions", () => {
+  test("renames a document", async () => {
+    await renderApp(services);
+
+    await runRowAction("Invoice", "rename");
+    await enterText("Title", " Paid invoice ");
+    await press("Save");
+
+    expect(screen.getByText("Paid invoice")).toBeOnTheScreen();
+  });
+
+  test("refuses a blank title", async () => {
+    await renderApp(services);
+
+    await runRowAction("Invoice", "rename");
+    await enterText("Title", "  ");
+    await press("Save");
+
+    expect(screen.getByText("Enter a title.")).toBeOnTheScreen();
+  });
+
+  test.each([
+    ["Delete", 0],
+    ["Cancel", 1],
+  ])("answering %s to the delete question leaves %i matching rows", async (answer, expected) => {
+    await renderApp(services);
+
+    await runRowAction("Invoice", "delete");
+    await press(answer);
+
+    expect(screen.queryAllByText("Invoice")).toHaveLength(expected);
+  });
+});
+
+describe("selection", () => {
+  test("shares the finished documents of a selection together", async () => {
+    await storeDocument(services, { title: "Receipt", status: "failed" });
+    await renderApp(services);
+
+    await press("Select documents");
+    await press("Select all");
+    await press(/^Share/);
+
+    expect(services.sharing.shares).toMatchObject([
+      [{ fileName: "Timetable.xlsx" }, { fileName: "Invoice.xlsx" }],
+    ]);
+  });
+
+  test("deletes the selected documents together", async () => {
+    await storeDocument(services, { title: "Receipt" });
+    const { documentStore } = await renderApp(services);
+
+    fireEvent(screen.getByText("Invoice"), "longPress");
+    await press(/^Timetable/, "checkbox");
+    await press("Delete");
+    expect(screen.getByText("Delete 2 documents?")).toBeOnTheScreen();
+    await press("Delete");
+
+    expect([...documentStore.getState().documents.values()]).toMatchObject([{ title: "Receipt" }]);
+  });
+
+  test("ends with Android's back button", async () => {
+    const addEventListener = jest.spyOn(BackHandler, "addEventListener");
+    await renderApp(services);
+    await press("Select documents");
+
+    const [, handleBackPress] = addEventListener.mock.lastCall;
+    await act(async () => handleBackPress());
+
+    expect(screen.getByRole("button", { name: "Scan" })).toBeOnTheScreen();
+  });
+});

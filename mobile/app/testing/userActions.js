@@ -1,0 +1,20 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+
+/** Presses the topmost element with `role` and `name`, and lets the resulting promises settle. */
+export async function press(name, role = "button") {
+  const elements = await screen.findAllByRole(role, { name });
+  await act(async () => {
+    fireEvent.press(elements.at(-1));
+  });
+}
+
+export async function enterText(label, text) {
+  await act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
+}
+
+/** Gives the sheet preview a size, since Jest performs no layout, and finds a cell by its text. */
+export async function findSheetCell(text) {
+  const layout = { width: 390, height: 480 };
+  fireEvent(await screen.findByTestId("sheet-viewport"), "layout", { nativeEvent: { layout } });
+  return screen.findByText(text);
+}
