@@ -40,9 +40,9 @@ CREATE UNLOGGED TABLE job_results (
   xlsx bytea NOT NULL
 );
 
--- The heartbeat of each server that has workers.
-CREATE UNLOGGED TABLE server_capacities (
-  server_id uuid PRIMARY KEY,
+-- One row per live graphile-worker pool.
+CREATE UNLOGGED TABLE heartbeats (
+  pool_id text PRIMARY KEY,
   pages_per_second double precision NOT NULL,
   expires_at timestamptz NOT NULL
 );
@@ -68,4 +68,4 @@ ALTER TABLE job_results
 
 -- Down Migration
 
-DROP TABLE server_capacities, job_results, job_pages, jobs, free_slots;
+DROP TABLE heartbeats, job_results, job_pages, jobs, free_slots;

@@ -3,8 +3,6 @@ import { runMigrations as runQueueMigrations } from "graphile-worker";
 import { PG_MIGRATE_LOCK_ID, runner as runMigrations } from "node-pg-migrate";
 import pg from "pg";
 
-/** @typedef {pg.Pool | pg.PoolClient} Queryable */
-
 const MIGRATION_DIRECTORY = fileURLToPath(new URL("../migrations", import.meta.url));
 
 /** Bounds each wait on a dead connection, and the time that a frozen server can hold a lock. */

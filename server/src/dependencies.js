@@ -34,7 +34,12 @@ function createConverter(config, logger) {
     processCount: config.WORKER_COUNT,
     recognizerOptions: {
       modelDirectory: config.MODEL_DIRECTORY,
-      visionModelUrl: config.VISION_MODEL_URL,
+      visionModel: {
+        url: config.VISION_MODEL_URL,
+        modelName: config.VISION_MODEL_NAME,
+        apiKey: config.VISION_MODEL_API_KEY,
+        timeoutMs: config.VISION_MODEL_TIMEOUT_MS,
+      },
     },
     logger,
   });

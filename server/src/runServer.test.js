@@ -9,7 +9,7 @@ import { waitUntil } from "../testing/waitUntil.js";
 
 const ENTRY_URL = new URL("../testing/standInServer.js", import.meta.url);
 
-const { startProcess, startServer, advanceClock } = await createServerFixture();
+const { database, startProcess, startServer, advanceClock, runSweep } = await createServerFixture();
 
 /** Resolves while the server's child process follows `instruction` on the first of two pages. */
 async function startBusyServer(t, instruction) {
@@ -55,12 +55,25 @@ test("leaves the queued pages to the next server after SIGTERM", async (t) => {
   assert.equal((await api.waitForJob(busyServer.jobId)).status, "done");
 });
 
-test("fails and refunds the job of a killed server at its deadline", async (t) => {
+test("takes over the page of a killed server once its heartbeat expires", async (t) => {
+  const { server, jobId } = await startBusyServer(t, "hold");
+  await waitUntil(async () => (await database.query("TABLE heartbeats")).rowCount);
+  await server.stop("SIGKILL");
+  const { api, processPages } = await startServer();
+
+  await advanceClock(10_000);
+  await runSweep();
+  await processPages();
+
+  assert.equal((await api.getJob(jobId)).body.status, "done");
+});
+
+test("fails and refunds the job of a killed server that returns after the deadline", async (t) => {
   const { server, jobId } = await startBusyServer(t, "hold");
   await server.stop("SIGKILL");
-  const { api } = await startProcess(ENTRY_URL);
-
   await advanceClock(120_000);
+
+  const { api } = await startProcess(ENTRY_URL);
 
   const job = await api.waitForJob(jobId);
   assert.deepEqual([job.status, job.errorCode, job.nextFreeAt], ["failed", "timeout", null]);

@@ -42,7 +42,7 @@ export async function createServerFixture() {
   afterEach(async () => {
     for (const cleanup of cleanups.splice(0).reverse()) await cleanup();
     await database.query(`
-      DELETE FROM jobs; DELETE FROM free_slots; DELETE FROM server_capacities;
+      DELETE FROM jobs; DELETE FROM free_slots; DELETE FROM heartbeats;
       SELECT graphile_worker.complete_jobs(array(SELECT id FROM graphile_worker.jobs))`);
   });
   after(async () => {
@@ -96,6 +96,9 @@ export async function createServerFixture() {
   async function advanceClock(durationMs) {
     const interval = `${durationMs} milliseconds`;
     await database.query("UPDATE jobs SET expires_at = expires_at - $1::interval", [interval]);
+    await database.query("UPDATE heartbeats SET expires_at = expires_at - $1::interval", [
+      interval,
+    ]);
     await database.query("UPDATE free_slots SET ends_at = ends_at - $1::interval", [interval]);
   }
 

@@ -31,7 +31,11 @@ const RETRY_AFTER_SECONDS = 15;
  * @returns {VerifyPurchase}
  */
 export function createPurchaseVerifier(stores, { timeoutMs = STORE_TIMEOUT_MS } = {}) {
-  const expiryByTokenHash = new LRUCache({ max: MAX_CACHE_SIZE });
+  const expiryByTokenHash = new LRUCache({
+    max: MAX_CACHE_SIZE,
+    ttl: CACHE_TTL_MS,
+    ttlAutopurge: true,
+  });
 
   async function fetchExpiry(billingPlatform, purchaseToken) {
     try {

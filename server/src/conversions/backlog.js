@@ -17,36 +17,19 @@ const MAX_FAIRNESS_DELAY_MS = FAIRNESS_DELAY_MS * PREMIUM_PAGE_LIMIT;
 /** A page can be overtaken for its whole delay, and then wait for one whole backlog. */
 const MAX_BACKLOG_SECONDS = (PROCESSING_TIMEOUT_MS - MAX_FAIRNESS_DELAY_MS) / 1000;
 
-/** A server that has not reported for this long no longer counts. */
-const CAPACITY_TTL_MS = 10_000;
-
 /** Each retry uploads the document again, so clients are not asked back sooner than this. */
 const MIN_RETRY_AFTER_SECONDS = 5;
-
-export async function reportCapacity(database, { serverId, pagesPerSecond }) {
-  await database.query(
-    `INSERT INTO server_capacities (server_id, pages_per_second, expires_at)
-     VALUES ($1, $2, now() + $3 * interval '1 millisecond')
-     ON CONFLICT (server_id) DO UPDATE
-     SET pages_per_second = excluded.pages_per_second, expires_at = excluded.expires_at`,
-    [serverId, pagesPerSecond, CAPACITY_TTL_MS],
-  );
-}
-
-export async function deleteExpiredCapacities(database) {
-  await database.query("DELETE FROM server_capacities WHERE expires_at <= now()");
-}
 
 /** @throws {ApiError} overloaded, if all servers together cannot add `pageCount` pages in time. */
 export async function assertCapacity(database, pageCount) {
   const { rows } = await database.query(
     `SELECT (SELECT count(*)::integer FROM job_pages WHERE jpeg IS NOT NULL) AS "waitingPageCount",
-            (SELECT sum(pages_per_second) FROM server_capacities) AS "pagesPerSecond"`,
+            (SELECT sum(pages_per_second) FROM heartbeats) AS "pagesPerSecond"`,
   );
   const [{ waitingPageCount }] = rows;
   if (waitingPageCount === 0) return;
 
-  // No server reports during a restart; assume that one worker returns.
+  // There is no heartbeat during a restart; assume that one worker returns.
   const pagesPerSecond = rows[0].pagesPerSecond ?? 1000 / DEFAULT_PAGE_DURATION_MS;
   const excessSeconds = (waitingPageCount + pageCount) / pagesPerSecond - MAX_BACKLOG_SECONDS;
   if (excessSeconds > 0) {

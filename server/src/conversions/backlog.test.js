@@ -3,13 +3,13 @@ import { randomUUID } from "node:crypto";
 import { test } from "node:test";
 import { createServerFixture, PREMIUM_FIELDS } from "../../testing/serverFixture.js";
 import { createPage, createPages } from "../../testing/testPages.js";
-import { reportCapacity } from "./backlog.js";
+import { saveHeartbeat } from "../worker/heartbeats.js";
 
 const { database, startServer } = await createServerFixture();
 
 /** At this rate, 20 pages fill the longest backlog that is accepted. */
 function addSlowServer() {
-  return reportCapacity(database, { serverId: randomUUID(), pagesPerSecond: 0.25 });
+  return saveHeartbeat(database, { poolId: randomUUID(), pagesPerSecond: 0.25 });
 }
 
 async function startFullServer() {

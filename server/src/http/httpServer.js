@@ -6,6 +6,9 @@ import { ApiError, sendClientError, sendError } from "./errors.js";
 /** The precision of the upload time limit, and of closing connections at shutdown. */
 const CONNECTION_CHECK_INTERVAL_MS = 250;
 
+/** Frees the response of a client that has stopped reading. */
+const SOCKET_INACTIVITY_TIMEOUT_MS = 120_000;
+
 async function logResponse(request, reply) {
   const { statusCode } = reply;
   const isSuccessfulRead = request.method === "GET" && statusCode === 200;
@@ -46,6 +49,7 @@ export async function createHttpServer({ config, logger }) {
     // Fastify's own request logs contain URLs and error messages.
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: config.TRUSTED_PROXIES,
+    connectionTimeout: SOCKET_INACTIVITY_TIMEOUT_MS,
     requestTimeout: config.UPLOAD_TIMEOUT_MS,
     http: {
       headersTimeout: config.UPLOAD_TIMEOUT_MS,

@@ -17,15 +17,13 @@ test("recognizes the pages of one document on two workers at once", async () => 
   assert.equal(job.status, "done");
 });
 
-test("reports the capacity of its workers", async () => {
+test("reports the throughput of its workers", async () => {
   const { startWorker } = await startServer({ settings: { WORKER_COUNT: 3 } });
 
   startWorker();
 
-  const capacity = await waitUntil(
-    async () => (await database.query("TABLE server_capacities")).rows[0],
-  );
-  assert.equal(capacity.pages_per_second, 1.5);
+  const heartbeat = await waitUntil(async () => (await database.query("TABLE heartbeats")).rows[0]);
+  assert.equal(heartbeat.pages_per_second, 1.5);
 });
 
 test("finishes a job during which every database connection drops", async () => {
