@@ -6,7 +6,7 @@ import styles from "./PremiumBenefits.styles";
 import PremiumIllustration from "./PremiumIllustration";
 
 // In a shorter window the illustration would push the plans out of view.
-const MIN_ILLUSTRATED_HEIGHT = 780;
+const MIN_ILLUSTRATED_HEIGHT = 740;
 
 const BENEFITS = [
   { icon: "infinite-outline", text: "Unlimited conversions" },

@@ -6,10 +6,12 @@ import useBuyPlan from "../hooks/useBuyPlan";
 import usePlans from "../hooks/usePlans";
 import useQuota from "../hooks/useQuota";
 import useRestorePurchases from "../hooks/useRestorePurchases";
+import { colors } from "../theme";
 import { formatQuotaStatus } from "../utils/formatting";
 import { formatPlanPrice } from "../utils/plans";
 import Button from "./Button";
 import Callout from "./Callout";
+import Icon from "./Icon";
 import LoadingView from "./LoadingView";
 import PlanPicker from "./PlanPicker";
 import PremiumBenefits from "./PremiumBenefits";
@@ -30,7 +32,10 @@ export default function PremiumOffer() {
   return (
     <>
       <ScreenBody contentStyle={styles.body}>
-        <Callout icon="time-outline" title={formatQuotaStatus(quota)} />
+        <View style={styles.quota}>
+          <Icon name="time-outline" size={16} color={colors.textMuted} />
+          <Text style={styles.quotaText}>{formatQuotaStatus(quota)}</Text>
+        </View>
         <PremiumBenefits />
         {plans ? (
           <PlanPicker

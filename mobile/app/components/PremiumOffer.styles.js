@@ -1,8 +1,20 @@
 import { StyleSheet } from "react-native";
-import { spacing, typography } from "../theme";
+import { cardStyle, colors, radii, spacing, typography } from "../theme";
 
 export default StyleSheet.create({
-  body: { gap: 14, paddingVertical: spacing.md },
+  body: { gap: spacing.md, paddingVertical: spacing.md },
+  quota: {
+    ...cardStyle,
+    alignSelf: "center",
+    maxWidth: "100%",
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 6,
+    paddingHorizontal: spacing.md,
+    paddingVertical: 5,
+    borderRadius: radii.dialog,
+  },
+  quotaText: { ...typography.secondary, flexShrink: 1, color: colors.text },
   // As high as two plans, so that nothing moves when the prices arrive.
   plansPlaceholder: { minHeight: 146, justifyContent: "center" },
   terms: { ...typography.caption, textAlign: "center" },

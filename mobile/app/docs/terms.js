@@ -3,8 +3,8 @@ import { STORE_NAME } from "../utils/plans";
 
 export const RENEWAL_TERMS =
   `Payment is charged to your ${STORE_NAME} account. The subscription renews automatically at ` +
-  "the same price unless you cancel at least 24 hours before the period ends. You can cancel at " +
-  `any time in your ${STORE_NAME} account.`;
+  "the same price unless you cancel at least 24 hours before the period ends. You can cancel " +
+  "there at any time.";
 
 export const TERMS_OF_USE = {
   title: "Terms of use",
