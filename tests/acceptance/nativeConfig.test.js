@@ -1,0 +1,49 @@
+import assert from "node:assert/strict";
+import { execFileSync } from "node:child_process";
+import path from "node:path";
+import { test } from "node:test";
+import { APPLICATION_ID } from "@quadrille/api-contract";
+import { EXPO_CLI_PATH, EXPO_ENVIRONMENT } from "@quadrille/dev/expoCli.js";
+
+// The configuration after every config plugin has run.
+const config = JSON.parse(
+  execFileSync(process.execPath, [EXPO_CLI_PATH, "config", "--type", "introspect", "--json"], {
+    cwd: path.join(import.meta.dirname, "../../mobile"),
+    env: { ...process.env, ...EXPO_ENVIRONMENT },
+  }),
+);
+const { manifest } = config._internal.modResults.android.manifest;
+
+test("Android asks for no microphone, storage or location permission", () => {
+  const permissions = manifest["uses-permission"]
+    .filter(({ $: attributes }) => attributes["tools:node"] !== "remove")
+    .map(({ $: attributes }) => attributes["android:name"]);
+
+  assert.deepEqual(permissions.sort(), [
+    "android.permission.CAMERA",
+    "android.permission.INTERNET",
+    "android.permission.VIBRATE",
+    "com.android.vending.BILLING",
+  ]);
+});
+
+test("iOS asks for no microphone, photo library or location permission", () => {
+  const keys = Object.keys(config.ios.infoPlist).filter((key) => key.endsWith("UsageDescription"));
+
+  // expo-dev-client adds the second key, and removes it from a release build.
+  assert.deepEqual(keys.sort(), ["NSCameraUsageDescription", "NSLocalNetworkUsageDescription"]);
+});
+
+test("Android backs up by the rules that name the device id only", () => {
+  const [{ $: attributes }] = manifest.application;
+
+  assert.equal(attributes["android:fullBackupContent"], "@xml/backup_rules");
+  assert.equal(attributes["android:dataExtractionRules"], "@xml/data_extraction_rules");
+});
+
+test("both platforms use the application id that the server verifies purchases for", () => {
+  assert.deepEqual(
+    [config.ios.bundleIdentifier, config.android.package],
+    [APPLICATION_ID, APPLICATION_ID],
+  );
+});
