@@ -1,3 +1,4 @@
+import pTimeout from "p-timeout";
 import { createStore } from "zustand";
 import { createRecordRepository } from "./recordRepository";
 
@@ -11,6 +12,9 @@ import { createRecordRepository } from "./recordRepository";
  */
 
 const OFFLINE_TRUST_MS = 24 * 60 * 60 * 1000;
+
+// Limit on the time for which a slow store delays an upload.
+const PROOF_TIMEOUT_MS = 5000;
 
 const INITIAL_RECORD = { isPremium: false, expiresAt: null, checkedAt: null };
 
@@ -98,7 +102,12 @@ export function createEntitlementStore({ billing, storage }) {
        */
       async getPurchaseProof() {
         const isKnownFreeUser = record.checkedAt !== null && !record.isPremium;
-        if (!isKnownFreeUser) await get().refresh();
+        if (!isKnownFreeUser) {
+          await pTimeout(get().refresh(), {
+            milliseconds: PROOF_TIMEOUT_MS,
+            fallback: publishRecord,
+          });
+        }
         if (!get().isPremium) return null;
         if (!purchaseProof) throw new Error("the store returned no purchase token");
         return purchaseProof;

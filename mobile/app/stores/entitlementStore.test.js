@@ -117,6 +117,16 @@ describe("getPurchaseProof", () => {
     expect(await store.getState().getPurchaseProof()).toEqual(PROOF);
   });
 
+  test("returns the last token when the store never responds", async () => {
+    const store = await launchOnline(PREMIUM);
+    billing.getEntitlement.mockReturnValue(new Promise(() => {}));
+
+    const proof = store.getState().getPurchaseProof();
+    jest.runAllTimers();
+
+    expect(await proof).toEqual(PROOF);
+  });
+
   test("rejects for a subscriber whose store has been unreachable since launch", async () => {
     await launchOnline(PREMIUM);
     const store = await launchOffline(HOUR_MS);
