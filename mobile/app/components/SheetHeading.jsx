@@ -3,7 +3,7 @@ import { Text, View } from "react-native";
 import styles from "./SheetHeading.styles";
 
 /** In workbook points, which `scale` converts. */
-const FONT_SIZE = 9.5;
+const FONT_SIZE = 10.2;
 
 /** A row number or a column letter. */
 function SheetHeading({ label, scale, left = 0, top = 0, width, height }) {

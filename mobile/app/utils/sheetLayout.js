@@ -1,11 +1,11 @@
 import { DEFAULT_FONT_SIZE, fitSheetToWidth } from "@quadrille/workbook";
 import { TOUCH_TARGET_SIZE } from "../theme";
 
-/** The workbook's 11 pt text is drawn at 14 pt, before the system's text scale. */
-const BASE_SCALE = 14 / DEFAULT_FONT_SIZE;
+/** The workbook's 11 pt text is drawn at 13 pt, before the system's text scale. */
+const BASE_SCALE = 13 / DEFAULT_FONT_SIZE;
 /** A digit of the system typeface at the workbook's font size, in workbook points. */
 const DIGIT_WIDTH = 6.5;
-const HEADER_HEIGHT = 20;
+const HEADER_HEIGHT = 22;
 const ROW_NUMBER_PADDING = 9;
 /** A larger table keeps its own widths, because fitting it to the screen measures every cell. */
 const MAX_FITTED_CELL_COUNT = 1500;

@@ -22,7 +22,8 @@ export const isCarryLabel = createLabelTest(...CARRY_KEYWORDS);
 export const isSubtotalLabel = createLabelTest("sub[- ]?total[ei]?|zwischensumme|sous[- ]total");
 
 const hasTotalKeyword = createLabelTest(
-  "(?:sub)?tota(?:l|ls|le|les|li|is|ux)|tot|sum|overall|gross|(?:amount|balance) due|to pay",
+  "(?:sub)?tota(?:l|ls|le|les|li|is|ux)|tot|sum|overall|(?:amount|balance) due|to pay",
+  "gross(?: pay| amount| salary| earnings|$)",
   "[a-z]*summe|[a-z]*gesamt[a-z]*|zusammen|brutto|(?:netto|brutto|rechnungs|end)betrag|zu zahlen",
   "somme|ensemble|ttc|a payer|suma|somma|soma|a pagar|da pagare|base imponible|imponibile",
   ...CARRY_KEYWORDS,

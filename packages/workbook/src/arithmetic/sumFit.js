@@ -8,7 +8,7 @@ import { isParsed } from "./terms.js";
  *
  * - `exact`: the total equals the sum.
  * - `near`: rounding of the printed values can explain the difference.
- * - `consistent`: the labels explain the difference, as with a discount.
+ * - `consistent`: a label, such as "Discount", or a footnote mark explains the difference.
  * - `misread`: one misread character can explain the difference.
  * - `plausible`: the total has the size of the sum.
  * - `unrelated`: the cell is something else, such as a mean.
@@ -25,6 +25,8 @@ export const FIT_SCORES = {
   plausible: 0.25,
   unrelated: 0,
 };
+
+const FOOTNOTE_MARK = /[*†‡¹²³⁰⁴-⁹]$/;
 
 /** Three standard deviations of the rounding error, which is uniform within each printed unit. */
 function computeRoundingTolerance({ result, operands }) {
@@ -43,6 +45,15 @@ function isExplainedByLabels({ rule, result, operands, computed }, totalLine, op
   return createSumEquation(rule, result, operands, signs).isExact;
 }
 
+/** A number with a footnote mark is text, which SUM skips, but the printed total includes it. */
+function isExplainedByFootnotes({ rule, result, operands }) {
+  const readOperands = operands.map((term) => {
+    if (!term.isUnparsed || !FOOTNOTE_MARK.test(term.cell.v)) return term;
+    return { ...term, value: Number(term.cell.v.replace(/\D/g, "")) / 10 ** result.decimalCount };
+  });
+  return createSumEquation(rule, result, readOperands).isExact;
+}
+
 function hasSizeOfSum({ result, operands, computed }) {
   const magnitudes = operands.map(({ value }) => Math.abs(value));
   const isClose = Math.abs(computed - result.value) <= sumValues(magnitudes) / 2;
@@ -57,6 +68,7 @@ function classifyFit(equation, totalLine, operandLines) {
   const difference = Math.abs(equation.computed - equation.result.value);
   if (difference <= computeRoundingTolerance(equation)) return "near";
   if (isExplainedByLabels(equation, totalLine, operandLines)) return "consistent";
+  if (isExplainedByFootnotes(equation)) return "consistent";
   if (listMisreadCandidates(equation).length > 0) return "misread";
   return hasSizeOfSum(equation) ? "plausible" : "unrelated";
 }

@@ -1,11 +1,24 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
-import { buildSheet, collectFlags, collectFormulas } from "../testing/workbooks.js";
+import fc from "fast-check";
+
+import {
+  buildSheet,
+  collectFlags,
+  collectFormulas,
+  PROPERTY_OPTIONS,
+} from "../testing/workbooks.js";
+import { removeStaleFormulas } from "./formulas.js";
 
 const HEADER = ["Item", "Amount"];
 
 const TOTALS = [
+  [
+    "a total below a date, without the date",
+    [HEADER, ["As of", "12/31/2009"], ["A", "11"], ["B", "22"], ["Total", "33"]],
+    { B5: "SUM(B3:B4)" },
+  ],
   [
     "a column total",
     [HEADER, ["Tea", "0.10"], ["Milk", "0.20"], ["Total", "0.30"]],
@@ -117,6 +130,10 @@ for (const [kind, rows, expected] of TOTALS) {
 
 const NON_TOTALS = [
   [
+    "a total that includes a number with a footnote",
+    [HEADER, ["A", "120¹"], ["B", "35"], ["C", "40"], ["Total", "195"]],
+  ],
+  [
     "an index column",
     [
       ["Name", "Rank"],
@@ -195,3 +212,17 @@ for (const [kind, rows] of NON_TOTALS) {
     assert.deepEqual([collectFormulas(sheet), collectFlags(sheet)], [{}, {}]);
   });
 }
+
+test("writes only formulas that evaluate to the printed value, in any table", () => {
+  const texts = fc.constantFrom("11", "22", "33", "0", "", "-", "11%", "1O", "06:30", "2026-03-04");
+  const rows = fc.array(fc.tuple(fc.constantFrom("Item", "Total", ""), texts, texts, texts), {
+    minLength: 1,
+  });
+  fc.assert(
+    fc.property(rows, (bodyRows) => {
+      const sheet = buildSheet([["Item", "X", "Y", "Total"], ...bodyRows]);
+      assert.deepEqual(removeStaleFormulas(sheet), sheet);
+    }),
+    { ...PROPERTY_OPTIONS, numRuns: 500 },
+  );
+});

@@ -31,7 +31,8 @@ function createFormatReader() {
 }
 
 function isUnparsedNumber({ v, flags = [] }) {
-  return v === null ? flags.some(({ reason }) => reason === "unreadable") : NEARLY_NUMERIC.test(v);
+  if (v === null) return flags.some(({ reason }) => reason === "unreadable");
+  return typeof v === "string" && NEARLY_NUMERIC.test(v);
 }
 
 /**

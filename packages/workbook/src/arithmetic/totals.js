@@ -21,8 +21,9 @@ import { createSums, FIT_SCORES } from "./sumFit.js";
 const MIN_MATCHING_DIGITS = { labelled: 2, emphasized: 3, last: 4, other: 8 };
 /** Bounds the search: a total adds up at most this many sections, or else everything before it. */
 const MAX_SECTION_COUNT = { labelled: 16, other: 3 };
+/** Runs that are compared in full with a line. More would slow down a correction on the phone. */
 const MAX_CANDIDATE_COUNT = 3;
-/** Candidates with a smaller share of exact sums are dropped early. Rounded tables reach 0.4. */
+/** Runs with a smaller share of exact sums are dropped early. It is low for rounded tables. */
 const MIN_EXACT_SHARE = 0.2;
 
 /** Prices for 1, 2 and 3 items add up in every column, and for the same single reason. */
@@ -42,6 +43,7 @@ function isProven({ line, addendLines, sums }, isLast) {
   const fitCount = countMatches(sums, ({ fit }) => FIT_SCORES[fit] >= FIT_SCORES.near);
   if (!line.hasTotalLabel && (fitCount <= sums.length / 2 || isProportional(sums))) return false;
   const minDigits = selectMinDigits(line, isLast, addendLines.length);
+  // Each cell that does not fit was one more chance of a coincidence.
   const extraDigits = fitCount < sums.length / 2 ? sums.length - fitCount : 0;
   return countMatchingDigits(sums) >= minDigits + extraDigits;
 }
@@ -52,7 +54,7 @@ function isCredible({ line, addendLines, sums }, totals) {
     countMatches(sums, ({ fit }) => FIT_SCORES[fit] >= FIT_SCORES[minFit]);
   if (addendLines.length > 2) return countFits("plausible") >= sums.length / 2;
   if (addendLines.length === 2) return countFits("plausible") > sums.length / 2;
-  // A total can repeat one item or another total. "Total nitrogen" above "Total phosphorus" is neither.
+  // A total can repeat one item or a real total, but not an item such as "Total nitrogen".
   const [addendLine] = addendLines;
   const repeatsTotal = totals.at(-1)?.line === addendLine;
   if (addendLine.hasTotalLabel && !repeatsTotal) return false;

@@ -1,5 +1,5 @@
 import { isCarryLabel, isSubtotalLabel, isTotalLabel } from "../arithmetic/labels.js";
-import { foldText, isSameWord, listWords } from "../text.js";
+import { foldText, isSameWord, isWithinOneEdit, listWords } from "../text.js";
 import { countRepeatedRows, hasSameColumns, listRowTexts } from "./tableParts.js";
 
 /** The total of a receipt is among its last rows, above such lines as cash and change. */
@@ -56,46 +56,49 @@ function restartsRows(previousRows, rows) {
   return hasSameLabels || (numbers.length > 1 && listRowNumbers(previousRows)[1] === numbers[1]);
 }
 
+function continuesRowNumbers(previousRows, rows) {
+  const previousNumbers = listRowNumbers(previousRows);
+  return previousNumbers.length > 2 && listRowNumbers(rows)[0] === previousNumbers.at(-1) + 1;
+}
+
+/** The statements of two accounts each carry a balance forward, but not the same one. */
+function carriesTotalOver(lastRow = [], firstRow = []) {
+  if (!lastRow.some(isCarryLabel)) return false;
+  return !firstRow.some(isCarryLabel) || isWithinOneEdit(lastRow.at(-1), firstRow.at(-1));
+}
+
+function listProseWords(pages) {
+  const texts = pages.flatMap(({ blocks }) => listProseTexts(blocks));
+  return [...new Set(texts.flatMap((text) => listWords(foldText(text).replace(PAGE_NUMBER, ""))))];
+}
+
 /**
- * @param {import("../recognizedPage.js").TableBlock[]} parts The table so far. Its last part is
- *   the last table of the last of `earlierPages`.
- * @param {import("../recognizedPage.js").TableBlock} table The first table of `page`.
+ * Weighs the signs for and against a continuation, strongest first.
+ *
+ * @param {import("../recognizedPage.js").TableBlock[]} parts The table so far.
+ * @param {import("../recognizedPage.js").RecognizedPage[]} partPages The page of each part.
+ * @param {import("../recognizedPage.js").TableBlock} table The first table of the next page.
+ * @param {import("../recognizedPage.js").RecognizedPage} page That page.
  */
-function continuesTable(parts, earlierPages, table, page) {
+function continuesTable(parts, partPages, table, page) {
   if (!hasSameColumns(parts[0], table)) return false;
-  const previous = parts.at(-1);
-  const previousBlocks = earlierPages.at(-1).blocks;
-  const blocksAfter = previousBlocks.slice(previousBlocks.indexOf(previous) + 1);
+  const previousBlocks = partPages.at(-1).blocks;
+  const blocksAfter = previousBlocks.slice(previousBlocks.indexOf(parts.at(-1)) + 1);
   const textsAfter = listProseTexts(blocksAfter);
   const textsBefore = listProseTexts(page.blocks.slice(0, page.blocks.indexOf(table)));
   if (table.caption && table.caption !== parts[0].caption) textsBefore.push(table.caption);
-  const [previousRows, rows] = [previous, table].map((part) =>
+  const [previousRows, rows] = [parts.at(-1), table].map((part) =>
     listRowTexts(part).slice(countRepeatedRows(parts[0], part)),
   );
-  const lastRow = previousRows.at(-1) ?? [];
 
-  const hasNote = [...textsAfter, ...textsBefore].some(isContinuationNote);
-  if (hasNote || lastRow.some(isCarryLabel)) return true;
-  if (
-    endsWithTotal(previousRows) ||
-    textsAfter.some(isFinalTotal) ||
-    restartsRows(previousRows, rows)
-  )
-    return false;
-  const previousNumbers = listRowNumbers(previousRows);
-  if (previousNumbers.length > 2 && listRowNumbers(rows)[0] === previousNumbers.at(-1) + 1)
-    return true;
-
-  const earlierTexts = earlierPages
-    .slice(-parts.length)
-    .flatMap(({ blocks }) => listProseTexts(blocks));
-  const earlierWords = [
-    ...new Set(earlierTexts.flatMap((text) => listWords(foldText(text).replace(PAGE_NUMBER, "")))),
-  ];
-  return (
-    !blocksAfter.some(({ type }) => type === "heading") &&
-    !textsBefore.some((text) => introducesContent(text, earlierWords))
-  );
+  if ([...textsAfter, ...textsBefore].some(isContinuationNote)) return true;
+  if (carriesTotalOver(previousRows.at(-1), rows[0])) return true;
+  if (endsWithTotal(previousRows) || textsAfter.some(isFinalTotal)) return false;
+  if (restartsRows(previousRows, rows)) return false;
+  if (continuesRowNumbers(previousRows, rows)) return true;
+  if (blocksAfter.some(({ type }) => type === "heading")) return false;
+  const earlierWords = listProseWords(partPages);
+  return !textsBefore.some((text) => introducesContent(text, earlierWords));
 }
 
 /**
@@ -108,10 +111,11 @@ export function groupContinuedTables(pages) {
   const groups = [];
   pages.forEach((page, pageIndex) => {
     for (const table of page.blocks.filter(({ type }) => type === "table")) {
-      const parts = groups.at(-1);
-      const followsParts = pages[pageIndex - 1]?.blocks.includes(parts?.at(-1));
-      if (followsParts && continuesTable(parts, pages.slice(0, pageIndex), table, page))
-        parts.push(table);
+      const parts = groups.at(-1) ?? [];
+      const isContinuation =
+        pages[pageIndex - 1]?.blocks.includes(parts.at(-1)) &&
+        continuesTable(parts, pages.slice(pageIndex - parts.length, pageIndex), table, page);
+      if (isContinuation) parts.push(table);
       else groups.push([table]);
     }
   });

@@ -52,6 +52,17 @@ for (const [feature, firstPage, secondPage] of CONTINUATIONS) {
 
 const SEPARATE_TABLES = [
   [
+    "they carry different balances forward",
+    [
+      createParagraph("Account 1"),
+      createTableBlock([HEADER, ...FIRST_ROWS, ["Carried forward", "3.75"]]),
+    ],
+    [
+      createParagraph("Account 2"),
+      createTableBlock([HEADER, ["Brought forward", "90.10"], ...SECOND_ROWS]),
+    ],
+  ],
+  [
     "the first ends with its total",
     [createTableBlock([HEADER, ...FIRST_ROWS, ["Total", "3.75"]])],
     [SECOND_PART],
@@ -126,6 +137,17 @@ test("sums a total over all pages of its table", () => {
     [createTableBlock([HEADER, ["Total", "10.85"]])],
   );
   assert.deepEqual(collectFormulas(sheet), { B6: "SUM(B2:B5)" });
+});
+
+test("joins a table that carries its total over, whatever heads the next page", () => {
+  const [sheet] = buildTables(
+    [createTableBlock([HEADER, ...FIRST_ROWS, ["Carried forward", "3.75"]])],
+    [
+      createParagraph("Sheet B"),
+      createTableBlock([HEADER, ["Brought forward", "3.75"], ...SECOND_ROWS, ["Total", "10.85"]]),
+    ],
+  );
+  assert.deepEqual(collectFormulas(sheet), { B4: "SUM(B2:B3)", B5: "SUM(B4)", B8: "SUM(B5:B7)" });
 });
 
 test("keeps the page of each cell", () => {

@@ -82,8 +82,7 @@ function fitRowHeights(minHeights, columnWidths, contents, maxHeight) {
   const rowHeights = [...minHeights];
   for (const { area, text, style } of contents) {
     const width = sumValues(columnWidths.slice(area.column, area.column + area.columnSpan));
-    const textWidth = (width - HORIZONTAL_PADDING) / WIDTH_SAFETY_FACTOR;
-    const lineCount = style.wrap ? countLines(text, style, textWidth) : 1;
+    const lineCount = style.wrap ? countLines(text, style, width - HORIZONTAL_PADDING) : 1;
     const lineHeight = (style.fontSize ?? DEFAULT_FONT_SIZE) * LINE_HEIGHT_FACTOR;
     growSpan(
       rowHeights,

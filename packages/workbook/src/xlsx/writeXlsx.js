@@ -3,6 +3,7 @@ import writeExcelFile from "write-excel-file/universal-single-thread";
 
 import { sumValues } from "../arrays.js";
 import { DEFAULT_FONT_SIZE } from "../model.js";
+import { normalStyleFeature } from "./normalStyleFeature.js";
 
 /** Every platform has Arial or a font with its metrics, on which the column widths rely. */
 const FONT_FAMILY = "Arial";
@@ -89,7 +90,11 @@ export async function writeXlsx(workbook) {
   if (workbook.sheets.length === 0) {
     throw new RangeError("workbook.sheets is empty; an XLSX file needs at least one sheet");
   }
-  const options = { fontFamily: FONT_FAMILY, fontSize: DEFAULT_FONT_SIZE };
+  const options = {
+    fontFamily: FONT_FAMILY,
+    fontSize: DEFAULT_FONT_SIZE,
+    features: [normalStyleFeature],
+  };
   const file = writeExcelFile(workbook.sheets.map(convertSheet), options);
   return new Uint8Array(await file.toArrayBuffer());
 }
