@@ -1,5 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { addMonths } from "date-fns";
+import { addMonths } from "date-fns/addMonths";
 import { createStore } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
 import { FAKE_PURCHASE_PROOF } from "../fakePurchase";

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { format } from "date-fns";
+import { format } from "date-fns/format";
 import { ActivityIndicator } from "react-native";
 import { useStore } from "zustand";
 import { useServices } from "../context/ServicesContext";
