@@ -72,6 +72,8 @@ export function detectFigures(content) {
   );
   const drawnLabels = findDrawnLabels(freeLabels, textHeight);
   const legibleLabels = labels.filter((label) => label.isLegible && !drawnLabels.includes(label));
+  // Without text, this is a photo of something else than a page.
+  if (!legibleLabels.some(({ text }) => text.length > 2)) return [];
   const hasLittleText = (box) =>
     getSum(legibleLabels.map((label) => getOverlapArea(label.box, box))) <=
     MAX_TEXT_COVERAGE * getArea(box);

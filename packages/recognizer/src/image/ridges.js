@@ -70,10 +70,12 @@ function findValleys(profile, radius, minDepth) {
 /**
  * @param {import("../pageContent.js").Raster} raster
  * @param {Axis} axis
- * @param {object} limits `minContrast` in gray levels, and the others in pixels.
+ * @param {object} limits `minContrast` in gray levels, and the lengths in pixels. With
+ *   `isSlanted`, slopes of up to 0.3 are followed instead of 0.15.
  * @returns {RidgePoint[][]} For each line, one point per strip in which it shows.
  */
-export function traceRidges(raster, axis, { minContrast, maxThickness, maxGap, minLength }) {
+export function traceRidges(raster, axis, limits) {
+  const { minContrast, maxThickness, maxGap, minLength, isSlanted = false } = limits;
   const { data } = raster;
   const { alongSize, acrossSize, alongStride, acrossStride } = getAxisLayout(raster, axis);
   const profile = new Int16Array(acrossSize);
@@ -88,7 +90,7 @@ export function traceRidges(raster, axis, { minContrast, maxThickness, maxGap, m
       if (!ridge) continue;
       const end = ridge[ridge.length - 1];
       // Comparing with an earlier point too keeps a ridge from drifting into touching text.
-      const earlier = ridge[Math.max(0, ridge.length - 3)];
+      const earlier = isSlanted ? end : ridge[Math.max(0, ridge.length - 3)];
       const isContinued =
         end.along < along &&
         along - end.along <= maxGap + STRIP_WIDTH &&

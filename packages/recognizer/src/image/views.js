@@ -26,6 +26,11 @@ export function scaleView({ width, height, mapPoint }, viewScale, sourceScale = 
   };
 }
 
+/** The view that `outer` has of the source of `inner`. */
+export function chainViews(outer, inner) {
+  return { ...outer, mapPoint: (x, y) => inner.mapPoint(...outer.mapPoint(x, y)) };
+}
+
 /** Replaces a costly mapping by interpolation in a table of its values. */
 export function tabulateView({ width, height, mapPoint }) {
   const [columnCount, rowCount] = [width, height].map((size) => Math.ceil(size / TABLE_STEP) + 1);

@@ -6,7 +6,7 @@ const TILE_SIZE = 32;
 const ONE = 1 << 16;
 const PHASE_COUNT = 32;
 // Where neighbouring pixels differ by less, interpolation changes nothing visible and is skipped.
-const FLAT_DIFFERENCE = 12;
+const FLAT_DIFFERENCE = 10;
 
 /** The four Catmull-Rom weights of each phase between two pixels. They sum to 256. */
 const WEIGHTS = Int16Array.from(
@@ -22,16 +22,6 @@ const WEIGHTS = Int16Array.from(
 
 const getWeightIndex = (position) => ((position >> 11) & (PHASE_COUNT - 1)) << 2;
 
-/** 256 times the value between `data[index]` and `data[index + step]`. */
-function interpolate(data, index, step, weightIndex) {
-  return (
-    WEIGHTS[weightIndex] * data[index - step] +
-    WEIGHTS[weightIndex + 1] * data[index] +
-    WEIGHTS[weightIndex + 2] * data[index + step] +
-    WEIGHTS[weightIndex + 3] * data[index + 2 * step]
-  );
-}
-
 /** Copies the nearest pixels along a span `{index, count, x, y, stepX, stepY}` of one channel. */
 function sampleNearest({ data, width, height, channels }, channel, output, span) {
   const { stepX, stepY } = span;
@@ -45,11 +35,35 @@ function sampleNearest({ data, width, height, channels }, channel, output, span)
   }
 }
 
+function interpolatePixel(data, topLeft, channels, stride, x, y) {
+  const weightsX = getWeightIndex(x);
+  const weightsY = getWeightIndex(y);
+  const first = WEIGHTS[weightsX];
+  const second = WEIGHTS[weightsX + 1];
+  const third = WEIGHTS[weightsX + 2];
+  const fourth = WEIGHTS[weightsX + 3];
+  let sum = ONE / 2;
+  for (let tap = 0, index = topLeft - stride; tap < 4; tap++, index += stride) {
+    const row =
+      first * data[index - channels] +
+      second * data[index] +
+      third * data[index + channels] +
+      fourth * data[index + 2 * channels];
+    sum += Math.imul(WEIGHTS[weightsY + tap], row);
+  }
+  return sum >> 16;
+}
+
 function sampleCubic(source, channel, output, span) {
   const { data, width, height, channels } = source;
   const stride = width * channels;
   const { stepX, stepY } = span;
   let { index, count, x, y } = span;
+  // A straight scan, also one that is turned by 90°, has nothing to interpolate.
+  if (((x | y | stepX | stepY) & (ONE - 1)) === 0) {
+    sampleNearest(source, channel, output, span);
+    return;
+  }
   for (; count > 0; count--, index += channels, x += stepX, y += stepY) {
     const column = x >> 16;
     const row = y >> 16;
@@ -58,23 +72,13 @@ function sampleCubic(source, channel, output, span) {
       continue;
     }
     const topLeft = row * stride + column * channels + channel;
-    const falling = data[topLeft] - data[topLeft + stride + channels];
-    const rising = data[topLeft + channels] - data[topLeft + stride];
-    // On the floor of a stroke the four nearest pixels are equal, and only a farther one differs.
-    const outer = data[topLeft] - data[topLeft - stride - channels];
-    if (falling * falling + rising * rising + outer * outer < FLAT_DIFFERENCE * FLAT_DIFFERENCE) {
-      output[index + channel] = data[topLeft] - (falling >> 1);
-      continue;
-    }
-    const weightsX = getWeightIndex(x);
-    const weightsY = getWeightIndex(y);
-    let sum = ONE / 2;
-    for (let tap = 0; tap < 4; tap++) {
-      sum +=
-        WEIGHTS[weightsY + tap] *
-        interpolate(data, topLeft + (tap - 1) * stride, channels, weightsX);
-    }
-    output[index + channel] = sum >> 16;
+    const value = data[topLeft];
+    const inner = value - data[topLeft + stride + channels];
+    const outer = value - data[topLeft - channels];
+    output[index + channel] =
+      inner * inner + outer * outer < FLAT_DIFFERENCE * FLAT_DIFFERENCE
+        ? value - (inner >> 1)
+        : interpolatePixel(data, topLeft, channels, stride, x, y);
   }
 }
 
@@ -128,9 +132,17 @@ function resampleRowsAndTranspose({ data, width, height }, start, end, size) {
     const column = x >> 16;
     if (column < 1 || column >= width - 2) continue;
     const weightIndex = getWeightIndex(x);
-    for (let y = 0; y < height; y++) {
-      output[index * height + y] =
-        (interpolate(data, y * width + column, 1, weightIndex) + 128) >> 8;
+    const first = WEIGHTS[weightIndex];
+    const second = WEIGHTS[weightIndex + 1];
+    const third = WEIGHTS[weightIndex + 2];
+    const fourth = WEIGHTS[weightIndex + 3];
+    for (let y = 0, offset = column; y < height; y++, offset += width) {
+      const sum =
+        first * data[offset - 1] +
+        second * data[offset] +
+        third * data[offset + 1] +
+        fourth * data[offset + 2];
+      output[index * height + y] = (sum + 128) >> 8;
     }
   }
   return resampled;

@@ -3,7 +3,7 @@ import { clipBox } from "../image/raster.js";
 import { getCenterlineY, measureRowEnergies } from "./textRegions.js";
 
 // In text heights. Shorter windows follow tighter curves, and are more often misled by descenders.
-const WINDOW_WIDTH = 3;
+const WINDOW_WIDTH = 3.5;
 // Two windows give a word its own slope, which is all that a sparse table shows of its rows.
 const MIN_WINDOW_WIDTH = 0.8;
 // Below the baseline, the stroke energy is less than this fraction of its peak.

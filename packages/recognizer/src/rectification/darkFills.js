@@ -1,4 +1,4 @@
-import { containsPoint, expandBox, getCenter, getWidth } from "../image/box.js";
+import { containsPoint, expandBox, getCenter, getCenterX, getWidth } from "../image/box.js";
 import { clipBox, WHITE } from "../image/raster.js";
 import { getAxisLayout } from "../image/ridges.js";
 import { getSum } from "../image/statistics.js";
@@ -16,31 +16,37 @@ const MAX_INTERRUPTION = { horizontal: 0.5, vertical: 0.3 };
 // A row or column of a fill that passes through text still shows this fraction of fill pixels.
 const MIN_FILL_FRACTION = { horizontal: 0.35, vertical: 0.3 };
 
-/** The darkest, the median and the lightest gray level of a region, without outliers. */
-function measureLevels(luma, region) {
-  const { left, top, right, bottom } = clipBox(
-    expandBox(region.box, 0, 0.12 * region.textHeight),
-    luma,
-  );
-  const histogram = new Array(WHITE + 1).fill(0);
+/** The levels of the fill and the text in a box if the text is the lighter one, or else null. */
+function measureLightText(luma, box) {
+  const { left, top, right, bottom } = clipBox(box, luma);
+  const counts = new Int32Array(WHITE + 1);
   for (let y = top; y < bottom; y++) {
-    for (let x = left; x < right; x += 2) histogram[luma.data[y * luma.width + x]]++;
+    for (let x = left; x < right; x += 2) counts[luma.data[y * luma.width + x]]++;
   }
-  const count = getSum(histogram);
-  const [dark, lowerQuartile, median, light] = [0.02, 0.25, 0.5, 0.98].map((fraction) => {
-    let remainingCount = fraction * count;
-    return histogram.findIndex((levelCount) => (remainingCount -= levelCount) < 0);
-  });
-  return { dark, lowerQuartile, median, light };
+  for (let level = 1; level <= WHITE; level++) counts[level] += counts[level - 1];
+  function getLevel(fraction) {
+    let level = 0;
+    while (counts[level] <= fraction * counts[WHITE]) level++;
+    return level;
+  }
+  const [dark, fillLevel, median, textLevel] = [0.02, 0.25, 0.5, 0.98].map(getLevel);
+  const isLight =
+    textLevel - median > Math.max(MIN_TEXT_CONTRAST, LIGHT_TEXT_RATIO * (median - dark));
+  return isLight ? { fillLevel, textLevel } : null;
 }
 
 /** The regions whose text is lighter than its background, with the levels of both. */
 function findLightText(luma, regions) {
   return regions.flatMap((region) => {
-    const { dark, lowerQuartile, median, light } = measureLevels(luma, region);
-    const isLight =
-      light - median > Math.max(MIN_TEXT_CONTRAST, LIGHT_TEXT_RATIO * (median - dark));
-    return isLight ? [{ ...region, fillLevel: lowerQuartile, textLevel: light }] : [];
+    const box = expandBox(region.box, 0.12 * region.textHeight);
+    const levels = measureLightText(luma, box);
+    // Where dark text leaves a shadow, the lit paper passes for light text, but in one half only.
+    const halves = [
+      { ...box, right: getCenterX(box) },
+      { ...box, left: getCenterX(box) },
+    ];
+    const isLight = levels && halves.every((half) => measureLightText(luma, half));
+    return isLight ? [{ ...region, ...levels }] : [];
   });
 }
 

@@ -1,20 +1,19 @@
-import { getBoundingBox, getCenter, getCorners, scaleBox, expandBox } from "../image/box.js";
-import { getRasterBox } from "../image/raster.js";
+import { getBoundingBox, getCenter, getCorners, expandBox } from "../image/box.js";
 import { getAxisLayout } from "../image/ridges.js";
 import { getQuantile } from "../image/statistics.js";
-import { createBoxView, scaleView, tabulateView } from "../image/views.js";
-import { warpMask, warpRaster } from "../image/warp.js";
+import { createBoxView } from "../image/views.js";
 import { traceBaseline } from "./baselines.js";
+import { findContentBox } from "./contentBox.js";
 import { getLoss, refitField, ZERO_FIELD } from "./displacementField.js";
 import { findColumnGuides, findRowGuides, findRulingGuides, getBaselineGuides } from "./guides.js";
-import { findTextRegions } from "./textRegions.js";
+import { fitRegionToStrokes } from "./textRegions.js";
 
 // As the fit improves, outliers are judged more strictly, and cells are linked across wider gaps
 // (in text heights) without risk of joining different rows.
 const ITERATIONS = [
-  { tolerance: 8, maxRowGap: 4 },
-  { tolerance: 3, maxRowGap: 10 },
-  { tolerance: 1.5, maxRowGap: 25 },
+  { tolerance: 30, maxRowGap: 0 },
+  { tolerance: 6, maxRowGap: 8 },
+  { tolerance: 2, maxRowGap: 20 },
   { tolerance: 1, maxRowGap: 60 },
 ];
 // Paper mostly curls around a vertical axis, which bends the rows and leaves the columns straight.
@@ -25,15 +24,13 @@ const MIN_LOSS_REDUCTION = 0.15;
 const MIN_CORRECTION = 0.5;
 const INVERSION_STEP_COUNT = 4;
 
-function isSignificant(field, guides) {
+/** By how many pixels the field straightens the more crooked guides. */
+function getCorrection(guides, field) {
   const corrections = guides.map(({ points }) => {
     const shifts = points.map(({ along, across }) => field(along, across));
     return Math.max(...shifts) - Math.min(...shifts);
   });
-  return (
-    getQuantile(corrections, 0.9) > MIN_CORRECTION &&
-    getLoss(guides, field) < (1 - MIN_LOSS_REDUCTION) * getLoss(guides, ZERO_FIELD)
-  );
+  return getQuantile(corrections, 0.9) ?? 0;
 }
 
 function fitField(axis, { luma, regions, isOnPaper }, findTextGuides) {
@@ -42,59 +39,60 @@ function fitField(axis, { luma, regions, isOnPaper }, findTextGuides) {
   // A narrow receipt bends no more tightly than a wide page.
   const size = { alongSize: Math.max(alongSize, acrossSize / 2), acrossSize };
   let field = ZERO_FIELD;
-  let guides;
-  for (const { tolerance, maxRowGap } of ITERATIONS) {
-    guides = [...rulingGuides, ...findTextGuides(field, maxRowGap)];
+  for (const [index, { tolerance, maxRowGap }] of ITERATIONS.entries()) {
+    const guides = [...rulingGuides, ...findTextGuides(field, maxRowGap)];
     field = refitField(guides, field, { size, stiffness: STIFFNESS[axis], tolerance });
+    if (index > 0 && getCorrection(guides, field) < MIN_CORRECTION) return ZERO_FIELD;
+    const isLast = index === ITERATIONS.length - 1;
+    if (isLast && getLoss(guides, field) > (1 - MIN_LOSS_REDUCTION) * getLoss(guides, ZERO_FIELD))
+      return ZERO_FIELD;
   }
-  return isSignificant(field, guides) ? field : ZERO_FIELD;
+  return field;
 }
 
 /**
- * Bends a view of the photo so that rows of text and rulings become horizontal, and columns
- * vertical. This removes curl, and perspective where the page shows no outline.
+ * The view of the planar page's content in which rows of text and rulings are horizontal, and
+ * columns vertical. It removes curl, and perspective where the page shows no outline.
  *
- * @param {import("../image/views.js").View} planarView
- * @param {import("./index.js").Photo} photo
+ * @param {import("./planarPreview.js").PlanarPreview} preview
+ * @param {(x: number, y: number) => boolean} isOnPaper Tests a point of the preview.
  * @returns {import("../image/views.js").View}
  */
-export function dewarpView(planarView, { previewLuma, previewScale }, textMap, isOnPaper) {
-  const view = scaleView(planarView, previewScale, previewScale);
-  const allRegions = findTextRegions(warpMask(textMap, view));
-  const evidence = {
-    luma: warpRaster(previewLuma, view),
-    regions: allRegions.filter(({ box }) => isOnPaper(...view.mapPoint(...getCenter(box)))),
-    isOnPaper: (x, y) => isOnPaper(...view.mapPoint(x, y)),
-  };
-  const baselines = evidence.regions
-    .map((region) => ({
-      points: traceBaseline(region, evidence.luma),
-      textHeight: region.textHeight,
-    }))
+export function findDewarpingView(preview, isOnPaper) {
+  const { luma, scale } = preview;
+  const regions = preview.regions.filter(({ box }) => isOnPaper(...getCenter(box)));
+  const evidence = { luma, regions, isOnPaper };
+  const baselines = regions
+    .map((region) => ({ points: traceBaseline(region, luma), textHeight: region.textHeight }))
     .filter(({ points }) => points.length > 0);
+  const baselineGuides = getBaselineGuides(baselines);
   const getShiftY = fitField("horizontal", evidence, (field, maxRowGap) => [
-    ...getBaselineGuides(baselines),
+    ...baselineGuides,
     ...findRowGuides(baselines, field, maxRowGap),
   ]);
+  const fittedRegions = regions.map((region) => fitRegionToStrokes(region, luma));
   const getShiftX = fitField("vertical", evidence, (field) =>
-    findColumnGuides(evidence.regions, field),
+    findColumnGuides(fittedRegions, field),
   );
-  if (getShiftX === ZERO_FIELD && getShiftY === ZERO_FIELD) return planarView;
 
-  const frameCorners = getCorners(getRasterBox(view));
-  const textCorners = allRegions
-    .flatMap(({ box, textHeight }) => getCorners(expandBox(box, textHeight)))
+  const contentPoints = [
+    findContentBox(preview, isOnPaper),
+    ...preview.regions.map(({ box }) => expandBox(box, 4)),
+  ]
+    .flatMap(getCorners)
     .map(([x, y]) => [x + getShiftX(y, x), y + getShiftY(x, y)]);
-  const extent = scaleBox(getBoundingBox([...frameCorners, ...textCorners]), 1 / previewScale);
-  const flatView = createBoxView(extent, (flatX, flatY) => {
-    // The fields map the planar view to the flat page; fixed-point iteration inverts them.
-    let x = flatX * previewScale;
-    let y = flatY * previewScale;
+  // Whole pixels of the planar view, so that a straight page is only cropped.
+  const extent = getBoundingBox(
+    contentPoints.map((point) => point.map((value) => Math.round(value / scale))),
+  );
+  return createBoxView(extent, (flatX, flatY) => {
+    // The fields map the preview to the flat page; fixed-point iteration inverts them.
+    let x = flatX * scale;
+    let y = flatY * scale;
     for (let step = 0; step < INVERSION_STEP_COUNT; step++) {
-      y = flatY * previewScale - getShiftY(x, y);
-      x = flatX * previewScale - getShiftX(y, x);
+      y = flatY * scale - getShiftY(x, y);
+      x = flatX * scale - getShiftX(y, x);
     }
-    return planarView.mapPoint(x / previewScale, y / previewScale);
+    return [x / scale, y / scale];
   });
-  return tabulateView(flatView);
 }

@@ -21,8 +21,8 @@ const COEFFICIENT_COUNT = ROW_LENGTH * ROW_COUNT;
 // Penalties on differences of coefficients, in 1/px². They decide where guides are absent: the
 // field continues linearly, as perspective does, and does not stretch the page.
 const ACROSS_STIFFNESS = 0.08;
-const STRETCH_PENALTY = 0.002;
-const SLOPE_PENALTY = 0.0005;
+const STRETCH_PENALTY = 0.0005;
+const SLOPE_PENALTY = 0.0001;
 const OFFSET_PENALTY = 0.00001;
 // A point whose residual is this many deviations has half its weight.
 const OUTLIER_SCALE = 2;

@@ -6,14 +6,14 @@ import { findMaximum, getFraction, getMean } from "../image/statistics.js";
 /** @typedef {import("./displacementField.js").Guide} Guide */
 
 // In preview pixels and gray levels.
-const RIDGE_LIMITS = { minContrast: 7, maxThickness: 3, maxGap: 8, minLength: 48 };
+const RIDGE_LIMITS = { minContrast: 7, maxThickness: 3, maxGap: 8, minLength: 48, isSlanted: true };
 const RULING_DEVIATION = 0.25;
 const STRIPS_PER_POINT = 8;
 const MIN_RULING_COVERAGE = 0.55;
 // Measurement errors, in text heights.
 const BASELINE_DEVIATION = 0.025;
 const ROW_DEVIATION = 0.05;
-const COLUMN_DEVIATION = 0.12;
+const COLUMN_DEVIATION = 0.08;
 // Text that is offset by more than this many text heights is in another row or column.
 const LINK_TOLERANCE = 0.4;
 const MAX_COLUMN_GAP = 7;
@@ -101,8 +101,8 @@ export function findRowGuides(baselines, field, maxGap) {
 /** @returns {Guide[]} Left edges, right edges and centers of text that line up vertically. */
 export function findColumnGuides(regions, field) {
   const anchorGetters = [
-    ({ core, centerline }) => ({ along: centerline[0][1], across: core.box.left }),
-    ({ core, centerline }) => ({ along: centerline.at(-1)[1], across: core.box.right }),
+    ({ box, centerline }) => ({ along: centerline[0][1], across: box.left }),
+    ({ box, centerline }) => ({ along: centerline.at(-1)[1], across: box.right }),
     ({ box }) => ({ along: getCenterY(box), across: getCenterX(box) }),
   ];
   const chains = anchorGetters

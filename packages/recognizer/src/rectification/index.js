@@ -1,15 +1,20 @@
 import { containsPoint } from "../image/box.js";
 import { resizeColorRaster } from "../image/codec.js";
 import { convertToLuma, getRasterBox, invertRaster } from "../image/raster.js";
-import { scaleView } from "../image/views.js";
+import { chainViews, scaleView, tabulateView } from "../image/views.js";
 import { warpMask, warpRaster } from "../image/warp.js";
 import { isDarkPage } from "./darkFills.js";
-import { dewarpView } from "./dewarping.js";
+import { findDewarpingView } from "./dewarping.js";
 import { flattenPage } from "./flattening.js";
 import { detectOrientedText } from "./orientation.js";
-import { createPaperTest } from "./paperMask.js";
-import { createPlanarView } from "./planarView.js";
-import { findTextRegions, fitRegionToStrokes, getDominantTextHeight } from "./textRegions.js";
+import { createPlanarPreview } from "./planarPreview.js";
+import { findPagePlane } from "./planarView.js";
+import {
+  findTextRegions,
+  fitRegionToStrokes,
+  getDominantTextHeight,
+  isDashedLine,
+} from "./textRegions.js";
 
 /**
  * @typedef {import("../pageContent.js").Raster} Raster
@@ -31,10 +36,14 @@ import { findTextRegions, fitRegionToStrokes, getDominantTextHeight } from "./te
  * @property {(x: number, y: number) => boolean} isOnPaper
  */
 
-// 960 × 720. The detector's time and memory are linear in the area, and it finds 6 px text.
+// 960 × 720. The detector's time and memory are linear in the area.
 const PREVIEW_AREA = 691200;
 // For a page on which the detector finds nothing, as a fraction of the long side: 11 pt on A4.
 const DEFAULT_TEXT_HEIGHT = 0.013;
+// Much smaller text is enlarged to this many pixels, so that its strokes stay apart from the rulings.
+const PREFERRED_TEXT_HEIGHT = 16;
+const MIN_ENLARGEMENT = 1.3;
+const MAX_ENLARGED_AREA = 4_500_000;
 
 async function createPhoto(color) {
   const previewScale = Math.min(1, Math.sqrt(PREVIEW_AREA / (color.width * color.height)));
@@ -54,6 +63,12 @@ function normalizePolarity(photo, textMap) {
   return { ...photo, luma, preview, previewLuma };
 }
 
+function getEnlargement({ width, height }, { textHeight = Infinity, scale }) {
+  const maxEnlargement = Math.sqrt(MAX_ENLARGED_AREA / (width * height));
+  const enlargement = Math.min((PREFERRED_TEXT_HEIGHT * scale) / textHeight, maxEnlargement);
+  return enlargement >= MIN_ENLARGEMENT ? enlargement : 1;
+}
+
 /**
  * Turns a photo into an upright, flat and evenly lit page. The geometry is estimated on a small
  * preview and composed into one view, so the photo is resampled once.
@@ -65,26 +80,34 @@ export async function rectifyPage(color, ocr) {
   const original = await createPhoto(color);
   const text = await detectOrientedText(original, ocr);
   const photo = normalizePolarity(original, text.textMap);
-  const { previewScale } = photo;
-  const isOnPaper = createPaperTest(photo.preview, text.textMap);
-  const planarView = createPlanarView(photo, text, isOnPaper);
-  const view = dewarpView(planarView, photo, text.textMap, isOnPaper);
+  const plane = findPagePlane(photo, text);
+  const createPaperTest =
+    ({ mapPoint }) =>
+    (x, y) => {
+      const [photoX, photoY] = mapPoint(x, y);
+      return plane.isOnPaper(photoX * photo.previewScale, photoY * photo.previewScale);
+    };
+  const preview = await createPlanarPreview(photo, plane.view, text, ocr);
+  const isOnPlanarPaper = createPaperTest(scaleView(plane.view, preview.scale));
+  const dewarping = tabulateView(findDewarpingView(preview, isOnPlanarPaper));
+  const enlargement = getEnlargement(dewarping, preview);
+  const view = scaleView(chainViews(dewarping, plane.view), enlargement);
 
-  const textMap = warpMask(text.textMap, scaleView(view, previewScale, previewScale));
   const luma = warpRaster(photo.luma, view);
-  const regions = findTextRegions(textMap, 1 / previewScale).map((region) =>
-    fitRegionToStrokes(region, luma),
-  );
+  const textMap = warpMask(preview.textMap, scaleView(dewarping, preview.scale, preview.scale));
+  const coreScale = preview.scale / enlargement;
+  const regions = findTextRegions(textMap, 1 / coreScale)
+    .map((region) => fitRegionToStrokes(region, luma))
+    .filter((region) => !isDashedLine(region));
   const textHeight =
     getDominantTextHeight(regions) ?? DEFAULT_TEXT_HEIGHT * Math.max(view.width, view.height);
-  const mapToPreview = scaleView(view, 1, previewScale).mapPoint;
   return {
     ...flattenPage(luma, regions, textHeight),
     view,
     regions,
-    coreScale: previewScale,
+    coreScale,
     textHeight,
     isInPhoto: (x, y) => containsPoint(getRasterBox(color), view.mapPoint(x, y)),
-    isOnPaper: (x, y) => isOnPaper(...mapToPreview(x, y)),
+    isOnPaper: createPaperTest(view),
   };
 }

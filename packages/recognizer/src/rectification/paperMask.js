@@ -1,8 +1,8 @@
 import { containsPoint, getCenter } from "../image/box.js";
 import { findComponents, paintComponent } from "../image/components.js";
 import { dilateRaster, erodeRaster } from "../image/morphology.js";
-import { createRaster, getRasterBox } from "../image/raster.js";
-import { getFraction, getSum } from "../image/statistics.js";
+import { createRaster, getPixel, getRasterBox } from "../image/raster.js";
+import { getFraction, getQuantile, getSum } from "../image/statistics.js";
 import { findTextCores } from "./textRegions.js";
 
 // Preview pixels per mask pixel.
@@ -15,6 +15,8 @@ const EDGE_CONTRAST = 0.16;
 const MIN_EDGE_STEP = 12;
 // A surface with less of the text is the desk, or an object on it.
 const MIN_TEXT_FRACTION = 0.02;
+// As a fraction of the photo; smaller light surfaces are reflections on the desk.
+const MIN_MARGIN_AREA = 0.08;
 const MIN_COVERED_FRACTION = 0.85;
 
 /** The darkest channel, in which a coloured desk differs most from paper. */
@@ -81,9 +83,19 @@ export function createPaperTest(preview, textMap) {
   const textCounts = surfaces.map((surface) => countTextPixels(surface, textMap));
   const minTextCount = MIN_TEXT_FRACTION * getSum(textCounts);
   const mask = createRaster(closed.width, closed.height);
-  surfaces.forEach((surface, index) => {
-    if (textCounts[index] >= minTextCount) paintComponent(mask, surface, 1);
-  });
+  const getLevel = ({ runs }) => {
+    const { y, left, right } = runs[runs.length >> 1];
+    return getPixel(closed, (left + right) / 2, y);
+  };
+  const textSurfaces = surfaces.filter((_, index) => textCounts[index] >= minTextCount);
+  const paperLevel = getQuantile(textSurfaces.map(getLevel), 1);
+  // If all text is on fills, the paper is the lighter surface around them.
+  const lighterSurfaces = surfaces.filter(
+    (surface) =>
+      surface.area >= MIN_MARGIN_AREA * mask.data.length && getLevel(surface) >= 0.97 * paperLevel,
+  );
+  for (const surface of new Set([...textSurfaces, ...lighterSurfaces]))
+    paintComponent(mask, surface, 1);
   const isInMask = createSpanTest(mask);
   const isOnPaper = (x, y) => isInMask(x / STEP, y / STEP);
   // Many small surfaces, such as the filled rows of a screenshot, leave no paper to single out.

@@ -16,21 +16,24 @@ import {
   getCenter,
   uniteBoxes,
 } from "../image/box.js";
+import { getPixel } from "../image/raster.js";
 import { findMaximum, getFraction, getWeightedMedian } from "../image/statistics.js";
 import { createBoxView, createRotatedImageView, QUARTER_TURN } from "../image/views.js";
+import { createPaperTest } from "./paperMask.js";
 import { findTextCores } from "./textRegions.js";
 
 // In radians. Smaller angles are within the error of the estimate, and are left to the dewarping.
 const MIN_SKEW = 0.006;
 // In radians. An outline that leaves the text more slanted than this is not the page's.
-const MAX_RESIDUAL_SKEW = 0.05;
-// If more paper or text lies beyond an outline than these allow, it is that of a table or a figure.
-const MIN_PAPER_FRACTION = 0.93;
-const MAX_AREA_GROWTH = 1.25;
-// In preview pixels.
-const PAPER_SAMPLE_STEP = 16;
+const MAX_RESIDUAL_SKEW = 0.08;
+// With more of the text beyond it, an outline is that of a table, a figure or one of several sheets.
+const MAX_OUTSIDE_FRACTION = 0.1;
+// The view grows by at most this factor to include text beyond the outline.
+const MAX_AREA_GROWTH = 2;
 // Kept around the detected cores of text, in pixels.
 const TEXT_MARGIN = 24;
+// In gray levels.
+const MIN_FILL_CONTRAST = 12;
 
 /** The corners of the page, starting at the one that is top-left for text along `angle`. */
 function findUprightCorners(preview, angle) {
@@ -44,13 +47,24 @@ function findUprightCorners(preview, angle) {
   });
 }
 
+/** Paper is lighter than the desk on at least one side; a filled table on a page is not. */
+function isLighterThanSurroundings(corners, luma) {
+  const points = scaleCorners(corners, luma);
+  const center = getCenter(getBoundingBox(points));
+  return points.some((point, index) => {
+    const middle = getCenter(getBoundingBox([point, points.at(index - 1)]));
+    const getLevel = (scale) =>
+      getPixel(luma, ...center.map((value, axis) => value + scale * (middle[axis] - value)));
+    return getLevel(0.97) > getLevel(1.03) - MIN_FILL_CONTRAST;
+  });
+}
+
 function getResidualSkew(lines, mapToPage) {
-  function getSkew({ center: [x, y], angle }) {
+  const skews = lines.map(({ center: [x, y], angle, length }) => {
     const [startX, startY] = mapToPage([x, y]);
     const [endX, endY] = mapToPage([x + Math.cos(angle), y + Math.sin(angle)]);
-    return Math.abs(Math.atan2(endY - startY, endX - startX));
-  }
-  const skews = lines.map((line) => ({ skew: getSkew(line), length: line.length }));
+    return { skew: Math.abs(Math.atan2(endY - startY, endX - startX)), length };
+  });
   return (
     getWeightedMedian(
       skews,
@@ -60,49 +74,52 @@ function getResidualSkew(lines, mapToPage) {
   );
 }
 
-function samplePaper({ width, height }, isOnPaper) {
-  const points = [];
-  for (let y = PAPER_SAMPLE_STEP / 2; y < height; y += PAPER_SAMPLE_STEP) {
-    for (let x = PAPER_SAMPLE_STEP / 2; x < width; x += PAPER_SAMPLE_STEP) {
-      if (isOnPaper(x, y)) points.push([x, y]);
-    }
-  }
-  return points;
-}
-
-function createPerspectiveView({ preview, luma }, { textMap, lines, angle }, isOnPaper) {
+function findOutlinedPlane({ preview, luma }, { textMap, lines, angle }, isOnPaper) {
   const corners = findUprightCorners(preview, angle);
-  if (!corners) return null;
+  if (!corners || !isLighterThanSurroundings(corners, luma)) return null;
   const pageCorners = scaleCorners(FULL_FRAME, computePageSize(corners, luma));
   const toPage = computeHomography(scaleCorners(corners, preview), pageCorners);
   const mapToPage = (point) => applyHomography(toPage, point);
   if (getResidualSkew(lines, mapToPage) > MAX_RESIDUAL_SKEW) return null;
 
   const pageBox = getBoundingBox(pageCorners);
-  const paperPoints = samplePaper(preview, isOnPaper).map(mapToPage);
-  if (getFraction(paperPoints, (point) => containsPoint(pageBox, point)) < MIN_PAPER_FRACTION) {
+  const textBoxes = findTextCores(textMap).map(({ runs }) =>
+    getBoundingBox(
+      runs.flatMap(({ y, left, right }) => [mapToPage([left, y]), mapToPage([right, y])]),
+    ),
+  );
+  const outsideFraction = getFraction(textBoxes, (box) => !containsPoint(pageBox, getCenter(box)));
+  const extent = uniteBoxes([pageBox, ...textBoxes.map((box) => expandBox(box, TEXT_MARGIN))]);
+  if (
+    outsideFraction > MAX_OUTSIDE_FRACTION ||
+    getArea(extent) > MAX_AREA_GROWTH * getArea(pageBox)
+  ) {
     return null;
   }
-  const textPoints = findTextCores(textMap)
-    .flatMap(({ runs }) => runs)
-    .flatMap(({ y, left, right }) => [mapToPage([left, y]), mapToPage([right, y])]);
-  const contentBox = expandBox(getBoundingBox([getCenter(pageBox), ...textPoints]), TEXT_MARGIN);
-  const extent = uniteBoxes([getBoundingBox([...pageCorners, ...paperPoints]), contentBox]);
-  if (getArea(extent) > MAX_AREA_GROWTH * getArea(pageBox)) return null;
 
   const toPhoto = computeHomography(pageCorners, scaleCorners(corners, luma));
-  return createBoxView(extent, (x, y) => applyHomography(toPhoto, [x, y]));
+  return {
+    view: createBoxView(extent, (x, y) => applyHomography(toPhoto, [x, y])),
+    isOnPaper: (x, y) => isOnPaper(x, y) && containsPoint(pageBox, mapToPage([x, y])),
+  };
 }
 
 /**
  * The upright view of a page that is assumed to be flat: by its outline if one shows and agrees with
- * the text, and otherwise by rotating the whole photo. It contains all detected text.
+ * the text, and otherwise by rotating the whole photo. The view contains all detected text.
  *
  * @param {import("./index.js").Photo} photo
- * @returns {import("../image/views.js").View}
+ * @returns {{view: import("../image/views.js").View, isOnPaper: (x: number, y: number) => boolean}}
+ *   `isOnPaper` tests a point of the preview.
  */
-export function createPlanarView(photo, text, isOnPaper) {
+export function findPagePlane(photo, text) {
+  const isOnPaper = createPaperTest(photo.preview, text.textMap);
   const rightAngle = QUARTER_TURN * Math.round(text.angle / QUARTER_TURN);
   const angle = Math.abs(text.angle - rightAngle) < MIN_SKEW ? rightAngle : text.angle;
-  return createPerspectiveView(photo, text, isOnPaper) ?? createRotatedImageView(photo.luma, angle);
+  return (
+    findOutlinedPlane(photo, text, isOnPaper) ?? {
+      view: createRotatedImageView(photo.luma, angle),
+      isOnPaper,
+    }
+  );
 }

@@ -12,6 +12,7 @@ import { getMedian, getWeightedMedian } from "../image/statistics.js";
  * @property {Array<[number, number]>} centerline Points from left to right.
  * @property {number} textHeight The font size, within about 30%.
  * @property {import("../pageContent.js").Box} box The approximate extent of the text.
+ * @property {boolean} [isFlat] It holds only dashes or dots.
  */
 
 // A probability. Lower values fuse neighbouring rows, and higher ones lose lone digits.
@@ -130,7 +131,7 @@ export function fitRegionToStrokes(region, luma) {
   while (energies[start - 1] > threshold) start--;
   while (energies[end] > threshold) end++;
   // A dash says nothing about the height of its line.
-  if (end - start < 0.3 * region.textHeight) return region;
+  if (end - start < Math.max(4, 0.3 * region.textHeight)) return { ...region, isFlat: true };
   const textHeight = Math.min(region.textHeight, FONT_SIZE_RATIO * (end - start));
   const box = { ...clipBox(region.box, luma), top: top + start, bottom: top + end };
   const minDifference = Math.sqrt(Math.max(...energies) / getWidth(searchBox)) / 2;
@@ -143,10 +144,15 @@ export function fitRegionToStrokes(region, luma) {
   return { ...region, textHeight, box: { ...box, left, right: Math.max(left + 1, right) } };
 }
 
+/** The detector also marks dashed and dotted lines as text. */
+export function isDashedLine({ isFlat, box, textHeight }) {
+  return isFlat === true && getWidth(box) > 4 * textHeight;
+}
+
 /** The text height of most characters. */
 export function getDominantTextHeight(regions) {
   return getWeightedMedian(
-    regions,
+    regions.filter(({ isFlat }) => !isFlat),
     ({ textHeight }) => textHeight,
     ({ box, textHeight }) => Math.sqrt(getWidth(box) / textHeight),
   );

@@ -37,7 +37,7 @@ export function findDashes(line, context) {
   }
   const typicalDarkness = getQuantile(
     sampleClearIndices(line, context).map((index) => darkness[index]),
-    0.7,
+    0.8,
   );
   const threshold = Math.max(
     MIN_CONTRAST,
@@ -60,7 +60,20 @@ export function joinDashes(dashes, maxGap) {
   return ranges;
 }
 
-export function isLetterStroke(line, dash, { findRegions }) {
+/** Digits that touch the rulings of tight rows form a line too, but an uneven one with ink beside it. */
+function isRagged({ start, path }, readDarkness) {
+  const readAt = (index, offset) => readDarkness(start + index, path[index] + offset);
+  const indices = sampleIndices({ path }, SAMPLE_COUNT);
+  const masses = indices.map((index) => readAt(index, -1) + readAt(index, 0) + readAt(index, 1));
+  const hasInkBeside = (index) =>
+    Math.max(readAt(index, -3), readAt(index, 3)) > readAt(index, 0) / 2;
+  return (
+    getQuantile(masses, 0.15) < 0.75 * getQuantile(masses, 0.6) &&
+    getFraction(indices, hasInkBeside) > 0.4
+  );
+}
+
+export function isLetterStroke(line, dash, { findRegions, readDarkness }) {
   const part = sliceLine(line, dash);
   const regionLists = sampleIndices(
     part,
@@ -70,7 +83,7 @@ export function isLetterStroke(line, dash, { findRegions }) {
   if (textFraction <= 0.4) return false;
   const length =
     getLength(dash) / Math.max(...regionLists.flat().map(({ textHeight }) => textHeight));
-  if (line.axis === "vertical") return length < MAX_STEM_LENGTH;
+  if (line.axis === "vertical") return length < MAX_STEM_LENGTH || isRagged(part, readDarkness);
   return length < MAX_FUSED_LENGTH && (1 - textFraction) * length < 1.5;
 }
 

@@ -12,7 +12,7 @@ export function getMaxLineDarkness({ darkness = MIN_INK_DARKNESS }) {
 
 function eraseLine(line, gray, output) {
   const { axis, start, path, extent } = line;
-  const maxDarkness = getMaxLineDarkness(line);
+  const maxDarkness = line.pattern === "leader" ? WHITE : getMaxLineDarkness(line);
   const { acrossSize, alongStride, acrossStride } = getAxisLayout(gray, axis);
   const readDarkness = createDarknessReader(gray, axis);
   for (let index = 0; index < path.length; index++) {

@@ -1,13 +1,16 @@
-import { createRaster, WHITE } from "../image/raster.js";
+import { createRaster, getPixel, WHITE } from "../image/raster.js";
 import { getAxisLayout, orientPoint, STRIP_WIDTH, traceRidges } from "../image/ridges.js";
 import { getMedian, getQuantile } from "../image/statistics.js";
 import { BACKGROUND_STEP } from "../rectification/flattening.js";
 
 // In gray levels. Lower values find paler fills, and the blur around columns of text.
 const MIN_STEP = { horizontal: 5, vertical: 9 };
+const MIN_WHITE_LINE_CONTRAST = 14;
 // In text heights.
 const MIN_LENGTH = { horizontal: 3, vertical: 2.5 };
 const MAX_GAP = 1;
+const SIDE_DISTANCES = [0.55, 0.9];
+const MIN_COVERAGE = 0.75;
 // An edge that strays farther from its axis, in page pixels, is that of a shadow or a picture.
 const MAX_SPREAD = 4;
 
@@ -25,13 +28,26 @@ function renderSteps(background, axis) {
   return steps;
 }
 
-const createEdge = (position, start, end) => ({
-  position,
-  start,
-  end,
-  thickness: 1,
-  kind: "fill_edge",
-});
+/** Whether the background changes for good at an edge, unlike at the halo of a camera's sharpening. */
+function isFillBoundary(ridge, axis, { background, textHeight }) {
+  const points = ridge.filter((_, index) => index % Math.ceil(ridge.length / 15) === 0);
+  const getLevels = (offset) =>
+    points.map(({ along, across }) =>
+      getPixel(background, ...orientPoint(axis, along, across + offset)),
+    );
+  const getDifference = (first, second) =>
+    getMedian(first.map((level, index) => level - second[index]));
+  const sides = SIDE_DISTANCES.map((distance) =>
+    [-1, 1].map((side) => getLevels((side * distance * textHeight) / BACKGROUND_STEP)),
+  );
+  const isStep = sides.every((levels) => Math.abs(getDifference(...levels)) >= MIN_STEP[axis] - 1);
+  const isWhiteLine = [-1, 1].some((offset) =>
+    sides
+      .flat()
+      .every((levels) => getDifference(getLevels(offset), levels) >= MIN_WHITE_LINE_CONTRAST),
+  );
+  return isStep || isWhiteLine;
+}
 
 /**
  * Finds the sharp, straight edges of filled areas. A white line on a fill has two.
@@ -39,7 +55,8 @@ const createEdge = (position, start, end) => ({
  * @param {import("../rectification/index.js").RectifiedPage} page
  * @returns {import("../pageContent.js").Ruling[]}
  */
-export function findFillEdges({ background, textHeight, isOnPaper }, axis) {
+export function findFillEdges(page, axis) {
+  const { background, textHeight, isOnPaper } = page;
   const ridges = traceRidges(renderSteps(background, axis), axis, {
     minContrast: MIN_STEP[axis],
     maxThickness: 3,
@@ -51,13 +68,14 @@ export function findFillEdges({ background, textHeight, isOnPaper }, axis) {
     const position = getMedian(positions);
     const start = BACKGROUND_STEP * (ridge[0].along - STRIP_WIDTH / 2);
     const end = BACKGROUND_STEP * (ridge.at(-1).along + STRIP_WIDTH / 2);
-    const isStraight = getQuantile(positions, 0.9) - getQuantile(positions, 0.1) <= MAX_SPREAD;
-    const isContinuous = BACKGROUND_STEP * STRIP_WIDTH * ridge.length >= 0.75 * (end - start);
-    const hasPaperOnBothSides = [-textHeight / 2, textHeight / 2].every((offset) =>
-      isOnPaper(...orientPoint(axis, (start + end) / 2, position + offset)),
-    );
-    return isStraight && isContinuous && hasPaperOnBothSides
-      ? [createEdge(position, start, end)]
-      : [];
+    const hasPaperAt = (offset) =>
+      isOnPaper(...orientPoint(axis, (start + end) / 2, position + offset));
+    const isEdge =
+      getQuantile(positions, 0.9) - getQuantile(positions, 0.1) <= MAX_SPREAD &&
+      BACKGROUND_STEP * STRIP_WIDTH * ridge.length >= MIN_COVERAGE * (end - start) &&
+      hasPaperAt(-textHeight / 2) &&
+      hasPaperAt(textHeight / 2) &&
+      isFillBoundary(ridge, axis, page);
+    return isEdge ? [{ position, start, end, thickness: 1, kind: "fill_edge" }] : [];
   });
 }

@@ -15,6 +15,7 @@ import { findStrokes } from "./strokes.js";
 
 // In text heights. Closer parallel lines are one double line: no text fits between them.
 const MAX_DOUBLE_LINE_GAP = 0.35;
+const MAX_HALO_DISTANCE = 0.6;
 const MAX_JOINED_GAP = 0.25;
 const MAX_UNDERLINE_DISTANCE = 0.2;
 // The lines of lined paper are many, evenly spaced, pale (in gray levels) and span the sheet.
@@ -124,7 +125,7 @@ function findAxisRulings(lines, axis, page) {
   function isStroked(edge) {
     const overlaps = strokes
       .filter(
-        ({ position }) => Math.abs(position - edge.position) <= MAX_DOUBLE_LINE_GAP * textHeight,
+        ({ position }) => Math.abs(position - edge.position) <= MAX_HALO_DISTANCE * textHeight,
       )
       .map((stroke) => Math.max(0, getOverlap(stroke, edge)));
     return getSum(overlaps) > 0.7 * getLength(edge);

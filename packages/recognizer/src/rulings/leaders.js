@@ -1,4 +1,4 @@
-import { expandBox, getBoundingBox, getHeight } from "../image/box.js";
+import { expandBox, getBoundingBox, getHeight, getWidth } from "../image/box.js";
 import { getMedian } from "../image/statistics.js";
 import { getLength, getLinePoint } from "./lines.js";
 
@@ -10,13 +10,16 @@ const MAX_TEXT_DISTANCE = 2;
 const LETTER_HEIGHTS = [0.2, 0.35, 0.5];
 const MIN_LETTER_DARKNESS = 54;
 
-/** Whether a range of a horizontal line is dotted, and level with text at one of its ends. */
+/** Whether a range of a horizontal line is dotted, and level with a word at one of its ends. */
 export function isLeader(line, range, { findRegions, textHeight }) {
   if (getMedian(range.dashes.map(getLength)) > MAX_DOT_LENGTH * textHeight) return false;
   return [range.start, range.end - 1].some((index) => {
     const [x, y] = getLinePoint(line, index);
     const searchBox = expandBox(getBoundingBox([[x, y]]), MAX_TEXT_DISTANCE * textHeight, 1);
-    return findRegions(searchBox).some(({ box }) => y > box.top + 0.3 * getHeight(box));
+    return findRegions(searchBox).some(
+      ({ box, isFlat }) =>
+        !isFlat && getWidth(box) > 1.2 * getHeight(box) && y > box.top + 0.3 * getHeight(box),
+    );
   });
 }
 

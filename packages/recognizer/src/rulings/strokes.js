@@ -66,11 +66,14 @@ function hasRegularDashes({ dashes }, { textHeight }) {
 
 /** A dashed line that is written on shows clearly only between the entries. */
 function isDashedThroughText(line, range, freeRanges, context) {
-  if (line.axis === "vertical") return hasRegularDashes(range, context);
   const stretches = freeRanges.filter(
     (free) => containsRange(range, free) && free.dashes.length >= 3,
   );
-  return stretches.length >= MIN_VISIBLE_STRETCH_COUNT && isDashed(line, range, context);
+  const isVisible =
+    line.axis === "vertical"
+      ? hasRegularDashes(range, context)
+      : stretches.length >= MIN_VISIBLE_STRETCH_COUNT;
+  return isVisible && isDashed(line, range, context);
 }
 
 /** The parts of a traced line that are not letters, each with its `pattern`. */
@@ -116,13 +119,18 @@ function measureStroke(line, context) {
   const { readDarkness, textHeight } = context;
   const isSolid = line.pattern === "solid";
   const radius = Math.max(4, Math.round((MAX_THICKNESS * textHeight) / 2) + 1);
-  const indices = sampleClearIndices(line, context);
-  const profile = Array.from({ length: 2 * radius + 1 }, (_, offset) => {
-    const values = indices.map((index) =>
-      readDarkness(line.start + index, line.path[index] + offset - radius),
-    );
-    return isSolid ? getMedian(values) : getQuantile(values, 0.85);
-  });
+  const readAt = (index, offset) => readDarkness(line.start + index, line.path[index] + offset);
+  const samples = sampleClearIndices(line, context);
+  const minDarkness = isSolid
+    ? 0
+    : getQuantile(
+        samples.map((index) => readAt(index, 0)),
+        0.85,
+      ) / 2;
+  const indices = samples.filter((index) => readAt(index, 0) >= minDarkness);
+  const profile = Array.from({ length: 2 * radius + 1 }, (_, offset) =>
+    getMedian(indices.map((index) => readAt(index, offset - radius))),
+  );
   const darkness = Math.max(...profile.slice(radius - 1, radius + 2));
   const floor = Math.min(...profile);
   const getExtent = (fraction) =>

@@ -1,4 +1,5 @@
 import {
+  containsPoint,
   expandBox,
   getCenterX,
   getHeight,
@@ -56,7 +57,11 @@ function assignComponent(component, overlaps) {
     Math.min(...regions.map((region) => region.box.top)) - box.top,
     box.bottom - Math.max(...regions.map((region) => region.box.bottom)),
   );
-  if (overhang > MAX_OVERHANG * best.region.textHeight) return [[null, component]];
+  if (overhang > MAX_OVERHANG * best.region.textHeight) {
+    const findRegion = ({ y, left, right }) =>
+      overlaps.find(({ region }) => containsPoint(region.box, [(left + right) / 2, y]))?.region;
+    return cutComponent(component, (run) => findRegion(run) ?? null);
+  }
   if (regions.length === 1) return [[best.region, component]];
   return cutComponent(component, ({ y }) =>
     findMaximum(regions, (region) => -Math.abs(getY(region) - y)),

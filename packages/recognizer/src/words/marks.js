@@ -1,8 +1,9 @@
 /** Marks that their shape and position identify better than the network does. */
 import { getArea, getCenterX, getHeight, getWidth } from "../image/box.js";
 
-const PLAIN_CHARACTERS = "0123456789abcdefgh";
-const SUPERSCRIPTS = "⁰¹²³⁴⁵⁶⁷⁸⁹ᵃᵇᶜᵈᵉᶠᵍʰ";
+const SUPERSCRIPT_DIGITS = "⁰¹²³⁴⁵⁶⁷⁸⁹";
+// As a fraction of the tallest character of the word.
+const MAX_SUPERSCRIPT_HEIGHT = 0.74;
 // All in font sizes.
 const MAX_HYPHEN_WIDTH = 0.47;
 const MAX_EN_DASH_WIDTH = 0.75;
@@ -30,29 +31,26 @@ export function readLoneMark({ components, box, fontSize }) {
 }
 
 /**
- * The text of a printed word, with raised characters at its start and end as superscripts, so that
- * a footnote mark does not become a digit of the number that it annotates.
+ * The text of a printed word. If it ends in small raised ink that the network read as plain digits,
+ * they become superscripts, so that a footnote mark is no digit of the number that it annotates.
  */
-export function spellWord({ characters, left, right }, { components, fontSize, baseline }) {
+export function spellWord({ characters, left, right }, { components, fontSize }) {
   const boxes = components
     .map(({ box }) => box)
     .filter((box) => getCenterX(box) > left && getCenterX(box) < right)
-    .filter((box) => getHeight(box) >= MIN_SUPERSCRIPT_HEIGHT * fontSize);
-  const isRaised = (box) => box.bottom < baseline - MIN_SUPERSCRIPT_RISE * fontSize;
-  const bodyBoxes = boxes.filter((box) => !isRaised(box));
-  if (bodyBoxes.length === 0) return characters.map(({ text }) => text).join("");
-  const bodyTop = Math.min(...bodyBoxes.map((box) => box.top));
-  const bodyLeft = Math.min(...bodyBoxes.map((box) => box.left));
-  const bodyRight = Math.max(...bodyBoxes.map((box) => box.right));
-  const raisedBoxes = boxes.filter((box) => isRaised(box) && box.top <= bodyTop + 1);
-  const tolerance = POSITION_TOLERANCE * fontSize;
-  const hasPrefix = raisedBoxes.some((box) => getCenterX(box) < bodyLeft);
-  const hasSuffix = raisedBoxes.some((box) => getCenterX(box) > bodyRight);
-  const isSuperscript = (x) =>
-    (hasPrefix && x < bodyLeft + tolerance) || (hasSuffix && x > bodyRight - tolerance);
+    .filter((box) => getHeight(box) >= MIN_SUPERSCRIPT_HEIGHT * fontSize)
+    .sort((first, second) => first.left - second.left);
+  const mark = boxes.at(-1);
+  const base = boxes.findLast((box) => box.bottom > mark.bottom + MIN_SUPERSCRIPT_RISE * fontSize);
+  const isRaised =
+    base &&
+    mark.top <= base.top + 1 &&
+    getHeight(mark) <= MAX_SUPERSCRIPT_HEIGHT * Math.max(...boxes.map(getHeight));
+  const markLeft =
+    isRaised && getHeight(base) >= getHeight(mark)
+      ? base.right - POSITION_TOLERANCE * fontSize
+      : Infinity;
   return characters
-    .map(
-      ({ text, x }) => (isSuperscript(x) && SUPERSCRIPTS[PLAIN_CHARACTERS.indexOf(text)]) || text,
-    )
+    .map(({ text, x }) => (x > markLeft && /\d/.test(text) ? SUPERSCRIPT_DIGITS[text] : text))
     .join("");
 }

@@ -13,6 +13,8 @@ import { getFraction } from "../image/statistics.js";
 /** @typedef {import("./segments.js").Segment & {words: object[]}} ReadSegment */
 
 const MIN_LEGIBLE_CONFIDENCE = 0.8;
+// In text heights.
+const MAX_DASH_HEIGHT = 0.3;
 // A facing page shows as a strip of at most this fraction of the width, with this many lines.
 const MAX_STRIP_WIDTH = 0.18;
 const MIN_STRIP_LINE_COUNT = 4;
@@ -102,27 +104,19 @@ export function removeNoise(segments, page, rulings) {
   if (textBoxes.length === 0) return [];
   const textArea = uniteBoxes(textBoxes);
 
-  return candidates.filter((segment) => {
-    if (isText(segment)) return true;
+  function isContent(segment) {
     const { box } = segment;
     if (getHeight(box) < 0.5 * textHeight && !hasCharacter(segment)) return false;
-    const row = textBoxes.filter((other) => getOverlapY(other, box) > 0.6 * getHeight(box));
-    const isInRow = row.length > 0;
+    if (isBetweenRulings(segment, rulings)) return true;
+    const row = textBoxes.filter((other) => getOverlapY(other, box) > -0.3 * textHeight);
     const isInColumn = textBoxes.some((other) => getOverlapX(other, box) > 0);
-    const isListMark = row.some(({ left }) => left > box.left && left < box.right + 3 * textHeight);
+    if (getHeight(box) >= MAX_DASH_HEIGHT * textHeight) {
+      const isAligned = row.length > 0 || isInColumn;
+      return getDistance(textArea, box) < 2 * textHeight || (isAligned && hasCharacter(segment));
+    }
     // A dash outside every row of text is a piece of a ruling, or a scratch.
-    if (getHeight(box) < 0.3 * textHeight)
-      return (
-        isInRow &&
-        (isInColumn ||
-          isListMark ||
-          getOverlapX(textArea, box) > 0 ||
-          isBetweenRulings(segment, rulings))
-      );
-    return (
-      getDistance(textArea, box) < 2 * textHeight ||
-      ((isInRow || isInColumn) && hasCharacter(segment)) ||
-      isBetweenRulings(segment, rulings)
-    );
-  });
+    const isListMark = row.some(({ left }) => left > box.left && left < box.right + 3 * textHeight);
+    return row.length > 0 && (isListMark || getOverlapX(textArea, box) > 0);
+  }
+  return candidates.filter((segment) => isText(segment) || isContent(segment));
 }
