@@ -111,3 +111,7 @@ export function selectOutputs(graph, outputNames) {
   graph.initializer = graph.initializer.filter(({ name }) => usedNames.has(name));
   graph.output = outputNames.map(createValueInfo);
 }
+
+export function createIntegerConstant(name, values) {
+  return { name, dims: [values.length], dataType: TensorProto.DataType.INT64, int64Data: values };
+}

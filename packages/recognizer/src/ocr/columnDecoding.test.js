@@ -1,0 +1,86 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+
+import { decodeColumn } from "./columnDecoding.js";
+import { isLowConfidence } from "./confidence.js";
+
+function createCell(entries, overrides) {
+  const alternatives = entries.map(([text, probability]) => ({ text, probability }));
+  const [{ text, probability }] = alternatives;
+  return { text, confidence: probability, isHandwritten: true, alternatives, ...overrides };
+}
+
+function decodeAmong(texts, cell) {
+  return decodeColumn([cell, ...texts.map((text) => createCell([[text, 1]]))])[0];
+}
+
+const WEIGHTS = ["20.0", "5.7", "12.1", "8.6"];
+
+test("restores a faint decimal point in a column of decimals", () => {
+  const cell = createCell([
+    ["119", 0.9],
+    ["11.9", 0.1],
+  ]);
+
+  assert.equal(decodeAmong(WEIGHTS, cell).text, "11.9");
+});
+
+test("reads look-alike letters as digits in a column of dates", () => {
+  const cell = createCell([
+    ["Il.O8.25", 0.8],
+    ["11.08.25", 0.2],
+  ]);
+
+  assert.equal(decodeAmong(["03.08.25", "05.08.25", "07.08.25"], cell).text, "11.08.25");
+});
+
+test("keeps a clearly written value of another format", () => {
+  const cell = createCell([
+    ["119", 0.9999],
+    ["11.9", 0.0001],
+  ]);
+
+  assert.equal(decodeAmong(WEIGHTS, cell).text, "119");
+});
+
+test("flags a value in which the column overruled fairly clear ink", () => {
+  const cell = createCell([
+    ["119", 0.98],
+    ["11.9", 0.02],
+  ]);
+
+  assert.equal(isLowConfidence({ ...cell, ...decodeAmong(WEIGHTS, cell) }), true);
+});
+
+test("keeps the doubt between two numbers of the same format", () => {
+  const cell = createCell([
+    ["1.5", 0.5],
+    ["7.5", 0.5],
+  ]);
+
+  assert.equal(decodeAmong(WEIGHTS, cell).confidence, 0.5);
+});
+
+test("leaves a cell whose alternatives cover only its first word", () => {
+  const cell = createCell(
+    [
+      ["119", 0.6],
+      ["11.9", 0.4],
+    ],
+    { text: "119 kg" },
+  );
+
+  assert.deepEqual(decodeAmong(WEIGHTS, cell), { text: "119 kg", confidence: 0.6 });
+});
+
+test("does not raise the confidence of a cell in an unsupported script", () => {
+  const cell = createCell(
+    [
+      ["3.0", 0.9],
+      ["30", 0.1],
+    ],
+    { confidence: 0 },
+  );
+
+  assert.equal(decodeAmong(WEIGHTS, cell).confidence, 0);
+});

@@ -1,0 +1,127 @@
+import { getWords } from "../wordLists.js";
+import { cropLine } from "./cropping.js";
+import { degradeCrop } from "./degradation.js";
+import { drawFontLine } from "./fontLine.js";
+import {
+  HANDWRITING_FAMILIES,
+  OFFICE_FAMILIES,
+  pickFontList,
+  PRINT_FAMILIES,
+  UNSUPPORTED_SCRIPTS,
+} from "./fonts.js";
+import { readInkImage } from "./handwritingData.js";
+import { createHandwrittenText, createLabel, createPrintedText, isInAlphabet } from "./lineText.js";
+import { createLookalikeText } from "./lookalikeText.js";
+import { canDrawPenLine, drawPenLine } from "./penLine.js";
+import { createNumber } from "./valueText.js";
+
+function createPrintedLine(random) {
+  const text = createPrintedText(random);
+  const family = random.pickItem(random.getBoolean(0.4) ? OFFICE_FAMILIES : PRINT_FAMILIES);
+  return {
+    style: "printed",
+    text,
+    image: drawFontLine(random, text, pickFontList(random, family)),
+  };
+}
+
+function createLookalikeLine(random) {
+  const text = createLookalikeText(random);
+  const family = random.pickItem(random.getBoolean(0.7) ? OFFICE_FAMILIES : PRINT_FAMILIES);
+  return {
+    style: "printed",
+    text,
+    image: drawFontLine(random, text, pickFontList(random, family)),
+  };
+}
+
+function createBlankLine(random) {
+  const fontList = pickFontList(random, random.pickItem(OFFICE_FAMILIES));
+  return {
+    style: "printed",
+    text: "",
+    image: drawFontLine(random, createNumber(random), fontList),
+  };
+}
+
+function createUnsupportedLine(random) {
+  const script = random.pickWeightedItem(UNSUPPORTED_SCRIPTS.map((item) => [item.weight, item]));
+  const words = Array.from({ length: random.getInteger(1, 4) }, () =>
+    random.pickItem(getWords(script.language)),
+  );
+  const text = words.join(random.pickItem([" ", " ", ", "])).slice(0, 30);
+  if (/[a-z]/i.test(text)) return null;
+  const casedText = random.pickItem([
+    text,
+    text,
+    text[0].toUpperCase() + text.slice(1),
+    text.toUpperCase(),
+  ]);
+  const fontList = pickFontList(random, random.pickItem(script.families), script.subset);
+  return { style: "unsupported", text: null, image: drawFontLine(random, casedText, fontList) };
+}
+
+/** Page orientation is decided by confidence, so text that is upside down must have none. */
+function createUpsideDownLine(random) {
+  const line = createPrintedLine(random);
+  const isAsymmetric = line.text.replace(/[^3457acefhikrtvwyA-GJ-LP-RT-VY]/g, "").length >= 2;
+  return isAsymmetric ? { ...line, style: "unsupported", text: null, isUpsideDown: true } : null;
+}
+
+function createScriptFontLine(random) {
+  const text = createHandwrittenText(random);
+  const fontList = pickFontList(random, random.pickItem(HANDWRITING_FAMILIES));
+  return { style: "handwritten", text, image: drawFontLine(random, text, fontList) };
+}
+
+function createPenLine(random, { penWriters }) {
+  const text = createLabel(createHandwrittenText(random));
+  if (!canDrawPenLine(text, penWriters[0])) return null;
+  return { style: "handwritten", text, image: drawPenLine(random, text, penWriters) };
+}
+
+async function createScannedLine(random, { lines }, index) {
+  // A large prime stride visits every line once before any repeats, and mixes the writers.
+  const { imagePath, text } = lines[(index * 104729) % lines.length];
+  return { style: "handwritten", text, image: await readInkImage(imagePath) };
+}
+
+const LINE_FACTORIES = {
+  printed: createPrintedLine,
+  lookalike: createLookalikeLine,
+  blank: createBlankLine,
+  unsupported: createUnsupportedLine,
+  upsideDown: createUpsideDownLine,
+  scriptFont: createScriptFontLine,
+  pen: createPenLine,
+  scanned: createScannedLine,
+};
+
+/**
+ * Generates the sample with the given `index` of a `source`, which is a key of LINE_FACTORIES.
+ *
+ * @returns {Promise<{raster: object, text: string | null, style: string} | null>} `text` is null
+ *   in an unsupported script. The result is null if the random text cannot be drawn or labelled.
+ */
+export async function createSample(random, source, handwriting, index) {
+  const line = await LINE_FACTORIES[source](random, handwriting, index);
+  if (!line || !isInAlphabet(line.text ?? "")) return null;
+
+  const isHandwritten = line.style === "handwritten";
+  const crop = cropLine(random, line.image, {
+    isHandwritten,
+    isBlank: source === "blank",
+    hasBaseline: source !== "scanned",
+  });
+  if (!crop) return null;
+
+  const raster = await degradeCrop(random, crop, {
+    minHeight: isHandwritten ? 28 : 15,
+    widthScale:
+      isHandwritten && random.getBoolean(0.9)
+        ? random.getFloat(0.8, 1.3)
+        : 0.5 + 0.6 * random.getFloat() ** 1.7,
+  });
+  if (line.isUpsideDown) raster.data.reverse();
+  return { raster, text: line.text && createLabel(line.text), style: line.style };
+}
