@@ -23,7 +23,7 @@ const COEFFICIENT_COUNT = ROW_LENGTH * ROW_COUNT;
 const ACROSS_STIFFNESS = 0.08;
 const STRETCH_PENALTY = 0.0005;
 const SLOPE_PENALTY = 0.0001;
-const OFFSET_PENALTY = 0.00001;
+const ANCHOR_WEIGHT = 10;
 // A point whose residual is this many deviations has half its weight.
 const OUTLIER_SCALE = 2;
 
@@ -88,7 +88,6 @@ function createPenaltyMatrix(stiffness) {
   addPenalty(0, 2, ACROSS_STIFFNESS);
   addPenalty(0, 1, STRETCH_PENALTY);
   addPenalty(1, 0, SLOPE_PENALTY);
-  addPenalty(0, 0, OFFSET_PENALTY);
   return matrix;
 }
 
@@ -132,6 +131,19 @@ function addGuide(matrix, vector, { points, deviation }, residuals, { size, tole
   );
 }
 
+/** Guides stay straight under any stretch across them, so the field is pinned along their middle. */
+function addAnchors(matrix, guides, size) {
+  const along = getMedian(guides.flatMap(({ points }) => points.map((point) => point.along))) ?? 0;
+  for (let step = 0; step <= ROW_COUNT; step++) {
+    const [indices, values] = [[], []];
+    visitBasis(along, (step * size.acrossSize) / ROW_COUNT, size, (index, value) => {
+      indices.push(index);
+      values.push(value);
+    });
+    addOuterProduct(matrix, indices, values, ANCHOR_WEIGHT);
+  }
+}
+
 /** How far the guides are from straight after `field`: a Cauchy loss, which discounts outliers. */
 export function getLoss(guides, field) {
   const residuals = guides.flatMap((guide) => getResiduals(guide, field));
@@ -150,6 +162,7 @@ export function getLoss(guides, field) {
  */
 export function refitField(guides, previousField, { size, stiffness, tolerance }) {
   const matrix = createPenaltyMatrix(stiffness);
+  addAnchors(matrix, guides, size);
   const vector = new Float64Array(COEFFICIENT_COUNT);
   for (const guide of guides) {
     addGuide(matrix, vector, guide, getResiduals(guide, previousField), { size, tolerance });

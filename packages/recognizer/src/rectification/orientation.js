@@ -12,12 +12,12 @@ import { binarizeTextMap, findTextCores, getCoreMargin } from "./textRegions.js"
 
 // Rounder cores, such as those of lone digits, show no direction.
 const MIN_ELONGATION = 2;
-const MAX_PROBE_COUNT = 6;
+const MAX_PROBE_COUNT = 5;
 // In line heights. Longer probes are more decisive, and time is linear in their length.
 const MAX_PROBE_LENGTH = 4;
 // The height of a probe, in text heights.
 const PROBE_HEIGHT = 1.35;
-// A probe with this score is upright beyond doubt; two of them end the search.
+// Probes with this mean score are upright beyond doubt.
 const LEGIBLE_SCORE = 4.5;
 // Most pages are upright, and digits read almost as well upside down.
 const UPRIGHT_PREFERENCE = 1.2;
@@ -107,7 +107,7 @@ async function chooseDirection(detection, photo, ocr) {
   const forwardScores = [];
   for (const line of lines) {
     forwardScores.push(await scoreProbe(line, line.angle, photo, ocr));
-    if (forwardScores.length >= 2 && getMean(forwardScores) >= LEGIBLE_SCORE) {
+    if (getMean(forwardScores) >= LEGIBLE_SCORE) {
       return { ...detection, score: getMean(forwardScores) };
     }
   }

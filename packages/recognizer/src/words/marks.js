@@ -12,7 +12,7 @@ const MAX_BULLET_SIZE = 0.55;
 const MIN_SUPERSCRIPT_RISE = 0.22;
 const MIN_SUPERSCRIPT_HEIGHT = 0.28;
 // The error of a character's x.
-const POSITION_TOLERANCE = 0.08;
+const POSITION_TOLERANCE = 0.03;
 // A disc covers 79% of its box, and a small letter at most about 65%.
 const MIN_BULLET_COVERAGE = 0.74;
 

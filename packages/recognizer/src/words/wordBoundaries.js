@@ -26,7 +26,7 @@ export function splitIntoWords(segment, characters, isHandwritten) {
     const previous = word.characters.at(-1);
     if (previous) {
       // A character's x is only accurate to a frame, so the search widens where a space was read.
-      const slack = hasSpace ? 0.15 * fontSize : 0;
+      const slack = hasSpace ? 0.25 * fontSize : 0;
       const gap = findMaximum(
         gaps.filter(
           (item) =>
