@@ -59,6 +59,12 @@ function showsRule(equations, hasBalanceLabel) {
   );
 }
 
+/** A single column of amounts without signs can move the balance either way. */
+function holdsInReverse({ rule, result, operands, signs }) {
+  const reversedSigns = signs.map((sign, index) => (index === 0 ? sign : -sign));
+  return createSumEquation(rule, result, operands, reversedSigns).isExact;
+}
+
 function orderRows(rows, isNewestFirst) {
   return isNewestFirst ? rows.toReversed() : rows;
 }
@@ -90,11 +96,13 @@ export function findBalances(sheet, grid) {
       .filter(({ equations }) => showsRule(equations, hasBalanceLabel))
       .sort((first, second) => countExact(second.equations) - countExact(first.equations));
     if (!best) return [];
+    const { movement, isNewestFirst } = best;
+    const isUnsigned =
+      movement.length === 1 && !grid.some((terms) => terms[movement[0].column]?.value < 0);
     // The amounts of a total row repeat the movements above it.
-    return createEquations(
-      orderRows(grid, best.isNewestFirst),
-      balanceColumn,
-      best.movement,
-    ).filter(({ isExact, operands }) => isExact || !operands.slice(1).some(isInTotalRow));
+    const isException = (equation) =>
+      equation.operands.slice(1).some(isInTotalRow) || (isUnsigned && holdsInReverse(equation));
+    const equations = createEquations(orderRows(grid, isNewestFirst), balanceColumn, movement);
+    return equations.filter((equation) => equation.isExact || !isException(equation));
   });
 }

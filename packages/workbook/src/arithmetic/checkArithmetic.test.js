@@ -60,6 +60,10 @@ test("flags only the addends in which one misread digit explains the difference"
   assert.deepEqual(collectFlags(sheet), { B3: "column_sum", B5: "column_sum" });
 });
 
+test("flags a total that no single misread character explains", () => {
+  assert.equal(buildSheet(replaceCell(EXPENSES, 4, 1, "7,779.00")).rows[4][1].lowConf, true);
+});
+
 test("flags a difference of one cent", () => {
   assert.equal(buildSheet(replaceCell(EXPENSES, 2, 1, "386.11")).rows[2][1].lowConf, true);
 });
@@ -139,6 +143,17 @@ test("checks a balance of signed amounts that lists the newest first", () => {
     ["100.00", "100.00"],
   ];
   assert.deepEqual(collectFlags(buildSheet(rows)), { A3: "balance", B3: "balance" });
+});
+
+test("accepts unsigned amounts that move a balance both ways", () => {
+  const rows = [
+    ["Amount", "Balance"],
+    ["", "100.00"],
+    ["10.25", "89.75"],
+    ["5.50", "95.25"],
+    ["20.10", "75.15"],
+  ];
+  assert.deepEqual(collectFlags(buildSheet(rows)), {});
 });
 
 test("flags any one changed digit among summed amounts, and changes no text", () => {

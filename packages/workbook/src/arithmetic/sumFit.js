@@ -10,7 +10,7 @@ import { isParsed } from "./terms.js";
  * - `near`: rounding of the printed values can explain the difference.
  * - `consistent`: a label, such as "Discount", or a footnote mark explains the difference.
  * - `misread`: one misread character can explain the difference.
- * - `plausible`: the total has the size of the sum.
+ * - `plausible`: the total is meant as a sum, and more than one character is wrong.
  * - `unrelated`: the cell is something else, such as a mean.
  *
  * @typedef {import("./equations.js").Equation & {fit: keyof typeof FIT_SCORES}} Sum
@@ -54,13 +54,14 @@ function isExplainedByFootnotes({ rule, result, operands }) {
   return createSumEquation(rule, result, readOperands).isExact;
 }
 
-function hasSizeOfSum({ result, operands, computed }) {
+/** A mean never exceeds its operands. A bare "Total" that does is a sum, however far off. */
+function canBeSum({ result, operands, computed }, { labels }) {
   const magnitudes = operands.map(({ value }) => Math.abs(value));
   const isClose = Math.abs(computed - result.value) <= sumValues(magnitudes) / 2;
-  const hasNegatives = operands.some(({ value }) => value < 0);
-  const exceedsOperands = magnitudes.every((magnitude) => result.value > magnitude);
-  const hasUnparsed = operands.some(({ isUnparsed }) => isUnparsed);
-  return hasNegatives ? isClose : exceedsOperands && (isClose || hasUnparsed);
+  if (operands.some(({ value }) => value < 0)) return isClose;
+  if (magnitudes.some((magnitude) => result.value <= magnitude)) return false;
+  const hasBareLabel = labels.some((label) => !label.includes(" ") && isTotalLabel(label));
+  return isClose || hasBareLabel || operands.some(({ isUnparsed }) => isUnparsed);
 }
 
 function classifyFit(equation, totalLine, operandLines) {
@@ -70,7 +71,7 @@ function classifyFit(equation, totalLine, operandLines) {
   if (isExplainedByLabels(equation, totalLine, operandLines)) return "consistent";
   if (isExplainedByFootnotes(equation)) return "consistent";
   if (listMisreadCandidates(equation).length > 0) return "misread";
-  return hasSizeOfSum(equation) ? "plausible" : "unrelated";
+  return canBeSum(equation, totalLine) ? "plausible" : "unrelated";
 }
 
 /**

@@ -15,6 +15,14 @@ const HEADER = ["Item", "Amount"];
 
 const TOTALS = [
   [
+    "the round total of a single row",
+    [
+      ["Name", "Q1", "Q2", "Total"],
+      ["A", "10", "20", "30"],
+    ],
+    { D2: "SUM(B2:C2)" },
+  ],
+  [
     "a total below a date, without the date",
     [HEADER, ["As of", "12/31/2009"], ["A", "11"], ["B", "22"], ["Total", "33"]],
     { B5: "SUM(B3:B4)" },

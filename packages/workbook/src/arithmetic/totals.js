@@ -18,7 +18,7 @@ import { createSums, FIT_SCORES } from "./sumFit.js";
 /** @typedef {{line: Line, addendLines: Line[], sums: import("./sumFit.js").Sum[]}} Total */
 
 /** Digits that must match before a line is a total. The less it looks like one, the more. */
-const MIN_MATCHING_DIGITS = { labelled: 2, emphasized: 3, last: 4, other: 8 };
+const MIN_MATCHING_DIGITS = { labelled: 1, emphasized: 3, last: 4, other: 8 };
 /** Bounds the search: a total adds up at most this many sections, or else everything before it. */
 const MAX_SECTION_COUNT = { labelled: 16, other: 3 };
 /** Runs that are compared in full with a line. More would slow down a correction on the phone. */

@@ -5,8 +5,8 @@ import { findEvidence, findIntegerReading, mergeEvidence } from "./notation.js";
 import { isAmbiguous, listReadings, NOTATION_KEYS, selectReading } from "./readings.js";
 
 /** A column has a regular form if this share of its cells, and this many, are written in it. */
-const MIN_REGULAR_SHARE = 0.8;
-const MIN_REGULAR_COUNT = 4;
+const MIN_REGULAR_SHARE = 0.75;
+const MIN_REGULAR_COUNT = 3;
 
 /** Digits and separators, mixed with the letters that recognition confuses with digits. */
 const MALFORMED_VALUE = /^[-($€£]?[\dOoIlSB|.,:' ]+[)%€]?$/;
