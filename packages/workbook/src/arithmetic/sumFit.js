@@ -1,6 +1,6 @@
 import { sumValues } from "../arrays.js";
 import { createSumEquation, listMisreadCandidates } from "./equations.js";
-import { isDeductionLabel, isRoundedLabel } from "./labels.js";
+import { isDeductionLabel, isRoundedLabel, isTotalLabel } from "./labels.js";
 import { isParsed } from "./terms.js";
 
 /**
