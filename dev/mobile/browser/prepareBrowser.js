@@ -1,3 +1,5 @@
+import { LogBox } from "react-native";
+
 // A phone-width column, without the focus ring that a phone does not draw around a text field.
 const PAGE_STYLE = `
   body { background: #1a1a1a; color-scheme: dark; }
@@ -13,6 +15,7 @@ function loadScript(src) {
 
 /** Styles the page, and loads the CanvasKit that dev/expoCli.js copies to public/. */
 export async function prepareBrowser() {
+  LogBox.ignoreLogs(["BackHandler is not supported on web"]);
   document.head.append(Object.assign(document.createElement("style"), { textContent: PAGE_STYLE }));
   // Skia's own LoadSkiaWeb imports "fs", which breaks this root's iOS and Android bundles.
   await loadScript("/canvaskit.js");

@@ -24,7 +24,7 @@ export default function ConvertFooter({ draft }) {
   const { requestConfirmation } = useFeedback();
   const quota = useQuota();
   const exceedsPageLimit = draft.pageCount > quota.pageLimit;
-  // A reopened document's own batch may hold the free slot, which only the server knows.
+  // A reopened document keeps its batchId if that batch took the free slot.
   const canConvert = quota.canConvert || draft.batchId !== null;
 
   async function convertDraft() {

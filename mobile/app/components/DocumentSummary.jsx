@@ -11,6 +11,7 @@ export default function DocumentSummary({ document, children }) {
   return (
     <View style={styles.summary}>
       <PageImage
+        isThumbnail
         page={document.pages[0]}
         width={54}
         height={70}
@@ -18,7 +19,7 @@ export default function DocumentSummary({ document, children }) {
         style={styles.thumbnail}
       />
       <View style={styles.texts}>
-        <Text numberOfLines={2} style={styles.title}>
+        <Text numberOfLines={3} style={styles.title}>
           {document.title}
         </Text>
         <Text style={styles.caption}>

@@ -1,6 +1,7 @@
-import { Text, View } from "react-native";
+import { ActivityIndicator, Text, View } from "react-native";
 import { useStore } from "zustand";
 import { useServices } from "../context/ServicesContext";
+import { colors } from "../theme";
 import Dialog from "./Dialog";
 import styles from "./FeedbackOverlay.styles";
 import Notice from "./Notice";
@@ -28,6 +29,7 @@ export default function FeedbackOverlay() {
       {progress && (
         <View aria-modal style={styles.scrim}>
           <View style={styles.card}>
+            <ActivityIndicator color={colors.accent} aria-hidden />
             <Text aria-live="polite" style={styles.label}>
               {progress.label}
             </Text>

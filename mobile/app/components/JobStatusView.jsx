@@ -25,10 +25,17 @@ export default function JobStatusView({ document }) {
       <MessageView isError icon="alert-circle-outline" {...getErrorMessage(document.errorCode)} />
     );
   }
-
-  const waitingMessage = statusDetail && { icon: "cloud-offline-outline", title: statusDetail };
+  if (statusDetail) {
+    return (
+      <MessageView
+        icon="cloud-offline-outline"
+        title={statusDetail}
+        message="Your pages are saved. It continues by itself while Quadrille is open."
+      />
+    );
+  }
   return (
-    <MessageView {...MESSAGE_BY_STATUS[document.status]} {...waitingMessage}>
+    <MessageView {...MESSAGE_BY_STATUS[document.status]}>
       {isInProgress(document.status) && <JobProgressBar document={document} />}
     </MessageView>
   );

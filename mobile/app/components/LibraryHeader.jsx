@@ -15,11 +15,7 @@ export default function LibraryHeader({ children }) {
     <View style={styles.header}>
       <QuotaBanner />
       {!isOnline && (
-        <Callout
-          icon="cloud-offline-outline"
-          title="You are offline"
-          message="You can still scan pages and open your spreadsheets."
-        />
+        <Callout icon="cloud-offline-outline" title="Offline. You can still scan and open files." />
       )}
       {unreadableCount > 0 && (
         <Callout

@@ -1,7 +1,7 @@
 import { Image } from "expo-image";
 
-const SIZE = { width: 36, height: 36 };
+const SIZE = { width: 52, height: 52 };
 
 export default function Logo() {
-  return <Image aria-hidden source={require("../../assets/splash-icon.png")} style={SIZE} />;
+  return <Image aria-hidden source={require("../../assets/adaptive-icon.png")} style={SIZE} />;
 }

@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
 import { Pressable, Text, useWindowDimensions, View } from "react-native";
 import { useReorderableDrag } from "react-native-reorderable-list";
 import { useServices } from "../context/ServicesContext";
@@ -17,7 +18,7 @@ const DRAG_DELAY_MS = 220;
 const NARROW_WINDOW_WIDTH = 360;
 
 /** A page in Batch review. `title` is null unless the page becomes a document of its own. */
-export default function PageCard({ page, pageCount, title, onMove }) {
+function PageCard({ page, pageCount, title, onMove }) {
   const navigation = useNavigation();
   const { updatePage, removePage, setPageTitle } = useServices().draftStore.getState();
   const { requestConfirmation, showSaveError } = useFeedback();
@@ -118,3 +119,5 @@ export default function PageCard({ page, pageCount, title, onMove }) {
     </Pressable>
   );
 }
+
+export default memo(PageCard);

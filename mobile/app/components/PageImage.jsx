@@ -10,6 +10,7 @@ export default function PageImage({
   width,
   height,
   contentFit = "contain",
+  isThumbnail = false,
   style,
   ...imageProps
 }) {
@@ -22,6 +23,8 @@ export default function PageImage({
         recyclingKey={page.imagePath}
         // A disk cache would keep a copy of a deleted page.
         cachePolicy="memory"
+        // Otherwise iOS decodes and caches the whole page, up to 17 MB, before it reduces it.
+        enforceEarlyResizing={isThumbnail}
         contentFit={contentFit}
         style={[imageSize, { transform: [{ rotate: `${page.rotation}deg` }] }]}
         {...imageProps}

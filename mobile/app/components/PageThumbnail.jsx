@@ -15,7 +15,7 @@ export default function PageThumbnail({ page, ...imageProps }) {
       }
       style={({ pressed }) => pressed && styles.pressed}
     >
-      <PageImage page={page} style={styles.image} {...imageProps} />
+      <PageImage isThumbnail page={page} style={styles.image} {...imageProps} />
     </Pressable>
   );
 }

@@ -1,3 +1,4 @@
+import { ScrollView } from "react-native";
 import { useServices } from "../context/ServicesContext";
 import { getErrorMessage } from "../conversion/errorMessages";
 import useFeedback from "../hooks/useFeedback";
@@ -11,8 +12,10 @@ export default function ReconvertError({ document }) {
   const { showSaveError } = useFeedback();
   const dismissError = () => updateDocument(document.id, { errorCode: null }).catch(showSaveError);
   return (
-    <Callout tone="error" {...getErrorMessage(document.errorCode)} style={styles.callout}>
-      <IconButton icon="close" label="Dismiss" size={20} onPress={dismissError} />
-    </Callout>
+    <ScrollView style={styles.container}>
+      <Callout tone="error" {...getErrorMessage(document.errorCode)} style={styles.callout}>
+        <IconButton icon="close" label="Dismiss" size={20} onPress={dismissError} />
+      </Callout>
+    </ScrollView>
   );
 }

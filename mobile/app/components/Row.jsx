@@ -19,10 +19,12 @@ export default function Row({
     <>
       {icon && <IconTile icon={icon} isError={isDestructive} />}
       <View style={styles.texts}>
-        <Text style={[styles.label, isDestructive && styles.destructiveLabel]}>{label}</Text>
+        <View style={styles.heading}>
+          <Text style={[styles.label, isDestructive && styles.destructiveLabel]}>{label}</Text>
+          {value && <Text style={styles.value}>{value}</Text>}
+        </View>
         {description && <Text style={styles.description}>{description}</Text>}
       </View>
-      {value && <Text style={styles.value}>{value}</Text>}
       {right}
     </>
   );

@@ -5,8 +5,14 @@ export default StyleSheet.create({
   row: { minHeight: 58, flexDirection: "row", alignItems: "center", gap: spacing.md, padding: 15 },
   pressed: { backgroundColor: colors.pressed },
   texts: { flex: 1, gap: 3 },
-  label: typography.label,
+  heading: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "space-between",
+    columnGap: spacing.sm,
+  },
+  label: { ...typography.label, flexShrink: 1 },
   destructiveLabel: { color: colors.error },
   description: typography.caption,
-  value: { ...typography.secondary, flexShrink: 1, textAlign: "right" },
+  value: { ...typography.secondary, flexShrink: 1 },
 });

@@ -123,8 +123,9 @@ export function createConversionQueue(dependencies) {
     try {
       if (allowsEvent(id, "upload")) await applyJobEvent(id, "upload");
       // Repeating a POST that the server has accepted charges nothing: requestId is the same.
-      if (allowsEvent(id, "accept"))
+      if (allowsEvent(id, "accept")) {
         await applyJobEvent(id, "accept", await runStep(uploadPages, id, signal));
+      }
       await completeJob(id, await runStep(receiveWorkbook, id, signal));
     } catch (error) {
       if (!signal.aborted) await handleJobError(id, error);
@@ -147,13 +148,13 @@ export function createConversionQueue(dependencies) {
     } catch {
       // Without a stored requestId, a restart could lead to a second charge.
       await Promise.all(
-        documents.map(({ id }) => cancelJob(id, "fail", LocalErrorCode.STORAGE_FAILED)),
+        documents.map(({ id }) => stopJob(id, "fail", LocalErrorCode.STORAGE_FAILED)),
       );
     }
     scheduler.startJobs();
   }
 
-  async function cancelJob(id, event, errorCode) {
+  async function stopJob(id, event, errorCode) {
     if (!allowsEvent(id, event)) return;
     const document = getDocument(id);
     scheduler.abortJob(id);
@@ -172,7 +173,6 @@ export function createConversionQueue(dependencies) {
     async convert(draftId) {
       if (!allowsEvent(draftId, "convert")) return [];
       const draft = getDocument(draftId);
-      // A reopened document keeps its batch, whose free slot may have pages left.
       const batchId = draft.batchId ?? randomUUID();
       const documents = splitDraft(draft).map((document) => ({
         ...document,
@@ -196,11 +196,16 @@ export function createConversionQueue(dependencies) {
       await enqueueDocuments([{ ...document, ...jobIds }], "reconvert");
     },
 
-    cancel: (id) => cancelJob(id, "cancel", null),
+    cancel: (id) => stopJob(id, "cancel", null),
 
     /** Turns a failed or cancelled document into a draft. */
     async reopen(id) {
-      if (allowsEvent(id, "edit")) await applyEvent(id, "edit", { errorCode: null });
+      if (!allowsEvent(id, "edit")) return;
+      const { batchId } = getDocument(id);
+      const documents = [...documentStore.getState().documents.values()];
+      // If the rest of the batch took the free slot, the slot still has room for these pages.
+      const holdsSlot = documents.some((other) => other.batchId === batchId && other.usedFreeQuota);
+      await applyEvent(id, "edit", { errorCode: null, batchId: holdsSlot ? batchId : null });
     },
 
     /** Calls `listener(document)` when a job completes or fails. Returns the unsubscribe function. */

@@ -177,6 +177,31 @@ describe("cancel", () => {
   });
 });
 
+describe("reopen", () => {
+  test("converts a replaced page on the free slot that its batch took", async () => {
+    jest
+      .spyOn(app.api, "getJob")
+      .mockResolvedValueOnce({ status: "failed", errorCode: "no_content", nextFreeAt: null });
+    const [failedId] = await convertEachPage(2);
+
+    await app.conversionQueue.reopen(failedId);
+    expect(app.getStatus(failedId)).toBe("draft");
+    await app.conversionQueue.convert(failedId);
+    await advanceTime();
+
+    expect(app.getStatus(failedId)).toBe("done");
+  });
+
+  test("leaves a batch that was refused", async () => {
+    app.api.spendQuota();
+    const id = await app.convertPages();
+
+    await app.conversionQueue.reopen(id);
+
+    expect(app.getDocument(id).batchId).toBeNull();
+  });
+});
+
 describe("reconvert", () => {
   let original;
 

@@ -1,4 +1,4 @@
-import { subMilliseconds } from "date-fns";
+import { subMilliseconds } from "date-fns/subMilliseconds";
 import { randomUUID } from "expo-crypto";
 import { appendToTitle, createDefaultTitle, createUniqueName } from "../utils/titles";
 

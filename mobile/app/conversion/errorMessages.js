@@ -3,7 +3,7 @@ import { LocalErrorCode } from "./errors";
 
 const DEFAULT_MESSAGE = {
   title: "Something went wrong on our side",
-  message: "Your pages are safe and no free conversion was used. Try again in a moment.",
+  message: "Your pages are safe, and this attempt does not count. Try again in a moment.",
 };
 
 const DAMAGED_PAGE_MESSAGE = {

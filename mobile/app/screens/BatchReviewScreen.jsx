@@ -1,5 +1,5 @@
 import { PREMIUM_PAGE_LIMIT } from "@quadrille/api-contract";
-import { useEffect, useMemo } from "react";
+import { useCallback, useEffect, useMemo } from "react";
 import { Gesture } from "react-native-gesture-handler";
 import ReorderableList from "react-native-reorderable-list";
 import ButtonRow from "../components/ButtonRow";
@@ -30,10 +30,13 @@ export default function BatchReviewScreen({ navigation }) {
     conversionQueue.refreshQuota().catch(() => {});
   }, [conversionQueue]);
 
-  function movePage(fromIndex, toIndex) {
-    playSelectionHaptic();
-    draftStore.getState().movePage(fromIndex, toIndex).catch(showSaveError);
-  }
+  const movePage = useCallback(
+    (fromIndex, toIndex) => {
+      playSelectionHaptic();
+      draftStore.getState().movePage(fromIndex, toIndex).catch(showSaveError);
+    },
+    [draftStore, showSaveError],
+  );
 
   function renderPage({ item: page }) {
     return (

@@ -24,6 +24,8 @@ import useSelection from "../hooks/useSelection";
 // FlashList would otherwise keep a new first row above the viewport.
 const SCROLL_ANCHORING = { disabled: true };
 
+const ILLUSTRATION_HEIGHT_FRACTION = 0.23;
+
 export default function HomeScreen({ navigation }) {
   const { draftStore } = useServices();
   const { openDocument, deleteDocuments } = useDocumentActions();
@@ -33,7 +35,7 @@ export default function HomeScreen({ navigation }) {
   const [renamedId, setRenamedId] = useState(null);
   const documentIds = useDocumentSearch(query);
   const isEmpty = query === "" && documentIds.length === 0;
-  const windowHeight = useWindowDimensions().height;
+  const { height: windowHeight, fontScale } = useWindowDimensions();
 
   function startScan() {
     draftStore.getState().close();
@@ -63,7 +65,7 @@ export default function HomeScreen({ navigation }) {
     <Screen hasTabBar>
       {isSelecting ? (
         <ScreenHeader
-          title={`${selectedIds.size} selected`}
+          title={selectedIds.size > 0 ? `${selectedIds.size} selected` : "Select documents"}
           backIcon="close"
           backLabel="End selection"
           onBack={endSelection}
@@ -96,7 +98,11 @@ export default function HomeScreen({ navigation }) {
         <>
           <LibraryHeader />
           <MessageView
-            illustration={<EmptyLibraryIllustration size={windowHeight * 0.23} />}
+            illustration={
+              <EmptyLibraryIllustration
+                size={(windowHeight * ILLUSTRATION_HEIGHT_FRACTION) / fontScale}
+              />
+            }
             title="Scan your first document"
             message="Point the camera at a printed or handwritten page and get a spreadsheet you can edit."
           />

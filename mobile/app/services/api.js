@@ -4,6 +4,8 @@ import { ApiError } from "../conversion/errors";
 
 // Limit for requests with a small response. Uploads and downloads are limited by their `signal`.
 const REQUEST_TIMEOUT_MS = 15_000;
+// The status of a done job includes its preview, which can be megabytes.
+const JOB_STATUS_TIMEOUT_MS = 60_000;
 
 /** Returns the JSON body, with `serverTime` in epoch milliseconds from the Date header. */
 function readBody({ data, headers }) {
@@ -57,7 +59,8 @@ export function createApi({ apiUrl, files, deviceIdentity }) {
       });
     },
 
-    getJob: (jobId, { signal }) => requestJson({ url: `/v1/conversions/${jobId}`, signal }),
+    getJob: (jobId, { signal }) =>
+      requestJson({ url: `/v1/conversions/${jobId}`, timeout: JOB_STATUS_TIMEOUT_MS, signal }),
 
     deleteJob: (jobId) => requestJson({ method: "delete", url: `/v1/conversions/${jobId}` }),
 

@@ -1,5 +1,5 @@
 import { FREE_INTERVAL_MS } from "@quadrille/api-contract";
-import { subMilliseconds } from "date-fns";
+import { subMilliseconds } from "date-fns/subMilliseconds";
 import { createStore } from "zustand";
 import { createRecordRepository } from "./recordRepository";
 

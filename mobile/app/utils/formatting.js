@@ -1,4 +1,7 @@
-import { format, isThisYear, millisecondsToMinutes, minutesToHours } from "date-fns";
+import { format } from "date-fns/format";
+import { isThisYear } from "date-fns/isThisYear";
+import { millisecondsToMinutes } from "date-fns/millisecondsToMinutes";
+import { minutesToHours } from "date-fns/minutesToHours";
 
 /** Formats a count with its noun: "1 page", "2 pages". */
 export function formatCount(count, noun) {

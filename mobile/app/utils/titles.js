@@ -1,5 +1,5 @@
 import { MAX_TITLE_LENGTH } from "@quadrille/api-contract";
-import { format } from "date-fns";
+import { format } from "date-fns/format";
 
 function truncateText(text, codePointCount) {
   return [...text].slice(0, codePointCount).join("").trimEnd();
