@@ -4,14 +4,17 @@ import { getTextHeight } from "../layout/lines.js";
 import { listPairs } from "../layout/sequences.js";
 import { measureAlignments } from "./alignment.js";
 import { findCaption, isHeading } from "./captions.js";
+import { countWordOccurrences, joinProseLines } from "./hyphenation.js";
 import { createReading, readCells } from "./readings.js";
 import { createRecognizedText, mapCorners } from "./recognizedText.js";
 
-function listReadings(element) {
+function listReadings(element, occurrenceCounts) {
   if (element.type === "figure") return [];
-  return element.type === "table"
-    ? readCells(element)
-    : element.cells.map((lines) => createReading(lines));
+  if (element.type === "table") return readCells(element);
+  return element.cells.map((lines) => ({
+    ...createReading(lines),
+    text: joinProseLines(lines, occurrenceCounts),
+  }));
 }
 
 function createTableBlock(table, texts, caption, content) {
@@ -49,7 +52,8 @@ function getTextBlockType(row, content) {
  * @returns {Promise<import("@quadrille/workbook").RecognizedPage["blocks"]>}
  */
 export async function createBlocks(elements, content) {
-  const readingsByElement = elements.map(listReadings);
+  const occurrenceCounts = countWordOccurrences(content.words);
+  const readingsByElement = elements.map((element) => listReadings(element, occurrenceCounts));
   const styles = measureStyles(content, readingsByElement.flat());
   const styleByReading = new Map(
     readingsByElement.flat().map((reading, index) => [reading, styles[index]]),

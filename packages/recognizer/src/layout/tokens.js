@@ -3,7 +3,8 @@
 
 const MONTH =
   "(?:jan|ene|gen|f[eé][bv]|m[aä]r|a[pbv]r|ma[yig]|ju[nil]|giu|lug|aug|ago|aoû|se[pt]|o[ckut]t|nov|d[eéi][cz])\\p{L}{0,6}";
-const CURRENCY_PREFIX = "(?:[A-Z]{2,3} ?(?=[\\d,.' ]+[.,] ?\\d\\d)|[A-Z]{1,2}\\$)";
+const CURRENCY_PREFIX =
+  "(?:[A-Z]{2,3} ?(?=[\\d,.' ]+[.,] ?\\d\\d)|[A-Z]{1,2}\\$|USD|EUR|GBP|CHF|INR|Rs|kr)";
 const UNIT_SUFFIX = "(?:\\p{L}{1,3}\\.?|\\p{Ll}{4})";
 const NUMERIC_PATTERN = new RegExp(`^${CURRENCY_PREFIX}?(?=.*\\d)\\P{L}+${UNIT_SUFFIX}?$`, "u");
 const DATE_PATTERN = new RegExp(
@@ -17,6 +18,8 @@ const ENUMERATOR_PATTERN =
 const CAPTION_PATTERN =
   /^(?:table|tabelle|tableau|tabla|tabella|tabela|cuadro|quadro|exhibit|schedule|tab\.) ?(?:[A-Z]?[-–.]?\d|[IVX]+\b)/i;
 const NOTE_PATTERN = /^(?:sources?|notes?|notas?|quellen?|fuentes?|fonte|abbreviations) ?:/i;
+const POSTAL_LINE_PATTERN =
+  /^(?:[A-Z]-)?\d{4,5} \p{Lu}\P{N}{3,}$|^\p{Lu}\P{N}+ (?:\d{5}|[A-Z]{1,2}\d{1,2} \d[A-Z]{2})$/u;
 const OPEN_ENDING_PATTERN =
   /(?:\p{L}-|[,/&(]|(?:^| )(?:and|or|of|for|to|in|on|at|with|by|the|from|per|und|für|von|de|du|des|et|pour|para|di))$/u;
 
@@ -49,6 +52,11 @@ export function isListMarker(text) {
 
 export function isCaption(text) {
   return CAPTION_PATTERN.test(text);
+}
+
+/** The line of an address that has the postcode and the town. */
+export function isPostalLine(text) {
+  return POSTAL_LINE_PATTERN.test(text);
 }
 
 export function isTableNote(text) {

@@ -21,7 +21,7 @@ function isSimilarRow(upper, lower) {
   const matchCount = countMatches(upper.phrases, (phrase) =>
     listPartners(phrase, lower).some(({ text }) => isValue(text) === isValue(phrase.text)),
   );
-  const isNear = lower.box.top - upper.box.bottom < 2.5 * getHeight(upper.box);
+  const isNear = lower.box.top - upper.box.bottom < 4.5 * getHeight(upper.box);
   return (
     isOneToOne &&
     isNear &&

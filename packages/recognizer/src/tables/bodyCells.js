@@ -1,10 +1,14 @@
-import { getCenterY } from "../image/box.js";
+import { getCenterY, getOverlapY } from "../image/box.js";
 import { getSum } from "../image/statistics.js";
 import { createPhrase, getBounds, getTextHeight, listWords } from "../layout/lines.js";
 import { countMatches, groupConnected, listPairs, sortBy } from "../layout/sequences.js";
 import { createFragments, sharesColumn } from "./fragments.js";
 import { getCoverage, groupRulings } from "./rulingCoverage.js";
 import { groupWrappedLines, listValues, measureRowGap } from "./wrapping.js";
+
+function hasColumnRulings(columns) {
+  return columns.some((column) => column.rulings.length > 0);
+}
 
 /** The positions of the rulings that separate rows, as opposed to underlines. */
 function findRowRulings(box, columns, textHeight, page) {
@@ -16,7 +20,9 @@ function findRowRulings(box, columns, textHeight, page) {
       start < box.right &&
       end > box.left,
   );
-  const ruledColumns = columns.filter((column) => column.rulings.length > 0);
+  const ruledColumns = columns.filter((column, index) =>
+    hasColumnRulings(columns.slice(index, index + 2)),
+  );
   return groupRulings(inner, textHeight)
     .filter(
       ({ rulings }) =>
@@ -52,8 +58,8 @@ function groupRows(bands, table) {
   const hasRecords = (rows) => countMatches(rows, (row) => isRecord(row, table.columns)) > 1;
   const unruledRowCount = getSum(rowsByBand.filter(hasRecords).map((rows) => rows.length));
   const filledBandCount = countMatches(bands, (lines) => lines.length > 0);
-  const isGrid = table.columns.some((column) => column.rulings.length > 0);
-  const isRuledByRow = filledBandCount >= (isGrid ? 2 : 3) && unruledRowCount < filledBandCount;
+  const minBandCount = hasColumnRulings(table.columns) ? 2 : 3;
+  const isRuledByRow = filledBandCount >= minBandCount && unruledRowCount < filledBandCount;
   return rowsByBand.map((rows) =>
     rows.length === 0 || (isRuledByRow && !hasRecords(rows)) ? [rows.flat()] : rows,
   );
@@ -81,23 +87,24 @@ export function buildBody(bodyLines, box, columns, page) {
   }));
   const textHeight = getTextHeight(lines);
   const rulingPositions = findRowRulings(box, columns, textHeight, page);
-  const bandEdges = listPairs([-Infinity, ...rulingPositions, Infinity]);
+  // A blank row of a form is kept; a blank band elsewhere is only spacing.
+  const bandEdges = listPairs([-Infinity, ...rulingPositions, Infinity]).filter(
+    ([top, bottom]) =>
+      selectLines(lines, top, bottom).length > 0 ||
+      (hasColumnRulings(columns) && getOverlapY({ top, bottom }, box) > 1.1 * textHeight),
+  );
   const bands = bandEdges.map(([top, bottom]) => selectLines(lines, top, bottom));
-  const isGrid = columns.some((column) => column.rulings.length > 0);
 
-  const rowGap = measureRowGap(lines, columns, textHeight);
-  const rows = groupRows(bands, { columns, rowGap, textHeight })
-    .flatMap((bandRows, bandIndex) =>
-      bandRows.map((rowLines, index) => ({
-        lines: rowLines,
-        top:
-          index === 0
-            ? bandEdges[bandIndex][0]
-            : (getBounds(bandRows[index - 1]).bottom + getBounds(rowLines).top) / 2,
-      })),
-    )
-    // A blank row of a form is kept; a blank band between two rulings is only spacing.
-    .filter((row) => row.lines.length > 0 || isGrid);
+  const table = { columns, textHeight, ...measureRowGap(lines, columns, textHeight) };
+  const rows = groupRows(bands, table).flatMap((bandRows, bandIndex) =>
+    bandRows.map((rowLines, index) => ({
+      lines: rowLines,
+      top:
+        index === 0
+          ? bandEdges[bandIndex][0]
+          : (getBounds(bandRows[index - 1]).bottom + getBounds(rowLines).top) / 2,
+    })),
+  );
   return {
     cells: rows.flatMap((row, index) => createRowCells(row.lines, index)),
     innerEdges: rows.slice(1).map((row) => row.top),

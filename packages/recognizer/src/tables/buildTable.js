@@ -1,6 +1,6 @@
 import { expandBox, getCenterY, uniteBoxes } from "../image/box.js";
-import { getBounds, getTextHeight, groupLines } from "../layout/lines.js";
-import { createRange } from "../layout/sequences.js";
+import { getBounds, getTextHeight, groupLines, listWords } from "../layout/lines.js";
+import { createRange, excludeItems } from "../layout/sequences.js";
 import { buildBody } from "./bodyCells.js";
 import { findColumns } from "./columns.js";
 import { createGrid } from "./grid.js";
@@ -75,6 +75,18 @@ export function buildTable({ words, frame }, page) {
   if (columns.length < 2) return null;
 
   const header = buildHeader(headerLines, columns, page);
+  const [firstCell] = header.cells;
+  if (firstCell?.columnSpan === columns.length && header.cells.length > 1) {
+    // A cell above all columns is a title. Without it, the header is the sheet's first row.
+    const top = header.innerEdges[0];
+    return buildTable(
+      {
+        words: excludeItems(words, listWords(firstCell.fragments)),
+        frame: frame && { ...frame, top },
+      },
+      page,
+    );
+  }
   const headerEdges =
     headerLines.length > 0
       ? [...header.innerEdges, findHeaderBottom(headerLines, bodyLines, box, page)]

@@ -1,6 +1,6 @@
 import { getCenterX, getCenterY, getOverlapX, getOverlapY } from "../image/box.js";
 import { getFraction } from "../image/statistics.js";
-import { getTextHeight, hasWordAt } from "../layout/lines.js";
+import { getTextHeight, hasWordAt, listWords, selectWords } from "../layout/lines.js";
 import { countMatches, groupConsecutive, listPairs, sortBy } from "../layout/sequences.js";
 import { splitAtAlignedSpaces } from "./narrowGaps.js";
 import { getCoverage, groupRulings } from "./rulingCoverage.js";
@@ -122,7 +122,16 @@ function findColumnRulings(lines, box, page) {
   const headerY = getCenterY(lines[0].box);
   const dividesHeader = ({ rulings }) =>
     rulings.some(({ start, end }) => start < headerY && end > headerY);
-  return groups.filter((group) => measureCoverage(group) > 0.3 || dividesHeader(group));
+  const dividers = groups.filter((group) => measureCoverage(group) > 0.3 || dividesHeader(group));
+  // A narrow blank strip is the spacing of a double ruling or a frame, not a column.
+  const isSpacing = (left, right) =>
+    right - left < 1.5 * textHeight &&
+    selectWords(listWords(lines), { ...box, left, right }).length === 0;
+  return dividers.filter(
+    ({ position }, index) =>
+      !isSpacing(dividers[index - 1]?.position ?? box.left, position) &&
+      !isSpacing(position, box.right),
+  );
 }
 
 function createColumns(strips, start, end, rulings) {

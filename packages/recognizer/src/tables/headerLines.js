@@ -1,8 +1,8 @@
 import { getCenterY, getHeight, getOverlapY } from "../image/box.js";
 import { getFraction, getMedian } from "../image/statistics.js";
 import { getBounds } from "../layout/lines.js";
-import { countMatches, listPairs } from "../layout/sequences.js";
-import { isValue, startsInLowerCase } from "../layout/tokens.js";
+import { createRange, listPairs } from "../layout/sequences.js";
+import { isAmount, isValue, startsInLowerCase } from "../layout/tokens.js";
 import { hasFullRulingBetween } from "./rulingCoverage.js";
 import { createStrip, findStrips, listOverlappedStrips } from "./strips.js";
 
@@ -10,7 +10,7 @@ export const MAX_HEADER_LINE_COUNT = 9;
 const PERIOD_PATTERN = /^(?:19|20)\d\d(?:[-–/]\d{2,4})?(?!\d|[.,]\d)|^\d{1,3}(?:[-–]\d{1,3}|\+)$/;
 
 /** Years, ranges and 1, 2, 3 label columns more often than they are data. */
-function isLabelSequence(texts) {
+export function isLabelSequence(texts) {
   const numbers = texts.map((text) => Number(text.replace(/[()]/g, "")));
   const isCounting =
     texts.length > 2 &&
@@ -56,38 +56,39 @@ function continuesHeader(line, previous, lines) {
   );
 }
 
+/** The line count of a header that a ruling ends, or null if there is no such header. */
+function countRuledHeaderLines(lines, strips, dataIndex, page) {
+  const box = getBounds(lines);
+  const ruledIndexes = createRange(1, lines.length).filter((index) =>
+    hasFullRulingBetween(lines[index - 1].box, lines[index].box, box, page),
+  );
+  const count = ruledIndexes.find((index) => isCompleteHeader(lines.slice(0, index), strips));
+  if (count === undefined || count > MAX_HEADER_LINE_COUNT) return null;
+  if (dataIndex < 0 || count <= dataIndex) return count;
+
+  // Numbers above the ruling are labels if they are few, or if the body has no such rulings.
+  const texts = lines.slice(0, count).flatMap((line) => line.phrases.map(({ text }) => text));
+  const hasFewValues = !texts.some(isAmount) && getFraction(texts, isValue) < 0.2;
+  const isOnlyRuling = count === dataIndex + 1 && ruledIndexes.length <= 2;
+  return count < 0.4 * lines.length && (hasFewValues || isOnlyRuling) ? count : null;
+}
+
 /** Counts the lines at the top of a table that label its columns. */
 export function countHeaderLines(lines, page) {
-  const strips = findStrips(lines.slice(Math.floor(lines.length / 3) || 1));
+  const strips = findStrips(lines.slice(Math.max(1, Math.floor(lines.length / 3))));
   if (strips.length === 0) return 0;
-  const box = getBounds(lines);
   const dataIndex = lines.findIndex((line) => isDataLine(line, strips));
-  const hasData = dataIndex >= 0 && dataIndex <= MAX_HEADER_LINE_COUNT;
+  const ruledCount = countRuledHeaderLines(lines, strips, dataIndex, page);
+  if (ruledCount !== null) return ruledCount;
 
-  const isBelowRuling = (line, index) =>
-    index > 0 && hasFullRulingBetween(lines[index - 1].box, line.box, box, page);
-  const ruledIndex = lines.findIndex(
-    (line, index) => isBelowRuling(line, index) && isCompleteHeader(lines.slice(0, index), strips),
-  );
-  if (ruledIndex > 0 && ruledIndex <= (hasData ? dataIndex : MAX_HEADER_LINE_COUNT))
-    return ruledIndex;
-  // Numbers above the table's only ruling near the top are labels too.
-  const isOnlyRuling = countMatches(lines, isBelowRuling) <= 2 && ruledIndex < lines.length / 3;
-  if (ruledIndex > 0 && ruledIndex === dataIndex + 1 && isOnlyRuling) return ruledIndex;
-
-  let count = hasData ? dataIndex : 1;
-  if (hasData) {
-    const isSectionLabel = (line) =>
-      line.phrases.length === 1 && line.box.left < strips[0].box.right;
-    while (
-      count > 0 &&
-      isSectionLabel(lines[count - 1]) &&
-      !(count > 1 && continuesHeader(lines[count - 1], lines[count - 2], lines))
-    )
-      count--;
-  } else {
-    while (count < lines.length - 1 && continuesHeader(lines[count], lines[count - 1], lines))
-      count++;
+  const isWrapped = (index) => index > 0 && continuesHeader(lines[index], lines[index - 1], lines);
+  if (dataIndex < 0 || dataIndex > MAX_HEADER_LINE_COUNT) {
+    return createRange(1, lines.length).find((index) => !isWrapped(index)) ?? 1;
   }
-  return count;
+  const isSectionLabel = (line) => line.phrases.length === 1 && line.box.left < strips[0].box.right;
+  return (
+    lines
+      .slice(0, dataIndex)
+      .findLastIndex((line, index) => !isSectionLabel(line) || isWrapped(index)) + 1
+  );
 }

@@ -1,6 +1,6 @@
 import { getCenterX, getHeight, getOverlapX } from "../image/box.js";
 import { countAlphabeticWords, isCaption, isValue } from "../layout/tokens.js";
-import { MAX_HEADER_LINE_COUNT } from "./headerLines.js";
+import { isLabelSequence, MAX_HEADER_LINE_COUNT } from "./headerLines.js";
 import {
   classifyLine,
   compareLine,
@@ -36,47 +36,76 @@ function isOutsideHeader(line, model) {
   );
 }
 
-/** Counts the lines above the first row that form the header and the first section label. */
+/** How a line above the table relates to the columns, to its neighbours and to the rulings. */
+function describeLine(line, lineBelow, lineAbove, model, page) {
+  const reach = { top: line.box.top - 4 * model.textHeight, bottom: line.box.top };
+  const boxAbove = lineAbove?.box.bottom > reach.top ? lineAbove.box : reach;
+  const hasRulingBelow = hasFullRulingBetween(line.box, lineBelow.box, model.box, page);
+  return {
+    hasRulingBelow,
+    hasRulingAbove: hasFullRulingBetween(boxAbove, line.box, model.box, page),
+    isUnderlined: !hasRulingBelow && listRulingsBetween(line.box, lineBelow.box, page).length > 0,
+    isClose:
+      getLineGap(line, lineBelow) < 0.8 * model.textHeight ||
+      getExcessGap(line, lineBelow, model) < 0.3,
+    isSpanner: line.box.left > model.strips[0].box.right && !isTitle(line, model),
+    coversColumns: line.phrases.length > Math.max(1, model.strips.length / 2),
+  };
+}
+
+/** Whether a line with several phrases can be the lowest line of a header. */
+function canStartHeader(line, { isClose, coversColumns, hasRulingBelow }, model) {
+  const values = line.phrases.map(({ text }) => text).filter(isValue);
+  const startsWithValue =
+    isValue(line.phrases[0].text) && line.box.left < model.strips[0].box.right;
+  const isDocumentField =
+    line.phrases.length <= 3 &&
+    (startsWithValue ||
+      (values.length > 0 && !isLabelSequence(values) && !isClose && !hasRulingBelow));
+  return (isClose || coversColumns) && !isDocumentField;
+}
+
+/** A ruling along the whole table ends the header, unless another one encloses the next line. */
+function canExtendHeader({
+  hasRulingAbove,
+  hasRulingBelow,
+  isUnderlined,
+  isClose,
+  isSpanner,
+  coversColumns,
+}) {
+  if (hasRulingBelow) return hasRulingAbove && (isSpanner || coversColumns);
+  return hasRulingAbove || isUnderlined || isClose;
+}
+
+/**
+ * Counts the lines above the first row that form the header and the first section label.
+ *
+ * @param {import("../layout/lines.js").Line[]} candidates From bottom to top.
+ */
 export function countLeadingLines(bodyLines, candidates, page) {
   const model = createRowModel(bodyLines);
-  let hasHeader = classifyLine(bodyLines[0], model) === "header" || !model.hasValues;
+  let hasHeader = !model.hasValues || classifyLine(bodyLines[0], model) === "header";
   let acceptedCount = 0;
   for (const [index, line] of candidates.slice(0, MAX_HEADER_LINE_COUNT).entries()) {
-    const below = candidates[index - 1] ?? bodyLines[0];
-    const gap = getLineGap(line, below) / model.textHeight;
-    if (isOutsideHeader(line, model) || getExcessGap(line, below, model) > MAX_SECTION_GAP) break;
+    const lineBelow = candidates[index - 1] ?? bodyLines[0];
+    if (isOutsideHeader(line, model) || getExcessGap(line, lineBelow, model) > MAX_SECTION_GAP)
+      break;
 
-    const hasRulingBelow = hasFullRulingBetween(line.box, below.box, model.box, page);
-    const reach = { top: line.box.top - 4 * model.textHeight, bottom: line.box.top };
-    const above = candidates[index + 1]?.box.bottom > reach.top ? candidates[index + 1].box : reach;
-    const hasRulingAbove = hasFullRulingBetween(above, line.box, model.box, page);
-    const isUnderlined =
-      !hasRulingBelow && listRulingsBetween(line.box, below.box, page).length > 0;
-    const isClose = gap < 0.8 || getExcessGap(line, below, model) < 0.3;
-    const isSpanner = line.box.left > model.strips[0].box.right && !isTitle(line, model);
-
-    const coversColumns = line.phrases.length > Math.max(1, model.strips.length / 2);
-
-    if (hasHeader) {
-      if (hasRulingBelow && !(hasRulingAbove && (isSpanner || coversColumns))) break;
-      if (!hasRulingAbove && !isUnderlined && !isClose) break;
-    }
-    const isFirstHeaderLine = !hasHeader && line.phrases.length > 1;
-    if (isFirstHeaderLine) {
-      const startsWithValue =
-        isValue(line.phrases[0].text) &&
-        line.box.left < model.strips[0].box.right &&
-        line.phrases.length <= 3;
-      if ((!isClose && !coversColumns) || startsWithValue) break;
+    const traits = describeLine(line, lineBelow, candidates[index + 1], model, page);
+    if (hasHeader && !canExtendHeader(traits)) break;
+    if (!hasHeader && line.phrases.length > 1) {
+      if (!canStartHeader(line, traits, model)) break;
       hasHeader = true;
     }
-    const isEnclosed = hasRulingAbove && !hasRulingBelow;
-    if (
-      isEnclosed ||
-      (!isTitle(line, model) && (hasHeader || isUnderlined || (isClose && !hasRulingBelow)))
-    ) {
+
+    // A title is part of the table only if a header line follows above it.
+    const isEnclosed = traits.hasRulingAbove && !traits.hasRulingBelow;
+    const isLoneHeader =
+      traits.isUnderlined ||
+      (traits.isClose && (!traits.hasRulingBelow || model.strips.length === 2));
+    if (isEnclosed || (!isTitle(line, model) && (hasHeader || isLoneHeader)))
       acceptedCount = index + 1;
-    }
   }
   return acceptedCount;
 }

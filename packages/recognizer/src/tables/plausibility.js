@@ -1,7 +1,10 @@
 import { getFraction } from "../image/statistics.js";
 import { joinLines } from "../layout/lines.js";
 import { countMatches, createRange } from "../layout/sequences.js";
-import { isAmount, isListMarker, isValue } from "../layout/tokens.js";
+import { isAmount, isListMarker, isPostalLine, isValue } from "../layout/tokens.js";
+
+const MAX_LETTERHEAD_LINE_COUNT = 8;
+const MIN_LEGIBLE_CONFIDENCE = 0.7;
 
 /** The texts of each row that has more than one. */
 function listRecords(table) {
@@ -15,11 +18,65 @@ function listRecords(table) {
     .filter((texts) => texts.length > 1);
 }
 
+/** The ticks and markers of a chart are read as short, doubtful fragments. */
+function isLegible({ words }) {
+  const isFragment = (word) =>
+    word.text.length <= 2 && !word.isHandwritten && word.confidence < MIN_LEGIBLE_CONFIDENCE;
+  return getFraction(words, isFragment) < 0.4;
+}
+
 /** Rejects a frame or a page ornament that happens to have text on both sides of a line. */
 export function isPlausibleRuledTable(table) {
   const records = listRecords(table);
-  const isBlankForm = records.length === 1 && table.rowEdges.length > 3;
-  return records.length > 1 || isBlankForm;
+  const isGrid =
+    table.rowEdges.length > 3 &&
+    getFraction(table.cells, ({ borders }) => borders.length > 2) > 0.6;
+  const isBlankForm = records.length > 0 && isGrid;
+  const filledRows = new Set(
+    table.cells.filter((cell) => cell.fragments.length > 0).map(({ row }) => row),
+  );
+  return (records.length > Math.max(1, 0.25 * filledRows.size) || isBlankForm) && isLegible(table);
+}
+
+function hasValues(records, isMatch) {
+  return getFraction(records, (texts) => texts.slice(1).some(isMatch)) >= 0.5;
+}
+
+function isList(records) {
+  // A misread bullet is any lone character.
+  const isMarker = (text) => isListMarker(text) || /^[^\p{N}\p{Lu}]$/u.test(text);
+  return (
+    getFraction(records, (texts) => texts.length === 2 && isMarker(texts[0])) > 0.6 &&
+    !hasValues(records, isValue)
+  );
+}
+
+function isForm(records) {
+  const isLabel = (text) => /\p{L} ?:( |$)/u.test(text);
+  return (
+    getFraction(records, (texts) => texts.some(isLabel)) >= 0.5 && !hasValues(records, isAmount)
+  );
+}
+
+function isLetterhead(records, table) {
+  const postalLineCount = countMatches(
+    table.cells.flatMap((cell) => cell.fragments),
+    ({ text }) => isPostalLine(text),
+  );
+  return (
+    records.length <= MAX_LETTERHEAD_LINE_COUNT &&
+    postalLineCount > 0 &&
+    postalLineCount < Math.max(3, 0.5 * records.length) &&
+    !hasValues(records, isAmount)
+  );
+}
+
+/** The more a few aligned lines look like data, the fewer of them make a table. */
+function getMinRecordCount(records, columnCount, hasRulings) {
+  const isStructured = hasRulings || hasValues(records, isValue);
+  if (columnCount > 2) return isStructured ? 2 : 3;
+  if (hasValues(records, isAmount)) return 2;
+  return isStructured ? 3 : 5;
 }
 
 /** Rejects lists, address blocks and labelled fields, which are aligned too. */
@@ -27,24 +84,13 @@ export function isPlausibleAlignedTable(table) {
   const records = listRecords(table);
   const columnCount = table.columnEdges.length - 1;
   const hasRulings = table.cells.some((cell) => cell.row > 0 && cell.borders.includes("top"));
-  const valueFraction = getFraction(records, (texts) => texts.slice(1).some(isValue));
-  const amountFraction = getFraction(records, (texts) => texts.slice(1).some(isAmount));
-  const isList =
-    getFraction(
-      records,
-      (texts) =>
-        texts.length === 2 && (isListMarker(texts[0]) || /^[^\p{N}\p{Lu}]$/u.test(texts[0])),
-    ) > 0.6;
-  const isForm =
-    getFraction(records, (texts) => texts.some((text) => /\p{L} ?:( |$)/u.test(text))) >= 0.5;
-  if (records.length < 2 || (isList && valueFraction < 0.5) || (isForm && amountFraction < 0.6))
-    return false;
   const denseRecordCount = countMatches(records, (texts) => texts.length > 0.4 * columnCount);
-  if (denseRecordCount < Math.max(2, 0.3 * records.length)) return false;
-
-  if (columnCount === 2)
-    return (
-      records.length >= (amountFraction >= 0.5 ? 2 : valueFraction >= 0.5 || hasRulings ? 3 : 5)
-    );
-  return records.length >= (valueFraction >= 0.5 || hasRulings ? 2 : 3);
+  return (
+    records.length >= getMinRecordCount(records, columnCount, hasRulings) &&
+    denseRecordCount >= Math.max(2, 0.3 * records.length) &&
+    isLegible(table) &&
+    !isList(records) &&
+    !isForm(records) &&
+    (hasRulings || !isLetterhead(records, table))
+  );
 }

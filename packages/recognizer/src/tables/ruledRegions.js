@@ -1,4 +1,12 @@
-import { getCenterX, getOverlapX, getOverlapY, uniteBoxes } from "../image/box.js";
+import {
+  containsPoint,
+  expandBox,
+  getCenterX,
+  getOverlapX,
+  getOverlapY,
+  uniteBoxes,
+} from "../image/box.js";
+import { getFraction } from "../image/statistics.js";
 import { groupLines, selectWords } from "../layout/lines.js";
 import { groupConnected, sortBy } from "../layout/sequences.js";
 import { isCaption } from "../layout/tokens.js";
@@ -31,13 +39,26 @@ function findDividedBox(vertical, words, page) {
   return offsets.some((offset) => offset < 0) && offsets.some((offset) => offset > 0) ? box : null;
 }
 
+function sharesDividers(upper, lower, page) {
+  const listDividers = (box) =>
+    page.rulings.vertical.filter(({ position, start, end }) =>
+      containsPoint(expandBox(box, -page.textHeight, 0), [position, (start + end) / 2]),
+    );
+  const [fewer, more] = sortBy([upper, lower].map(listDividers), (dividers) => dividers.length);
+  const hasPartner = ({ position }) =>
+    more.some(
+      (other) => Math.abs(other.position - position) < JUNCTION_TOLERANCE * page.textHeight,
+    );
+  return getFraction(fewer, hasPartner) >= 0.5;
+}
+
 /** A row that spans all columns interrupts the vertical rulings, but not the table. */
 function continuesGrid(upper, lower, words, page) {
   const tolerance = page.textHeight;
   const isAligned =
     Math.abs(upper.left - lower.left) < tolerance &&
     Math.abs(upper.right - lower.right) < tolerance;
-  if (!isAligned) return false;
+  if (!isAligned || !sharesDividers(upper, lower, page)) return false;
   const gap = { ...upper, top: upper.bottom, bottom: lower.top };
   const lines = groupLines(selectWords(words, gap), page);
   if (lines.length === 0 && gap.bottom - gap.top < 0.7 * page.textHeight) return true;

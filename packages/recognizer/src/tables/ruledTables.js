@@ -1,11 +1,39 @@
-import { getCenterX, getCenterY } from "../image/box.js";
-import { groupLines, listWords } from "../layout/lines.js";
+import { getCenterX, getCenterY, getHeight, getOverlapY, uniteBoxes } from "../image/box.js";
+import { getFraction } from "../image/statistics.js";
+import { groupLines, listWords, selectWords } from "../layout/lines.js";
 import { excludeItems, sortBy } from "../layout/sequences.js";
+import { countAlphabeticWords } from "../layout/tokens.js";
 import { buildTable } from "./buildTable.js";
 import { countLeadingLines } from "./leadingLines.js";
 import { isPlausibleRuledTable } from "./plausibility.js";
 import { growDownward } from "./regionGrowth.js";
 import { findRuledRegions } from "./ruledRegions.js";
+
+/** The words in `box` if they are a column of the table: one short text for each of its rows. */
+function findOuterColumn(box, rowLines, freeWords, page) {
+  const lines = groupLines(selectWords(freeWords, box), page);
+  const isLevel = (line, others) =>
+    others.some((other) => getOverlapY(line.box, other.box) > 0.7 * getHeight(line.box));
+  const isColumn =
+    rowLines.length > 2 &&
+    lines.every(({ text }) => countAlphabeticWords(text) <= 5) &&
+    getFraction(lines, (line) => isLevel(line, rowLines)) > 0.85 &&
+    getFraction(rowLines, (line) => isLevel(line, lines)) > 0.6;
+  return isColumn ? listWords(lines) : [];
+}
+
+/** Adds row labels outside the rulings, and columns whose rulings were not found. */
+function widenRuledRegion({ words, frame }, freeWords, page) {
+  const rowLines = groupLines(words, page).filter((line) => line.phrases.length > 1);
+  const outerWords = [
+    { ...frame, left: 0, right: frame.left },
+    { ...frame, left: frame.right, right: page.width },
+  ].flatMap((box) => findOuterColumn(box, rowLines, freeWords, page));
+  return {
+    words: [...words, ...outerWords],
+    frame: uniteBoxes([frame, ...outerWords.map(({ box }) => box)]),
+  };
+}
 
 /** Adds a header above the rulings, and rows below them, such as the totals of an invoice. */
 function extendRuledRegion({ words, frame }, freeWords, page) {
@@ -33,8 +61,9 @@ export function findRuledTables(words, page) {
   for (const region of regions) {
     const ownWords = excludeItems(region.words, listWords(tables));
     if (ownWords.length === 0) continue;
+    const widened = widenRuledRegion({ ...region, words: ownWords }, freeWords, page);
     const table = buildTable(
-      extendRuledRegion({ ...region, words: ownWords }, freeWords, page),
+      extendRuledRegion(widened, excludeItems(freeWords, widened.words), page),
       page,
     );
     if (table && isPlausibleRuledTable(table)) {

@@ -19,7 +19,7 @@ const EDGE_GETTERS = [(box) => box.left, getCenterX, (box) => box.right];
 
 /** @returns {Strip} */
 export function createStrip(phrases) {
-  const hasValues = getFraction(phrases, ({ text }) => isValue(text)) >= 0.6;
+  const hasValues = getFraction(phrases, ({ text }) => isValue(text)) > 0.5;
   return { phrases, box: getBounds(phrases), hasValues };
 }
 

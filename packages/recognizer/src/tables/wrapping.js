@@ -2,7 +2,7 @@ import { isBoldText } from "../formatting/fontWeight.js";
 import { getCenterY, getHeight, getWidth } from "../image/box.js";
 import { getFraction, getMean, getQuantile } from "../image/statistics.js";
 import { createRange, listPairs, sortBy } from "../layout/sequences.js";
-import { hasOpenEnding, isValue, startsInLowerCase } from "../layout/tokens.js";
+import { hasOpenEnding, isAmount, isValue, startsInLowerCase } from "../layout/tokens.js";
 import { sharesColumn } from "./fragments.js";
 
 /**
@@ -22,6 +22,7 @@ const WEIGHTS = {
   openEnding: 2,
   wordWouldFit: -1.5,
   completeLines: -1.75,
+  missingKeyBelow: 4.75,
   missingLabelBelow: 1.5,
   missingLabelAbove: 1.25,
   hangingIndent: 1.25,
@@ -31,7 +32,9 @@ const WEIGHTS = {
 
 /** The fragments that cannot wrap, so that a row has at most one of them in each column. */
 export function listValues(line, columns) {
-  return line.fragments.filter(({ column, text }) => columns[column].hasValues && isValue(text));
+  return line.fragments.filter(({ column, text }) =>
+    columns[column].hasValues ? isValue(text) : column > 0 && isAmount(text),
+  );
 }
 
 function hasValueConflict(upperLines, lowerLines, columns) {
@@ -46,14 +49,17 @@ function getGap(upper, lower, textHeight) {
   return (getCenterY(lower.box) - getCenterY(upper.box)) / textHeight - 1;
 }
 
-/** The gap between rows, in text heights, from the lines that are in different rows for certain. */
+/**
+ * The gap between rows, in text heights. It is certain if some consecutive lines both have values.
+ *
+ * @returns {{rowGap: number, isRowGapCertain: boolean}}
+ */
 export function measureRowGap(lines, columns, textHeight) {
   const listGaps = (pairs) => pairs.map((pair) => getGap(...pair, textHeight));
   const pairs = listPairs(lines);
   const rowPairs = pairs.filter(([upper, lower]) => hasValueConflict([upper], [lower], columns));
-  return rowPairs.length > 0
-    ? getQuantile(listGaps(rowPairs), 0.3)
-    : (getQuantile(listGaps(pairs), 0.85) ?? 0);
+  const rowGap = getQuantile(listGaps(rowPairs), 0.3) ?? getQuantile(listGaps(pairs), 0.85) ?? 0;
+  return { rowGap, isRowGapCertain: rowPairs.length > 0 };
 }
 
 function scoreSpacing(gap, rowGap) {
@@ -81,15 +87,15 @@ function scoreText(upper, lower, column) {
   );
 }
 
-function scoreLink(upper, lower, { columns, rowGap, textHeight }) {
+function scoreLink(upper, lower, { columns, rowGap, isRowGapCertain, textHeight }) {
   const stackedPairs = lower.fragments.flatMap((second) =>
     upper.fragments.filter((first) => sharesColumn(first, second)).map((first) => [first, second]),
   );
   const hasValues = (line) => listValues(line, columns).some(({ column }) => column > 0);
   const lacksLabel = (line) => line.fragments[0].column > 0 && !hasValues(line);
-  const isComplete = (line) =>
-    line.fragments.length >= Math.min(4, columns.length) &&
-    !line.fragments.every(({ text }) => startsInLowerCase(text));
+  const areComplete =
+    stackedPairs.length >= Math.min(4, columns.length) &&
+    !lower.fragments.every(({ text }) => startsInLowerCase(text));
 
   let score = WEIGHTS.prior + scoreSpacing(getGap(upper, lower, textHeight), rowGap);
   if (stackedPairs.length === 0) {
@@ -102,10 +108,12 @@ function scoreLink(upper, lower, { columns, rowGap, textHeight }) {
   );
   const [first, second] = stackedPairs[0];
   const isIndented = second.box.left - first.box.left > 0.25 * textHeight;
-  if (isComplete(upper) && isComplete(lower)) return score + WEIGHTS.completeLines;
+  if (areComplete) return score + WEIGHTS.completeLines;
   const hasOnlyKeyAbove = listValues(upper, columns)[0]?.column === 0 && !hasValues(upper);
   if (hasOnlyKeyAbove && hasValues(lower) && lower.fragments[0].column > 0)
     return score + WEIGHTS.labelAboveValues;
+  if (lacksLabel(lower) && columns[0].hasValues && !isRowGapCertain)
+    return score + WEIGHTS.missingKeyBelow;
   if (lacksLabel(lower)) return score + WEIGHTS.missingLabelBelow;
   if (lacksLabel(upper) && hasValues(lower)) return score + WEIGHTS.missingLabelAbove;
   return score + (hasValues(upper) && !hasValues(lower) && isIndented ? WEIGHTS.hangingIndent : 0);
@@ -115,7 +123,7 @@ function scoreLink(upper, lower, { columns, rowGap, textHeight }) {
  * Groups lines into rows, joining the pairs with the strongest evidence first.
  *
  * @param {TableLine[]} lines
- * @param {{columns: import("./columns.js").Column[], rowGap: number, textHeight: number}} table
+ * @param {object} table Its `columns` and `textHeight`, and the result of `measureRowGap`.
  * @returns {TableLine[][]}
  */
 export function groupWrappedLines(lines, table) {
