@@ -66,11 +66,13 @@ function findScales(ticks, getSearchBox, getPosition) {
  * Finds the plot areas of charts by their value axis. Unlike the numbered rows or columns of a
  * table, the labels of an axis have no text in line with them.
  *
- * @param {Array<{text: string, box: object}>} labels The page's runs of text.
+ * @param {import("./labels.js").Label[]} labels
  * @param {import("../pageContent.js").Box[]} graphics Rulings and drawings.
  */
 export function findPlotAreas(labels, graphics, textHeight) {
   const ticks = labels
+    // Close ticks are read as one label.
+    .flatMap((label) => (label.words.length > 2 ? label.words : [label]))
     .map((label) => ({ ...label, value: parseTick(label.text) }))
     .filter(({ value }) => !Number.isNaN(value));
   const findLabels = createBoxIndex(labels.filter(({ isLegible }) => isLegible));

@@ -15,7 +15,13 @@ import { getSum } from "../image/statistics.js";
 import { getRulingBoxes } from "../rulings/lines.js";
 import { findPlotAreas } from "./chartAxes.js";
 import { findBars, findHatching } from "./linePatterns.js";
-import { containsTable, findDrawnLabels, getLabels, includeLabels } from "./labels.js";
+import {
+  containsTable,
+  findDrawnLabels,
+  findScatteredInk,
+  getLabels,
+  includeLabels,
+} from "./labels.js";
 
 /** @typedef {import("../pageContent.js").Box} Box */
 
@@ -81,6 +87,7 @@ export function detectFigures(content) {
   const parts = [
     ...drawings,
     ...findHatching(rulings, textHeight),
+    ...findScatteredInk(freeLabels, rulingBoxes, textHeight),
     ...drawnLabels.map(({ box }) => box),
   ];
   const pictures = clusterBoxes(parts.filter(hasLittleText), MAX_PART_GAP * textHeight)

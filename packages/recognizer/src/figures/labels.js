@@ -9,13 +9,14 @@ import {
   getWidth,
   uniteBoxes,
 } from "../image/box.js";
+import { groupNeighbors } from "../image/boxIndex.js";
 import { getFraction, getMean, groupBy } from "../image/statistics.js";
 
 /**
  * The words of one segment.
  *
  * @typedef {{text: string, box: import("../pageContent.js").Box, confidence: number,
- *   isLegible: boolean, isHandwritten: boolean, isTurned: boolean}} Label
+ *   isLegible: boolean, isHandwritten: boolean, words: object[]}} Label
  */
 
 // All in text heights.
@@ -25,6 +26,9 @@ const MIN_SIGNATURE_HEIGHT = 2;
 // Illegible "text" of this height is a curve or a picture that the detector mistook.
 const MIN_PICTURE_HEIGHT = 5;
 const MIN_LEGIBLE_CONFIDENCE = 0.5;
+// This many adjoining pieces of undetected, uncertain ink are a dashed curve or a drawing.
+const MIN_SCATTERED_COUNT = 4;
+const MIN_CERTAIN_CONFIDENCE = 0.9;
 // A page with more handwriting is a filled-in form, whose entries must stay editable.
 const MAX_SIGNATURE_COUNT = 4;
 const MIN_CELL_COUNT = 4;
@@ -42,7 +46,7 @@ export function getLabels(words) {
         isDetected && confidence > MIN_LEGIBLE_CONFIDENCE && /[\p{L}\p{N}]/u.test(text),
     ),
     isHandwritten: items[0].isHandwritten,
-    isTurned: items[0].isTurned === true,
+    words: items,
   }));
 }
 
@@ -71,6 +75,25 @@ export function findDrawnLabels(labels, textHeight) {
       (label.confidence < MIN_LEGIBLE_CONFIDENCE && isSignature(label)) ||
       ((!label.isLegible || label.text.length < 2) && isLarge(label, MIN_PICTURE_HEIGHT)),
   );
+}
+
+/** The boxes of dashed curves and logos, which fall apart into uncertain words and short rulings. */
+export function findScatteredInk(labels, rulingBoxes, textHeight) {
+  const pieces = [
+    ...labels.filter(({ words }) => !words[0].isDetected),
+    ...rulingBoxes
+      .filter((box) => Math.max(getWidth(box), getHeight(box)) < MIN_PICTURE_HEIGHT * textHeight)
+      .map((box) => ({ box })),
+  ];
+  const isJunk = ({ confidence, text }) =>
+    confidence < MIN_CERTAIN_CONFIDENCE && !/^[\dxX✓✗]+$/.test(text);
+  return groupNeighbors(pieces, ({ box }) => expandBox(box, textHeight))
+    .filter(
+      (group) =>
+        group.length >= MIN_SCATTERED_COUNT &&
+        group.filter(isJunk).length >= Math.max(2, group.length / 5),
+    )
+    .map((group) => uniteBoxes(group.map(({ box }) => box)));
 }
 
 /**

@@ -98,7 +98,7 @@ export async function rectifyPage(color, ocr) {
   const coreScale = preview.scale / enlargement;
   const regions = findTextRegions(textMap, 1 / coreScale)
     .map((region) => fitRegionToStrokes(region, luma))
-    .filter((region) => !isDashedLine(region));
+    .filter((region) => !isDashedLine(region, luma));
   const textHeight =
     getDominantTextHeight(regions) ?? DEFAULT_TEXT_HEIGHT * Math.max(view.width, view.height);
   return {

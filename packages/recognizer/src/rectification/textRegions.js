@@ -29,6 +29,9 @@ const MIN_ROW_ENERGY = 0.06;
 const FONT_SIZE_RATIO = 1.2;
 // In text heights.
 const MAX_LETTER_GAP = 0.35;
+const MIN_LINE_LENGTH = 4;
+// Text changes at least as much along a row of pixels as down a column.
+const MIN_STEM_RATIO = 0.5;
 
 export function binarizeTextMap({ data, width, height }) {
   const mask = createRaster(width, height);
@@ -144,9 +147,19 @@ export function fitRegionToStrokes(region, luma) {
   return { ...region, textHeight, box: { ...box, left, right: Math.max(left + 1, right) } };
 }
 
-/** The detector also marks dashed and dotted lines as text. */
-export function isDashedLine({ isFlat, box, textHeight }) {
-  return isFlat === true && getWidth(box) > 4 * textHeight;
+/** The detector also marks rows of dots, dashes and equals signs as text. They have no stems. */
+export function isDashedLine({ isFlat, box, textHeight }, { data, width }) {
+  if (getWidth(box) < MIN_LINE_LENGTH * textHeight) return false;
+  if (isFlat) return true;
+  let changeX = 0;
+  let changeY = 0;
+  for (let y = box.top; y < box.bottom - 1; y++) {
+    for (let index = y * width + box.left; index < y * width + box.right - 1; index += 5) {
+      changeX += Math.abs(data[index + 1] - data[index]);
+      changeY += Math.abs(data[index + width] - data[index]);
+    }
+  }
+  return changeX < MIN_STEM_RATIO * changeY;
 }
 
 /** The text height of most characters. */

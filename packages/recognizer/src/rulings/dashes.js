@@ -1,5 +1,5 @@
 /** A dash is an uninterrupted stretch of ink along a Line: a range of its path's indices. */
-import { expandBox, getBoundingBox } from "../image/box.js";
+import { expandBox, getBoundingBox, getHeight, getOverlapY } from "../image/box.js";
 import { findRanges, getFraction, getQuantile } from "../image/statistics.js";
 import { getLength, getLinePoint, sampleIndices, sliceLine } from "./lines.js";
 
@@ -73,8 +73,18 @@ function isRagged({ start, path }, readDarkness) {
   );
 }
 
-export function isLetterStroke(line, dash, { findRegions, readDarkness }) {
+/** The detector often stops short of the first or last stem of a heading. */
+function isOuterStem(line, findRegions) {
+  const box = getBoundingBox([0, line.path.length - 1].map((index) => getLinePoint(line, index)));
+  return findRegions(expandBox(box, 0.4 * getHeight(box), 0)).some(
+    (region) => getOverlapY(region.box, box) > 0.85 * getHeight(box),
+  );
+}
+
+export function isLetterStroke(line, dash, { findRegions, readDarkness, textHeight }) {
   const part = sliceLine(line, dash);
+  if (line.axis === "vertical" && getLength(dash) > textHeight && isOuterStem(part, findRegions))
+    return true;
   const regionLists = sampleIndices(
     part,
     Math.min(SAMPLE_COUNT, Math.ceil(getLength(dash) / 6)),
@@ -82,7 +92,7 @@ export function isLetterStroke(line, dash, { findRegions, readDarkness }) {
   const textFraction = getFraction(regionLists, (regions) => regions.length > 0);
   if (textFraction <= 0.4) return false;
   const length =
-    getLength(dash) / Math.max(...regionLists.flat().map(({ textHeight }) => textHeight));
+    getLength(dash) / Math.max(...regionLists.flat().map((region) => region.textHeight));
   if (line.axis === "vertical") return length < MAX_STEM_LENGTH || isRagged(part, readDarkness);
   return length < MAX_FUSED_LENGTH && (1 - textFraction) * length < 1.5;
 }
@@ -96,4 +106,20 @@ export function isCrossing({ start, path }, dash, { readDarkness }) {
       (offset) => readDarkness(start + index, path[index] + side * offset) > minDarkness,
     ),
   );
+}
+
+/** Whether a dash has blank paper on both sides, unlike a part of a letter. */
+export function isIsolated({ start, path }, dash, { readDarkness, textHeight }) {
+  const index = (dash.start + dash.end) >> 1;
+  const readAt = (offset) => readDarkness(start + index, path[index] + offset);
+  const maxDarkness = Math.max(readAt(-1), readAt(0), readAt(1)) / 3;
+  const firstOffset = Math.max(3, Math.round(0.12 * textHeight));
+  for (
+    let offset = firstOffset;
+    offset <= Math.max(firstOffset, TEXT_CLEARANCE * textHeight);
+    offset++
+  ) {
+    if (Math.max(readAt(-offset), readAt(offset)) > maxDarkness) return false;
+  }
+  return true;
 }

@@ -4,6 +4,8 @@ import { createDarknessReader } from "./lines.js";
 
 // In gray levels.
 const MIN_INK_DARKNESS = 50;
+// As a fraction of the line's thickness.
+const RESTORED_DEPTH = 0.6;
 
 /** Ink on a line that is darker than this is writing, not a variation of the line itself. */
 export function getMaxLineDarkness({ darkness = MIN_INK_DARKNESS }) {
@@ -37,9 +39,11 @@ function restoreContacts({ axis, start, path, extent }, gray, output) {
   const { alongStride, acrossStride } = getAxisLayout(gray, axis);
   const readDarkness = createDarknessReader(output, axis);
   function restoreHalf(along, outside, step) {
-    const contact = Math.min(readDarkness(along, outside), readDarkness(along, outside - step));
-    if (contact < MIN_INK_DARKNESS) return;
-    for (let depth = 1; depth <= Math.ceil((extent.end - extent.start) / 2); depth++) {
+    const contact = readDarkness(along, outside);
+    // The fringe of the line itself is only one pixel deep.
+    const hasInkBeyond = (shift) => readDarkness(along + shift, outside - step) >= MIN_INK_DARKNESS;
+    if (contact < MIN_INK_DARKNESS || !(hasInkBeyond(0) || hasInkBeyond(step))) return;
+    for (let depth = 1; depth <= Math.ceil(RESTORED_DEPTH * (extent.end - extent.start)); depth++) {
       const index = along * alongStride + (outside + step * depth) * acrossStride;
       output.data[index] = Math.max(gray.data[index], WHITE - contact);
     }

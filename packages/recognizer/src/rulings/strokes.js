@@ -5,6 +5,7 @@ import { findRanges, getFraction, getMedian, getQuantile, getSum } from "../imag
 import {
   findDashes,
   isCrossing,
+  isIsolated,
   isLetterStroke,
   joinDashes,
   MIN_CONTRAST,
@@ -40,27 +41,22 @@ const MAX_DASH_LENGTH = { horizontal: Infinity, vertical: 0.5 };
 // JPEG ringing beside text and lines forms faint ridges of up to these lengths.
 const MAX_RINGING_LENGTH = { solid: 5, dashed: 15, leader: 15 };
 const MIN_DASH_COUNT = 6;
+// Writing may cover a horizontal line, but a vertical one with ink beside it is a column of digits.
+const MIN_ISOLATED_FRACTION = { horizontal: 0.25, vertical: 0.75 };
 const MIN_VISIBLE_STRETCH_COUNT = 3;
 
 const containsRange = (outer, inner) => inner.start >= outer.start && inner.end <= outer.end;
 
 function isDashed(line, range, context) {
-  const lengths = range.dashes.filter((dash) => !isCrossing(line, dash, context)).map(getLength);
+  const dashes = range.dashes.filter((dash) => !isCrossing(line, dash, context));
+  const lengths = dashes.map(getLength);
   return (
-    lengths.length >= MIN_DASH_COUNT &&
+    dashes.length >= MIN_DASH_COUNT &&
+    getFraction(dashes, (dash) => isIsolated(line, dash, context)) >=
+      MIN_ISOLATED_FRACTION[line.axis] &&
     getLength(range) >= 2 * MIN_LENGTH[line.axis] * context.textHeight &&
     getSum(lengths) >= 0.15 * getLength(range) &&
     getQuantile(lengths, 0.8) <= MAX_DASH_LENGTH[line.axis] * context.textHeight
-  );
-}
-
-/** Whether dashes follow each other at a constant pitch that is shorter than that of rows. */
-function hasRegularDashes({ dashes }, { textHeight }) {
-  if (dashes.length < 2 * MIN_DASH_COUNT) return false;
-  const pitches = dashes.slice(1).map(({ start }, index) => start - dashes[index].start);
-  const pitch = getMedian(pitches);
-  return (
-    pitch < 0.8 * textHeight && getFraction(pitches, (other) => Math.abs(other - pitch) <= 1) >= 0.5
   );
 }
 
@@ -69,10 +65,7 @@ function isDashedThroughText(line, range, freeRanges, context) {
   const stretches = freeRanges.filter(
     (free) => containsRange(range, free) && free.dashes.length >= 3,
   );
-  const isVisible =
-    line.axis === "vertical"
-      ? hasRegularDashes(range, context)
-      : stretches.length >= MIN_VISIBLE_STRETCH_COUNT;
+  const isVisible = line.axis === "vertical" || stretches.length >= MIN_VISIBLE_STRETCH_COUNT;
   return isVisible && isDashed(line, range, context);
 }
 

@@ -107,7 +107,7 @@ export function attachMarks(groups, components, textHeight, isSeparated) {
         const isBeside = getOverlapY(group.box, box) > 0;
         return (
           getHeight(box) - Math.max(0, getOverlapY(group.box, box)) <= 0.4 * height &&
-          getWidth(box) <= (isBeside ? 1.2 : 0.6) * height &&
+          getWidth(box) <= (isBeside ? 1.2 : 0.95) * height &&
           getOverlapX(group.box, box) >= (isBeside ? -ATTACHMENT_REACH_X * height : 0) &&
           getOverlapY(group.box, box) >= -ATTACHMENT_REACH_Y * height &&
           !isSeparated(group.box, box)

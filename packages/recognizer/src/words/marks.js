@@ -50,7 +50,18 @@ export function spellWord({ characters, left, right }, { components, fontSize })
     isRaised && getHeight(base) >= getHeight(mark)
       ? base.right - POSITION_TOLERANCE * fontSize
       : Infinity;
-  return characters
-    .map(({ text, x }) => (x > markLeft && /\d/.test(text) ? SUPERSCRIPT_DIGITS[text] : text))
+  const baseText = characters
+    .filter(({ x }) => x <= markLeft)
+    .map(({ text }) => text)
     .join("");
+  const markText = characters
+    .filter(({ x }) => x > markLeft)
+    .map(({ text }) => text)
+    .join("");
+  // Plain digits also end above an opening bracket, a slash or a currency sign.
+  const isFootnote = /^\d{1,2}$/.test(markText) && /[\p{L}\d%).]$/u.test(baseText);
+  return (
+    baseText +
+    (isFootnote ? markText.replace(/\d/g, (digit) => SUPERSCRIPT_DIGITS[digit]) : markText)
+  );
 }

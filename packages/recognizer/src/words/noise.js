@@ -106,8 +106,11 @@ export function removeNoise(segments, page, rulings) {
 
   function isContent(segment) {
     const { box } = segment;
-    if (getHeight(box) < 0.5 * textHeight && !hasCharacter(segment)) return false;
-    if (isBetweenRulings(segment, rulings)) return true;
+    const isInCell = isBetweenRulings(segment, rulings);
+    const minHeight =
+      (isInCell && getWidth(box) >= 0.25 * textHeight ? MAX_DASH_HEIGHT : 0.5) * textHeight;
+    if (getHeight(box) < minHeight && !hasCharacter(segment)) return false;
+    if (isInCell) return true;
     const row = textBoxes.filter((other) => getOverlapY(other, box) > -0.3 * textHeight);
     const isInColumn = textBoxes.some((other) => getOverlapX(other, box) > 0);
     if (getHeight(box) >= MAX_DASH_HEIGHT * textHeight) {

@@ -76,10 +76,13 @@ function joinGroups(groups, textHeight, isSeparated) {
   );
 }
 
-/** Whether ink on its own is large enough for a character: a speck is not, but a dash is. */
+/** Whether ink on its own has the size of text or of a dash, unlike a speck or a line. */
 function isCharacterSized({ box }, textHeight) {
   const [width, height] = [getWidth(box), getHeight(box)];
-  return height >= 0.33 * textHeight || (width >= 0.2 * textHeight && width >= 1.3 * height);
+  return (
+    height >= 0.33 * textHeight ||
+    (width >= 0.2 * textHeight && width >= 1.3 * height && width <= 3 * textHeight)
+  );
 }
 
 /** Returns the tests and cuts by which rulings keep text apart. */
@@ -147,6 +150,7 @@ export function findSegments(components, page, { rulings, textGray }) {
       ...assigned.groups.flatMap((group) => (isLevelLine(group) ? [] : group.components)),
       ...undetectedInk,
     ].filter((component) => !isRemnant(component)),
+    components,
     textHeight,
     isSeparated,
   );

@@ -26,11 +26,12 @@ function isUprightShaped({ box }, textHeight) {
  * this goes by the ink: letters whose nearest neighbours are above and below them, not beside them.
  *
  * @param {import("../image/components.js").Component[]} candidates Ink outside long horizontal lines.
+ * @param {import("../image/components.js").Component[]} components All ink of the page.
  * @param {(first: object, second: object) => boolean} isSeparated Whether a ruling lies between boxes.
  * @returns {import("./inkGroups.js").InkGroup[]}
  */
-export function findTurnedText(candidates, textHeight, isSeparated) {
-  const findCandidates = createBoxIndex(candidates);
+export function findTurnedText(candidates, components, textHeight, isSeparated) {
+  const findComponents = createBoxIndex(components);
   const stackItems = (items, maxGap) =>
     groupNeighbors(
       items,
@@ -40,9 +41,14 @@ export function findTurnedText(candidates, textHeight, isSeparated) {
 
   function isTurnedWord({ components, box }) {
     const hasNeighborBeside = (letter) =>
-      findCandidates(
+      findComponents(
         expandBox(letter.box, MAX_LETTER_GAP * Math.max(textHeight, getHeight(letter.box)), -1),
-      ).some((other) => getCenterX(other.box) < box.left || getCenterX(other.box) > box.right);
+      ).some(
+        (other) =>
+          getHeight(other.box) > 0.3 * getHeight(letter.box) &&
+          getWidth(other.box) > 2 &&
+          (getCenterX(other.box) < box.left || getCenterX(other.box) > box.right),
+      );
     const getShare = (predicate) =>
       getTotalHeight(components.filter(predicate)) / getTotalHeight(components);
     return (
