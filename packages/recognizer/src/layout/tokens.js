@@ -34,7 +34,9 @@ export function isNamedDate(text) {
 
 /** A number that is complete by itself, as it has a decimal or thousands separator. */
 export function isAmount(text) {
-  return /\d[.,] ?\d/.test(text) && NUMERIC_PATTERN.test(text) && !/[-–,/]$|^\//.test(text);
+  return (
+    /\d[.,] ?\d/.test(text) && NUMERIC_PATTERN.test(text) && !/[-–,/]$|^\/|\d\.\d\d?\.\d/.test(text)
+  );
 }
 
 export function isCurrencySign(text) {

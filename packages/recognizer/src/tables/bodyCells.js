@@ -1,10 +1,14 @@
 import { getCenterY, getOverlapY } from "../image/box.js";
-import { getSum } from "../image/statistics.js";
+import { getMedian, getSum } from "../image/statistics.js";
 import { createPhrase, getBounds, getTextHeight, listWords } from "../layout/lines.js";
 import { countMatches, groupConnected, listPairs, sortBy } from "../layout/sequences.js";
+import { isAmount, startsInLowerCase } from "../layout/tokens.js";
 import { createFragments, sharesColumn } from "./fragments.js";
 import { getCoverage, groupRulings } from "./rulingCoverage.js";
 import { groupWrappedLines, listValues, measureRowGap } from "./wrapping.js";
+
+// In text heights: the largest distance between the lines of a wrapped cell in a ruled table.
+const MAX_WRAP_PITCH = 1.5;
 
 function hasColumnRulings(columns) {
   return columns.some((column) => column.rulings.length > 0);
@@ -41,15 +45,32 @@ function selectLines(lines, top, bottom) {
     .map((fragments) => ({ fragments, box: createPhrase(listWords(fragments)).box }));
 }
 
-/** A row that is evidently complete: it has a label and a value, or several values. */
+/** A row that is evidently complete: it has a label and a value, an amount, or several values. */
 function isRecord(rowLines, columns) {
+  // A value in brackets annotates the value above it.
   const values = rowLines
     .flatMap((line) => listValues(line, columns))
     .filter(({ text }) => !/^[([]/.test(text));
   const usedColumns = new Set(
     rowLines.flatMap((line) => line.fragments.map(({ column }) => column)),
   );
-  return usedColumns.size > 1 && (values.length > 1 || (values.length > 0 && usedColumns.has(0)));
+  return (
+    usedColumns.size > 1 &&
+    values.some(({ text }) => values.length > 1 || usedColumns.has(0) || isAmount(text))
+  );
+}
+
+/** Whether the rows of a band are spaced like the bands, so that a ruling between them has faded. */
+function lacksRuling(rows, bands, textHeight) {
+  const listPitches = (groups) =>
+    listPairs(groups).map(
+      ([upper, lower]) => (getCenterY(lower[0].box) - getCenterY(upper.at(-1).box)) / textHeight,
+    );
+  const minPitch = Math.max(MAX_WRAP_PITCH, getMedian(listPitches(bands)) - 0.2);
+  const startsRow = ([{ fragments }], index) =>
+    index === 0 ||
+    (fragments[0].column === 0 && !fragments.some(({ text }) => startsInLowerCase(text)));
+  return rows.every(startsRow) && listPitches(rows).every((pitch) => pitch > minPitch);
 }
 
 /** Where rulings separate most rows, the lines between two rulings are one row. */
@@ -57,12 +78,12 @@ function groupRows(bands, table) {
   const rowsByBand = bands.map((lines) => groupWrappedLines(lines, table));
   const hasRecords = (rows) => countMatches(rows, (row) => isRecord(row, table.columns)) > 1;
   const unruledRowCount = getSum(rowsByBand.filter(hasRecords).map((rows) => rows.length));
-  const filledBandCount = countMatches(bands, (lines) => lines.length > 0);
+  const filledBands = bands.filter((lines) => lines.length > 0);
   const minBandCount = hasColumnRulings(table.columns) ? 2 : 3;
-  const isRuledByRow = filledBandCount >= minBandCount && unruledRowCount < filledBandCount;
-  return rowsByBand.map((rows) =>
-    rows.length === 0 || (isRuledByRow && !hasRecords(rows)) ? [rows.flat()] : rows,
-  );
+  const isRuledByRow = filledBands.length >= minBandCount && unruledRowCount < filledBands.length;
+  const isOneRow = (rows) =>
+    isRuledByRow && !hasRecords(rows) && !lacksRuling(rows, filledBands, table.textHeight);
+  return rowsByBand.map((rows) => (rows.length <= 1 || isOneRow(rows) ? [rows.flat()] : rows));
 }
 
 function createRowCells(rowLines, row) {

@@ -9,6 +9,7 @@ import { countHeaderLines } from "./headerLines.js";
 import { mergeCells } from "./merges.js";
 import { getCoverage, groupRulings } from "./rulingCoverage.js";
 
+const MAX_LABEL_WORD_COUNT = 7;
 const BORDER_SIDES = ["top", "right", "bottom", "left"];
 
 /** The positions of the rulings between `top` and `bottom` that run along most of `box`. */
@@ -60,14 +61,9 @@ function listAllCells(grid) {
   });
 }
 
-/**
- * Recovers the rows, columns and merged cells of a region.
- *
- * @param {import("./index.js").Region} region
- * @returns {import("./index.js").Table | null} Null if the region has fewer than two columns.
- */
-export function buildTable({ words, frame }, page) {
+function buildCells({ words, frame }, page) {
   const lines = groupLines(words, page);
+  if (lines.length === 0) return null;
   const box = findOuterBox(lines, frame, page);
   const headerLines = lines.slice(0, countHeaderLines(lines, page));
   const bodyLines = lines.slice(headerLines.length);
@@ -75,18 +71,6 @@ export function buildTable({ words, frame }, page) {
   if (columns.length < 2) return null;
 
   const header = buildHeader(headerLines, columns, page);
-  const [firstCell] = header.cells;
-  if (firstCell?.columnSpan === columns.length && header.cells.length > 1) {
-    // A cell above all columns is a title. Without it, the header is the sheet's first row.
-    const top = header.innerEdges[0];
-    return buildTable(
-      {
-        words: excludeItems(words, listWords(firstCell.fragments)),
-        frame: frame && { ...frame, top },
-      },
-      page,
-    );
-  }
   const headerEdges =
     headerLines.length > 0
       ? [...header.innerEdges, findHeaderBottom(headerLines, bodyLines, box, page)]
@@ -111,4 +95,37 @@ export function buildTable({ words, frame }, page) {
     headerRowCount,
     cells: listAllCells(grid),
   };
+}
+
+/**
+ * Recovers the rows, columns and merged cells of a region.
+ *
+ * @param {import("./index.js").Region} region
+ * @returns {import("./index.js").Table | null} Null if the region has fewer than two columns.
+ */
+export function buildTable({ words, frame }, page) {
+  const table = buildCells({ words, frame }, page);
+  if (!table) return null;
+
+  // A title or a note inside the frame is not a row. Without the title, the header is in row 1.
+  const [first, last] = [table.cells[0], table.cells.at(-1)];
+  const spansAllColumns = (cell) => cell.columnSpan === table.columnEdges.length - 1;
+  const buildWithout = (cell, edge) =>
+    buildTable(
+      {
+        words: excludeItems(words, listWords(cell.fragments)),
+        frame: frame && { ...frame, ...edge },
+      },
+      page,
+    );
+  if (spansAllColumns(first) && table.headerRowCount > first.rowSpan)
+    return buildWithout(first, { top: first.box.bottom });
+  if (
+    spansAllColumns(last) &&
+    last !== first &&
+    listWords(last.fragments).length > MAX_LABEL_WORD_COUNT
+  ) {
+    return buildWithout(last, { bottom: last.box.top });
+  }
+  return table;
 }

@@ -1,41 +1,43 @@
-import { getFraction } from "../image/statistics.js";
+import { getFraction, groupBy } from "../image/statistics.js";
 import { joinLines } from "../layout/lines.js";
-import { countMatches, createRange } from "../layout/sequences.js";
+import { countMatches } from "../layout/sequences.js";
 import { isAmount, isListMarker, isPostalLine, isValue } from "../layout/tokens.js";
 
 const MAX_LETTERHEAD_LINE_COUNT = 8;
 const MIN_LEGIBLE_CONFIDENCE = 0.7;
 
-/** The texts of each row that has more than one. */
-function listRecords(table) {
-  return createRange(0, table.rowEdges.length - 1)
-    .map((row) =>
-      table.cells
-        .filter((cell) => cell.row === row)
-        .map((cell) => joinLines(cell.fragments))
-        .filter(Boolean),
-    )
-    .filter((texts) => texts.length > 1);
+/** The non-empty texts of each row that has any. */
+function listRowTexts({ cells }) {
+  const rows = groupBy(
+    cells.filter((cell) => cell.fragments.length > 0),
+    ({ row }) => row,
+  );
+  return Array.from(rows.values(), (rowCells) => rowCells.map((cell) => joinLines(cell.fragments)));
 }
 
-/** The ticks and markers of a chart are read as short, doubtful fragments. */
-function isLegible({ words }) {
+function listRecords(table) {
+  return listRowTexts(table).filter((texts) => texts.length > 1);
+}
+
+/** The ticks and markers of a chart are read as short fragments, doubtful or alone in a row. */
+function isLegible(table) {
   const isFragment = (word) =>
     word.text.length <= 2 && !word.isHandwritten && word.confidence < MIN_LEGIBLE_CONFIDENCE;
-  return getFraction(words, isFragment) < 0.4;
+  const isStrayRow = (texts) => !/[\p{L}\p{N}].*[\p{L}\p{N}]/u.test(texts.join(""));
+  return (
+    getFraction(table.words, isFragment) < 0.4 &&
+    (isGrid(table) || getFraction(listRowTexts(table), isStrayRow) < 0.3)
+  );
 }
 
-/** Rejects a frame or a page ornament that happens to have text on both sides of a line. */
+function isGrid({ cells, rowEdges }) {
+  return rowEdges.length > 3 && getFraction(cells, ({ borders }) => borders.length > 2) > 0.6;
+}
+
+/** Rejects a frame that happens to have text on both sides of a line, but not a blank form. */
 export function isPlausibleRuledTable(table) {
-  const records = listRecords(table);
-  const isGrid =
-    table.rowEdges.length > 3 &&
-    getFraction(table.cells, ({ borders }) => borders.length > 2) > 0.6;
-  const isBlankForm = records.length > 0 && isGrid;
-  const filledRows = new Set(
-    table.cells.filter((cell) => cell.fragments.length > 0).map(({ row }) => row),
-  );
-  return (records.length > Math.max(1, 0.25 * filledRows.size) || isBlankForm) && isLegible(table);
+  const minRecordCount = isGrid(table) ? 1 : Math.max(2, 0.25 * listRowTexts(table).length);
+  return listRecords(table).length >= minRecordCount && isLegible(table);
 }
 
 function hasValues(records, isMatch) {
