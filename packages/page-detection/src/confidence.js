@@ -1,31 +1,33 @@
-import { computeArea, normalizeCorners } from "./geometry.js";
+import { normalizeCorners } from "./geometry.js";
 import { estimateShape } from "./pageSize.js";
-import { measureSurroundings } from "./surroundings.js";
+import { hasPrintOutside, measureSurroundings } from "./surroundings.js";
 
 /**
- * A logistic model, fitted to photos and generated scenes and then rounded: the log-odds are `BIAS`
- * plus each feature times its weight. "min", "max" and "mean" are taken over the four sides, whose
- * measures quadrilaterals.js and surroundings.js define.
+ * A logistic model, tuned on photos and generated scenes: the log-odds are `BIAS` plus each feature
+ * times its weight. "min", "max" and "mean" are taken over the four sides, whose measures are
+ * defined in quadrilaterals.js and surroundings.js. Each comment names what its weights reject.
  */
-const BIAS = -4.5;
+const BIAS = -1.5;
 const WEIGHTS = {
-  meanSupport: 7,
-  minPaperSupport: 6.5,
-  minContrast: 5,
+  meanSupport: 5.5,
+  minPaperSupport: 6,
+  minContrast: 7.5,
   // Three edges of a page, closed by a fold or a shadow.
-  contrastSpread: -8,
-  meanOvershoot: -13,
-  // A table or a printed frame.
-  minRuling: -11,
-  maxPrintOutside: -7.5,
-  maxPageOutside: -6.5,
+  contrastSpread: -7.5,
+  meanOvershoot: -15,
+  // A table or a chart.
+  meanRuling: -6,
+  minFillInside: -3,
+  fillAmidPrint: -16,
+  maxPrintOutside: -6.5,
+  maxPrintInside: -4,
+  printedBox: -20,
   // A mat, a clipboard or the desk under the page.
-  meanDeskInside: -5,
-  area: -2,
+  meanDeskInside: -5.5,
   // A page that fills the image.
-  meanFrameOutside: -11,
+  meanFrameOutside: -16,
   // Unrelated lines that happen to meet.
-  skew: -11,
+  skew: -12.5,
   shapeDeviation: -3,
 };
 
@@ -35,6 +37,24 @@ const MAX_STANDARD_LOG_RATIO = 0.42;
 
 /** Caps the penalty for other shapes, so that it breaks ties and still admits a receipt. */
 const MAX_SHAPE_DEVIATION = 0.15;
+
+/**
+ * A white box on tinted paper resembles a page on a light desk. But in a scan or a rectified page
+ * all its sides are within this angle of the axes, which a hand-held camera hardly achieves.
+ */
+const MAX_ALIGNED_SLOPE = Math.tan((0.5 * Math.PI) / 180);
+const MAX_TINT_CONTRAST = 0.8;
+
+/** A fill is darker along nearly all of a side. Lower also rejects paper on a creased cloth. */
+const MIN_FILL_FRACTION = 0.7;
+
+function isAxisAligned(points) {
+  return points.every(([x, y], index) => {
+    const [nextX, nextY] = points[(index + 1) % 4];
+    const extents = [Math.abs(nextX - x), Math.abs(nextY - y)];
+    return Math.min(...extents) < MAX_ALIGNED_SLOPE * Math.max(...extents);
+  });
+}
 
 function computeShapeDeviation(aspectRatio) {
   const logRatio = Math.abs(Math.log(aspectRatio));
@@ -47,10 +67,11 @@ function computeShapeDeviation(aspectRatio) {
 }
 
 function summarizeSides(sides, name) {
-  const values = sides.map((side) => side[name]);
+  const values = sides.map((side) => side[name]).sort((first, second) => first - second);
   return {
-    min: Math.min(...values),
-    max: Math.max(...values),
+    min: values[0],
+    secondLowest: values[1],
+    max: values.at(-1),
     mean: values.reduce((sum, value) => sum + value) / values.length,
   };
 }
@@ -58,6 +79,9 @@ function summarizeSides(sides, name) {
 function measureFeatures(planes, { points, sides }) {
   const surroundings = measureSurroundings(planes, points);
   const contrast = summarizeSides(surroundings, "contrast");
+  const fillInside = summarizeSides(surroundings, "fillInside");
+  // One side of a filled table may be a ruling or a white row.
+  const isFilled = fillInside.secondLowest > MIN_FILL_FRACTION;
   const corners = normalizeCorners(points, planes);
   const { aspectRatio, cornerCosine } = estimateShape(corners, planes);
   return {
@@ -66,12 +90,16 @@ function measureFeatures(planes, { points, sides }) {
     minContrast: contrast.min,
     contrastSpread: contrast.mean - contrast.min,
     meanOvershoot: summarizeSides(sides, "overshoot").mean,
-    minRuling: summarizeSides(surroundings, "ruling").min,
-    maxPrintOutside: summarizeSides(surroundings, "printOutside").max,
-    maxPageOutside: summarizeSides(surroundings, "pageOutside").max,
+    meanRuling: summarizeSides(surroundings, "ruling").mean,
+    minFillInside: fillInside.min,
+    // Without print around it, a dark rectangle is a coloured sheet on a white desk.
+    fillAmidPrint: Number(isFilled && hasPrintOutside(planes, points)),
+    maxPrintInside: summarizeSides(surroundings, "printInside").max,
+    // The root gives weight to a short title.
+    maxPrintOutside: Math.sqrt(summarizeSides(surroundings, "printOutside").max),
     meanDeskInside: summarizeSides(surroundings, "deskInside").mean,
     meanFrameOutside: summarizeSides(surroundings, "frameOutside").mean,
-    area: computeArea(corners),
+    printedBox: Number(contrast.max < MAX_TINT_CONTRAST && isAxisAligned(points)),
     skew: Math.abs(cornerCosine),
     shapeDeviation: computeShapeDeviation(aspectRatio),
   };

@@ -28,6 +28,9 @@ const FALLOFF_DISTANCE = 3;
 const MIN_PRINT_DISTANCE = 3;
 const MAX_PRINT_DISTANCE = 8;
 
+/** A side that is darker than this, relative to the other, is a desk, and its marks are texture. */
+const MAX_DESK_LUMA = 0.8;
+
 /** Sobel gradients and their squared magnitude, which stay 0 below `MIN_STRENGTH`. */
 function computeGradients(plane, width) {
   const gradientX = new Int16Array(plane.length);
@@ -124,9 +127,13 @@ function halvePlane(plane, width, height) {
   return output;
 }
 
-function isAmidPrint({ print, width }, { x, y, normalX, normalY }) {
+function isAmidPrint({ print, closedLuma, width }, { x, y, normalX, normalY }) {
   const index = Math.floor(y) * width + Math.floor(x);
   const stride = normalX * normalX > normalY * normalY ? 1 : width;
+  const before = closedLuma[index - MIN_PRINT_DISTANCE * stride];
+  const after = closedLuma[index + MIN_PRINT_DISTANCE * stride];
+  if (before < MAX_DESK_LUMA * after || after < MAX_DESK_LUMA * before) return false;
+
   let hasPrintBefore = false;
   let hasPrintAfter = false;
   for (let distance = MIN_PRINT_DISTANCE; distance <= MAX_PRINT_DISTANCE; distance++) {

@@ -4,20 +4,23 @@
 export const SHARPNESS_LONG_SIDE = 1200;
 
 /** Below this, small print starts to be misread. Higher also marks pages that read well. */
-const MIN_SHARPNESS = 0.4;
+const MIN_SHARPNESS = 0.33;
 
-/** Rows, and as many columns, that are read. More finds sparser print, and takes longer. */
-const SCANLINE_COUNT = 40;
+/** Rows and columns of the grid of samples. More finds sparser print, and takes longer. */
+const GRID_SIZE = 36;
 
-/** Pixels of a scanline in which one edge is measured; wider than any readable blur. */
-const WINDOW_LENGTH = 16;
+/** Pixels of one sample; longer than any readable blur. */
+const SEGMENT_LENGTH = 16;
 
-/** Gray levels that a window must span to hold an edge. Lower measures noise, which is sharp. */
-const MIN_WINDOW_RANGE = 24;
-const MIN_EDGE_COUNT = 10;
+/** Pixels at the border that are skipped, since the desk may show there. */
+const MARGIN = 16;
 
-/** Most edges cross a scanline obliquely and look soft, so a high quantile represents them. */
-const SHARPNESS_QUANTILE = 0.75;
+/** Gray levels that a sample must span to hold an edge. Lower measures noise, which is sharp. */
+const MIN_EDGE_RANGE = 24;
+const MIN_EDGE_COUNT = 5;
+
+/** Only this fraction of the edges, the strongest, count. The others are crossed obliquely. */
+const STRONG_EDGE_FRACTION = 1 / 8;
 
 /** The brightest part of a frame is the paper, however dark the desk is. */
 const BRIGHTNESS_QUANTILE = 0.95;
@@ -25,57 +28,70 @@ const BRIGHTNESS_SAMPLE_COUNT = 500;
 
 const GREEN_OFFSET = 1;
 
-function computeQuantile(values, quantile) {
-  return Float32Array.from(values).sort()[Math.floor(quantile * values.length)];
+/** Returns evenly spaced positions from which a segment in any direction avoids the margin. */
+function listGridPositions(length) {
+  const inset = MARGIN + SEGMENT_LENGTH;
+  if (length <= 2 * inset) return [];
+  const spacing = (length - 2 * inset) / GRID_SIZE;
+  return Array.from({ length: GRID_SIZE }, (_, index) => inset + Math.floor(index * spacing));
 }
 
-/** Returns the steepest step of each window that holds an edge, as a fraction of its range. */
-function measureScanline(data, start, stride, pixelCount) {
-  const slopes = [];
-  for (let first = 0; first + WINDOW_LENGTH <= pixelCount; first += WINDOW_LENGTH) {
-    let previous = data[start + first * stride];
+/** Returns the range and the steepest step of the segment at each of `offsets`, both ascending. */
+function measureSegments(data, offsets, stride) {
+  const ranges = [];
+  const steps = [];
+  for (const start of offsets) {
+    let previous = data[start];
     let minimum = previous;
     let maximum = previous;
     let maxStep = 0;
-    for (let index = first + 1, end = first + WINDOW_LENGTH; index < end; index++) {
-      const value = data[start + index * stride];
+    for (
+      let offset = start + stride, end = start + SEGMENT_LENGTH * stride;
+      offset < end;
+      offset += stride
+    ) {
+      const value = data[offset];
       const step = value > previous ? value - previous : previous - value;
       if (step > maxStep) maxStep = step;
       if (value < minimum) minimum = value;
-      if (value > maximum) maximum = value;
+      else if (value > maximum) maximum = value;
       previous = value;
     }
-    if (maximum - minimum >= MIN_WINDOW_RANGE) slopes.push(maxStep / (maximum - minimum));
+    if (maximum - minimum >= MIN_EDGE_RANGE) {
+      ranges.push(maximum - minimum);
+      steps.push(maxStep);
+    }
   }
-  return slopes;
+  return { ranges: Uint8Array.from(ranges).sort(), steps: Uint8Array.from(steps).sort() };
 }
 
-/** `along` and `across` are the image's two axes, each as `{count, stride}`. */
-function measureDirection(data, along, across) {
-  const slopes = Array.from({ length: SCANLINE_COUNT }, (_, index) => {
-    const position = Math.floor(((index + 1) * across.count) / (SCANLINE_COUNT + 1));
-    return measureScanline(
-      data,
-      position * across.stride + GREEN_OFFSET,
-      along.stride,
-      along.count,
-    );
-  }).flat();
-  return slopes.length < MIN_EDGE_COUNT ? null : computeQuantile(slopes, SHARPNESS_QUANTILE);
+function sumLargest(ascendingValues, count) {
+  return ascendingValues.slice(-count).reduce((sum, value) => sum + value, 0);
 }
 
 /**
  * Measures how abrupt the edges of the print are, whatever their contrast. Camera shake blurs one
- * direction only, so the result is the lower of the horizontal and the vertical value.
+ * direction only, so this relates the steps of the worst direction to the contrast of the best.
  * @param {Image} image A rectified page.
  * @returns {number | null} About 1 divided by the width of an edge in pixels; null without print.
  */
 export function measureSharpness({ data, width, height, channels }) {
-  const xAxis = { count: width, stride: channels };
-  const yAxis = { count: height, stride: width * channels };
-  const values = [measureDirection(data, xAxis, yAxis), measureDirection(data, yAxis, xAxis)];
-  const measuredValues = values.filter((value) => value !== null);
-  return measuredValues.length > 0 ? Math.min(...measuredValues) : null;
+  const columns = listGridPositions(width);
+  const offsets = listGridPositions(height).flatMap((y) =>
+    columns.map((x) => (y * width + x) * channels + GREEN_OFFSET),
+  );
+  // Right, down, and down along both diagonals.
+  const directions = [1, width, width + 1, width - 1]
+    .map((pixelStride) => measureSegments(data, offsets, pixelStride * channels))
+    .filter(({ ranges }) => ranges.length >= MIN_EDGE_COUNT);
+  if (directions.length === 0) return null;
+
+  const edgeCount = Math.min(...directions.map(({ ranges }) => ranges.length));
+  const count = Math.max(MIN_EDGE_COUNT, Math.ceil(STRONG_EDGE_FRACTION * edgeCount));
+  return (
+    Math.min(...directions.map(({ steps }) => sumLargest(steps, count))) /
+    Math.max(...directions.map(({ ranges }) => sumLargest(ranges, count)))
+  );
 }
 
 /**
@@ -92,9 +108,9 @@ export function isBlurry(image) {
  * @returns {number} The level of the image's brightest part, from 0 to 1.
  */
 export function measureBrightness({ data, width, height, channels }) {
-  const levels = Array.from({ length: BRIGHTNESS_SAMPLE_COUNT }, (_, index) => {
+  const levels = Uint8Array.from({ length: BRIGHTNESS_SAMPLE_COUNT }, (_, index) => {
     const offset = Math.floor((index * width * height) / BRIGHTNESS_SAMPLE_COUNT) * channels;
     return Math.max(data[offset], data[offset + 1], data[offset + 2]);
   });
-  return computeQuantile(levels, BRIGHTNESS_QUANTILE) / 255;
+  return levels.sort()[Math.floor(BRIGHTNESS_QUANTILE * levels.length)] / 255;
 }

@@ -13,7 +13,7 @@ const MAX_FOCAL_LENGTH = 1.8;
  * The product of both axes' foreshortening at which the measured and the typical focal length
  * weigh the same. Lower trusts the measurement on flatter views, where corner errors dominate it.
  */
-const RELIABLE_FORESHORTENING = 0.01;
+const RELIABLE_FORESHORTENING = 0.005;
 
 /** Solves for the focal length at which the page's two axes are perpendicular in space. */
 function estimateFocalLength([a, b, , d, e, , g, h]) {

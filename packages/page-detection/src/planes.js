@@ -14,6 +14,9 @@ export const UNITS_PER_GRAY_LEVEL = 4;
 /** Print is at most this percentage as bright as its paper. Higher takes creases for print. */
 const MAX_PRINT_LUMA_PERCENT = 91;
 
+/** Print is also darker by this much, which the noise on a black desk is not. */
+const MIN_PRINT_CONTRAST = 5 * UNITS_PER_GRAY_LEVEL;
+
 /** Returns the first source index of each of `count` bins, and the end of the last. */
 function computeBinStarts(sourceLength, count) {
   return Array.from({ length: count + 1 }, (_, index) =>
@@ -94,7 +97,12 @@ function findPrint(luma, closedLuma, width) {
   // The closing is inexact within two pixels of the border.
   for (let rowStart = 2 * width; rowStart < luma.length - 2 * width; rowStart += width) {
     for (let index = rowStart + 2, end = rowStart + width - 2; index < end; index++) {
-      if (100 * luma[index] < MAX_PRINT_LUMA_PERCENT * closedLuma[index]) print[index] = 1;
+      if (
+        closedLuma[index] - luma[index] > MIN_PRINT_CONTRAST &&
+        100 * luma[index] < MAX_PRINT_LUMA_PERCENT * closedLuma[index]
+      ) {
+        print[index] = 1;
+      }
     }
   }
   return print;

@@ -1,4 +1,4 @@
-import { computeDistance } from "./geometry.js";
+import { computeArea, computeDistance } from "./geometry.js";
 import { applyHomography, mapUnitSquare } from "./homography.js";
 import { UNITS_PER_GRAY_LEVEL } from "./planes.js";
 
@@ -8,8 +8,9 @@ import { UNITS_PER_GRAY_LEVEL } from "./planes.js";
  * @property {number} contrast How much the outside is darker than the inside, or of another colour.
  * @property {number} ruling The side is a thin dark line on paper.
  * @property {number} deskInside The inside does not have the colour of the paper.
+ * @property {number} printInside Print reaches the side, where a page has a margin.
  * @property {number} printOutside The outside has print on something that resembles the paper.
- * @property {number} pageOutside As `printOutside`, where the paper continues in the same shade.
+ * @property {number} fillInside The inside is darker than the outside, as a table's fill is.
  * @property {number} frameOutside The outside is beyond the image.
  */
 
@@ -29,9 +30,8 @@ const HUE_LUMA_OFFSET = 8 * UNITS_PER_GRAY_LEVEL;
 const MIN_SHADOW_LUMA = 0.55;
 const MAX_SHADOW_HUE_DIFFERENCE = 0.12;
 
-/** Evenly lit paper varies by less than these, in relative luma and in hue. */
-const MAX_SHADE_LUMA_DIFFERENCE = 0.04;
-const MAX_SHADE_HUE_DIFFERENCE = 0.015;
+/** A fill is at most this bright, relative to the paper around it. */
+const MAX_FILL_LUMA = 0.985;
 
 /** The difference in relative luma plus hue that gives a contrast of 0.5. */
 const HALF_CONTRAST_DIFFERENCE = 0.08;
@@ -43,11 +43,24 @@ const MAX_RULING_LUMA = 0.88;
  * As fractions of the long side: how far outside to look for print, and how much of another colour
  * to cross. The latter passes a table's dark header row, but not the desk between two sheets.
  */
-const PRINT_SEARCH_DISTANCE = 0.3;
+const PRINT_SEARCH_DISTANCE = 0.14;
 const MAX_CROSSING_DISTANCE = 0.04;
 
 /** This many print pixels on one ray are certain to be print. */
-const CERTAIN_PRINT_COUNT = 3;
+const CERTAIN_PRINT_COUNT = 2;
+
+/** The print pixels of one short word. */
+const WORD_PRINT_COUNT = 10;
+
+/** Marks on a ground dimmer than this are as likely a desk's texture as print in a shadow. */
+const MIN_LIT_PAPER_LUMA = 0.72;
+const DIM_PRINT_WEIGHT = 0.3;
+
+/** A ray also reads the pixels this far to its sides, so that it does not pass between words. */
+const RAY_RADIUS = 2;
+
+/** At this size print blends with its paper. A thin mark that is darker than this is a cable. */
+const MIN_PRINT_LUMA = 0.45;
 
 function isInside({ width, height }, x, y) {
   return x >= 0 && y >= 0 && x < width && y < height;
@@ -72,11 +85,8 @@ function resemblesPaper({ luma, hue }, paper) {
   );
 }
 
-function isSameShade(first, second) {
-  return (
-    Math.abs(first.luma - second.luma) < MAX_SHADE_LUMA_DIFFERENCE * second.luma &&
-    Math.abs(first.hue - second.hue) < MAX_SHADE_HUE_DIFFERENCE
-  );
+function countPrint({ print, luma, closedLuma }, index) {
+  return print[index] && luma[index] > MIN_PRINT_LUMA * closedLuma[index] ? 1 : 0;
 }
 
 function estimatePaperColor(planes, points) {
@@ -92,35 +102,40 @@ function estimatePaperColor(planes, points) {
   return colors[Math.floor(PAPER_QUANTILE * colors.length)];
 }
 
-/** Follows `ray` outward for as long as it stays on paper. */
-function searchOutside(planes, { x, y, normalX, normalY }, paper, inside) {
+/** Follows `ray` outward for as long as it stays on paper, and returns 1 if it meets print. */
+function searchForPrint(planes, { x, y, normalX, normalY }, paper) {
   const longSide = Math.max(planes.width, planes.height);
   const maxCrossing = MAX_CROSSING_DISTANCE * longSide;
   const maxDistance = PRINT_SEARCH_DISTANCE * longSide;
+  const sideStride = RAY_RADIUS * (Math.round(normalX) * planes.width - Math.round(normalY));
   let crossedCount = 0;
   let printCount = 0;
-  let hasSameShade = false;
+  let maxWeight = 0;
   for (let distance = SAMPLE_DISTANCE; distance < maxDistance; distance++) {
     const sampleX = x + distance * normalX;
     const sampleY = y + distance * normalY;
-    if (!isInside(planes, sampleX, sampleY)) break;
+    if (crossedCount > maxCrossing || !isInside(planes, sampleX, sampleY)) break;
     const index = getPixelIndex(planes, sampleX, sampleY);
     const color = getColor(planes, index);
-    if (resemblesPaper(color, paper)) {
-      printCount += planes.print[index];
-      hasSameShade ||= distance < SAMPLE_DISTANCE + maxCrossing && isSameShade(color, inside);
+    if (color.luma > paper.luma || resemblesPaper(color, paper)) {
+      const count =
+        countPrint(planes, index - sideStride) +
+        countPrint(planes, index) +
+        countPrint(planes, index + sideStride);
+      const weight = color.luma > MIN_LIT_PAPER_LUMA * paper.luma ? 1 : DIM_PRINT_WEIGHT;
+      printCount += count;
+      if (count > 0) maxWeight = Math.max(maxWeight, weight);
     } else {
       crossedCount++;
     }
-    if (crossedCount > maxCrossing || printCount === CERTAIN_PRINT_COUNT) break;
   }
-  return { printOutside: printCount / CERTAIN_PRINT_COUNT, hasSameShade };
+  return maxWeight * Math.min(1, printCount / CERTAIN_PRINT_COUNT);
 }
 
 /** Measures the surroundings at the origin of `ray`, whose normal points outward. */
 function measureRay(planes, ray, paper) {
   const { x, y, normalX, normalY } = ray;
-  const { luma } = planes;
+  const { luma, print } = planes;
   const getIndex = (distance) =>
     getPixelIndex(planes, x + distance * normalX, y + distance * normalY);
   const inside = getColor(planes, getIndex(-SAMPLE_DISTANCE));
@@ -128,13 +143,13 @@ function measureRay(planes, ray, paper) {
   const difference =
     Math.max(0, inside.luma - outside.luma) / (paper.luma + 1) + Math.abs(inside.hue - outside.hue);
   const darkestLuma = Math.min(luma[getIndex(-1)], luma[getIndex(0)], luma[getIndex(1)]);
-  const { printOutside, hasSameShade } = searchOutside(planes, ray, paper, inside);
   return {
     contrast: difference / (difference + HALF_CONTRAST_DIFFERENCE),
     ruling: Number(darkestLuma < MAX_RULING_LUMA * Math.min(inside.luma, outside.luma)),
     deskInside: Number(!resemblesPaper(inside, paper)),
-    printOutside,
-    pageOutside: hasSameShade ? printOutside : 0,
+    fillInside: Number(inside.luma < MAX_FILL_LUMA * outside.luma),
+    printInside: print[getIndex(-SAMPLE_DISTANCE)] | print[getIndex(1 - SAMPLE_DISTANCE)],
+    printOutside: searchForPrint(planes, ray, paper),
     frameOutside: Number(
       !isInside(planes, x + SAMPLE_DISTANCE * normalX, y + SAMPLE_DISTANCE * normalY),
     ),
@@ -169,4 +184,23 @@ function measureSide(planes, start, end, paper) {
 export function measureSurroundings(planes, points) {
   const paper = estimatePaperColor(planes, points);
   return points.map((start, index) => measureSide(planes, start, points[(index + 1) % 4], paper));
+}
+
+/**
+ * Whether the image has print anywhere outside a quadrilateral, on a ground of any colour.
+ * @param {import("./planes.js").Planes} planes
+ * @param {import("./index.js").Point[]} points In pixels, clockwise.
+ */
+export function hasPrintOutside({ print, width }, points) {
+  const isOutside = (pixel) =>
+    points.some((start, index) => {
+      const end = points[(index + 1) % 4];
+      return (2 * computeArea([end, start, pixel])) / computeDistance(start, end) > SAMPLE_DISTANCE;
+    });
+  let count = 0;
+  for (let index = print.indexOf(1); index >= 0; index = print.indexOf(1, index + 1)) {
+    if (isOutside([(index % width) + 0.5, Math.floor(index / width) + 0.5])) count++;
+    if (count === WORD_PRINT_COUNT) return true;
+  }
+  return false;
 }

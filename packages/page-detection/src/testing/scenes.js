@@ -2,7 +2,7 @@
 import { FULL_FRAME, scaleCorners } from "../geometry.js";
 import { computeHomography } from "../homography.js";
 
-export const WOOD = [120, 84, 52];
+const WOOD = [120, 84, 52];
 export const PAPER = [232, 232, 236];
 const INK = [30, 30, 34];
 
@@ -14,7 +14,7 @@ const TABLE = { left: 40, top: 110, columnWidth: 85, rowHeight: 28, columnCount:
 const GLYPH = { columnCount: 3, rowCount: 5, dotSize: 2, advance: 8 };
 
 /** Returns a seeded generator of numbers from 0 to 1. */
-export function createRandom(seed) {
+function createRandom(seed) {
   const modulus = 2 ** 31 - 1;
   let state = (seed * 1_000_003) % modulus;
   return () => {
@@ -92,6 +92,10 @@ export function projectPage(view) {
     const scale = focalLength / (distance - y * Math.sin(tilt));
     return [0.5 + (x * scale * 5) / 3, 0.5 + (y * Math.cos(tilt) * scale * 5) / 4];
   });
+}
+
+export function shiftCorners(corners, offsetX, offsetY) {
+  return corners.map(([x, y]) => [x + offsetX, y + offsetY]);
 }
 
 /** Draws `page` in perspective, with 2 × 2 samples for each pixel. */
