@@ -31,6 +31,7 @@ export function createRuntime(services) {
     conversionQueue: createConversionQueue(dependencies),
     draftStore: createDraftStore(dependencies),
     feedbackStore: createFeedbackStore(),
+    fingerprintsByPageId: new Map(),
     pageFactory: createPageFactory(dependencies),
     workbookRepository: createWorkbookRepository(dependencies),
 

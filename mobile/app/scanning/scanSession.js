@@ -13,6 +13,13 @@ export const CapturePhase = Object.freeze({
 
 const NO_FRAME = { frame: null, frameStatus: FrameStatus.SEARCHING };
 
+/** Fingerprints outlive a session, so that "Scan more" skips the page that is still on the desk. */
+function pruneFingerprints(fingerprintsByPageId, draftPages) {
+  for (const pageId of fingerprintsByPageId.keys()) {
+    if (!draftPages.some(({ id }) => id === pageId)) fingerprintsByPageId.delete(pageId);
+  }
+}
+
 /**
  * The state of one visit to the Scanner. It turns the camera's pictures into frames, and adds the
  * picture that auto-capture or the shutter selects to the open draft.
@@ -21,8 +28,9 @@ const NO_FRAME = { frame: null, frameStatus: FrameStatus.SEARCHING };
  * @param {{onCapture: () => void, onSaveError: (error: Error) => void}} callbacks
  */
 export function createScanSession(services, { onCapture, onSaveError }) {
-  const draft = services.draftStore.getState();
-  const fingerprintsByPageId = new Map();
+  const { draftStore, fingerprintsByPageId, pageFactory } = services;
+  const draft = draftStore.getState();
+  pruneFingerprints(fingerprintsByPageId, draft.getPages());
   let autoCapture = createAutoCapture();
   /** The index of the page that Retake removed, which the next capture takes. */
   let retakeIndex = null;
@@ -36,7 +44,7 @@ export function createScanSession(services, { onCapture, onSaveError }) {
   }
 
   async function addPage(picture, frame) {
-    const page = await services.pageFactory.createPage(picture.source, { source: "camera" });
+    const page = await pageFactory.createPage(picture.source, { source: "camera" });
     fingerprintsByPageId.set(page.id, frame.page?.fingerprint);
     await draft.addPages([page]);
     if (retakeIndex !== null) await draft.movePage(draft.getPages().length - 1, retakeIndex);
@@ -115,8 +123,9 @@ export function createScanSession(services, { onCapture, onSaveError }) {
             loop.stop();
             autoCapture = createAutoCapture();
             set(NO_FRAME);
-            if (get().capturePhase !== CapturePhase.SAVING)
+            if (get().capturePhase !== CapturePhase.SAVING) {
               set({ capturePhase: CapturePhase.IDLE });
+            }
           },
         };
       },

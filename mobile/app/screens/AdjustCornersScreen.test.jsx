@@ -1,0 +1,95 @@
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { State } from "react-native-gesture-handler";
+import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
+import { renderApp } from "../testing/renderApp";
+import { createPhoto, createScannerServices } from "../testing/scannerFixtures";
+import { press } from "../testing/userActions";
+
+const PHOTO = createPhoto();
+// Shows the photo at 300 × 400 points.
+const EDITOR_LAYOUT = { width: 364, height: 600 };
+
+/** Opens Adjust corners from Batch review, for an imported photo of a page on a desk. */
+async function openEditor() {
+  const app = await renderApp(createScannerServices());
+  const { addPages, getPages } = app.draftStore.getState();
+  const original = await app.pageFactory.createPage(PHOTO, { source: "library" });
+  await act(() => addPages([original]));
+  await app.navigate("BatchReview");
+  await press("Adjust corners of page 1");
+  fireEvent(screen.getByTestId("corner-editor"), "layout", {
+    nativeEvent: { layout: EDITOR_LAYOUT },
+  });
+  return { files: app.files, original, getPage: () => getPages()[0] };
+}
+
+function dragCorner(index, translationX, translationY) {
+  return act(async () =>
+    fireGestureHandler(getByGestureTestId(`corner-${index}`), [
+      { state: State.BEGAN },
+      { state: State.ACTIVE, translationX: 0, translationY: 0 },
+      { translationX, translationY },
+    ]),
+  );
+}
+
+async function saveCorners() {
+  await press("Save");
+  await waitFor(() => expect(screen.queryByTestId("corner-editor")).toBeNull());
+}
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+test("saves a dragged corner", async () => {
+  const { original, getPage } = await openEditor();
+  const [[x, y], ...otherCorners] = original.corners;
+  await dragCorner(0, 30, 20);
+  await saveCorners();
+  expect(getPage().corners).toEqual([
+    [expect.closeTo(x + 0.1), expect.closeTo(y + 0.05)],
+    ...otherCorners,
+  ]);
+});
+
+test("a screen reader's action moves a corner", async () => {
+  const { original, getPage } = await openEditor();
+  fireEvent(screen.getByLabelText("Top left corner"), "accessibilityAction", {
+    nativeEvent: { actionName: "down" },
+  });
+  await saveCorners();
+  expect(getPage().corners[0][1]).toBeCloseTo(original.corners[0][1] + 0.02, 5);
+});
+
+test("Whole photo replaces the page's image with the uncropped photo", async () => {
+  const { files, original, getPage } = await openEditor();
+  await press("Whole photo");
+  await saveCorners();
+  expect(getPage()).toMatchObject({ corners: null, width: 480, height: 640 });
+  expect([...files.stored.keys()]).toEqual([original.sourcePath, getPage().imagePath]);
+});
+
+test("Reset returns to the detected corners", async () => {
+  const { original, getPage } = await openEditor();
+  await dragCorner(2, -40, -40);
+  await press("Reset");
+  await act(() => jest.runOnlyPendingTimersAsync());
+  await saveCorners();
+  expect(getPage().corners).toEqual(original.corners);
+});
+
+test("Cancel leaves the page unchanged", async () => {
+  const { original, getPage } = await openEditor();
+  await dragCorner(0, 30, 20);
+  await press("Cancel");
+  expect(getPage()).toMatchObject(original);
+});
+
+test("a failed save is shown and keeps the page", async () => {
+  const { files, original, getPage } = await openEditor();
+  files.isFull = true;
+  await press("Whole photo");
+  await press("Save");
+  expect(await screen.findByText(/storage/i)).toBeOnTheScreen();
+  expect(getPage()).toMatchObject(original);
+});

@@ -1,0 +1,138 @@
+import { act, screen } from "@testing-library/react-native";
+import { AppState } from "react-native";
+import { storePage } from "../testing/documentFixtures";
+import { renderApp } from "../testing/renderApp";
+import { createPhoto, createScannerServices } from "../testing/scannerFixtures";
+import { press } from "../testing/userActions";
+
+const PHOTO = createPhoto();
+
+async function openScanner({ pageCount = 0, ...cameraOptions } = {}) {
+  const app = await renderApp(createScannerServices({ getSource: () => PHOTO, ...cameraOptions }));
+  const pages = await Promise.all(Array.from({ length: pageCount }, () => storePage(app)));
+  if (pageCount > 0) await act(() => app.draftStore.getState().addPages(pages));
+  await app.navigate("Scanner");
+  return app;
+}
+
+const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
+
+function setAppState(state) {
+  return act(async () => {
+    AppState.currentState = state;
+    for (const [, listener] of AppState.addEventListener.mock.calls) listener(state);
+  });
+}
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  AppState.currentState = "active";
+  AppState.addEventListener.mockClear();
+});
+afterEach(() => jest.useRealTimers());
+
+describe("without the camera permission", () => {
+  test("the Settings button opens the system's settings", async () => {
+    const { camera } = await openScanner({ isGranted: false });
+    await press("Open Settings");
+    expect(camera).toMatchObject({ hasOpenedSettings: true, isRunning: false });
+  });
+
+  test("the camera starts when the user returns with the permission", async () => {
+    const { camera } = await openScanner({ isGranted: false });
+    await setAppState("background");
+    camera.isGranted = true;
+    await setAppState("active");
+    expect(camera.isRunning).toBe(true);
+  });
+});
+
+describe("a capture", () => {
+  test("is in the tray within 3 s, and shown with Retake and Adjust corners", async () => {
+    await openScanner();
+    await advanceTime(3000);
+    for (const name of ["Page 1", "Retake", "Adjust corners"]) {
+      expect(screen.getByRole("button", { name })).toBeOnTheScreen();
+    }
+  });
+
+  test("gives way to the preview without a tap", async () => {
+    await openScanner();
+    await advanceTime(1550);
+    await advanceTime(2500);
+    await advanceTime(1000);
+    expect(screen.getByText("Scanned. Show the next page")).toBeOnTheScreen();
+  });
+
+  test("is deleted by Retake", async () => {
+    const { files } = await openScanner();
+    await advanceTime(1550);
+    await press("Retake");
+    expect(screen.queryByRole("button", { name: "Page 1" })).toBeNull();
+    expect(files.stored.size).toBe(0);
+  });
+});
+
+test("the shutter captures while Auto is off", async () => {
+  await openScanner();
+  await press("Auto", "switch");
+  await advanceTime(3000);
+  expect(screen.getByText("Ready. Tap the shutter")).toBeOnTheScreen();
+  await press("Shutter");
+  await advanceTime(1500);
+  expect(screen.getByRole("button", { name: "Page 1" })).toBeOnTheScreen();
+});
+
+test("Scan more does not capture the page that is still on the desk", async () => {
+  await openScanner();
+  await advanceTime(1550);
+  await press("Done");
+  await press("Scan more");
+  await advanceTime(3000);
+  expect(screen.getByText("Scanned. Show the next page")).toBeOnTheScreen();
+});
+
+test("the torch responds while a picture is in progress", async () => {
+  const { camera } = await openScanner();
+  await press("Torch", "switch");
+  expect(camera).toMatchObject({ isTorchOn: true, pictureCount: 1 });
+});
+
+test("takes no picture once the batch has 20 pages", async () => {
+  const { camera } = await openScanner({ pageCount: 20 });
+  expect(screen.getByText("A batch holds up to 20 pages. Tap Done")).toBeOnTheScreen();
+  expect(camera.pictureCount).toBe(0);
+});
+
+describe("the camera stops", () => {
+  test("in the background", async () => {
+    const { camera } = await openScanner();
+    await setAppState("background");
+    await advanceTime(5000);
+    expect(camera).toMatchObject({ isRunning: false, pictureCount: 1, unreleasedCount: 0 });
+  });
+
+  test("under another screen", async () => {
+    const { camera } = await openScanner({ pageCount: 1 });
+    await press("Page 1");
+    await press("Adjust corners");
+    expect(camera.isRunning).toBe(false);
+  });
+});
+
+describe.each([
+  ["never starts", { canStart: false }],
+  ["never returns a picture", { getSource: () => new Promise(() => {}) }],
+  ["keeps failing", { getSource: () => Promise.reject(new Error("Capture failed.")) }],
+])("a camera that %s", (_, cameraOptions) => {
+  test("is reported, and scans after Try again", async () => {
+    const { camera } = await openScanner(cameraOptions);
+    await press("Shutter");
+    await advanceTime(15_000);
+    expect(screen.getByText("The camera is not responding")).toBeOnTheScreen();
+    Object.assign(camera, { canStart: true, getSource: () => PHOTO });
+    await press("Try again");
+    await advanceTime(1550);
+    expect(screen.getByRole("button", { name: "Page 1" })).toBeOnTheScreen();
+  });
+});
