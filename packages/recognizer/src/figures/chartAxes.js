@@ -72,7 +72,9 @@ function findScales(ticks, getSearchBox, getPosition) {
 export function findPlotAreas(labels, graphics, textHeight) {
   const ticks = labels
     // Close ticks are read as one label.
-    .flatMap((label) => (label.words.length > 2 ? label.words : [label]))
+    .flatMap((label) =>
+      label.words.length > 3 || Number.isNaN(parseTick(label.text)) ? label.words : [label],
+    )
     .map((label) => ({ ...label, value: parseTick(label.text) }))
     .filter(({ value }) => !Number.isNaN(value));
   const findLabels = createBoxIndex(labels.filter(({ isLegible }) => isLegible));

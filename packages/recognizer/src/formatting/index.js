@@ -1,5 +1,5 @@
 import { getHeight } from "../image/box.js";
-import { clamp, findMaximum, getMedian, groupBy } from "../image/statistics.js";
+import { clamp, findMaximum, getFraction, getMedian, groupBy } from "../image/statistics.js";
 import { formatColor, getColorLuma, PAPER_COLOR, unifyColors } from "./colors.js";
 import { createFillMeter } from "./fills.js";
 import { isBoldText } from "./fontWeight.js";
@@ -16,6 +16,7 @@ const FILL_TOLERANCE = 20;
 const TEXT_COLOR_TOLERANCE = 50;
 // Black text is illegible on a darker fill.
 const MIN_LIGHT_FILL_LUMA = 90;
+const MAX_HANDWRITING_FRACTION = 0.3;
 
 function measureTextHeight(words) {
   const printedWords = words.filter(
@@ -55,11 +56,14 @@ export function measureStyles(content, items) {
     items.map(({ box }) => measureFill(box)),
     FILL_TOLERANCE,
   );
+  // Some handwritten words pass for print, and would alone get the colour of the pen.
+  const isFilledByHand =
+    getFraction(content.words, (word) => word.isHandwritten) > MAX_HANDWRITING_FRACTION;
   const colors = unifyColors(
     items.map(({ words }, index) =>
       getColorLuma(fills[index] ?? PAPER_COLOR) < MIN_LIGHT_FILL_LUMA
         ? PAPER_COLOR
-        : measureTextColor(words, fills[index], content),
+        : measureTextColor(isFilledByHand && !fills[index] ? [] : words, fills[index], content),
     ),
     TEXT_COLOR_TOLERANCE,
   );

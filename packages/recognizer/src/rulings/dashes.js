@@ -67,10 +67,8 @@ function isRagged({ start, path }, readDarkness) {
   const masses = indices.map((index) => readAt(index, -1) + readAt(index, 0) + readAt(index, 1));
   const hasInkBeside = (index) =>
     Math.max(readAt(index, -3), readAt(index, 3)) > readAt(index, 0) / 2;
-  return (
-    getQuantile(masses, 0.15) < 0.75 * getQuantile(masses, 0.6) &&
-    getFraction(indices, hasInkBeside) > 0.4
-  );
+  const evenness = getQuantile(masses, 0.15) / getQuantile(masses, 0.6);
+  return evenness < (getFraction(indices, hasInkBeside) > 0.4 ? 0.75 : 0.45);
 }
 
 /** The detector often stops short of the first or last stem of a heading. */
@@ -88,7 +86,7 @@ export function isLetterStroke(line, dash, { findRegions, readDarkness, textHeig
   const regionLists = sampleIndices(
     part,
     Math.min(SAMPLE_COUNT, Math.ceil(getLength(dash) / 6)),
-  ).map((index) => findRegions(getBoundingBox([getLinePoint(part, index)])));
+  ).map((index) => findRegions(expandBox(getBoundingBox([getLinePoint(part, index)]), 1, 0)));
   const textFraction = getFraction(regionLists, (regions) => regions.length > 0);
   if (textFraction <= 0.4) return false;
   const length =

@@ -4,12 +4,13 @@ import { createDarknessReader } from "./lines.js";
 
 // In gray levels.
 const MIN_INK_DARKNESS = 50;
+const MAX_PALE_DARKNESS = 95;
 // As a fraction of the line's thickness.
 const RESTORED_DEPTH = 0.6;
 
 /** Ink on a line that is darker than this is writing, not a variation of the line itself. */
 export function getMaxLineDarkness({ darkness = MIN_INK_DARKNESS }) {
-  return 1.3 * darkness + 40;
+  return darkness > MAX_PALE_DARKNESS ? WHITE : 1.3 * darkness + 40;
 }
 
 function eraseLine(line, gray, output) {

@@ -1,3 +1,4 @@
+import { getMaximum, getMinimum } from "../image/morphology.js";
 import { createRaster, getPixel, WHITE } from "../image/raster.js";
 import { getAxisLayout, orientPoint, STRIP_WIDTH, traceRidges } from "../image/ridges.js";
 import { getMedian, getQuantile } from "../image/statistics.js";
@@ -22,7 +23,11 @@ function renderSteps(background, axis) {
   const output = steps.data.fill(WHITE);
   for (let y = 1; y < height - 1; y++) {
     for (let index = y * width + 1; index < (y + 1) * width - 1; index++) {
-      output[index] = WHITE - Math.abs(data[index + acrossStride] - data[index - acrossStride]);
+      const before = data[index - acrossStride];
+      const after = data[index + acrossStride];
+      // Including the middle pixel joins the two edges of a thin white line.
+      output[index] =
+        WHITE - (getMaximum(data[index], getMaximum(before, after)) - getMinimum(before, after));
     }
   }
   return steps;
@@ -41,7 +46,7 @@ function isFillBoundary(ridge, axis, { background, textHeight }) {
     [-1, 1].map((side) => getLevels((side * distance * textHeight) / BACKGROUND_STEP)),
   );
   const isStep = sides.every((levels) => Math.abs(getDifference(...levels)) >= MIN_STEP[axis] - 1);
-  const isWhiteLine = [-1, 1].some((offset) =>
+  const isWhiteLine = [0, -1, 1].some((offset) =>
     sides
       .flat()
       .every((levels) => getDifference(getLevels(offset), levels) >= MIN_WHITE_LINE_CONTRAST),
@@ -50,7 +55,7 @@ function isFillBoundary(ridge, axis, { background, textHeight }) {
 }
 
 /**
- * Finds the sharp, straight edges of filled areas. A white line on a fill has two.
+ * Finds the sharp, straight edges of filled areas, and the white lines between them.
  *
  * @param {import("../rectification/index.js").RectifiedPage} page
  * @returns {import("../pageContent.js").Ruling[]}

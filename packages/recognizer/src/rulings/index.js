@@ -16,7 +16,7 @@ import { findStrokes } from "./strokes.js";
 // In text heights. Closer parallel lines are one double line: no text fits between them.
 const MAX_DOUBLE_LINE_GAP = 0.35;
 const MAX_HALO_DISTANCE = 0.6;
-const MAX_JOINED_GAP = 0.25;
+const MAX_JOINED_GAP = { stroke: 0.25, fill_edge: 1.7 };
 const MAX_UNDERLINE_DISTANCE = 0.2;
 // The lines of lined paper are many, evenly spaced, pale (in gray levels) and span the sheet.
 const MIN_PAPER_LINE_COUNT = 10;
@@ -33,7 +33,7 @@ function mergeRulings(rulings, textHeight) {
     const index = merged.findIndex(
       (other) =>
         Math.abs(other.position - ruling.position) <= MAX_DOUBLE_LINE_GAP * textHeight &&
-        getOverlap(other, ruling) >= -MAX_JOINED_GAP * textHeight,
+        getOverlap(other, ruling) >= -MAX_JOINED_GAP[ruling.kind] * textHeight,
     );
     if (index < 0) {
       merged.push(ruling);
@@ -117,9 +117,7 @@ function findAxisRulings(lines, axis, page) {
       const lengths = findRegions(expandBox(box, 1)).map((region) => getOverlapX(region.box, box));
       return getSum(lengths) > 0.8 * getLength(edge);
     }
-    const lengths = findRegions(box)
-      .filter((region) => getOverlapX(expandBox(region.box, -0.15 * textHeight), box) > 0)
-      .map((region) => getOverlapY(region.box, box));
+    const lengths = findRegions(box).map((region) => getOverlapY(region.box, box));
     return getSum(lengths) > 0.2 * getLength(edge);
   }
   function isStroked(edge) {

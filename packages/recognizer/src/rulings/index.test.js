@@ -103,3 +103,12 @@ test("keeps a comma whose tail touches a ruling", async () => {
 
   assert.deepEqual(getRows(await readElements([BORDERLESS_TABLE, ...total])).at(-1), ["80,000"]);
 });
+
+test("does not take a column of percent signs for a dashed ruling", async () => {
+  const rows = Array.from({ length: 10 }, (_, index) => ["Region", `3${index}.3%`, `5${index}.2%`]);
+
+  assert.deepEqual(
+    countRulings(await readElements([drawTable(rows, { rowHeight: 26 })]), "stroke"),
+    [11, 4],
+  );
+});

@@ -19,6 +19,7 @@ import {
   createRulingIndex,
   getLength,
   getLinePoint,
+  sampleIndices,
   sliceLine,
 } from "./lines.js";
 
@@ -40,6 +41,9 @@ const MIN_CONNECTOR_LENGTH = 0.9;
 const MAX_DASH_LENGTH = { horizontal: Infinity, vertical: 0.5 };
 // JPEG ringing beside text and lines forms faint ridges of up to these lengths.
 const MAX_RINGING_LENGTH = { solid: 5, dashed: 15, leader: 15 };
+const HALO_WIDTH = 0.6;
+// In gray levels.
+const MAX_HALO_DARKNESS = 38;
 const MIN_DASH_COUNT = 6;
 // Writing may cover a horizontal line, but a vertical one with ink beside it is a column of digits.
 const MIN_ISOLATED_FRACTION = { horizontal: 0.25, vertical: 0.75 };
@@ -47,11 +51,19 @@ const MIN_VISIBLE_STRETCH_COUNT = 3;
 
 const containsRange = (outer, inner) => inner.start >= outer.start && inner.end <= outer.end;
 
+/** Whether most dashes are as far from the next one as the median is, unlike the parts of digits. */
+function hasEvenPitch({ dashes }) {
+  const pitches = dashes.slice(1).map(({ end }, index) => end - dashes[index].end);
+  const pitch = getMedian(pitches);
+  return getFraction(pitches, (other) => Math.abs(other - pitch) <= 1 + 0.1 * pitch) >= 0.75;
+}
+
 function isDashed(line, range, context) {
   const dashes = range.dashes.filter((dash) => !isCrossing(line, dash, context));
   const lengths = dashes.map(getLength);
   return (
     dashes.length >= MIN_DASH_COUNT &&
+    (line.axis === "horizontal" || hasEvenPitch(range)) &&
     getFraction(dashes, (dash) => isIsolated(line, dash, context)) >=
       MIN_ISOLATED_FRACTION[line.axis] &&
     getLength(range) >= 2 * MIN_LENGTH[line.axis] * context.textHeight &&
@@ -65,7 +77,10 @@ function isDashedThroughText(line, range, freeRanges, context) {
   const stretches = freeRanges.filter(
     (free) => containsRange(range, free) && free.dashes.length >= 3,
   );
-  const isVisible = line.axis === "vertical" || stretches.length >= MIN_VISIBLE_STRETCH_COUNT;
+  const isVisible =
+    line.axis === "vertical" ||
+    stretches.length >= MIN_VISIBLE_STRETCH_COUNT ||
+    (stretches.length > 1 && !stretches.some((stretch) => isLeader(line, stretch, context)));
   return isVisible && isDashed(line, range, context);
 }
 
@@ -107,6 +122,14 @@ function classifyParts(line, context) {
   }));
 }
 
+/** A camera's sharpening brightens the paper around text, which leaves a pale ridge along it. */
+function runsAlongText(line, { findRegions, textHeight }) {
+  const isNearText = (index) =>
+    findRegions(expandBox(getBoundingBox([getLinePoint(line, index)]), HALO_WIDTH * textHeight))
+      .length > 0;
+  return getFraction(sampleIndices(line, 12), isNearText) > 0.9;
+}
+
 /** Measures the typical cross-section of a line; null if it is too faint for a Stroke. */
 function measureStroke(line, context) {
   const { readDarkness, textHeight } = context;
@@ -132,6 +155,7 @@ function measureStroke(line, context) {
     );
   const isLong = line.path.length > MAX_RINGING_LENGTH[line.pattern] * textHeight;
   if (darkness - floor < MIN_CONTRAST * (isLong ? 1 : 2.5) * (isSolid ? 1 : 1.5)) return null;
+  if (darkness < MAX_HALO_DARKNESS && runsAlongText(line, context)) return null;
   const thickness = getLength(getExtent(0.5));
   // Undetected letters in a row resemble a dashed line, but are thicker.
   if (!isSolid && thickness > radius) return null;

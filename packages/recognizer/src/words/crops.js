@@ -108,15 +108,15 @@ function scalePatch(patch, box, width) {
 }
 
 /**
- * Returns `cropSegment(segment, angle)`, which renders a segment whose text runs along `angle` for
- * `ocr.readLine`. Its result has the `raster` and, for upright text, conversions of x coordinates.
+ * Returns `cropSegment(segment, {angle, stretch})`, which renders a segment whose text runs along
+ * `angle` for `ocr.readLine`. Its result has the `raster` and, for upright text, `mapToPage(x)`.
  *
  * @param {import("../image/components.js").Component[]} components The ink that a crop omits unless
  *   it is the segment's own.
  */
 export function createCropper(gray, components) {
   const findComponents = createBoxIndex(components);
-  return (segment, angle = 0) => {
+  return (segment, { angle = 0, stretch = 1 }) => {
     const { fontSize, slope, lineBox } = segment;
     const box = expandBox(segment.box, Math.ceil(2 * FRINGE + fontSize / 8));
     let patch = isolateSegment(segment, box, gray, findComponents);
@@ -128,7 +128,7 @@ export function createCropper(gray, components) {
     }
 
     const scaleY = FONT_SIZE / fontSize;
-    const scaleX = segment.isTurned ? scaleY : scaleY * measureStretch(segment, gray);
+    const scaleX = segment.isTurned ? scaleY : scaleY * stretch * measureStretch(segment, gray);
     const length = angle === 0 ? getWidth(segment.box) : getHeight(segment.box);
     const width = FRAME_WIDTH * Math.round((length * scaleX + 2 * MARGIN) / FRAME_WIDTH);
     const cropBox = expandBox(
@@ -139,7 +139,6 @@ export function createCropper(gray, components) {
     return {
       raster: scalePatch(patch, cropBox, width),
       mapToPage: (x) => getCenterX(lineBox) + (x - width / 2) / scaleX,
-      mapToCrop: (x) => width / 2 + (x - getCenterX(lineBox)) * scaleX,
     };
   };
 }

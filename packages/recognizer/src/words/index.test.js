@@ -141,3 +141,15 @@ test("gives no confidence to one line in another script", async () => {
   const lowestWord = words.toSorted((first, second) => first.box.top - second.box.top).at(-1);
   assert.equal(lowestWord.confidence, 0);
 });
+
+test("keeps a digit after a Q on the baseline", async () => {
+  const rows = [["Region", "Q1", "Q4"], ...PRICE_ROWS.slice(1)];
+
+  assert.deepEqual(await readRows(rows, { family: "Serif" }), rows);
+});
+
+test("puts no spaces into monospaced dates and amounts", async () => {
+  const rows = [...PRICE_ROWS, ["2026-10-10", "11:15", "1,153.60"]];
+
+  assert.deepEqual(await readRows(rows, { family: "Sans Mono" }), rows);
+});

@@ -10,6 +10,8 @@ const MAX_EN_DASH_WIDTH = 0.75;
 const MAX_DASH_HEIGHT = 0.3;
 const MAX_BULLET_SIZE = 0.55;
 const MIN_SUPERSCRIPT_RISE = 0.22;
+// Old-style digits, and digits after a Q, also end higher, but start no higher.
+const MIN_SUPERSCRIPT_OVERSHOOT = 0.06;
 const MIN_SUPERSCRIPT_HEIGHT = 0.28;
 // The error of a character's x.
 const POSITION_TOLERANCE = 0.03;
@@ -44,7 +46,7 @@ export function spellWord({ characters, left, right }, { components, fontSize })
   const base = boxes.findLast((box) => box.bottom > mark.bottom + MIN_SUPERSCRIPT_RISE * fontSize);
   const isRaised =
     base &&
-    mark.top <= base.top + 1 &&
+    mark.top < base.top - MIN_SUPERSCRIPT_OVERSHOOT * fontSize &&
     getHeight(mark) <= MAX_SUPERSCRIPT_HEIGHT * Math.max(...boxes.map(getHeight));
   const markLeft =
     isRaised && getHeight(base) >= getHeight(mark)
@@ -58,8 +60,8 @@ export function spellWord({ characters, left, right }, { components, fontSize })
     .filter(({ x }) => x > markLeft)
     .map(({ text }) => text)
     .join("");
-  // Plain digits also end above an opening bracket, a slash or a currency sign.
-  const isFootnote = /^\d{1,2}$/.test(markText) && /[\p{L}\d%).]$/u.test(baseText);
+  // Plain digits also end above a descender, an opening bracket, a slash or a currency sign.
+  const isFootnote = /^\d{1,2}$/.test(markText) && /(?![gjpqy])[\p{L}\d%).]$/u.test(baseText);
   return (
     baseText +
     (isFootnote ? markText.replace(/\d/g, (digit) => SUPERSCRIPT_DIGITS[digit]) : markText)

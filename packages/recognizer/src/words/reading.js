@@ -1,10 +1,17 @@
 import { getHeight } from "../image/box.js";
 import { findMaximum, getSum } from "../image/statistics.js";
 import { QUARTER_TURN } from "../image/views.js";
+import { createGroup } from "./inkGroups.js";
 import { readLoneMark, spellWord } from "./marks.js";
+import { findGaps } from "./splitting.js";
 import { splitIntoWords } from "./wordBoundaries.js";
 
 const MIN_CERTAIN_CONFIDENCE = 0.9;
+// In font sizes.
+const MIN_DIGIT_HEIGHT = 0.55;
+const REREADING_STRETCH = 1.6;
+const MAX_INCOMPLETE_CONFIDENCE = 0.5;
+const NUMBER_PATTERN = /^[\d\s.,:/$€£()-]+$/;
 const LEADER_REMNANT_PATTERN = /^(\.{1,2}|\.{4,})$/;
 
 /** Reads a tall segment upward, downward and upright, until one reading is certain. */
@@ -12,7 +19,7 @@ async function readTurnedSegment(segment, cropSegment, ocr) {
   const readings = [];
   for (const angle of [-QUARTER_TURN, QUARTER_TURN, 0]) {
     const fontSize = angle === 0 ? 1.2 * getHeight(segment.box) : segment.fontSize;
-    const reading = await ocr.readLine(cropSegment({ ...segment, fontSize }, angle).raster);
+    const reading = await ocr.readLine(cropSegment({ ...segment, fontSize }, { angle }).raster);
     readings.push({ ...reading, isTurned: angle !== 0 });
     if (reading.text.length > 2 && reading.confidence > MIN_CERTAIN_CONFIDENCE) break;
   }
@@ -22,6 +29,37 @@ async function readTurnedSegment(segment, cropSegment, ocr) {
   return {
     words: [{ text, confidence: text ? confidence : 0, isHandwritten, isTurned, box: segment.box }],
   };
+}
+
+/** The number of separate pieces of ink that are as tall as a digit. */
+function countTallGlyphs({ components, fontSize }) {
+  const glyphs = components.filter(({ box }) => getHeight(box) >= MIN_DIGIT_HEIGHT * fontSize);
+  return glyphs.length === 0 ? 0 : findGaps(createGroup(glyphs)).length + 1;
+}
+
+/** Whether a reading is a number with fewer digits than its ink shows, such as "1" for a narrow "11". */
+function lacksDigits({ text }, segment) {
+  return (
+    NUMBER_PATTERN.test(text) && text.replace(/[\s.,:-]/g, "").length < countTallGlyphs(segment)
+  );
+}
+
+/** The reading of an upright segment, with the x of each character in page coordinates. */
+async function readCharacters(segment, cropSegment, ocr, stretch = 1) {
+  const { raster, mapToPage } = cropSegment(segment, { stretch });
+  const reading = await ocr.readLine(raster);
+  return {
+    ...reading,
+    characters: reading.characters.map((item) => ({ ...item, x: mapToPage(item.x) })),
+  };
+}
+
+async function readAllCharacters(segment, cropSegment, ocr) {
+  const reading = await readCharacters(segment, cropSegment, ocr);
+  if (!lacksDigits(reading, segment)) return reading;
+  const widerReading = await readCharacters(segment, cropSegment, ocr, REREADING_STRETCH);
+  const isComplete = NUMBER_PATTERN.test(widerReading.text) && !lacksDigits(widerReading, segment);
+  return isComplete ? widerReading : { ...reading, isIncomplete: true };
 }
 
 /**
@@ -34,10 +72,9 @@ export async function readSegment(segment, cropSegment, ocr) {
   if (mark)
     return { words: [{ text: mark, confidence: 1, isHandwritten: false, box: segment.lineBox }] };
 
-  const { raster, mapToPage } = cropSegment(segment);
-  const reading = await ocr.readLine(raster);
-  const { isHandwritten, isUnsupportedScript } = reading;
-  const characters = reading.characters.map((item) => ({ ...item, x: mapToPage(item.x) }));
+  const reading = await readAllCharacters(segment, cropSegment, ocr);
+  const { characters, isHandwritten, isUnsupportedScript } = reading;
+  const maxConfidence = reading.isIncomplete ? MAX_INCOMPLETE_CONFIDENCE : 1;
   const words = splitIntoWords(segment, characters, isHandwritten).map((word) => {
     const probabilities = word.characters.map(({ probability }) => probability);
     return {
@@ -45,7 +82,9 @@ export async function readSegment(segment, cropSegment, ocr) {
         ? word.characters.map(({ text }) => text).join("")
         : spellWord(word, segment),
       confidence:
-        probabilities.length === 0 || isUnsupportedScript ? 0 : Math.min(...probabilities),
+        probabilities.length === 0 || isUnsupportedScript
+          ? 0
+          : Math.min(maxConfidence, ...probabilities),
       isHandwritten,
       alternatives: word.characters[0]?.alternatives,
       box: { ...segment.lineBox, left: word.left, right: word.right },

@@ -31,6 +31,8 @@ import { findTurnedText } from "./turnedText.js";
 
 // All in text heights.
 const MAX_JOINED_GAP = 0.55;
+// A vertical ruling on a photocopy crumbles for up to this length.
+const MAX_RULING_BREAK = 4;
 // Undetected ink beyond these sizes is a drawing.
 const MAX_LETTER_HEIGHT = 2.5;
 const MAX_LETTER_WIDTH = 8;
@@ -48,7 +50,9 @@ function createRemnantTest({ rulings, textGray }, textHeight) {
       ...(getHeight(box) <= maxThickness
         ? findHorizontal(expandBox(box, textHeight / 2, 1.5))
         : []),
-      ...(getWidth(box) <= maxThickness ? findVertical(expandBox(box, 1.5, textHeight / 2)) : []),
+      ...(getWidth(box) <= maxThickness
+        ? findVertical(expandBox(box, 1, MAX_RULING_BREAK * textHeight))
+        : []),
     ];
     return nearby.some(
       ({ ruling }) => measureDarkness(components[0], textGray) <= getMaxLineDarkness(ruling),

@@ -32,6 +32,7 @@ function closeUpValues(characters) {
 /** Whether the ink agrees with a space between two printed characters. Gaps are in font sizes. */
 function isPrintedSpace(pair, wasRead, gap, typicalGap) {
   if (wasRead) return gap >= MIN_SPACE_WIDTH || !NUMBER_PAIR_PATTERN.test(pair);
+  if (/^[,;]\p{L}/u.test(pair)) return gap > Math.max(MIN_SPACE_WIDTH, 2 * typicalGap);
   const maxGap = WIDE_PAIR_PATTERN.test(pair) ? MAX_LETTER_GAP : MAX_NARROW_LETTER_GAP;
   return gap > Math.max(maxGap, 3 * typicalGap);
 }
