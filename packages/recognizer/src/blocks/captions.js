@@ -12,8 +12,9 @@ const MAX_HEADING_WORD_COUNT = 14;
 export function isHeading({ cells }, textHeight) {
   if (cells.length > 1) return false;
   const words = listWords(cells[0]);
-  const isProminent = isBoldText(words) || getTextHeight(words) > 1.25 * textHeight;
   const text = joinLines(cells[0]);
+  const isProminent =
+    isBoldText(words) || (getTextHeight(words) > 1.25 * textHeight && !text.endsWith("."));
   return (
     isCaption(text) ||
     (isProminent && words.length <= MAX_HEADING_WORD_COUNT && countAlphabeticWords(text) > 0)

@@ -58,6 +58,8 @@ function continuesParagraph(line, paragraph, textRight) {
   if (!isSameSize || getOverlapX(previous.box, line.box) <= 0) return false;
   if (isListMarker(line.words[0].text) || isTableNote(line.text)) return false;
 
+  if (isCaption(previous.text) && previous.words.length <= 2) return gap < 1.6;
+
   const isLong = getWidth(previous.box) > 12 * height;
   if (hasOpenEnding(previous.text) || startsInLowerCase(line.text))
     return gap < (isLong ? 1.6 : 0.5);
