@@ -155,7 +155,8 @@ function measureStroke(line, context) {
     );
   const isLong = line.path.length > MAX_RINGING_LENGTH[line.pattern] * textHeight;
   if (darkness - floor < MIN_CONTRAST * (isLong ? 1 : 2.5) * (isSolid ? 1 : 1.5)) return null;
-  if (darkness < MAX_HALO_DARKNESS && runsAlongText(line, context)) return null;
+  const mayBeHalo = darkness < MAX_HALO_DARKNESS && (line.axis === "horizontal" || !isLong);
+  if (mayBeHalo && runsAlongText(line, context)) return null;
   const thickness = getLength(getExtent(0.5));
   // Undetected letters in a row resemble a dashed line, but are thicker.
   if (!isSolid && thickness > radius) return null;
