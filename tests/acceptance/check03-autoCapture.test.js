@@ -13,6 +13,8 @@ import { startApp } from "./support/startApp.js";
 
 const CAMERA_SIZE = { width: 960, height: 1280 };
 const A4_ASPECT_RATIO = 210 / 297;
+// Text and the table top are darker than this, and thin gray rulings are lighter in any light.
+const MAX_PRINT_LEVEL = 130;
 
 /** Writes a one-frame video of the sample invoice, at an angle on a table in uneven light. */
 async function writeCameraVideo(videoPath) {
@@ -44,7 +46,7 @@ async function findPrintBox(image) {
   const resized = await sharp(image)
     .resize(size, size, { fit: "fill" })
     .extract(inner)
-    .threshold(160)
+    .threshold(MAX_PRINT_LEVEL)
     .png()
     .toBuffer();
   const { info } = await sharp(resized)

@@ -1,5 +1,5 @@
 import { FULL_FRAME, isConvex } from "@quadrille/page-detection";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { mapToPreview, moveCorner } from "./outlineGeometry";
 
 test("a corner follows the finger", () => {
