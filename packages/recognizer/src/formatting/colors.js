@@ -1,11 +1,12 @@
-import { getLuma, WHITE } from "../image/raster.js";
+import { convertToLuma, WHITE } from "../image/raster.js";
 import { clamp, getMedian } from "../image/statistics.js";
 
 /** @typedef {[number, number, number]} Color Red, green and blue, from 0 to 255. */
 
 export const PAPER_COLOR = [WHITE, WHITE, WHITE];
 
-export const getColorLuma = (color) => getLuma(...color);
+export const getColorLuma = (color) =>
+  convertToLuma({ data: Uint8Array.from(color), width: 1, height: 1, channels: 3 }).data[0];
 
 export const getChroma = (color) => Math.max(...color) - Math.min(...color);
 

@@ -1,4 +1,4 @@
-import { invertRaster } from "./raster.js";
+import { createRaster, cropRaster, getRasterBox, pasteRaster, WHITE } from "./raster.js";
 
 /** Branch-free, because comparisons of noisy pixels defeat branch prediction. */
 export function getMaximum(first, second) {
@@ -7,41 +7,38 @@ export function getMaximum(first, second) {
 }
 
 export function getMinimum(first, second) {
-  return first + second - getMaximum(first, second);
+  const difference = first - second;
+  return second + (difference & (difference >> 31));
 }
 
-/** The running maximum of each row (van Herk's algorithm), transposed for the second pass. */
-function dilateRowsAndTranspose({ data, width, height }, radius) {
-  const windowSize = 2 * radius + 1;
-  const paddedWidth = Math.ceil((width + 2 * radius) / windowSize) * windowSize;
-  const row = new Uint8Array(paddedWidth);
-  const prefixes = new Uint8Array(paddedWidth);
-  const suffixes = new Uint8Array(paddedWidth);
-  const output = new Uint8Array(data.length);
-  for (let y = 0; y < height; y++) {
-    row.set(data.subarray(y * width, (y + 1) * width), radius);
-    for (let start = 0; start < paddedWidth; start += windowSize) {
-      const last = start + windowSize - 1;
-      let prefix = 0;
-      let suffix = 0;
-      for (let offset = 0; offset < windowSize; offset++) {
-        prefixes[start + offset] = prefix = getMaximum(prefix, row[start + offset]);
-        suffixes[last - offset] = suffix = getMaximum(suffix, row[last - offset]);
-      }
-    }
-    for (let x = 0; x < width; x++) {
-      output[x * height + y] = getMaximum(suffixes[x], prefixes[x + 2 * radius]);
-    }
+/** Replaces each value by the one `offset` later if that is larger (`sign` 1) or smaller (-1). */
+function spreadExtremes(data, offset, sign) {
+  for (let index = 0, end = data.length - offset; index < end; index++) {
+    const value = data[index];
+    const difference = value - data[index + offset];
+    data[index] = value - (difference & (Math.imul(sign, difference) >> 31));
   }
-  return { data: output, width: height, height: width, channels: 1 };
 }
 
-/** The maximum over a square of side `2 * radius + 1`, in time independent of `radius`. */
+/** Doubles the window in each pass, so the time is logarithmic in `radius`. */
+function filterExtremes(raster, radius, sign) {
+  const padded = createRaster(raster.width + 2 * radius, raster.height + 2 * radius);
+  padded.data.fill(sign > 0 ? 0 : WHITE);
+  pasteRaster(padded, raster, { left: radius, top: radius });
+  for (let size = 1; size < 2 * radius + 1; size *= 2) {
+    const offset = Math.min(size, 2 * radius + 1 - size);
+    spreadExtremes(padded.data, offset, sign);
+    spreadExtremes(padded.data, offset * padded.width, sign);
+  }
+  return cropRaster(padded, getRasterBox(raster));
+}
+
+/** The maximum over a square of side `2 * radius + 1`. */
 export function dilateRaster(raster, radius) {
-  return dilateRowsAndTranspose(dilateRowsAndTranspose(raster, radius), radius);
+  return filterExtremes(raster, radius, 1);
 }
 
 /** The minimum over a square of side `2 * radius + 1`. */
 export function erodeRaster(raster, radius) {
-  return invertRaster(dilateRaster(invertRaster(raster), radius));
+  return filterExtremes(raster, radius, -1);
 }

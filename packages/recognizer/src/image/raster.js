@@ -25,14 +25,10 @@ export function getColorPixel(raster, x, y) {
 }
 
 /** BT.601 luma, from 0 to 255. */
-export function getLuma(red, green, blue) {
-  return (77 * red + 150 * green + 29 * blue) >> 8;
-}
-
 export function convertToLuma({ data, width, height }) {
   const luma = new Uint8Array(width * height);
-  for (let index = 0; index < luma.length; index++) {
-    luma[index] = getLuma(data[3 * index], data[3 * index + 1], data[3 * index + 2]);
+  for (let index = 0, offset = 0, end = luma.length; index < end; index++, offset += 3) {
+    luma[index] = (77 * data[offset] + 150 * data[offset + 1] + 29 * data[offset + 2]) >> 8;
   }
   return { data: luma, width, height, channels: 1 };
 }

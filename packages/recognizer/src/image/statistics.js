@@ -8,10 +8,16 @@ export function getMean(values) {
   return getSum(values) / values.length;
 }
 
+// Reused, because allocating a typed array takes longer than sorting a short one.
+const sortBuffer = new Float64Array(4096);
+
 /** The value below which `fraction` of the values lie; undefined if there are none. */
 export function getQuantile(values, fraction) {
-  const sorted = new Float64Array(values).sort();
-  return sorted[Math.min(sorted.length - 1, Math.floor(fraction * sorted.length))];
+  const { length } = values;
+  const sorted =
+    length <= sortBuffer.length ? sortBuffer.subarray(0, length) : new Float64Array(length);
+  sorted.set(values);
+  return sorted.sort()[Math.min(length - 1, Math.floor(fraction * length))];
 }
 
 export function getMedian(values) {

@@ -4,6 +4,7 @@ import { createRaster, WHITE } from "./raster.js";
 const TILE_SIZE = 32;
 // Positions are fixed-point numbers with 16 fractional bits, of which interpolation uses 5.
 const ONE = 1 << 16;
+const HALF = 1 << 15;
 const PHASE_COUNT = 32;
 // Where neighbouring pixels differ by less, interpolation changes nothing visible and is skipped.
 const FLAT_DIFFERENCE = 10;
@@ -27,8 +28,8 @@ function sampleNearest({ data, width, height, channels }, channel, output, span)
   const { stepX, stepY } = span;
   let { index, count, x, y } = span;
   for (; count > 0; count--, index += channels, x += stepX, y += stepY) {
-    const column = (x + ONE / 2) >> 16;
-    const row = (y + ONE / 2) >> 16;
+    const column = (x + HALF) >> 16;
+    const row = (y + HALF) >> 16;
     if (column >= 0 && row >= 0 && column < width && row < height) {
       output[index + channel] = data[(row * width + column) * channels + channel];
     }
@@ -42,7 +43,7 @@ function interpolatePixel(data, topLeft, channels, stride, x, y) {
   const second = WEIGHTS[weightsX + 1];
   const third = WEIGHTS[weightsX + 2];
   const fourth = WEIGHTS[weightsX + 3];
-  let sum = ONE / 2;
+  let sum = HALF;
   for (let tap = 0, index = topLeft - stride; tap < 4; tap++, index += stride) {
     const row =
       first * data[index - channels] +

@@ -53,14 +53,21 @@ function visitBasis(along, across, { alongSize, acrossSize }, visit) {
   }
 }
 
-/** Adds `weight * v * vᵀ` to the matrix, for the sparse vector v. */
+/** Adds `weight * v * vᵀ` for the sparse vector v, each pair on one side of the diagonal only. */
 function addOuterProduct(matrix, indices, values, weight) {
   for (let row = 0; row < indices.length; row++) {
     const entries = matrix[indices[row]];
-    for (let column = 0; column < indices.length; column++) {
-      entries[indices[column]] += weight * (values[row] * values[column]);
-    }
+    const factor = weight * values[row];
+    for (let column = 0; column <= row; column++)
+      entries[indices[column]] += factor * values[column];
   }
+}
+
+function symmetrizeMatrix(matrix) {
+  matrix.forEach((entries, row) => {
+    for (let column = 0; column < row; column++)
+      matrix[column][row] = entries[column] += matrix[column][row];
+  });
 }
 
 function createPenaltyMatrix(stiffness) {
@@ -167,6 +174,7 @@ export function refitField(guides, previousField, { size, stiffness, tolerance }
   for (const guide of guides) {
     addGuide(matrix, vector, guide, getResiduals(guide, previousField), { size, tolerance });
   }
+  symmetrizeMatrix(matrix);
   const coefficients = new CholeskyDecomposition(new Matrix(matrix))
     .solve(Matrix.columnVector(vector))
     .to1DArray();

@@ -1,5 +1,5 @@
 import { expandBox, scaleBox } from "../image/box.js";
-import { dilateRaster, erodeRaster, getMaximum, getMinimum } from "../image/morphology.js";
+import { dilateRaster, erodeRaster, getMinimum } from "../image/morphology.js";
 import {
   clipBox,
   createRaster,
@@ -42,11 +42,11 @@ function readBackgroundRow({ data, width, height }, y, levels) {
   }
 }
 
+/** `output` clamps, and each level serves two pixels. */
 function divideRow(data, output, offset, width, levels, gains) {
   for (let x = 0; x < width; x++) {
     const level = levels[x >> 1];
-    const darkness = (getMaximum(0, level - data[offset + x]) * gains[level]) >> 8;
-    output[offset + x] = getMaximum(0, WHITE - darkness);
+    output[offset + x] = 255 - (Math.imul(level - data[offset + x], gains[level]) >> 8);
   }
 }
 
@@ -58,9 +58,10 @@ function divideByBackground({ data, width, height }, background, inkLevel = 0) {
   );
   const levels = new Uint8Array(background.width);
   const gray = createRaster(width, height);
+  const output = new Uint8ClampedArray(gray.data.buffer);
   for (let y = 0; y < height; y++) {
     if (y % BACKGROUND_STEP === 0) readBackgroundRow(background, y / BACKGROUND_STEP, levels);
-    divideRow(data, gray.data, y * width, width, levels, gains);
+    divideRow(data, output, y * width, width, levels, gains);
   }
   return gray;
 }

@@ -1,5 +1,5 @@
-import { getHeight, getWidth } from "../image/box.js";
-import { getSum } from "../image/statistics.js";
+import { getHeight, getOverlapY, getWidth } from "../image/box.js";
+import { getSum, groupBy } from "../image/statistics.js";
 import { createCropper } from "./crops.js";
 import { findInkComponents } from "./ink.js";
 import { removeNoise } from "./noise.js";
@@ -10,6 +10,9 @@ import { findSegments } from "./segments.js";
 const MAX_UNSUPPORTED_FRACTION = 0.5;
 // In text heights. A drawing of this height may be a scrawl in a cell, which must not pass as blank.
 const MAX_SCRAWL_HEIGHT = 4;
+// Bounds the time for a noisy page: undetected ink is read until failures outnumber numbers by this.
+const MAX_FAILURE_SURPLUS = 40;
+const MIN_SUCCESS_CONFIDENCE = 0.5;
 
 function assertSupportedScript(segments) {
   const getLength = (items) => getSum(items.map(({ box }) => getWidth(box)));
@@ -23,9 +26,34 @@ function assertSupportedScript(segments) {
   }
 }
 
-function createUnreadableSegment({ box }) {
-  const words = [{ text: "", confidence: 0, isHandwritten: true, box }];
-  return { box, lineBox: box, isDetected: false, words };
+function createUnreadableSegment({ box, lineBox = box }) {
+  const words = [{ text: "", confidence: 0, isHandwritten: false, box: lineBox }];
+  return { box, lineBox, isDetected: false, words };
+}
+
+/** Reads the ink that is in line with detected text first, and gives up on the texture of a picture. */
+async function readUndetectedSegments(segments, detectedSegments, cropSegment, ocr) {
+  if (detectedSegments.length === 0) return [];
+  const isInRow = ({ lineBox }) =>
+    detectedSegments.some(
+      (other) =>
+        getOverlapY(other.lineBox, lineBox) >
+        0.8 * Math.max(getHeight(other.lineBox), getHeight(lineBox)),
+    );
+  const segmentsByAlignment = groupBy(segments, isInRow);
+  const results = [];
+  let failureSurplus = 0;
+  for (const segment of [true, false].flatMap((key) => segmentsByAlignment.get(key) ?? [])) {
+    if (failureSurplus >= MAX_FAILURE_SURPLUS) {
+      results.push(createUnreadableSegment(segment));
+      continue;
+    }
+    const { words } = await readSegment(segment, cropSegment, ocr);
+    if (words.every(({ confidence }) => confidence < MIN_SUCCESS_CONFIDENCE)) failureSurplus++;
+    else if (/\d/.test(words[0].text)) failureSurplus--;
+    results.push({ ...segment, words });
+  }
+  return results;
 }
 
 /**
@@ -43,10 +71,14 @@ export async function readWords(page, extraction, ocr) {
   const components = [...segments.flatMap((segment) => segment.components), ...drawings];
   const cropSegment = createCropper(textGray, components);
   const readSegments = [];
-  for (const segment of segments) {
+  for (const segment of segments.filter(({ isDetected }) => isDetected)) {
     readSegments.push({ ...segment, ...(await readSegment(segment, cropSegment, ocr)) });
   }
-  assertSupportedScript(readSegments.filter(({ isDetected }) => isDetected));
+  assertSupportedScript(readSegments);
+  const undetectedSegments = segments.filter(({ isDetected }) => !isDetected);
+  readSegments.push(
+    ...(await readUndetectedSegments(undetectedSegments, readSegments, cropSegment, ocr)),
+  );
 
   const scrawls = drawings
     .filter(({ box }) => Math.min(getWidth(box), getHeight(box)) > page.textHeight / 2)

@@ -67,8 +67,8 @@ export function findInkComponents(gray) {
 
 /** The number of ink pixels in each column and each row of `box`, which contains the components. */
 export function getInkProfiles({ components, box }) {
-  const columns = new Int32Array(box.right - box.left);
-  const rows = new Int32Array(box.bottom - box.top);
+  const columns = new Array(box.right - box.left).fill(0);
+  const rows = new Array(box.bottom - box.top).fill(0);
   for (const { runs } of components) {
     for (const { y, left, right } of runs) {
       rows[y - box.top] += right - left;

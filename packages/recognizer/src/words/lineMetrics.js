@@ -1,6 +1,6 @@
 import { expandBox, getCenterX, getCenterY, getHeight, getWidth } from "../image/box.js";
 import { createBoxIndex } from "../image/boxIndex.js";
-import { clamp, getMean, getQuantile, getSum, getWeightedMedian } from "../image/statistics.js";
+import { clamp, getMean, getQuantile, getWeightedMedian } from "../image/statistics.js";
 
 // In font sizes: the height of capitals, digits and ascenders, and the line box below the baseline.
 const ASCENT = 0.75;
@@ -16,28 +16,38 @@ const MAX_SLANTED_HEIGHT = 0.88;
 
 /** The number of strokes in each row of the runs after a shear by `-slope`, and the first row's y. */
 function countStrokes(runs, slope, centerX) {
-  const rows = runs.map(({ y, left, right }) =>
-    Math.round(y - slope * ((left + right) / 2 - centerX)),
-  );
-  const top = rows.reduce((minimum, y) => Math.min(minimum, y));
-  const counts = new Int32Array(rows.reduce((maximum, y) => Math.max(maximum, y)) - top + 1);
-  for (const y of rows) counts[y - top]++;
+  const getRow = ({ y, left, right }) => Math.round(y - slope * ((left + right) / 2 - centerX));
+  let top = Infinity;
+  let bottom = -Infinity;
+  for (const run of runs) {
+    top = Math.min(top, getRow(run));
+    bottom = Math.max(bottom, getRow(run) + 1);
+  }
+  const counts = new Array(bottom - top).fill(0);
+  for (const run of runs) counts[getRow(run) - top]++;
   return { top, counts, slope };
 }
 
 /** The least-squares slope of the runs. */
 function fitSlope(runs) {
   const meanX = getMean(runs.map(({ left }) => left));
-  const variance = getSum(runs.map(({ left }) => (left - meanX) ** 2));
-  return getSum(runs.map(({ left, y }) => (left - meanX) * y)) / (variance || 1);
+  let variance = 0;
+  let covariance = 0;
+  for (const { left, y } of runs) {
+    variance += (left - meanX) * (left - meanX);
+    covariance += (left - meanX) * y;
+  }
+  return covariance / (variance || 1);
 }
 
 /** The baseline, slope and font size that a group's own ink suggests. */
 function measureGroup({ components, box }) {
   const tallest = Math.max(...components.map((component) => getHeight(component.box)));
-  const runs = components
-    .filter((component) => getHeight(component.box) >= MIN_LETTER_HEIGHT * tallest)
-    .flatMap((component) => component.runs);
+  const letters = components.filter(
+    (component) => getHeight(component.box) >= MIN_LETTER_HEIGHT * tallest,
+  );
+  // Several times faster than flatMap, for the page's 50,000 runs.
+  const runs = [].concat(...letters.map((component) => component.runs));
   const level = countStrokes(runs, 0, 0);
   const isLong = getWidth(box) > 2.5 * getHeight(box);
   const slanted = isLong ? countStrokes(runs, fitSlope(runs), getCenterX(box)) : level;

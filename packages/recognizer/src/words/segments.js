@@ -33,6 +33,9 @@ import { findTurnedText } from "./turnedText.js";
 const MAX_JOINED_GAP = 0.55;
 // A vertical ruling on a photocopy crumbles for up to this length.
 const MAX_RULING_BREAK = 4;
+const MAX_SPECK_SIZE = 0.2;
+const MIN_LETTER_HEIGHT = 0.33;
+const MAX_DASH_WIDTH = 3;
 // Undetected ink beyond these sizes is a drawing.
 const MAX_LETTER_HEIGHT = 2.5;
 const MAX_LETTER_WIDTH = 8;
@@ -80,13 +83,14 @@ function joinGroups(groups, textHeight, isSeparated) {
   );
 }
 
-/** Whether ink on its own has the size of text or of a dash, unlike a speck or a line. */
-function isCharacterSized({ box }, textHeight) {
-  const [width, height] = [getWidth(box), getHeight(box)];
-  return (
-    height >= 0.33 * textHeight ||
-    (width >= 0.2 * textHeight && width >= 1.3 * height && width <= 3 * textHeight)
-  );
+/** Whether ink on its own has the size of text, a dash or a colon, unlike specks or a line. */
+function isCharacterSized({ box, components }, textHeight) {
+  const [width, height] = [getWidth(box) / textHeight, getHeight(box) / textHeight];
+  const isSpeck = (item) =>
+    Math.max(getWidth(item.box), getHeight(item.box)) < MAX_SPECK_SIZE * textHeight;
+  const isColon = components.length === 2 && width < MAX_SPECK_SIZE;
+  if (components.every(isSpeck) && !isColon) return false;
+  return height >= MIN_LETTER_HEIGHT || (width >= 1.3 * height && width <= MAX_DASH_WIDTH);
 }
 
 /** Returns the tests and cuts by which rulings keep text apart. */

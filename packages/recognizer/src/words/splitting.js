@@ -20,7 +20,7 @@ export function splitRows(group, textHeight) {
   if (getHeight(group.box) < 2.8 * minHeight) return [group];
   const { rows } = getInkProfiles(group);
   const getValleyRatio = (index) =>
-    rows[index] / Math.min(Math.max(...rows.subarray(0, index)), Math.max(...rows.subarray(index)));
+    rows[index] / Math.min(Math.max(...rows.slice(0, index)), Math.max(...rows.slice(index)));
   const candidates = Array.from(rows.keys()).slice(minHeight, -minHeight);
   const index = findMaximum(
     candidates,
