@@ -7,7 +7,7 @@ import { createTemporaryPath } from "../testing/temporaryFiles.js";
 import { createPage } from "../testing/testPages.js";
 import { waitUntil } from "../testing/waitUntil.js";
 
-const ENTRY_URL = new URL("../testing/standInServer.js", import.meta.url);
+const ENTRY_URL = new URL("../../dev/server/testing/standInServer.js", import.meta.url);
 
 const { database, startProcess, startServer, advanceClock, runSweep } = await createServerFixture();
 

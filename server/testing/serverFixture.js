@@ -1,36 +1,19 @@
 import { after, afterEach } from "node:test";
 import { Logger as QueueLogger, runOnce } from "graphile-worker";
+import { createStandInConverter } from "../../dev/server/testing/standInConverter.js";
 import { PAGE_TASK } from "../src/conversions/backlog.js";
 import { openDatabase } from "../src/database.js";
 import { createApp, readConfig } from "../src/index.js";
 import { createLogger } from "../src/logger.js";
-import { buildResult } from "../src/worker/buildResult.js";
-import { ConversionError } from "../src/worker/converterPool.js";
 import { processPage } from "../src/worker/processPage.js";
 import { sweepDatabase } from "../src/worker/sweeper.js";
 import { startWorker } from "../src/worker/worker.js";
 import { createApiClient } from "./apiClient.js";
 import { startServerProcess } from "./serverProcess.js";
 import { countStoredRows, createTestDatabase } from "./testDatabase.js";
-import { createPage, createRecognizedJson, readPageText } from "./testPages.js";
 
 /** The request fields that the fixture's default verifier accepts. */
 export const PREMIUM_FIELDS = { billingPlatform: "apple", purchaseToken: "valid-token" };
-
-/** A page on which the fixture's recognizer fails. */
-export const FAILING_PAGE = createPage("fail");
-
-/** An in-process converter. `onRecognize` receives each page's text, and can delay its result. */
-function createStandInConverter(onRecognize) {
-  return {
-    buildResult,
-    async recognizePage(jpeg) {
-      await onRecognize?.(readPageText(jpeg));
-      if (FAILING_PAGE.equals(jpeg)) throw new ConversionError("server_error");
-      return createRecognizedJson(readPageText(jpeg));
-    },
-  };
-}
 
 /** Creates one database for a test file. After each test, its servers stop and its rows go. */
 export async function createServerFixture() {

@@ -1,4 +1,3 @@
-import { createTextBlock } from "@quadrille/workbook/testing";
 import sharp from "sharp";
 
 /** A valid JPEG without content. */
@@ -13,15 +12,13 @@ export function createPage(text) {
   return Buffer.concat([BLANK_JPEG, Buffer.from(text)]);
 }
 
+/** A page on which the in-process stand-in fails. */
+export const FAILING_PAGE = createPage("fail");
+
 export function createPages(pageCount, prefix = "page") {
   return Array.from({ length: pageCount }, (_, index) => createPage(`${prefix} ${index + 1}`));
 }
 
 export function readPageText(jpeg) {
   return Buffer.from(jpeg).subarray(BLANK_JPEG.length).toString();
-}
-
-/** Returns the JSON of a RecognizedPage with `text` as its one paragraph. */
-export function createRecognizedJson(text) {
-  return JSON.stringify({ blocks: text ? [createTextBlock("paragraph", text)] : [] });
 }

@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { APIError, Status } from "@apple/app-store-server-library";
 import { APPLICATION_ID, PRODUCT_IDS } from "@quadrille/api-contract";
-import { createSigner, startMockAppStore } from "../../testing/mockAppStore.js";
+import { createSigner, startMockAppStore } from "../../../dev/server/testing/mockAppStore.js";
 import { createAppleStore } from "./appleStore.js";
 import { createPurchaseVerifier } from "./purchaseVerifier.js";
 

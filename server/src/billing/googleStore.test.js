@@ -1,8 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { androidpublisher, auth } from "@googleapis/androidpublisher";
-import { APPLICATION_ID, PRODUCT_IDS } from "@quadrille/api-contract";
-import Fastify from "fastify";
+import { PRODUCT_IDS } from "@quadrille/api-contract";
+import { startMockPlayStore } from "../../../dev/server/testing/mockPlayStore.js";
 import { createGoogleStore } from "./googleStore.js";
 import { createPurchaseVerifier } from "./purchaseVerifier.js";
 
@@ -17,25 +16,17 @@ function createSubscription(state, lineItem) {
   };
 }
 
-/** Runs Google's client against a loopback mock that knows only TOKEN, and issues no access token. */
+/** Runs Google's client against a loopback mock that knows only TOKEN. */
 async function verifyToken({
   status = 200,
   body = {},
   purchaseToken = TOKEN,
   credentials = { access_token: "static" },
 }) {
-  const mock = Fastify();
-  const path = `/androidpublisher/v3/applications/${APPLICATION_ID}/purchases/subscriptionsv2`;
-  mock.get(`${path}/tokens/${TOKEN}`, (request, reply) => reply.code(status).send(body));
-  mock.addContentTypeParser("*", async () => undefined);
-  mock.post("/token", (request, reply) => reply.code(400).send({ error: "invalid_grant" }));
-  const rootUrl = await mock.listen({ host: "127.0.0.1", port: 0 });
-
-  const authClient = new auth.OAuth2({ endpoints: { oauth2TokenUrl: `${rootUrl}/token` } });
-  authClient.setCredentials(credentials);
-  const client = androidpublisher({ version: "v3", auth: authClient, rootUrl, retry: false });
-  const verifyPurchase = createPurchaseVerifier({ google: createGoogleStore(client) });
-  return verifyPurchase({ billingPlatform: "google", purchaseToken }).finally(() => mock.close());
+  const { createClient, close } = await startMockPlayStore({ [TOKEN]: { status, body } });
+  const google = createGoogleStore(createClient(credentials));
+  const verifyPurchase = createPurchaseVerifier({ google });
+  return verifyPurchase({ billingPlatform: "google", purchaseToken }).finally(close);
 }
 
 for (const state of ["ACTIVE", "IN_GRACE_PERIOD", "CANCELED"]) {

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { writeFile } from "node:fs/promises";
 import { mock, test } from "node:test";
-import { createSigner, generateKeyPair } from "../../testing/mockAppStore.js";
+import { createSigner, generateKeyPair } from "../../../dev/server/testing/mockAppStore.js";
 import { createTemporaryPath } from "../../testing/temporaryFiles.js";
 import { readConfig } from "../config.js";
 import { createStores } from "./stores.js";

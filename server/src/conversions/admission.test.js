@@ -2,8 +2,8 @@ import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { mock, test } from "node:test";
 import { RESULT_RETENTION_MS } from "@quadrille/api-contract";
-import { createServerFixture, FAILING_PAGE, PREMIUM_FIELDS } from "../../testing/serverFixture.js";
-import { createPages } from "../../testing/testPages.js";
+import { createServerFixture, PREMIUM_FIELDS } from "../../testing/serverFixture.js";
+import { createPages, FAILING_PAGE } from "../../testing/testPages.js";
 import { createPurchaseVerifier } from "../billing/purchaseVerifier.js";
 
 const { startServer, advanceClock, runSweep, countRows } = await createServerFixture();

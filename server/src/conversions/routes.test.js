@@ -2,8 +2,8 @@ import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { test } from "node:test";
 import ExcelJS from "exceljs";
-import { createServerFixture, FAILING_PAGE } from "../../testing/serverFixture.js";
-import { createPage, createPages } from "../../testing/testPages.js";
+import { createServerFixture } from "../../testing/serverFixture.js";
+import { createPage, createPages, FAILING_PAGE } from "../../testing/testPages.js";
 
 const { startServer } = await createServerFixture();
 

@@ -2,8 +2,8 @@ import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { test } from "node:test";
 import { FREE_INTERVAL_MS } from "@quadrille/api-contract";
-import { createServerFixture, FAILING_PAGE } from "../../testing/serverFixture.js";
-import { createPages } from "../../testing/testPages.js";
+import { createServerFixture } from "../../testing/serverFixture.js";
+import { createPages, FAILING_PAGE } from "../../testing/testPages.js";
 
 const { database, startServer, advanceClock } = await createServerFixture();
 

@@ -8,7 +8,7 @@ import { createConverterPool } from "./converterPool.js";
 
 async function startPool(t, options) {
   const converter = await createConverterPool({
-    moduleUrl: new URL("../../testing/standInProcess.js", import.meta.url),
+    moduleUrl: new URL("../../../dev/server/testing/standInProcess.js", import.meta.url),
     processCount: 1,
     logger: createLogger("silent"),
     ...options,

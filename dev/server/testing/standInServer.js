@@ -1,8 +1,8 @@
 // A server process with the converter of standInProcess.js.
-import { openDatabase } from "../src/database.js";
-import { createApp, readConfig, runServer } from "../src/index.js";
-import { createLogger } from "../src/logger.js";
-import { createConverterPool } from "../src/worker/converterPool.js";
+import { openDatabase } from "../../../server/src/database.js";
+import { createApp, readConfig, runServer } from "../../../server/src/index.js";
+import { createLogger } from "../../../server/src/logger.js";
+import { createConverterPool } from "../../../server/src/worker/converterPool.js";
 
 const config = readConfig(process.env);
 const logger = createLogger(config.LOG_LEVEL);

@@ -1,8 +1,9 @@
 // A converter process without models. A page's text can be an instruction, as "name:argument".
 import { existsSync, writeFileSync } from "node:fs";
-import { startParentWatchdog } from "../src/worker/parentWatchdog.js";
-import { createRecognizedJson, readPageText } from "./testPages.js";
-import { waitUntil } from "./waitUntil.js";
+import { startParentWatchdog } from "../../../server/src/worker/parentWatchdog.js";
+import { readPageText } from "../../../server/testing/testPages.js";
+import { waitUntil } from "../../../server/testing/waitUntil.js";
+import { createRecognizedJson } from "./standInConverter.js";
 
 const INSTRUCTIONS = {
   throw(code) {
@@ -37,4 +38,4 @@ export async function recognizePage(jpeg) {
   return createRecognizedJson(name);
 }
 
-export { buildResult } from "../src/worker/buildResult.js";
+export { buildResult } from "../../../server/src/worker/buildResult.js";
