@@ -1,28 +1,33 @@
-/** Marks that their shape and position identify better than the network does. */
-import { getArea, getCenterX, getHeight, getWidth } from "../image/box.js";
+/** What the shape and position of the ink tell more reliably than the network does. */
+import { getArea, getCenterX, getCenterY, getHeight, getWidth } from "../image/box.js";
+import { createGroup } from "./inkGroups.js";
+import { findGaps } from "./splitting.js";
 
 const SUPERSCRIPT_DIGITS = "⁰¹²³⁴⁵⁶⁷⁸⁹";
-// As a fraction of the tallest character of the word.
-const MAX_SUPERSCRIPT_HEIGHT = 0.74;
+const NUMBER_PATTERN = /^[\d\s.,:/$€£()-]+$/;
+// A disc covers 79% of its box, and a small letter at most about 65%.
+const MIN_BULLET_COVERAGE = 0.74;
 // All in font sizes.
 const MAX_HYPHEN_WIDTH = 0.47;
 const MAX_EN_DASH_WIDTH = 0.75;
 const MAX_DASH_HEIGHT = 0.3;
 const MAX_BULLET_SIZE = 0.55;
-const MIN_SUPERSCRIPT_RISE = 0.22;
-// Old-style digits, and digits after a Q, also end higher, but start no higher.
-const MIN_SUPERSCRIPT_OVERSHOOT = 0.06;
+const MIN_CAPITAL_HEIGHT = 0.62;
 const MIN_SUPERSCRIPT_HEIGHT = 0.28;
-// The error of a character's x.
-const POSITION_TOLERANCE = 0.03;
-// A disc covers 79% of its box, and a small letter at most about 65%.
-const MIN_BULLET_COVERAGE = 0.74;
+const MAX_SUPERSCRIPT_HEIGHT = 0.56;
+const MIN_SUPERSCRIPT_RISE = 0.22;
+// Old-style digits, and digits after a Q, also end higher than their neighbour, but start no higher.
+const MIN_SUPERSCRIPT_OVERSHOOT = 0.06;
+
+function isDashShaped(box, fontSize) {
+  return getHeight(box) <= MAX_DASH_HEIGHT * fontSize && getWidth(box) >= 1.3 * getHeight(box);
+}
 
 /** The dash or bullet that a segment consists of, or null. */
 export function readLoneMark({ components, box, fontSize }) {
   if (components.length > 1) return null;
   const [width, height] = [getWidth(box) / fontSize, getHeight(box) / fontSize];
-  if (height <= MAX_DASH_HEIGHT && width >= 1.3 * height) {
+  if (isDashShaped(box, fontSize)) {
     if (width < MAX_HYPHEN_WIDTH) return "-";
     return width < MAX_EN_DASH_WIDTH ? "–" : "—";
   }
@@ -32,11 +37,32 @@ export function readLoneMark({ components, box, fontSize }) {
   return isSolid && isSquare && height <= MAX_BULLET_SIZE ? "•" : null;
 }
 
-/**
- * The text of a printed word. If it ends in small raised ink that the network read as plain digits,
- * they become superscripts, so that a footnote mark is no digit of the number that it annotates.
- */
-export function spellWord({ characters, left, right }, { components, fontSize }) {
+export function isNumber(text) {
+  return NUMBER_PATTERN.test(text);
+}
+
+/** Whether the ink shows a digit or a minus sign that the reading of a number lacks. */
+export function isIncompleteNumber(text, { components, fontSize, lineBox }) {
+  if (!isNumber(text)) return false;
+  const glyphs = components.filter(({ box }) => getHeight(box) >= MIN_CAPITAL_HEIGHT * fontSize);
+  const glyphCount = glyphs.length === 0 ? 0 : findGaps(createGroup(glyphs)).length + 1;
+  const isMinusSign = ({ box }) =>
+    isDashShaped(box, fontSize) &&
+    getWidth(box) >= (MAX_HYPHEN_WIDTH * fontSize) / 2 &&
+    Math.abs(getCenterY(box) - getCenterY(lineBox)) < 0.15 * fontSize &&
+    // The middle bar of a broken digit has the rest of the digit above and below it.
+    components.every(
+      (other) =>
+        other.box === box || getCenterX(box) < other.box.left || getCenterX(box) > other.box.right,
+    );
+  return (
+    text.replace(/[\s.,:-]/g, "").length < glyphCount ||
+    (!text.includes("-") && components.some(isMinusSign))
+  );
+}
+
+/** The x from which a word's ink is small and raised; Infinity if it ends on its baseline. */
+function findSuperscriptStart({ left, right }, { components, fontSize }) {
   const boxes = components
     .map(({ box }) => box)
     .filter((box) => getCenterX(box) > left && getCenterX(box) < right)
@@ -47,23 +73,30 @@ export function spellWord({ characters, left, right }, { components, fontSize })
   const isRaised =
     base &&
     mark.top < base.top - MIN_SUPERSCRIPT_OVERSHOOT * fontSize &&
-    getHeight(mark) <= MAX_SUPERSCRIPT_HEIGHT * Math.max(...boxes.map(getHeight));
-  const markLeft =
-    isRaised && getHeight(base) >= getHeight(mark)
-      ? base.right - POSITION_TOLERANCE * fontSize
-      : Infinity;
-  const baseText = characters
-    .filter(({ x }) => x <= markLeft)
-    .map(({ text }) => text)
-    .join("");
-  const markText = characters
-    .filter(({ x }) => x > markLeft)
-    .map(({ text }) => text)
-    .join("");
-  // Plain digits also end above a descender, an opening bracket, a slash or a currency sign.
-  const isFootnote = /^\d{1,2}$/.test(markText) && /(?![gjpqy])[\p{L}\d%).]$/u.test(baseText);
-  return (
-    baseText +
-    (isFootnote ? markText.replace(/\d/g, (digit) => SUPERSCRIPT_DIGITS[digit]) : markText)
-  );
+    getHeight(mark) <= MAX_SUPERSCRIPT_HEIGHT * fontSize &&
+    getHeight(base) >= 0.9 * getHeight(mark);
+  return isRaised ? base.right : Infinity;
+}
+
+export function joinCharacters(characters) {
+  return characters.map(({ text }) => text).join("");
+}
+
+/**
+ * The text of a printed word, corrected by the size of its ink: a lone small x is no capital, and
+ * a footnote mark is no digit of the number that it annotates.
+ */
+export function spellWord(word, segment) {
+  const text = joinCharacters(word.characters);
+  if (/^[CSVWXZ]$/.test(text) && getHeight(segment.box) < MIN_CAPITAL_HEIGHT * segment.fontSize) {
+    return text.toLowerCase();
+  }
+  if (!/.\d$/.test(text)) return text;
+  const start = findSuperscriptStart(word, segment);
+  const baseText = joinCharacters(word.characters.filter(({ x }) => x <= start));
+  const markText = text.slice(baseText.length);
+  const isFootnote = /^\d{1,2}$/.test(markText) && /[\p{L}\d%).]$/u.test(baseText);
+  return isFootnote
+    ? baseText + markText.replace(/\d/g, (digit) => SUPERSCRIPT_DIGITS[digit])
+    : text;
 }

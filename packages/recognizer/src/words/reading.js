@@ -1,17 +1,13 @@
 import { getHeight } from "../image/box.js";
 import { findMaximum, getSum } from "../image/statistics.js";
 import { QUARTER_TURN } from "../image/views.js";
-import { createGroup } from "./inkGroups.js";
-import { readLoneMark, spellWord } from "./marks.js";
-import { findGaps } from "./splitting.js";
+import { isIncompleteNumber, isNumber, joinCharacters, readLoneMark, spellWord } from "./marks.js";
 import { splitIntoWords } from "./wordBoundaries.js";
 
 const MIN_CERTAIN_CONFIDENCE = 0.9;
-// In font sizes.
-const MIN_DIGIT_HEIGHT = 0.55;
+// The network merges narrow, repeated characters, and keeps them apart in a wider crop.
 const REREADING_STRETCH = 1.6;
 const MAX_INCOMPLETE_CONFIDENCE = 0.5;
-const NUMBER_PATTERN = /^[\d\s.,:/$€£()-]+$/;
 const LEADER_REMNANT_PATTERN = /^(\.{1,2}|\.{4,})$/;
 
 /** Reads a tall segment upward, downward and upright, until one reading is certain. */
@@ -31,19 +27,6 @@ async function readTurnedSegment(segment, cropSegment, ocr) {
   };
 }
 
-/** The number of separate pieces of ink that are as tall as a digit. */
-function countTallGlyphs({ components, fontSize }) {
-  const glyphs = components.filter(({ box }) => getHeight(box) >= MIN_DIGIT_HEIGHT * fontSize);
-  return glyphs.length === 0 ? 0 : findGaps(createGroup(glyphs)).length + 1;
-}
-
-/** Whether a reading is a number with fewer digits than its ink shows, such as "1" for a narrow "11". */
-function lacksDigits({ text }, segment) {
-  return (
-    NUMBER_PATTERN.test(text) && text.replace(/[\s.,:-]/g, "").length < countTallGlyphs(segment)
-  );
-}
-
 /** The reading of an upright segment, with the x of each character in page coordinates. */
 async function readCharacters(segment, cropSegment, ocr, stretch = 1) {
   const { raster, mapToPage } = cropSegment(segment, { stretch });
@@ -56,9 +39,9 @@ async function readCharacters(segment, cropSegment, ocr, stretch = 1) {
 
 async function readAllCharacters(segment, cropSegment, ocr) {
   const reading = await readCharacters(segment, cropSegment, ocr);
-  if (!lacksDigits(reading, segment)) return reading;
+  if (!isIncompleteNumber(reading.text, segment)) return reading;
   const widerReading = await readCharacters(segment, cropSegment, ocr, REREADING_STRETCH);
-  const isComplete = NUMBER_PATTERN.test(widerReading.text) && !lacksDigits(widerReading, segment);
+  const isComplete = isNumber(widerReading.text) && !isIncompleteNumber(widerReading.text, segment);
   return isComplete ? widerReading : { ...reading, isIncomplete: true };
 }
 
@@ -78,9 +61,7 @@ export async function readSegment(segment, cropSegment, ocr) {
   const words = splitIntoWords(segment, characters, isHandwritten).map((word) => {
     const probabilities = word.characters.map(({ probability }) => probability);
     return {
-      text: isHandwritten
-        ? word.characters.map(({ text }) => text).join("")
-        : spellWord(word, segment),
+      text: isHandwritten ? joinCharacters(word.characters) : spellWord(word, segment),
       confidence:
         probabilities.length === 0 || isUnsupportedScript
           ? 0

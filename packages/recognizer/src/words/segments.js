@@ -33,6 +33,7 @@ import { findTurnedText } from "./turnedText.js";
 const MAX_JOINED_GAP = 0.55;
 // A vertical ruling on a photocopy crumbles for up to this length.
 const MAX_RULING_BREAK = 4;
+const MIN_POINT_SIZE = 0.075;
 const MAX_SPECK_SIZE = 0.2;
 const MIN_LETTER_HEIGHT = 0.33;
 const MAX_DASH_WIDTH = 3;
@@ -117,13 +118,15 @@ function createBarriers(rulings) {
 }
 
 /** The ink that the detector missed, without noise and what shows through the sheet. */
-function findUndetectedInk({ groups, remainingComponents }, textGray) {
+function findUndetectedInk({ groups, remainingComponents }, textGray, textHeight) {
   const textDarkness = getMedian(
     groups.map(({ components }) => measureDarkness(components[0], textGray)),
   );
   const minDarkness = MIN_RELATIVE_DARKNESS * (textDarkness ?? WHITE);
   return remainingComponents.filter(
-    (component) => measureDarkness(component, textGray) >= minDarkness,
+    (component) =>
+      component.area >= (MIN_POINT_SIZE * textHeight) ** 2 &&
+      measureDarkness(component, textGray) >= minDarkness,
   );
 }
 
@@ -149,7 +152,7 @@ export function findSegments(components, page, { rulings, textGray }) {
   const { isSeparated, splitAtRulings } = createBarriers(rulings);
   const isRemnant = createRemnantTest({ rulings, textGray }, textHeight);
   const assigned = assignInkToRegions(components, page);
-  const undetectedInk = findUndetectedInk(assigned, textGray);
+  const undetectedInk = findUndetectedInk(assigned, textGray, textHeight);
 
   const isLevelLine = ({ box }) =>
     getWidth(box) > (getHeight(box) < 1.6 * textHeight ? 2 : 12) * getHeight(box);

@@ -2,6 +2,13 @@ import { getCenterX, getWidth } from "../image/box.js";
 import { clamp, findMaximum, getQuantile } from "../image/statistics.js";
 import { findGaps } from "./splitting.js";
 
+/**
+ * Two consecutive characters, whether the network read a space between them, and the widest blank
+ * range there, whose `width` is in font sizes.
+ *
+ * @typedef {{text: string, x: number, hasSpace: boolean, gap?: object, width: number}} Pair
+ */
+
 // All in font sizes. A space that the network reads within a number is false below the first gap,
 // and one that it omits is lost above the second, or above the third beside a narrow character.
 const MIN_SPACE_WIDTH = 0.14;
@@ -11,71 +18,87 @@ const MAX_NARROW_LETTER_GAP = 0.62;
 const POSITION_TOLERANCE = 0.25;
 const NUMBER_PAIR_PATTERN = /^[\d.,()%/:-]{2}$/;
 const WIDE_PAIR_PATTERN = /^(?:(?![1Iijlrtf])[\p{L}\d€£$%]){2}$/u;
-// Monospaced type leaves as much room around the separators of dates, times and amounts as a space.
-const UNSPACED_VALUE_PATTERN =
-  /(?<![\d.,])\d{1,4} ?([-/.:]) ?\d\d ?\1 ?\d{2,4}(?![\d.,])|\d[.:] \d\d(?![\d.,])|^\D{0,3}\d{1,3}(, ?\d{3})*([.,] ?\d\d)?$/g;
+// Monospaced type leaves as much room around separators as other type does for a space.
+const UNSPACED_PATTERNS = [
+  // 2026 - 10 - 10
+  /(?<![\d.,])\d{1,4} ?([-/.:]) ?\d\d ?\1 ?\d{2,4}(?![\d.,])/g,
+  // 53. 60
+  /\d[.:] \d\d(?![\d.,])/g,
+  // $1, 234, 567 on its own
+  /(?<=^[^\d\s]{0,3})\d{1,3}(, ?\d{3})*([.,] ?\d\d)?$/g,
+];
 
-/** The characters without the spaces inside dates, times and amounts. */
-function closeUpValues(characters) {
+function removeSpacesInValues(characters) {
   const text = characters.map((character) => character.text[0]).join("");
-  const values = [...text.matchAll(UNSPACED_VALUE_PATTERN)];
-  const isInValue = (position) =>
-    values.some(
-      ({ index, 0: value }) =>
-        position > index &&
-        position < index + value.length &&
-        /[\d.,:/-]{2}/.test(text[position - 1] + text[position + 1]),
-    );
-  return characters.filter((character, position) => character.text !== " " || !isInValue(position));
+  const matches = UNSPACED_PATTERNS.flatMap((pattern) => [...text.matchAll(pattern)]);
+  const isInValue = (index) =>
+    matches.some((match) => index > match.index && index < match.index + match[0].length);
+  return characters.filter((character, index) => character.text !== " " || !isInValue(index));
 }
 
-/** Whether the ink agrees with a space between two printed characters. Gaps are in font sizes. */
-function isPrintedSpace(pair, wasRead, gap, typicalGap) {
-  if (wasRead) return gap >= MIN_SPACE_WIDTH || !NUMBER_PAIR_PATTERN.test(pair);
-  if (/^[,;]\p{L}/u.test(pair)) return gap > Math.max(MIN_SPACE_WIDTH, 2 * typicalGap);
-  const maxGap = WIDE_PAIR_PATTERN.test(pair) ? MAX_LETTER_GAP : MAX_NARROW_LETTER_GAP;
-  return gap > Math.max(maxGap, 3 * typicalGap);
+/** @returns {Pair} */
+function createPair(previous, next, hasSpace, gaps, fontSize) {
+  const tolerance = hasSpace ? POSITION_TOLERANCE * fontSize : 0;
+  const isBetween = (gap) =>
+    getCenterX(gap) > previous.x - tolerance && getCenterX(gap) <= next.x + tolerance;
+  const x = (previous.x + next.x) / 2;
+  // Of two similar gaps around a narrow character, the nearer one belongs to this pair.
+  const gap = findMaximum(
+    gaps.filter(isBetween),
+    (item) => getWidth(item) - Math.abs(getCenterX(item) - x) / 4,
+  );
+  return {
+    text: previous.text + next.text,
+    x,
+    hasSpace,
+    gap,
+    width: gap ? getWidth(gap) / fontSize : 0,
+  };
+}
+
+/** Whether the ink agrees with a space in a pair of printed characters. */
+function isPrintedSpace(pairs, index, typicalGap) {
+  const { text, hasSpace, width } = pairs[index];
+  // The dash of a range has equal room on both sides, and so a space on both or on neither.
+  const opposite = (/\d-/.test(text) && pairs[index + 1]) || (/-\d/.test(text) && pairs[index - 1]);
+  const mirrorsSpace =
+    opposite?.hasSpace && width > 0.7 * opposite.width && width > MIN_SPACE_WIDTH;
+  if (hasSpace || mirrorsSpace) return width >= MIN_SPACE_WIDTH || !NUMBER_PAIR_PATTERN.test(text);
+  if (/^[,;]\p{L}/u.test(text)) return width > Math.max(MIN_SPACE_WIDTH, 2 * typicalGap);
+  const maxGap = WIDE_PAIR_PATTERN.test(text) ? MAX_LETTER_GAP : MAX_NARROW_LETTER_GAP;
+  return width > Math.max(maxGap, 3 * typicalGap);
 }
 
 /**
  * Divides a segment's characters into words, at the spaces that the reading and the ink agree on.
  *
- * @param {Array<{text: string, x: number}>} characters With `x` in page coordinates.
- * @returns {Array<{characters: object[], left: number, right: number}>}
+ * @param {Array<{text: string, x: number}>} readCharacters With `x` in page coordinates.
+ * @returns {Array<{characters: object[], left: number, right: number}>} At least one word.
  */
-export function splitIntoWords(segment, characters, isHandwritten) {
+export function splitIntoWords(segment, readCharacters, isHandwritten) {
   const { box, fontSize } = segment;
   const gaps = findGaps(segment);
   const typicalGap = (getQuantile(gaps.map(getWidth), 0.3) ?? 0) / fontSize;
+  const entries = removeSpacesInValues(readCharacters)
+    .map((character, index, items) => ({ character, followsSpace: items[index - 1]?.text === " " }))
+    .filter(({ character }) => character.text !== " ");
+  const pairs = entries
+    .slice(1)
+    .map(({ character, followsSpace }, index) =>
+      createPair(entries[index].character, character, followsSpace, gaps, fontSize),
+    );
+
   const words = [{ characters: [], left: box.left, right: box.right }];
-
-  function splitIfSpaced(word, next, wasRead) {
-    const previous = word.characters.at(-1);
-    const tolerance = wasRead ? POSITION_TOLERANCE * fontSize : 0;
-    const isBetween = (item) =>
-      item.left > word.left &&
-      getCenterX(item) > previous.x - tolerance &&
-      getCenterX(item) <= next.x + tolerance;
-    const gap = findMaximum(gaps.filter(isBetween), getWidth);
-    const isSpace = isHandwritten
-      ? wasRead
-      : isPrintedSpace(
-          previous.text + next.text,
-          wasRead,
-          gap ? getWidth(gap) / fontSize : 0,
-          typicalGap,
-        );
-    if (!isSpace) return;
-    const middle = clamp((previous.x + next.x) / 2, word.left + 1, box.right - 1);
-    word.right = gap?.left ?? middle;
-    words.push({ characters: [], left: gap?.right ?? middle, right: box.right });
-  }
-
-  closeUpValues(characters).forEach((character, index, items) => {
-    if (character.text === " ") return;
+  entries.forEach(({ character }, index) => {
     const word = words.at(-1);
-    if (word.characters.length > 0) splitIfSpaced(word, character, items[index - 1].text === " ");
-    words.at(-1).characters.push(character);
+    word.characters.push(character);
+    const pair = pairs[index];
+    if (!pair || !(isHandwritten ? pair.hasSpace : isPrintedSpace(pairs, index, typicalGap)))
+      return;
+    const x = clamp(pair.x, word.left + 1, box.right - 1);
+    const gap = pair.gap?.left > word.left ? pair.gap : { left: x, right: x };
+    word.right = gap.left;
+    words.push({ characters: [], left: gap.right, right: box.right });
   });
   return words;
 }
