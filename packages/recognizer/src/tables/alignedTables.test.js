@@ -173,3 +173,52 @@ test("does not take two address blocks for a table", () => {
 
   assert.deepEqual(tables, []);
 });
+
+test("does not take a letterhead for a table", () => {
+  const tables = readTables(`
+    Billing address      Delivery address
+    Strategic Corp       Harbour Depot
+    Anna Meyer           Boris Novak
+    Mill Road            Quay Street
+    50667 Cologne        20457 Hamburg
+  `);
+
+  assert.deepEqual(tables, []);
+});
+
+test("does not extend a header into the ruled table above it", () => {
+  const tables = readTables(`
+    Item     Price
+    --------------
+    Tea      2.10
+    --------------
+    Coffee   2.60
+    --------------
+
+    Cakes
+
+    Item     Price
+    --------------
+    Lemon    3.40
+    --------------
+    Plum     3.80
+    --------------
+    Carrot   3.10
+    --------------
+  `);
+
+  const expected = [
+    [
+      ["Item", "Price"],
+      ["Tea", "2.10"],
+      ["Coffee", "2.60"],
+    ],
+    [
+      ["Item", "Price"],
+      ["Lemon", "3.40"],
+      ["Plum", "3.80"],
+      ["Carrot", "3.10"],
+    ],
+  ];
+  assert.deepEqual(tables, expected);
+});

@@ -1,3 +1,4 @@
+import { isBoldText } from "../formatting/fontWeight.js";
 import { getCenterY, getHeight, getOverlapY } from "../image/box.js";
 import { getFraction, getMedian } from "../image/statistics.js";
 import { getBounds } from "../layout/lines.js";
@@ -85,10 +86,13 @@ export function countHeaderLines(lines, page) {
   if (dataIndex < 0 || dataIndex > MAX_HEADER_LINE_COUNT) {
     return createRange(1, lines.length).find((index) => !isWrapped(index)) ?? 1;
   }
-  const isSectionLabel = (line) => line.phrases.length === 1 && line.box.left < strips[0].box.right;
+  const isBodyText = ({ phrases, words, box }) =>
+    phrases.length === 1 &&
+    (box.left < strips[0].box.right ||
+      (words.length > 3 && isBoldText(lines[0].words) && !isBoldText(words)));
   return (
     lines
       .slice(0, dataIndex)
-      .findLastIndex((line, index) => !isSectionLabel(line) || isWrapped(index)) + 1
+      .findLastIndex((line, index) => !isBodyText(line) || isWrapped(index)) + 1
   );
 }

@@ -1,3 +1,4 @@
+import { isBoldText } from "../formatting/fontWeight.js";
 import { getCenterX, getHeight, getOverlapX } from "../image/box.js";
 import { countAlphabeticWords, isCaption, isValue } from "../layout/tokens.js";
 import { isLabelSequence, MAX_HEADER_LINE_COUNT } from "./headerLines.js";
@@ -36,6 +37,16 @@ function isOutsideHeader(line, model) {
   );
 }
 
+function isRowOfOtherTable(line, model) {
+  const values = line.phrases.map(({ text }) => text).filter(isValue);
+  return (
+    model.hasValues &&
+    line.phrases.length >= model.strips.length &&
+    classifyLine(line, model) === "row" &&
+    !isLabelSequence(values)
+  );
+}
+
 /** How a line above the table relates to the columns, to its neighbours and to the rulings. */
 function describeLine(line, lineBelow, lineAbove, model, page) {
   const reach = { top: line.box.top - 4 * model.textHeight, bottom: line.box.top };
@@ -49,7 +60,12 @@ function describeLine(line, lineBelow, lineAbove, model, page) {
       getLineGap(line, lineBelow) < 0.8 * model.textHeight ||
       getExcessGap(line, lineBelow, model) < 0.3,
     isSpanner: line.box.left > model.strips[0].box.right && !isTitle(line, model),
-    coversColumns: line.phrases.length > Math.max(1, model.strips.length / 2),
+    coversColumns:
+      line.phrases.length > 1 &&
+      (line.phrases.length > model.strips.length / 2 ||
+        model.strips.every((strip) =>
+          line.words.some(({ box }) => getOverlapX(box, strip.box) > 0),
+        )),
   };
 }
 
@@ -93,14 +109,17 @@ export function countLeadingLines(bodyLines, candidates, page) {
       break;
 
     const traits = describeLine(line, lineBelow, candidates[index + 1], model, page);
-    if (hasHeader && !canExtendHeader(traits)) break;
+    if (hasHeader && isRowOfOtherTable(line, model)) break;
+    const isBolderHeader =
+      index === 0 && traits.coversColumns && isBoldText(line.words) && !isBoldText(lineBelow.words);
+    if (hasHeader && !canExtendHeader(traits) && !(isBolderHeader && traits.isClose)) break;
     if (!hasHeader && line.phrases.length > 1) {
       if (!canStartHeader(line, traits, model)) break;
       hasHeader = true;
     }
 
     // A title is part of the table only if a header line follows above it.
-    const isEnclosed = traits.hasRulingAbove && !traits.hasRulingBelow;
+    const isEnclosed = traits.hasRulingAbove && !traits.hasRulingBelow && traits.isClose;
     const isLoneHeader =
       traits.isUnderlined ||
       (traits.isClose && (!traits.hasRulingBelow || model.strips.length === 2));

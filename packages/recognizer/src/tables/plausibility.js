@@ -22,7 +22,9 @@ function listRecords(table) {
 /** The ticks and markers of a chart are read as short fragments, doubtful or alone in a row. */
 function isLegible(table) {
   const isFragment = (word) =>
-    word.text.length <= 2 && !word.isHandwritten && word.confidence < MIN_LEGIBLE_CONFIDENCE;
+    /^[^\dx✓✗]{0,2}$/iu.test(word.text) &&
+    !word.isHandwritten &&
+    word.confidence < MIN_LEGIBLE_CONFIDENCE;
   const isStrayRow = (texts) => !/[\p{L}\p{N}].*[\p{L}\p{N}]/u.test(texts.join(""));
   return (
     getFraction(table.words, isFragment) < 0.4 &&

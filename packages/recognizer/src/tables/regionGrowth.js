@@ -1,3 +1,4 @@
+import { isBoldText } from "../formatting/fontWeight.js";
 import { countMatches, listPairs } from "../layout/sequences.js";
 import { startsInLowerCase } from "../layout/tokens.js";
 import { countLeadingLines } from "./leadingLines.js";
@@ -15,7 +16,7 @@ import { hasFullRulingBetween } from "./rulingCoverage.js";
 // Lines without values, such as wrapped text and section labels, between two rows.
 const MAX_PENDING_LINE_COUNT = 8;
 // In text heights, beyond the table's usual gap between lines.
-const MAX_ROW_GAP = 0.7;
+const MAX_ROW_GAP = 0.5;
 
 /** Cells that are centred vertically share no line with the wrapped cells beside them. */
 function isBesideLine(line, neighbour, model) {
@@ -23,6 +24,36 @@ function isBesideLine(line, neighbour, model) {
     getLineGap(line, neighbour) < -0.2 * model.textHeight &&
     classifyLine(line, model) === "partial" &&
     compareLine(line, model).alignedCount > 0
+  );
+}
+
+/** Whether a row belongs to the table although other lines, or a gap, lie between them. */
+function isConnectedRow(line, pendingLines, lastRow, model) {
+  const isDetached = listPairs([lastRow, ...pendingLines, line]).some(
+    (pair) => getExcessGap(...pair, model) > MAX_ROW_GAP,
+  );
+  const { alignedCount, bridgingCount, fittingCount, strayCount } = compareLine(line, model);
+
+  // Text in the value columns is a row only within an unbroken body. Otherwise it is a header.
+  const textLines = pendingLines.filter((other) => classifyLine(other, model) === "header");
+  if (textLines.length > 0) {
+    const hasTitledHeader =
+      pendingLines.length > 1 && textLines.some(({ words }) => isBoldText(words));
+    return (
+      !isDetached &&
+      !hasTitledHeader &&
+      bridgingCount === 0 &&
+      fittingCount > model.strips.length / 2 &&
+      !pendingLines.some((other) => classifyLine(other, model) === "spanning")
+    );
+  }
+  if (!isDetached) return true;
+  const minAlignedCount =
+    model.hasValues || line.phrases.length === 1 ? 1 : 0.6 * model.strips.length;
+  return (
+    alignedCount >= minAlignedCount &&
+    strayCount <= fittingCount &&
+    (hasAmount(line) || !model.hasAmounts)
   );
 }
 
@@ -35,27 +66,18 @@ function countBodyLines(bodyLines, edgeLine, candidates) {
   let model = createRowModel(bodyLines);
   let acceptedCount = 0;
   for (const [index, line] of candidates.entries()) {
-    const pending = candidates.slice(acceptedCount, index);
-    const excessGap = getExcessGap(candidates[index - 1] ?? edgeLine, line, model);
-    const isBeside = isBesideLine(line, candidates[index - 1] ?? edgeLine, model);
-    const kind = isBeside ? "row" : classifyLine(line, model);
-    if (kind === "foreign" || excessGap > MAX_SECTION_GAP) break;
-    if (pending.length > MAX_PENDING_LINE_COUNT) break;
-
-    const pendingKinds = pending.map((other) => classifyLine(other, model));
-    if (countMatches([...pendingKinds, kind], (other) => other === "spanning") > 2) break;
+    const previous = candidates[index - 1] ?? edgeLine;
+    const pendingLines = candidates.slice(acceptedCount, index);
+    const kind = isBesideLine(line, previous, model) ? "row" : classifyLine(line, model);
+    const isEnd =
+      kind === "foreign" ||
+      getExcessGap(previous, line, model) > MAX_SECTION_GAP ||
+      pendingLines.length > MAX_PENDING_LINE_COUNT ||
+      countMatches(pendingLines, (other) => classifyLine(other, model) === "spanning") > 2;
+    if (isEnd) break;
     if (kind !== "row") continue;
-
-    const stretch = [candidates[acceptedCount - 1] ?? edgeLine, ...pending, line];
-    const isDetached = listPairs(stretch).some(
-      (pair) => getExcessGap(...pair, model) > MAX_ROW_GAP,
-    );
-    // Text in the value columns is a row only within an unbroken body. Otherwise it is a header.
-    if (pendingKinds.includes("header") && (isDetached || pendingKinds.includes("spanning"))) break;
-    const { alignedCount, fittingCount, strayCount } = compareLine(line, model);
-    const minAlignedCount = model.hasValues || isBeside ? 1 : 0.6 * model.strips.length;
-    if (isDetached && (alignedCount < minAlignedCount || strayCount > fittingCount)) break;
-    if (isDetached && model.hasAmounts && !hasAmount(line)) break;
+    if (!isConnectedRow(line, pendingLines, candidates[acceptedCount - 1] ?? edgeLine, model))
+      break;
 
     acceptedCount = index + 1;
     model = createRowModel([...bodyLines, ...candidates.slice(0, acceptedCount)]);

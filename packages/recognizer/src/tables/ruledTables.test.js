@@ -251,3 +251,50 @@ test("does not take a framed paragraph for a table", () => {
 
   assert.deepEqual(tables, []);
 });
+
+test("includes row labels that stand outside the grid", () => {
+  const tables = readTables(`
+             +-----+-----+
+             | Yes | No  |
+             +-----+-----+
+    Alcona   | 963 | 439 |
+             +-----+-----+
+    Curtis   | 826 | 349 |
+             +-----+-----+
+  `);
+
+  const expected = [
+    [
+      ["", "Yes", "No"],
+      ["Alcona", "963", "439"],
+      ["Curtis", "826", "349"],
+    ],
+  ];
+  assert.deepEqual(tables, expected);
+});
+
+test("keeps amounts between the same two rulings in separate rows", () => {
+  const tables = readTables(`
+    +------+----------+--------+
+    | Code | Item     | Amount |
+    +------+----------+--------+
+    | A1   | Chair    | 70.00  |
+    +------+----------+--------+
+    | B2   | Desk     | 90.00  |
+    +------+----------+--------+
+    |      | Subtotal | 160.00 |
+    |      | Tax      | 24.00  |
+    +------+----------+--------+
+  `);
+
+  const expected = [
+    [
+      ["Code", "Item", "Amount"],
+      ["A1", "Chair", "70.00"],
+      ["B2", "Desk", "90.00"],
+      ["", "Subtotal", "160.00"],
+      ["", "Tax", "24.00"],
+    ],
+  ];
+  assert.deepEqual(tables, expected);
+});

@@ -66,7 +66,7 @@ function scoreSpacing(gap, rowGap) {
   if (gap < Math.min(-0.2, rowGap - 0.3)) return WEIGHTS.overlappingLines;
   if (gap < rowGap - 0.25 && gap < 0.9) return WEIGHTS.tighterThanRows;
   if (gap > rowGap + 0.35 || gap > 1.2) return WEIGHTS.widerThanRows;
-  return rowGap > 0.7 ? WEIGHTS.asWideAsRows : 0;
+  return rowGap > 0.7 ? WEIGHTS.asWideAsRows : Math.max(0, rowGap - gap);
 }
 
 function scoreText(upper, lower, column) {
