@@ -19,8 +19,9 @@ export default function App({ services, children }) {
           <QueryClientProvider client={runtime.queryClient}>
             <StatusBar style="light" />
             <StoreLoader>
-              <AppNavigator>{children}</AppNavigator>
-              <FeedbackOverlay />
+              <FeedbackOverlay>
+                <AppNavigator>{children}</AppNavigator>
+              </FeedbackOverlay>
             </StoreLoader>
           </QueryClientProvider>
         </ServicesContext>

@@ -35,7 +35,7 @@ export const colors = {
   paperFlag: "#ffe9b8",
 };
 
-export const spacing = { xs: 4, sm: 8, md: 12, screen: 18, lg: 24, xl: 32 };
+export const spacing = { xs: 4, sm: 8, md: 12, screen: 18, lg: 24 };
 
 export const radii = { sm: 6, md: 11, card: 14, dialog: 20, pill: 999 };
 
@@ -63,6 +63,8 @@ export const cardStyle = {
 };
 
 export const TOUCH_TARGET_SIZE = 44;
+
+export const FADE_DURATION_MS = 180;
 
 /** Limit on the system's text scale in fixed bars, so that content keeps most of the screen. */
 export const MAX_BAR_FONT_SCALE = 1.4;

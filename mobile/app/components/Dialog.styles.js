@@ -1,23 +1,7 @@
 import { StyleSheet } from "react-native";
-import { cardStyle, colors, radii, spacing, typography } from "../theme";
+import { colors, spacing, typography } from "../theme";
 
 export default StyleSheet.create({
-  scrim: { flex: 1, backgroundColor: colors.scrim },
-  content: {
-    flexGrow: 1,
-    alignItems: "center",
-    justifyContent: "center",
-    paddingHorizontal: spacing.lg,
-    paddingVertical: 60,
-  },
-  card: {
-    ...cardStyle,
-    width: "100%",
-    maxWidth: 360,
-    gap: spacing.md,
-    padding: 20,
-    borderRadius: radii.dialog,
-  },
   title: typography.title,
   message: { ...typography.body, color: colors.textMuted },
   actions: { marginTop: spacing.sm },

@@ -1,51 +1,34 @@
-import { ActivityIndicator, Text, View } from "react-native";
+import { KeyboardAvoidingView, View } from "react-native";
 import { useStore } from "zustand";
 import { useServices } from "../context/ServicesContext";
-import { colors } from "../theme";
-import Dialog from "./Dialog";
 import styles from "./FeedbackOverlay.styles";
+import MessageDialog from "./MessageDialog";
 import Notice from "./Notice";
-import ProgressBar from "./ProgressBar";
+import ProgressDialog from "./ProgressDialog";
+import RenameDialog from "./RenameDialog";
 
-function getDialogActions({ confirmLabel, cancelLabel = "Cancel", isDestructive }, closeDialog) {
-  if (!confirmLabel) return [{ label: "OK", onPress: () => closeDialog(true) }];
-  return [
-    { label: cancelLabel, variant: "secondary", onPress: () => closeDialog(false) },
-    {
-      label: confirmLabel,
-      variant: isDestructive ? "destructive" : "primary",
-      onPress: () => closeDialog(true),
-    },
-  ];
-}
+/** Draws the state of the feedback store above `children`, which are the screens. */
+export default function FeedbackOverlay({ children }) {
+  const { notice, dialog, progress, renamedId, hideNotice, closeDialog, closeRename } = useStore(
+    useServices().feedbackStore,
+  );
+  const isCovered = Boolean(dialog || progress || renamedId);
 
-/** Draws the state of the feedback store above every screen. */
-export default function FeedbackOverlay() {
-  const { feedbackStore } = useServices();
-  const { notice, dialog, progress, hideNotice, closeDialog } = useStore(feedbackStore);
   return (
     <>
-      {/* Not a Modal: iOS cannot present a dialog while another Modal is being dismissed. */}
-      {progress && (
-        <View aria-modal style={styles.scrim}>
-          <View style={styles.card}>
-            <ActivityIndicator color={colors.accent} aria-hidden />
-            <Text aria-live="polite" style={styles.label}>
-              {progress.label}
-            </Text>
-            <ProgressBar label={progress.label} fraction={progress.fraction} />
-          </View>
+      {/* A change of aria-hidden on a collapsable view would give the native stack a new parent. */}
+      <View collapsable={false} aria-hidden={isCovered} style={styles.screens}>
+        {children}
+      </View>
+      {/* Always mounted, because it does not see a keyboard that opened before it. */}
+      <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
+        <View style={styles.dialogs}>
+          {renamedId && <RenameDialog documentId={renamedId} onClose={closeRename} />}
+          {progress && <ProgressDialog {...progress} />}
+          {dialog && <MessageDialog dialog={dialog} onClose={closeDialog} />}
         </View>
-      )}
+      </KeyboardAvoidingView>
       {notice && <Notice notice={notice} onExpire={hideNotice} />}
-      {dialog && (
-        <Dialog
-          title={dialog.title}
-          message={dialog.message}
-          actions={getDialogActions(dialog, closeDialog)}
-          onClose={() => closeDialog(false)}
-        />
-      )}
     </>
   );
 }

@@ -2,9 +2,9 @@ import { useEffect } from "react";
 import { AccessibilityInfo, Text } from "react-native";
 import Animated, { FadeIn, FadeOut } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { FADE_DURATION_MS } from "../theme";
 import styles from "./Notice.styles";
 
-const FADE_DURATION_MS = 180;
 const MIN_DURATION_MS = 1800;
 // Long notices stay for their reading time.
 const DURATION_PER_CHARACTER_MS = 60;

@@ -1,5 +1,5 @@
 import { MAX_TITLE_LENGTH } from "@quadrille/api-contract";
-import { useRef, useState } from "react";
+import { useState } from "react";
 import { useServices } from "../context/ServicesContext";
 import { normalizeTitle } from "../utils/titles";
 import Dialog from "./Dialog";
@@ -9,7 +9,6 @@ export default function RenameDialog({ documentId, onClose }) {
   const { getDocument, updateDocument } = useServices().documentStore.getState();
   const [text, setText] = useState(() => getDocument(documentId).title);
   const [error, setError] = useState(null);
-  const inputRef = useRef(null);
 
   function changeText(newText) {
     setText(newText);
@@ -34,20 +33,19 @@ export default function RenameDialog({ documentId, onClose }) {
     <Dialog
       title="Rename"
       onClose={onClose}
-      // Inside a Modal, autoFocus does not open Android's keyboard.
-      onShow={() => inputRef.current?.focus()}
       actions={[
         { label: "Cancel", variant: "secondary", onPress: onClose },
         { label: "Save", onPress: saveTitle },
       ]}
     >
       <TextField
-        ref={inputRef}
         label="Title"
         value={text}
         error={error}
         maxLength={MAX_TITLE_LENGTH}
+        autoFocus
         selectTextOnFocus
+        clearButtonMode="while-editing"
         enterKeyHint="done"
         onChangeText={changeText}
         onSubmitEditing={saveTitle}

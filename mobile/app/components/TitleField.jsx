@@ -21,6 +21,7 @@ export default function TitleField({ title, onChangeTitle, ...fieldProps }) {
       placeholder={previousTitle}
       maxLength={MAX_TITLE_LENGTH}
       selectTextOnFocus
+      clearButtonMode="while-editing"
       enterKeyHint="done"
       onChangeText={changeText}
       onBlur={() => setEdit(null)}

@@ -17,7 +17,8 @@ function createDocumentActions(services, navigation) {
     workbookRepository,
   } = services;
   const { getDocument, getDocuments, removeDocuments } = documentStore.getState();
-  const { requestConfirmation, setProgress, showAlert, showSaveError } = feedbackStore.getState();
+  const { openRename, requestConfirmation, setProgress, showAlert, showSaveError } =
+    feedbackStore.getState();
 
   function openDocument(documentId) {
     if (getDocument(documentId).status === "draft") {
@@ -106,7 +107,14 @@ function createDocumentActions(services, navigation) {
     if (isConfirmed) await conversionQueue.reconvert(id);
   }
 
-  return { openDocument, editPages, shareDocuments, deleteDocuments, reconvertDocument };
+  return {
+    openDocument,
+    editPages,
+    renameDocument: openRename,
+    shareDocuments,
+    deleteDocuments,
+    reconvertDocument,
+  };
 }
 
 /** The actions on documents that several screens offer. They keep their identity between renders. */

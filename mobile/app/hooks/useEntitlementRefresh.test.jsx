@@ -1,8 +1,8 @@
 import { createMemoryStorage } from "@quadrille/dev-mobile/testing/memoryStorage";
 import { act, renderHook } from "@testing-library/react-native";
-import { AppState } from "react-native";
 import { ServicesContext } from "../context/ServicesContext";
 import { createEntitlementStore } from "../stores/entitlementStore";
+import { setAppState } from "../testing/userActions";
 import useEntitlementRefresh from "./useEntitlementRefresh";
 
 const HOUR_MS = 3_600_000;
@@ -49,9 +49,8 @@ test("ends premium at the expiry while the app stays open offline", async () => 
 test("notices a refund on return to the foreground", async () => {
   const { getEntitlement, getState } = await renderSubscriber();
   getEntitlement.mockResolvedValue({ isPremium: false, expiresAt: null });
-  const [, onAppStateChange] = AppState.addEventListener.mock.lastCall;
 
-  await act(async () => onAppStateChange("active"));
+  await setAppState("active");
 
   expect(getState().isPremium).toBe(false);
 });

@@ -14,7 +14,7 @@ beforeEach(async () => {
 async function importPhotos(photos) {
   app.photoPicker.photos = photos;
   await press("Import photos");
-  await screen.findByText("Review pages");
+  await screen.findByText("Review pages", { includeHiddenElements: true });
 }
 
 const getPages = () => app.draftStore.getState().getPages();

@@ -1,10 +1,8 @@
-import { useState } from "react";
 import { View } from "react-native";
 import Button from "../components/Button";
 import JobStatusView from "../components/JobStatusView";
 import PageStrip from "../components/PageStrip";
 import ReconvertError from "../components/ReconvertError";
-import RenameDialog from "../components/RenameDialog";
 import Screen from "../components/Screen";
 import ScreenFooter from "../components/ScreenFooter";
 import ScreenHeader from "../components/ScreenHeader";
@@ -19,8 +17,8 @@ import styles from "./ConversionDetailScreen.styles";
 export default function ConversionDetailScreen({ navigation, route }) {
   const { documentId } = route.params;
   const { conversionQueue } = useServices();
-  const { editPages, shareDocuments, deleteDocuments, reconvertDocument } = useDocumentActions();
-  const [isRenaming, setIsRenaming] = useState(false);
+  const { editPages, renameDocument, shareDocuments, deleteDocuments, reconvertDocument } =
+    useDocumentActions();
   const document = useDocument(documentId);
   // The screen stays mounted while it animates out after Delete or Edit pages.
   if (!document || document.status === "draft") return <Screen />;
@@ -47,7 +45,7 @@ export default function ConversionDetailScreen({ navigation, route }) {
           <ToolButton
             icon="create-outline"
             label="Rename"
-            onPress={() => setIsRenaming(true)}
+            onPress={() => renameDocument(documentId)}
             style={styles.tool}
           />
           {canTransition(status, "reconvert") && (
@@ -92,8 +90,6 @@ export default function ConversionDetailScreen({ navigation, route }) {
           />
         )}
       </ScreenFooter>
-
-      {isRenaming && <RenameDialog documentId={documentId} onClose={() => setIsRenaming(false)} />}
     </Screen>
   );
 }

@@ -9,7 +9,6 @@ import IconButton from "../components/IconButton";
 import LibraryHeader from "../components/LibraryHeader";
 import Logo from "../components/Logo";
 import MessageView from "../components/MessageView";
-import RenameDialog from "../components/RenameDialog";
 import Screen from "../components/Screen";
 import ScreenFooter from "../components/ScreenFooter";
 import ScreenHeader from "../components/ScreenHeader";
@@ -28,11 +27,10 @@ const ILLUSTRATION_HEIGHT_FRACTION = 0.23;
 
 export default function HomeScreen({ navigation }) {
   const { draftStore } = useServices();
-  const { openDocument, deleteDocuments } = useDocumentActions();
+  const { openDocument, renameDocument, deleteDocuments } = useDocumentActions();
   const importPhotos = useImportPhotos();
   const { isSelecting, selectedIds, toggleId, selectIds, endSelection } = useSelection();
   const [query, setQuery] = useState("");
-  const [renamedId, setRenamedId] = useState(null);
   const documentIds = useDocumentSearch(query);
   const isEmpty = query === "" && documentIds.length === 0;
   const { height: windowHeight, fontScale } = useWindowDimensions();
@@ -55,7 +53,7 @@ export default function HomeScreen({ navigation }) {
         isSelected={isSelecting && selectedIds.has(id)}
         onOpen={openDocument}
         onToggle={toggleId}
-        onRename={setRenamedId}
+        onRename={renameDocument}
         onDelete={deleteDocuments}
       />
     );
@@ -147,8 +145,6 @@ export default function HomeScreen({ navigation }) {
           />
         </ScreenFooter>
       )}
-
-      {renamedId && <RenameDialog documentId={renamedId} onClose={() => setRenamedId(null)} />}
     </Screen>
   );
 }

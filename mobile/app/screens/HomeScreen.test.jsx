@@ -1,9 +1,8 @@
 import { createFakeServices } from "@quadrille/dev-mobile/testing/fakeServices";
 import { act, fireEvent, screen } from "@testing-library/react-native";
-import { BackHandler } from "react-native";
 import { storeDocument } from "../testing/documentFixtures";
 import { renderApp } from "../testing/renderApp";
-import { enterText, press } from "../testing/userActions";
+import { enterText, press, pressBackButton } from "../testing/userActions";
 
 let services;
 let invoice;
@@ -164,12 +163,10 @@ describe("selection", () => {
   });
 
   test("ends with Android's back button", async () => {
-    const addEventListener = jest.spyOn(BackHandler, "addEventListener");
     await renderApp(services);
     await press("Select documents");
 
-    const [, handleBackPress] = addEventListener.mock.lastCall;
-    await act(async () => handleBackPress());
+    await pressBackButton();
 
     expect(screen.getByRole("button", { name: "Scan" })).toBeOnTheScreen();
   });

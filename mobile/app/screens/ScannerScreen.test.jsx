@@ -1,9 +1,8 @@
 import { act, screen } from "@testing-library/react-native";
-import { AppState } from "react-native";
 import { storePage } from "../testing/documentFixtures";
 import { renderApp } from "../testing/renderApp";
 import { createPhoto, createScannerServices } from "../testing/scannerFixtures";
-import { press } from "../testing/userActions";
+import { press, setAppState } from "../testing/userActions";
 
 const PHOTO = createPhoto();
 
@@ -17,18 +16,7 @@ async function openScanner({ pageCount = 0, ...cameraOptions } = {}) {
 
 const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 
-function setAppState(state) {
-  return act(async () => {
-    AppState.currentState = state;
-    for (const [, listener] of AppState.addEventListener.mock.calls) listener(state);
-  });
-}
-
-beforeEach(() => {
-  jest.useFakeTimers();
-  AppState.currentState = "active";
-  AppState.addEventListener.mockClear();
-});
+beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 describe("without the camera permission", () => {

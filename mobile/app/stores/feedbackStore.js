@@ -2,17 +2,21 @@ import { createStore } from "zustand";
 import { getErrorMessage } from "../conversion/errorMessages";
 import { LocalErrorCode } from "../conversion/errors";
 
-/** The notice, dialog and blocking progress that FeedbackOverlay draws above every screen. */
+/** The notice, dialogs and blocking progress that FeedbackOverlay draws above every screen. */
 export function createFeedbackStore() {
   return createStore((set, get) => ({
     notice: null,
     dialog: null,
     /** @type {{label: string, fraction: number} | null} */
     progress: null,
+    /** The id of the document whose Rename dialog is open. */
+    renamedId: null,
 
     showNotice: (text) => set({ notice: { text } }),
     hideNotice: () => set({ notice: null }),
     setProgress: (progress) => set({ progress }),
+    openRename: (renamedId) => set({ renamedId }),
+    closeRename: () => set({ renamedId: null }),
 
     /**
      * Resolves to true if the user confirms.

@@ -1,6 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { notifyManager, timeoutManager } from "@tanstack/react-query";
 import { configure } from "@testing-library/react-native";
+import { AppState, BackHandler } from "react-native";
 import { setUpTests } from "react-native-reanimated";
 
 setUpTests();
@@ -41,4 +42,11 @@ timeoutManager.setTimeoutProvider({
 // By default React Query renders from a timer, after the act scope that caused it has ended.
 notifyManager.setScheduler((callback) => Promise.resolve().then(callback));
 
-beforeEach(() => AsyncStorage.clear());
+// For pressBackButton, under either preset.
+BackHandler.addEventListener = jest.fn(() => ({ remove: jest.fn() }));
+
+beforeEach(async () => {
+  AppState.currentState = "active";
+  AppState.addEventListener.mockClear();
+  await AsyncStorage.clear();
+});

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import { AppState, BackHandler } from "react-native";
 
 /** Presses the topmost element with `role` and `name`, and lets the resulting promises settle. */
 export async function press(name, role = "button") {
@@ -10,6 +11,23 @@ export async function press(name, role = "button") {
 
 export async function enterText(label, text) {
   await act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
+}
+
+/** Calls the listeners newest first until one handles the press, as Android does. */
+export function pressBackButton() {
+  const { calls, results } = BackHandler.addEventListener.mock;
+  const listeners = calls
+    .filter((_, index) => results[index].value.remove.mock.calls.length === 0)
+    .map(([, listener]) => listener);
+  return act(async () => listeners.findLast((listener) => listener()));
+}
+
+/** @param {"active" | "background"} state */
+export function setAppState(state) {
+  return act(async () => {
+    AppState.currentState = state;
+    for (const [, listener] of AppState.addEventListener.mock.calls) listener(state);
+  });
 }
 
 /** Gives the sheet preview a size, since Jest performs no layout, and finds a cell by its text. */
