@@ -36,7 +36,7 @@ export function createFakeBilling() {
 
   async function readSwitches() {
     await hydration;
-    if (switches.getState().behavior === "unreachable") throw new Error("the fake store is down");
+    if (switches.getState().behavior === "unreachable") throw new Error("The fake store is down.");
     return switches.getState();
   }
 
@@ -50,7 +50,7 @@ export function createFakeBilling() {
 
     async buy(planId) {
       const { behavior } = await readSwitches();
-      if (behavior === "failed") throw new Error("the fake store declined the payment");
+      if (behavior === "failed") throw new Error("The fake store declined the payment.");
       if (behavior === "completed") switches.setState({ subscription: "active", planId });
       return behavior;
     },
@@ -70,7 +70,7 @@ export function createFakeBilling() {
     },
 
     async openManagement() {
-      throw new Error("the fake store has no page for subscriptions");
+      throw new Error("The fake store has no page for subscriptions.");
     },
 
     subscribe: (listener) => switches.subscribe(() => listener()),

@@ -33,17 +33,16 @@ export function createBrowserFiles() {
     return response.blob();
   }
 
-  async function writeBlob(path, blob) {
-    await (await cachePromise).put(`/${path}`, new Response(blob));
-    urisByPath.set(path, URL.createObjectURL(blob));
-  }
-
   return {
     getUri: (path) => urisByPath.get(path),
     readBytes: async (path) => readBlobBytes(await readBlob(path)),
     readText: async (path) => (await readBlob(path)).text(),
-    write: (path, content) => writeBlob(path, new Blob([content])),
-    moveFromCache: async (uri, path) => writeBlob(path, await fetchBlob(uri)),
+
+    async write(path, content) {
+      const blob = new Blob([content]);
+      await (await cachePromise).put(`/${path}`, new Response(blob));
+      urisByPath.set(path, URL.createObjectURL(blob));
+    },
 
     async delete(path) {
       await (await cachePromise).delete(`/${path}`);

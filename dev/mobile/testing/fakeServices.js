@@ -1,4 +1,4 @@
-import { getRotatedSize } from "@quadrille/mobile/app/utils/pageSize";
+import { getRotatedSize, limitLongSide } from "@quadrille/mobile/app/utils/pageSize";
 import { createFakeBilling } from "../fakeBilling";
 import { createFakeApi } from "./fakeApi";
 import { createFakeBitmaps } from "./fakeBitmaps";
@@ -13,12 +13,7 @@ function createFakeImages(files) {
     async saveJpeg(sourceUri, { maxLongSide, rotation = 0 }) {
       const source = await files.readCachedBytes(sourceUri);
       if (!source.width) throw new Error(`The file "${sourceUri}" is not an image.`);
-      const scale = Math.min(1, maxLongSide / Math.max(source.width, source.height));
-      const size = getRotatedSize({
-        width: Math.round(source.width * scale),
-        height: Math.round(source.height * scale),
-        rotation,
-      });
+      const size = getRotatedSize({ ...limitLongSide(source, maxLongSide), rotation });
       outputCount += 1;
       const uri = `file:///cache/ImageManipulator/${outputCount}.jpg`;
       files.cached.set(uri, size);

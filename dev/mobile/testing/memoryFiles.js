@@ -34,11 +34,6 @@ export function createMemoryFiles(entries = []) {
       if (files.isFull) throw new Error("No space left on device.");
       stored.set(path, content);
     },
-
-    async moveFromCache(uri, path) {
-      await files.write(path, getContent(cached, uri));
-      cached.delete(uri);
-    },
   };
   return files;
 }

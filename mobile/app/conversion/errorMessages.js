@@ -1,4 +1,5 @@
-import { ErrorCode, FREE_PAGE_LIMIT } from "@quadrille/api-contract";
+import { ErrorCode } from "@quadrille/api-contract";
+import { FREE_PAGE_LIMIT_TEXT } from "../utils/limitMessages";
 import { LocalErrorCode } from "./errors";
 
 const DEFAULT_MESSAGE = {
@@ -19,7 +20,7 @@ const MESSAGES = {
     message: "Try again when the next one is available, or upgrade to Premium.",
   },
   [ErrorCode.FREE_PAGE_LIMIT]: {
-    title: `Free conversions allow up to ${FREE_PAGE_LIMIT} pages`,
+    title: FREE_PAGE_LIMIT_TEXT,
     message: "Remove some pages, or upgrade to Premium.",
   },
   [ErrorCode.NO_CONTENT]: {

@@ -2,11 +2,8 @@ import { PREMIUM_PAGE_LIMIT } from "@quadrille/api-contract";
 import { useServices } from "../context/ServicesContext";
 import { importPhotos } from "../scanning/importPhotos";
 import { formatCount } from "../utils/formatting";
+import { BATCH_PAGE_LIMIT_TEXT } from "../utils/limitMessages";
 import useFeedback from "./useFeedback";
-
-const PAGE_LIMIT_TEXT = `A batch holds up to ${PREMIUM_PAGE_LIMIT} pages`;
-// The iOS picker returns before it has slid away, and no dialog can be presented until it has.
-const PICKER_DISMISSAL_MS = 500;
 
 /**
  * Returns a function that opens the photo picker, adds the photos to the open draft, and resolves
@@ -17,7 +14,7 @@ export default function useImportPhotos() {
   const { showAlert, showNotice, setProgress } = useFeedback();
 
   async function addPhotos(photos, capacity) {
-    // An older Android picker ignores the selection limit.
+    // Not every picker enforces the selection limit.
     const accepted = photos.slice(0, capacity);
     const onProgress = (index) =>
       setProgress({
@@ -29,8 +26,7 @@ export default function useImportPhotos() {
 
     if (addedCount < photos.length) {
       const lines = failures.map(({ name, reason }) => `${name}: ${reason}`);
-      if (photos.length > capacity) lines.push(PAGE_LIMIT_TEXT);
-      await new Promise((resolve) => setTimeout(resolve, PICKER_DISMISSAL_MS));
+      if (photos.length > capacity) lines.push(BATCH_PAGE_LIMIT_TEXT);
       showAlert({
         title: `${formatCount(photos.length - addedCount, "photo")} not added`,
         message: lines.join("\n"),
@@ -42,7 +38,7 @@ export default function useImportPhotos() {
   return async function pickAndImportPhotos(pickPhotos = photoPicker.pickPhotos) {
     const capacity = PREMIUM_PAGE_LIMIT - draftStore.getState().getPages().length;
     if (capacity <= 0) {
-      showNotice(PAGE_LIMIT_TEXT);
+      showNotice(BATCH_PAGE_LIMIT_TEXT);
       return 0;
     }
 

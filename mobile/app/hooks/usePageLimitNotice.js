@@ -1,5 +1,6 @@
 import { FREE_PAGE_LIMIT, PREMIUM_PAGE_LIMIT } from "@quadrille/api-contract";
 import { useEffect } from "react";
+import { BATCH_PAGE_LIMIT_TEXT, FREE_PAGE_LIMIT_TEXT } from "../utils/limitMessages";
 import useFeedback from "./useFeedback";
 import useQuota from "./useQuota";
 
@@ -10,9 +11,9 @@ export default function usePageLimitNotice(pageCount) {
 
   useEffect(() => {
     if (pageCount === PREMIUM_PAGE_LIMIT) {
-      showNotice(`A batch holds up to ${PREMIUM_PAGE_LIMIT} pages. Tap Done`);
+      showNotice(`${BATCH_PAGE_LIMIT_TEXT}. Tap Done`);
     } else if (pageCount === FREE_PAGE_LIMIT && !isPremium) {
-      showNotice(`Free conversions allow up to ${FREE_PAGE_LIMIT} pages`);
+      showNotice(FREE_PAGE_LIMIT_TEXT);
     }
   }, [pageCount, isPremium, showNotice]);
 }

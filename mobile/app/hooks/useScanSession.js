@@ -1,8 +1,9 @@
 import { useState } from "react";
 import { useServices } from "../context/ServicesContext";
-import { ImageTooSmallError } from "../scanning/pageFactory";
 import { createScanSession } from "../scanning/scanSession";
+import { ImageTooSmallError } from "../scanning/sourcePhoto";
 import { playErrorHaptic, playImpactHaptic } from "../utils/haptics";
+import { IMAGE_TOO_SMALL_TEXT } from "../utils/limitMessages";
 import useFeedback from "./useFeedback";
 
 /** Returns the store of this visit to the Scanner, with haptics and error messages attached. */
@@ -14,7 +15,7 @@ export default function useScanSession() {
     playErrorHaptic();
     if (error instanceof ImageTooSmallError) {
       showAlert({
-        title: "Image too small to read",
+        title: IMAGE_TOO_SMALL_TEXT,
         message: "This camera takes very small pictures. Import a photo instead.",
       });
     } else {

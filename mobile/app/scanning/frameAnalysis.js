@@ -10,6 +10,7 @@ import {
   refinePageCorners,
 } from "@quadrille/page-detection";
 import { limitLongSide } from "../utils/pageSize";
+import { encodeJpeg } from "./sourcePhoto";
 
 /**
  * @typedef {object} Frame What one picture shows, in the orientation of the preview.
@@ -42,15 +43,9 @@ function describeFrame(bitmap) {
  * @param {import("../services/camera").Picture} picture
  * @returns {Promise<Frame>}
  */
-export async function analyzePicture({ source, previewRotation }, { images, files, bitmaps }) {
-  // Skia cannot read a native picture, so a small copy passes through a file.
-  const { uri } = await images.saveJpeg(source, {
-    maxLongSide: REFINEMENT_LONG_SIDE,
-    rotation: previewRotation,
-  });
-  try {
-    return bitmaps.processImage(await files.readCachedBytes(uri), describeFrame);
-  } finally {
-    await files.deleteCached(uri);
-  }
+export async function analyzePicture({ source, previewRotation }, services) {
+  // Skia cannot read a native picture, so it gets a small JPEG copy.
+  const options = { maxLongSide: REFINEMENT_LONG_SIDE, rotation: previewRotation };
+  const { jpegBytes } = await encodeJpeg(source, options, services);
+  return services.bitmaps.processImage(jpegBytes, describeFrame);
 }

@@ -12,16 +12,9 @@ import {
 import { randomUUID } from "expo-crypto";
 import { createPagePath } from "../stores/filePaths";
 import { limitLongSide } from "../utils/pageSize";
+import { encodeSourcePhoto } from "./sourcePhoto";
 
-const MIN_SHORT_SIDE = 800;
 const PAGE_JPEG_QUALITY = 0.8;
-
-// The uncropped photo. Larger gives a small page more pixels; decoded, this size holds 32 MB.
-const SOURCE_OPTIONS = { maxLongSide: 3264, quality: 0.92 };
-
-export class ImageTooSmallError extends Error {
-  name = "ImageTooSmallError";
-}
 
 /**
  * Returns the image in which the corners of `page` are adjusted. A converted document has lost its
@@ -59,36 +52,17 @@ function rectifyPage(photo, corners, maxLongSide) {
 }
 
 /** Turns photos into stored pages. Corners of null stand for the whole photo. */
-export function createPageFactory({ bitmaps, files, images, settingsStore }) {
-  async function writePageImage(sourcePath, getCorners) {
+export function createPageFactory(services) {
+  const { bitmaps, files, settingsStore } = services;
+
+  async function writePageImage(sourceBytes, getCorners) {
     const maxLongSide = LONG_SIDE_BY_QUALITY[settingsStore.getState().imageQuality];
-    const { jpegBytes, ...fields } = bitmaps.processImage(
-      await files.readBytes(sourcePath),
-      (photo) => rectifyPage(photo, getCorners(photo), maxLongSide),
+    const { jpegBytes, ...fields } = bitmaps.processImage(sourceBytes, (photo) =>
+      rectifyPage(photo, getCorners(photo), maxLongSide),
     );
     const imagePath = createPagePath();
     await files.write(imagePath, jpegBytes);
     return { ...fields, imagePath };
-  }
-
-  async function writeSourceImage(photo) {
-    const { uri, width, height, sourceWidth, sourceHeight } = await images.saveJpeg(
-      photo,
-      SOURCE_OPTIONS,
-    );
-    try {
-      const shortSide = Math.min(sourceWidth, sourceHeight);
-      if (shortSide < MIN_SHORT_SIDE) {
-        throw new ImageTooSmallError(
-          `The short side is ${shortSide} px, under ${MIN_SHORT_SIDE} px.`,
-        );
-      }
-      const sourcePath = createPagePath();
-      await files.moveFromCache(uri, sourcePath);
-      return { sourcePath, sourceWidth: width, sourceHeight: height };
-    } finally {
-      await files.deleteCached(uri);
-    }
   }
 
   return {
@@ -96,14 +70,24 @@ export function createPageFactory({ bitmaps, files, images, settingsStore }) {
      * Stores a photo, and the page that is found in it, and returns the page's record.
      *
      * @param {string | object} photo A URI or a native image reference, which the caller frees.
+     * @param {{source: "camera" | "library", mimeType?: string}} options
      */
-    async createPage(photo, { source }) {
-      const sourceFields = await writeSourceImage(photo);
+    async createPage(photo, { source, mimeType }) {
+      const { jpegBytes, width, height } = await encodeSourcePhoto(photo, mimeType, services);
+      const sourcePath = createPagePath();
       try {
-        const imageFields = await writePageImage(sourceFields.sourcePath, findCorners);
-        return { id: randomUUID(), rotation: 0, source, ...sourceFields, ...imageFields };
+        await files.write(sourcePath, jpegBytes);
+        return {
+          id: randomUUID(),
+          rotation: 0,
+          source,
+          sourcePath,
+          sourceWidth: width,
+          sourceHeight: height,
+          ...(await writePageImage(jpegBytes, findCorners)),
+        };
       } catch (error) {
-        await files.delete(sourceFields.sourcePath);
+        await files.delete(sourcePath);
         throw error;
       }
     },
@@ -111,7 +95,7 @@ export function createPageFactory({ bitmaps, files, images, settingsStore }) {
     /** Writes a new image of `page`, cropped to `corners`, and returns the changes to its record. */
     async cropPage(page, corners) {
       const { path, width, height } = getSourceImage(page);
-      const imageFields = await writePageImage(path, () => corners);
+      const imageFields = await writePageImage(await files.readBytes(path), () => corners);
       return { sourcePath: path, sourceWidth: width, sourceHeight: height, ...imageFields };
     },
 

@@ -7,6 +7,7 @@ import {
   TILTED_CORNERS,
 } from "@quadrille/page-detection/testing";
 import { FULL_FRAME } from "@quadrille/page-detection";
+import { ImageFormat, Skia } from "@shopify/react-native-skia";
 import { createRuntime } from "../createRuntime";
 import {
   createPhoto,
@@ -14,7 +15,7 @@ import {
   decodePixels,
   encodePixels,
 } from "../testing/scannerFixtures";
-import { ImageTooSmallError } from "./pageFactory";
+import { ImageTooSmallError } from "./sourcePhoto";
 
 const PHOTO = createPhoto();
 const LEFT_HALF = FULL_FRAME.map(([x, y]) => [x / 2, y]);
@@ -69,6 +70,17 @@ test("refuses a small photo and leaves no file", async () => {
     ImageTooSmallError,
   );
   expect([...files.cached.keys(), ...files.stored.keys()]).toEqual([]);
+});
+
+test("puts white behind a transparent PNG", async () => {
+  const { pageFactory, files } = createRuntime(createScannerServices());
+  const uri = "file:///cache/ImagePicker/table.png";
+  const image = Skia.Surface.Make(800, 800).makeImageSnapshot();
+  files.cached.set(uri, image.encodeToBytes(ImageFormat.PNG));
+
+  const page = await pageFactory.createPage(uri, { source: "library", mimeType: "image/png" });
+
+  expect(isDark(decodePixels(files.stored.get(page.sourcePath)), 0.5, 0.5)).toBe(false);
 });
 
 test("cropping to the whole photo restores what was cropped away", async () => {

@@ -94,7 +94,7 @@ export function createBilling() {
   async function buy(planId) {
     await initConnection();
     const [product] = await fetchProducts({ skus: [PRODUCT_IDS[planId]], type: "subs" });
-    if (!product) throw new Error(`the store has no product for planId ${planId}`);
+    if (!product) throw new Error(`The store has no product for planId "${planId}".`);
     try {
       const purchase = await purchaseProduct(product);
       return purchase.purchaseState === "pending" ? "pending" : "completed";

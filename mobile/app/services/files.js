@@ -32,18 +32,17 @@ export function createFiles() {
       const file = getFile(path);
       createParentDirectory(file);
       file.write(content);
+      // On a nearly full disk, Android writes the bytes that fit and reports no error.
+      if (content instanceof Uint8Array && file.size !== content.length) {
+        file.delete();
+        throw new Error(`Only a part of ${content.length} bytes was written to "${path}".`);
+      }
     },
 
     /** Returns the paths of the files in `directoryPath`. */
     async list(directoryPath) {
       const directory = new Directory(Paths.document, directoryPath);
       return directory.exists ? directory.list().map(({ name }) => `${directoryPath}/${name}`) : [];
-    },
-
-    async moveFromCache(uri, path) {
-      const file = getFile(path);
-      createParentDirectory(file);
-      await new File(uri).move(file);
     },
 
     /** Returns the URI of a copy named `fileName`. Android shares files from the cache only. */

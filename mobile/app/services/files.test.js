@@ -36,13 +36,14 @@ test("deletes a file twice without an error", async () => {
   expect(await files.list("pages")).toEqual([]);
 });
 
-test("moves a temporary file out of the cache", async () => {
-  const { uri } = createCachedFile("ImageManipulator/1.jpg");
+test("rejects a write that stored only some of the bytes, and leaves no file", async () => {
+  jest.spyOn(File.prototype, "write").mockImplementationOnce(function (bytes) {
+    this.write(bytes.slice(0, 1));
+  });
 
-  await files.moveFromCache(uri, "pages/a.jpg");
+  await expect(files.write("pages/a.jpg", Uint8Array.of(1, 2))).rejects.toThrow("part of 2 bytes");
 
-  expect(await files.readText("pages/a.jpg")).toBe("photo");
-  expect(new File(uri).exists).toBe(false);
+  expect(await files.list("pages")).toEqual([]);
 });
 
 test("replaces an earlier shared copy of the same name", async () => {

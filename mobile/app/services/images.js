@@ -1,7 +1,19 @@
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
+import { Platform } from "react-native";
 import { limitLongSide } from "../utils/pageSize";
 
 const JPEG_QUALITY = 0.8;
+
+// Android reads 2 × 2 pixels for each one that it writes, so a larger step would skip thin strokes.
+const MAX_REDUCTION_PER_STEP = Platform.OS === "android" ? 2 : Infinity;
+
+function addResizeSteps(context, size, maxLongSide) {
+  let longSide = Math.max(size.width, size.height);
+  while (longSide > maxLongSide) {
+    longSide = Math.max(maxLongSide, longSide / MAX_REDUCTION_PER_STEP);
+    context.resize(limitLongSide(size, longSide));
+  }
+}
 
 export function createImages() {
   return {
@@ -18,9 +30,7 @@ export function createImages() {
       let result;
       try {
         original = await context.renderAsync();
-        if (Math.max(original.width, original.height) > maxLongSide) {
-          context.resize(limitLongSide(original, maxLongSide));
-        }
+        addResizeSteps(context, original, maxLongSide);
         if (rotation !== 0) context.rotate(rotation);
         result = await context.renderAsync();
         const { uri, width, height } = await result.saveAsync({

@@ -1,4 +1,5 @@
 import { ImageManipulator } from "expo-image-manipulator";
+import { Platform } from "react-native";
 import { createImages } from "./images";
 
 jest.mock("expo-image-manipulator", () => ({
@@ -41,6 +42,15 @@ test("saves a HEIC photo as a JPEG of quality 0.8 with its long side at the limi
     sourceHeight: 8064,
   });
   expect(images.at(-1).saveAsync).toHaveBeenCalledWith({ format: "jpeg", compress: 0.8 });
+});
+
+test("reduces by at most half in one step on Android, whose resize does not average", async () => {
+  const { context } = mockManipulator({ width: 2448, height: 3264 });
+
+  await saveJpeg("file:///photo.jpg", { maxLongSide: 960 });
+
+  const expected = Platform.select({ android: [1632, 960], ios: [960] });
+  expect(context.resize.mock.calls.map(([{ height }]) => height)).toEqual(expected);
 });
 
 test("does not enlarge an image", async () => {

@@ -5,8 +5,8 @@ export function createPhotoPicker() {
     /**
      * Opens the system picker, which needs no permission.
      *
-     * @returns {Promise<Array<{uri: string, fileName: string | null}>>} Copies in the cache, in the
-     *   order picked; empty if the user cancels.
+     * @returns {Promise<Array<{uri: string, fileName?: string, mimeType?: string}>>} Copies in the
+     *   cache, in the order picked; empty if the user cancels.
      */
     async pickPhotos(selectionLimit) {
       const { assets } = await launchImageLibraryAsync({
@@ -17,7 +17,7 @@ export function createPhotoPicker() {
         // At quality 1 the picker copies each file instead of encoding it again.
         quality: 1,
       });
-      return (assets ?? []).map(({ uri, fileName }) => ({ uri, fileName: fileName ?? null }));
+      return (assets ?? []).map(({ uri, fileName, mimeType }) => ({ uri, fileName, mimeType }));
     },
   };
 }

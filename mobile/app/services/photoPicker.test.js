@@ -21,12 +21,12 @@ test("returns no photo when the user cancels", async () => {
 test("returns the photos in order, also one without a name", async () => {
   const assets = [
     { uri: "file:///2.heic", fileName: "IMG_2.heic", width: 0 },
-    { uri: "file:///1.png" },
+    { uri: "file:///1.png", mimeType: "image/png" },
   ];
   launchImageLibraryAsync.mockResolvedValue({ canceled: false, assets });
 
   expect(await pickPhotos(20)).toEqual([
     { uri: "file:///2.heic", fileName: "IMG_2.heic" },
-    { uri: "file:///1.png", fileName: null },
+    { uri: "file:///1.png", mimeType: "image/png" },
   ]);
 });
