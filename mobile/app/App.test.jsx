@@ -1,9 +1,17 @@
 import { createFakeServices } from "@quadrille/dev-mobile/testing/fakeServices";
-import { render, screen } from "@testing-library/react-native";
+import { render, screen, waitFor } from "@testing-library/react-native";
+import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 import App from "./App";
 import { storeDocument } from "./testing/documentFixtures";
 import { renderApp } from "./testing/renderApp";
-import { enterText, findSheetCell, press } from "./testing/userActions";
+import { enterText, findSheetCell, press, setAppState } from "./testing/userActions";
+
+jest.mock("expo-keep-awake", () => ({
+  activateKeepAwakeAsync: jest.fn(async () => {}),
+  deactivateKeepAwake: jest.fn(async () => {}),
+}));
+
+beforeEach(() => jest.clearAllMocks());
 
 test("imports a photo, converts it, previews its cells and shares the file", async () => {
   const app = await renderApp();
@@ -29,4 +37,40 @@ test("offers to try again when the records cannot be read", async () => {
   await press("Try again");
 
   expect(await screen.findByText("Invoice")).toBeOnTheScreen();
+});
+
+test("starts although the cache cannot be cleared", async () => {
+  const services = createFakeServices();
+  jest.spyOn(services.files, "clearCache").mockRejectedValue(new Error("The file is in use."));
+
+  await renderApp(services);
+
+  expect(screen.getByText("Scan your first document")).toBeOnTheScreen();
+});
+
+test("writes an unsaved record when the user returns from freeing up space", async () => {
+  const app = await renderApp();
+  app.photoPicker.photos = [{ width: 3000, height: 4000 }];
+  await press("Import photos");
+  app.storage.isFull = true;
+  await enterText("Title", "Receipts");
+  await setAppState("background");
+
+  app.storage.isFull = false;
+  await setAppState("active");
+
+  expect([...app.storage.values.values()]).toContainEqual(expect.stringContaining("Receipts"));
+});
+
+test("keeps the screen on until the last job ends", async () => {
+  const services = createFakeServices();
+  services.api.jobStatus = "processing";
+  await storeDocument(services, { status: "queued" });
+  await renderApp(services);
+  expect(activateKeepAwakeAsync).toHaveBeenCalledTimes(1);
+  expect(deactivateKeepAwake).not.toHaveBeenCalled();
+
+  services.api.jobStatus = "done";
+
+  await waitFor(() => expect(deactivateKeepAwake).toHaveBeenCalledTimes(1));
 });

@@ -38,7 +38,8 @@ export function createRuntime(services) {
     /** Reads every stored record, and deletes the temporary files of the previous run. */
     async loadStores() {
       await Promise.all(Object.values(persistentStores).map((store) => store.getState().load()));
-      await services.files.clearCache();
+      // A file that cannot be deleted must not keep the user from their documents.
+      await services.files.clearCache().catch(() => {});
     },
   };
 }

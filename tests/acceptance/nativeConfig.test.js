@@ -41,6 +41,10 @@ test("Android backs up by the rules that name the device id only", () => {
   assert.equal(attributes["android:dataExtractionRules"], "@xml/data_extraction_rules");
 });
 
+test("iOS backs up the records, without which a restored phone would delete the files", () => {
+  assert.equal(config.ios.infoPlist.RCTAsyncStorageExcludeFromBackup, false);
+});
+
 test("both platforms use the application id that the server verifies purchases for", () => {
   assert.deepEqual(
     [config.ios.bundleIdentifier, config.android.package],

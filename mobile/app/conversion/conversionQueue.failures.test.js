@@ -94,8 +94,36 @@ describe("time limits", () => {
     expectFailure(id, "timeout");
     expect(app.api.jobs.size).toBe(0);
   });
+});
 
-  test("an upload does not time out while the app is in the background", async () => {
+describe("in the background", () => {
+  test("a running job saves its workbook", async () => {
+    app.api.jobStatus = "processing";
+    const id = await app.convertPages();
+
+    app.conversionQueue.setConditions({ isForeground: false });
+    app.api.jobStatus = "done";
+    await advanceTime();
+
+    expect(app.getStatus(id)).toBe("done");
+  });
+
+  test.each([
+    [5_000, 1],
+    [30_000, 2],
+  ])("a pause of %i ms leaves an upload with %i requests", async (pauseMs, expected) => {
+    app.api.isUploadStalled = true;
+    await app.convertPages();
+
+    app.conversionQueue.setConditions({ isForeground: false });
+    await advanceTime(pauseMs);
+    app.conversionQueue.setConditions({ isForeground: true });
+    await advanceTime();
+
+    expect(app.api.submissions).toHaveLength(expected);
+  });
+
+  test("an upload does not time out", async () => {
     app.api.isUploadStalled = true;
     const id = await app.convertPages();
 
@@ -205,6 +233,20 @@ describe("files", () => {
 
     expectFailure(id, "storage_failed");
     expect(app.api.submissions).toEqual([]);
+  });
+
+  test("keeps the other pages of an unsaved batch when its first document is deleted", async () => {
+    const draftId = await app.createDraft([{}, {}]);
+    await app.draftStore.getState().setGrouping("perPage");
+    app.storage.isFull = true;
+    const [firstId, secondId] = await app.conversionQueue.convert(draftId);
+
+    app.storage.isFull = false;
+    await app.documentStore.getState().removeDocuments([firstId]);
+    const restart = app.kill();
+    app = await restart();
+
+    expect(app.files.stored.has(app.getDocument(secondId).pages[0].imagePath)).toBe(true);
   });
 
   test("names a page whose file is missing", async () => {

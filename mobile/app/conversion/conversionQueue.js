@@ -128,7 +128,8 @@ export function createConversionQueue(dependencies) {
       }
       await completeJob(id, await runStep(receiveWorkbook, id, signal));
     } catch (error) {
-      if (!signal.aborted) await handleJobError(id, error);
+      // An error in the background may come from the app's suspension, so the job runs again later.
+      if (!signal.aborted && scheduler.isEnabled()) await handleJobError(id, error);
       if (getDocument(id)?.status === "uploading") await applyJobEvent(id, "requeue");
     }
   }

@@ -90,6 +90,8 @@ test("any order of interruptions ends in one workbook and one charge", async () 
   const interruptions = {
     loseNetwork: () => app.conversionQueue.setConditions({ isOnline: false }),
     regainNetwork: () => app.conversionQueue.setConditions({ isOnline: true }),
+    leaveApp: () => app.conversionQueue.setConditions({ isForeground: false }),
+    returnToApp: () => app.conversionQueue.setConditions({ isForeground: true }),
     stopServer: () => Object.assign(app.api, { isReachable: false }),
     startServer: () => Object.assign(app.api, { isReachable: true, isUploadStalled: false }),
     stallUploads: () => Object.assign(app.api, { isUploadStalled: true }),
@@ -116,6 +118,7 @@ test("any order of interruptions ends in one workbook and one charge", async () 
 
     Object.assign(app.api, WORKING_API);
     interruptions.regainNetwork();
+    interruptions.returnToApp();
     await advanceTime(70_000);
     await interruptions.retry(id);
     await advanceTime(10_000);

@@ -9,7 +9,7 @@ export const PRIVACY_POLICY = {
   title: "Privacy policy",
   introduction:
     "Quadrille has no accounts, no advertising and no analytics. Your scans and spreadsheets are " +
-    "stored on your phone.",
+    "stored on your phone. An iPhone also includes them in its own backups.",
   sections: [
     {
       heading: "What a conversion sends",

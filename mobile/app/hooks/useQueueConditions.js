@@ -8,13 +8,15 @@ export default function useQueueConditions() {
   const { setConditions } = conversionQueue;
   const isForeground = useIsForeground();
 
-  useEffect(
-    () => network.subscribe((isOnline) => setConditions({ isOnline })),
-    [network, setConditions],
-  );
+  useEffect(() => {
+    const unsubscribe = network.subscribe((isOnline) => setConditions({ isOnline }));
+    return () => {
+      unsubscribe();
+      setConditions({ isOnline: false });
+    };
+  }, [network, setConditions]);
 
   useEffect(() => {
     setConditions({ isForeground });
-    return () => setConditions({ isForeground: false });
   }, [isForeground, setConditions]);
 }

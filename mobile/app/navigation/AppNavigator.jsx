@@ -6,7 +6,9 @@ import {
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import useEntitlementRefresh from "../hooks/useEntitlementRefresh";
 import useJobEndFeedback from "../hooks/useJobEndFeedback";
+import useKeepAwakeDuringJobs from "../hooks/useKeepAwakeDuringJobs";
 import useQueueConditions from "../hooks/useQueueConditions";
+import useWriteRetry from "../hooks/useWriteRetry";
 import AdjustCornersScreen from "../screens/AdjustCornersScreen";
 import BatchReviewScreen from "../screens/BatchReviewScreen";
 import CellReviewScreen from "../screens/CellReviewScreen";
@@ -40,6 +42,8 @@ export default function AppNavigator({ children }) {
   const navigationRef = useNavigationContainerRef();
   useEntitlementRefresh();
   useQueueConditions();
+  useKeepAwakeDuringJobs();
+  useWriteRetry();
   useJobEndFeedback(navigationRef);
 
   return (

@@ -45,6 +45,9 @@ const KEY_PREFIX = "document:";
 const MIGRATIONS = [];
 // The time of one multiGet call is quadratic in its key count.
 const KEYS_PER_READ = 250;
+// iOS writes a value of this length to a file of its own, atomically. It moves a shorter one into a
+// file that all keys share, and deletes the old copy first, so a full disk would lose the record.
+const MIN_RECORD_LENGTH = 1025;
 
 function isDocument(data) {
   return (
@@ -80,7 +83,7 @@ export function createDocumentRepository(storage) {
       storage.multiSet(
         documents.map((document) => [
           KEY_PREFIX + document.id,
-          serializeRecord(document, MIGRATIONS),
+          serializeRecord(document, MIGRATIONS).padEnd(MIN_RECORD_LENGTH),
         ]),
       ),
 

@@ -99,21 +99,32 @@ export function createDocumentStore({ storage, files }) {
         if (document) await get().saveDocuments([{ ...document, ...changes }]);
       },
 
+      /** Never rejects: a record that still cannot be written waits for the next attempt. */
+      async retryFailedWrites() {
+        if (unsavedIds.size > 0) await writeRecords([]).catch(() => {});
+      },
+
       async removeDocuments(ids) {
         const removed = get().getDocuments(ids);
         const documents = new Map(get().documents);
-        for (const id of ids) documents.delete(id);
+        for (const id of ids) {
+          documents.delete(id);
+          unsavedIds.delete(id);
+        }
         setDocuments(documents);
 
         await repository.remove(ids);
         await deleteUnreferencedFiles(removed.flatMap(getFilePaths), []);
         await files.deleteSharedCopies();
+        // The record of a draft also held the pages of documents that were split from it unsaved.
+        await get().retryFailedWrites();
       },
 
       /** Also removes unreadable records and their files. */
       async removeAllDocuments() {
         setDocuments(new Map());
         set({ unreadableCount: 0 });
+        unsavedIds.clear();
 
         await repository.removeAll();
         await deleteUnreferencedFiles(await listDataFiles(), []);

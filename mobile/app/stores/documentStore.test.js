@@ -77,6 +77,12 @@ test("writes only the record that changed", async () => {
   expect(multiSet.mock.calls).toEqual([[[[`document:${id}`, expect.stringContaining("Renamed")]]]]);
 });
 
+test("pads a short record, so that iOS keeps it in a file of its own", async () => {
+  const { id } = await storeDocument(services, { status: "draft" });
+
+  expect(await services.storage.getItem(`document:${id}`)).toHaveLength(1025);
+});
+
 test("keeps a replaced file when the record cannot be written", async () => {
   const { id, xlsxPath } = await storeDocument(services);
   const library = await loadLibrary();

@@ -38,7 +38,7 @@ function isTrusted(record) {
  * @param {{billing: import("../services/billing").Billing, storage: object}} services
  */
 export function createEntitlementStore({ billing, storage }) {
-  const repository = createRecordRepository(storage, { key: "entitlement", migrations: [] });
+  const repository = createRecordRepository(storage, { key: "entitlement" });
   let record = INITIAL_RECORD;
   // A credential, so it stays in memory.
   let purchaseProof = null;
@@ -109,7 +109,7 @@ export function createEntitlementStore({ billing, storage }) {
           });
         }
         if (!get().isPremium) return null;
-        if (!purchaseProof) throw new Error("the store returned no purchase token");
+        if (!purchaseProof) throw new Error("The store returned no purchase token.");
         return purchaseProof;
       },
     };

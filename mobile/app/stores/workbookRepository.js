@@ -63,7 +63,7 @@ export function createWorkbookRepository({ files, documentStore, queryClient }) 
     async saveCorrection(documentId, correctWorkbook) {
       const document = getDocument(documentId);
       const options = createQueryOptions(document);
-      const { original, corrected: previous } = await queryClient.fetchQuery(options);
+      const { original, corrected: previous } = await queryClient.query(options);
       const corrected = correctWorkbook(previous);
       const { previewPath: correctionsPath } = createWorkbookPaths();
       await attachFile(
@@ -82,7 +82,7 @@ export function createWorkbookRepository({ files, documentStore, queryClient }) 
       if (!document.correctionsPath) return document.xlsxPath;
       const xlsxPath = getCorrectedXlsxPath(document.correctionsPath);
       if (xlsxPath !== document.xlsxPath) {
-        const { corrected } = await queryClient.fetchQuery(createQueryOptions(document));
+        const { corrected } = await queryClient.query(createQueryOptions(document));
         await attachFile(document, "xlsxPath", xlsxPath, await writeXlsx(corrected));
       }
       return xlsxPath;

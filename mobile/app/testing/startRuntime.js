@@ -42,7 +42,7 @@ export async function startRuntime(services = createFakeServices()) {
     kill() {
       const storage = createMemoryStorage(services.storage.values);
       const files = createMemoryFiles(services.files.stored);
-      conversionQueue.setConditions({ isForeground: false });
+      conversionQueue.setConditions({ isOnline: false });
       return async () => {
         const restarted = await startRuntime(
           createFakeServices({ api: services.api, storage, files }),
