@@ -8,9 +8,7 @@ export default function CameraDeniedView({ onImport }) {
   const { showNotice } = useFeedback();
 
   function openSettings() {
-    camera
-      .openSettings()
-      .catch(() => showNotice("Open your device's settings to allow the camera"));
+    camera.openSettings().catch(() => showNotice("Open your phone’s settings to allow the camera"));
   }
 
   return (

@@ -17,8 +17,8 @@ import ScreenFooter from "./ScreenFooter";
 import SourceRegion from "./SourceRegion";
 import TextField from "./TextField";
 
-/** The photo's share of the window's height. While typing, it must fit above the keyboard. */
-const SOURCE_HEIGHT_SHARES = { reading: 0.26, typing: 0.13 };
+/** The photo's fraction of the window's height. While typing, it must fit above the keyboard. */
+const SOURCE_HEIGHT_FRACTIONS = { reading: 0.26, typing: 0.13 };
 /** A longer text does not fit one line of the field. */
 const MAX_SINGLE_LINE_LENGTH = 30;
 const SAVE_ERROR = "Could not save. Free up some space on this phone and try again.";
@@ -75,7 +75,7 @@ export default function CellEditor({ cell, position, pages, onSave, onNext }) {
             page={page}
             corners={cell.source.corners}
             height={Math.round(
-              windowHeight * SOURCE_HEIGHT_SHARES[isTyping ? "typing" : "reading"],
+              windowHeight * SOURCE_HEIGHT_FRACTIONS[isTyping ? "typing" : "reading"],
             )}
           />
         )}

@@ -9,12 +9,12 @@ import styles from "./CornerHandle.styles";
 const LABELS = ["Top left corner", "Top right corner", "Bottom right corner", "Bottom left corner"];
 
 // The fraction of the photo by which one screen reader action moves a corner.
-const STEP = 0.02;
+const STEP_FRACTION = 0.02;
 const MOVES = {
-  left: [-STEP, 0],
-  right: [STEP, 0],
-  up: [0, -STEP],
-  down: [0, STEP],
+  left: [-STEP_FRACTION, 0],
+  right: [STEP_FRACTION, 0],
+  up: [0, -STEP_FRACTION],
+  down: [0, STEP_FRACTION],
 };
 const ACTIONS = Object.keys(MOVES).map((name) => ({ name, label: `Move ${name}` }));
 

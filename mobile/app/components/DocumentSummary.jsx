@@ -1,6 +1,6 @@
 import { Text, View } from "react-native";
 import useStatusDetail from "../hooks/useStatusDetail";
-import { formatCount, formatDate } from "../utils/formatting";
+import { formatDocumentCaption } from "../utils/formatting";
 import styles from "./DocumentSummary.styles";
 import PageImage from "./PageImage";
 import StatusChip from "./StatusChip";
@@ -22,9 +22,7 @@ export default function DocumentSummary({ document, children }) {
         <Text numberOfLines={3} style={styles.title}>
           {document.title}
         </Text>
-        <Text style={styles.caption}>
-          {formatCount(document.pageCount, "page")} · {formatDate(document.createdAt)}
-        </Text>
+        <Text style={styles.caption}>{formatDocumentCaption(document)}</Text>
         <View style={styles.status}>
           <StatusChip status={document.status} />
           {statusDetail && <Text style={styles.statusDetail}>{statusDetail}</Text>}

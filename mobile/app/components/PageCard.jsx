@@ -53,7 +53,13 @@ function PageCard({ page, pageCount, title, onMove }) {
       style={styles.card}
     >
       <View style={styles.page}>
-        <PageThumbnail page={page} width={thumbnailWidth} height={thumbnailWidth * 1.3} />
+        <PageThumbnail
+          page={page}
+          width={thumbnailWidth}
+          height={thumbnailWidth * 1.3}
+          delayLongPress={DRAG_DELAY_MS}
+          onLongPress={startDrag}
+        />
         <View style={styles.details}>
           <Text style={styles.name}>Page {page.index + 1}</Text>
           {page.isBlurry && (

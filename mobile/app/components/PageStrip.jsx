@@ -1,6 +1,6 @@
 import { FlatList, Text, View } from "react-native";
 import { MAX_BAR_FONT_SCALE } from "../theme";
-import { formatCount, formatDate } from "../utils/formatting";
+import { formatDocumentCaption } from "../utils/formatting";
 import styles from "./PageStrip.styles";
 import PageThumbnail from "./PageThumbnail";
 import StatusChip from "./StatusChip";
@@ -9,10 +9,10 @@ import StatusChip from "./StatusChip";
 export default function PageStrip({ document }) {
   return (
     <View style={styles.strip}>
-      <View style={styles.facts}>
+      <View style={styles.details}>
         <StatusChip status={document.status} />
         <Text maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} style={styles.caption}>
-          {formatCount(document.pageCount, "page")} · {formatDate(document.createdAt)}
+          {formatDocumentCaption(document)}
         </Text>
       </View>
       <FlatList

@@ -9,7 +9,7 @@ export default StyleSheet.create({
     paddingLeft: spacing.screen,
     paddingVertical: 10,
   },
-  facts: { maxWidth: "65%", gap: 6 },
+  details: { maxWidth: "65%", gap: 6 },
   caption: { ...typography.caption, fontSize: 13 },
   list: { flex: 1 },
   pages: { flexGrow: 1, justifyContent: "flex-end", gap: spacing.sm, paddingRight: spacing.screen },

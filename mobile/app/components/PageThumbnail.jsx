@@ -4,7 +4,7 @@ import PageImage from "./PageImage";
 import styles from "./PageThumbnail.styles";
 
 /** A small page image that opens the Page viewer. */
-export default function PageThumbnail({ page, ...imageProps }) {
+export default function PageThumbnail({ page, delayLongPress, onLongPress, ...imageProps }) {
   const navigation = useNavigation();
   return (
     <Pressable
@@ -13,6 +13,8 @@ export default function PageThumbnail({ page, ...imageProps }) {
       onPress={() =>
         navigation.navigate("PageViewer", { documentId: page.documentId, pageIndex: page.index })
       }
+      delayLongPress={delayLongPress}
+      onLongPress={onLongPress}
       style={({ pressed }) => pressed && styles.pressed}
     >
       <PageImage isThumbnail page={page} style={styles.image} {...imageProps} />

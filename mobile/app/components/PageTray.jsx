@@ -35,7 +35,13 @@ export default function PageTray({ pages, selectedPageId, onSelect }) {
             pressed && styles.pressed,
           ]}
         >
-          <PageImage page={page} {...THUMBNAIL_SIZE} contentFit="cover" style={styles.image} />
+          <PageImage
+            isThumbnail
+            page={page}
+            {...THUMBNAIL_SIZE}
+            contentFit="cover"
+            style={styles.image}
+          />
           <View style={styles.badge}>
             {page.isBlurry && <Icon name="warning" size={12} color={colors.hintText} />}
             <Text allowFontScaling={false} style={styles.number}>

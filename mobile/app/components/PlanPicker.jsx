@@ -1,8 +1,7 @@
 import { Pressable, Text, View } from "react-native";
-import { colors } from "../theme";
 import { playSelectionHaptic } from "../utils/haptics";
 import { formatPlanPrice, getYearlySavingPercent, PLAN_LABELS } from "../utils/plans";
-import Icon from "./Icon";
+import CheckMark from "./CheckMark";
 import styles from "./PlanPicker.styles";
 
 export default function PlanPicker({ plans, selectedPlanId, onSelect, disabled }) {
@@ -30,11 +29,7 @@ export default function PlanPicker({ plans, selectedPlanId, onSelect, disabled }
               pressed && styles.pressed,
             ]}
           >
-            <Icon
-              name={isSelected ? "checkmark-circle" : "ellipse-outline"}
-              size={24}
-              color={isSelected ? colors.accent : colors.textSecondary}
-            />
+            <CheckMark isChecked={isSelected} />
             <View style={styles.texts}>
               <Text style={styles.name}>{PLAN_LABELS[plan.id].name}</Text>
               <Text style={styles.price}>{formatPlanPrice(plan)}</Text>

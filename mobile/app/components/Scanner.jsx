@@ -54,7 +54,7 @@ export default function Scanner({ isActive, onImport, onDone }) {
         onChangeTorch={setIsTorchOn}
         onClose={navigation.goBack}
       />
-      <View style={styles.stage}>
+      <View style={styles.previewArea}>
         <Viewfinder
           session={session}
           isActive={isActive}

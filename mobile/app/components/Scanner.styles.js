@@ -1,5 +1,5 @@
 import { StyleSheet } from "react-native";
 
 export default StyleSheet.create({
-  stage: { flex: 1 },
+  previewArea: { flex: 1 },
 });

@@ -2,12 +2,6 @@ import { StyleSheet } from "react-native";
 import { colors } from "../theme";
 
 export default StyleSheet.create({
-  fillerCell: {
-    position: "absolute",
-    borderRightWidth: 1,
-    borderBottomWidth: 1,
-    borderColor: colors.paperRule,
-  },
   cells: { overflow: "hidden", backgroundColor: colors.paper },
   pinned: {
     position: "absolute",

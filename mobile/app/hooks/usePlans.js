@@ -8,7 +8,7 @@ export default function usePlans() {
     queryKey: ["plans"],
     async queryFn() {
       const plans = await billing.getPlans();
-      if (plans.length === 0) throw new Error("the store returned no plans");
+      if (plans.length === 0) throw new Error("The store returned no plans.");
       return plans;
     },
   });

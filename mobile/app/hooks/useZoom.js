@@ -50,8 +50,8 @@ export default function useZoom(contentSize, viewportSize) {
   });
 
   function zoomBy(factor) {
-    const centre = { x: viewportSize.width / 2, y: viewportSize.height / 2 };
-    transform.set(withTiming(getScaledTransform(factor, centre)));
+    const center = { x: viewportSize.width / 2, y: viewportSize.height / 2 };
+    transform.set(withTiming(getScaledTransform(factor, center)));
   }
 
   return {

@@ -21,7 +21,8 @@ export function formatQuotaStatus({ isPremium, remainingMs }) {
   return `Next free conversion in ${formatCountdown(remainingMs)}`;
 }
 
-/** Formats an ISO time as "12 Mar, 14:05", or as "12 Mar 2024" in an earlier year. */
-export function formatDate(isoTime) {
-  return format(isoTime, isThisYear(isoTime) ? "d MMM, HH:mm" : "d MMM yyyy");
+/** Returns "2 pages · 12 Mar, 14:05", or "2 pages · 12 Mar 2024" for an earlier year. */
+export function formatDocumentCaption({ pageCount, createdAt }) {
+  const date = format(createdAt, isThisYear(createdAt) ? "d MMM, HH:mm" : "d MMM yyyy");
+  return `${formatCount(pageCount, "page")} · ${date}`;
 }

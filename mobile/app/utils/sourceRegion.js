@@ -1,9 +1,9 @@
 import { computeDistance, scaleCorners } from "@quadrille/page-detection";
 
-/** The region takes at most this share of the view, so that its neighbours show too. */
-const MAX_REGION_SHARE = 0.8;
-/** The view shows at least this share of the page's long side. A closer view only adds blur. */
-const MIN_VISIBLE_PAGE_SHARE = 0.2;
+/** The region takes at most this fraction of the view, so that its neighbours show too. */
+const MAX_REGION_FRACTION = 0.8;
+/** The view shows at least this fraction of the page's long side. A closer view only adds blur. */
+const MIN_VISIBLE_PAGE_FRACTION = 0.2;
 /** Moves each corner of the outline outwards, in points, so that its stroke covers no ink. */
 const OUTLINE_OFFSETS = [
   [-3, -3],
@@ -27,9 +27,9 @@ export function frameSourceRegion(corners, pageSize, viewSize) {
   const [centerX, centerY] = [0, 1].map((axis) => (topLeft[axis] + bottomRight[axis]) / 2);
   const angle = -Math.atan2(topRight[1] - topLeft[1], topRight[0] - topLeft[0]);
   const scale = Math.min(
-    (MAX_REGION_SHARE * viewSize.width) / computeDistance(topLeft, topRight),
-    (MAX_REGION_SHARE * viewSize.height) / computeDistance(topLeft, bottomLeft),
-    viewSize.width / (MIN_VISIBLE_PAGE_SHARE * Math.max(pageSize.width, pageSize.height)),
+    (MAX_REGION_FRACTION * viewSize.width) / computeDistance(topLeft, topRight),
+    (MAX_REGION_FRACTION * viewSize.height) / computeDistance(topLeft, bottomLeft),
+    viewSize.width / (MIN_VISIBLE_PAGE_FRACTION * Math.max(pageSize.width, pageSize.height)),
   );
   const [cosine, sine] = [scale * Math.cos(angle), scale * Math.sin(angle)];
   return {
