@@ -48,6 +48,20 @@ const MAX_TINT_CONTRAST = 0.8;
 /** A fill is darker along nearly all of a side. Lower also rejects paper on a creased cloth. */
 const MIN_FILL_FRACTION = 0.7;
 
+/** A side is print if a thin dark line covers this much of it. */
+const MIN_RULING_FRACTION = 0.5;
+
+/** Without print around it, a dark rectangle is a coloured sheet on a white desk. */
+function isFillAmidPrint(planes, points, surroundings) {
+  const unfilledSides = surroundings.filter(({ fillInside }) => fillInside <= MIN_FILL_FRACTION);
+  if (unfilledSides.length > 1) return false;
+  // One side may run along the title above a filled table, or along its white last row.
+  return (
+    unfilledSides.some(({ ruling }) => ruling > MIN_RULING_FRACTION) ||
+    hasPrintOutside(planes, points)
+  );
+}
+
 function isAxisAligned(points) {
   return points.every(([x, y], index) => {
     const [nextX, nextY] = points[(index + 1) % 4];
@@ -70,7 +84,6 @@ function summarizeSides(sides, name) {
   const values = sides.map((side) => side[name]).sort((first, second) => first - second);
   return {
     min: values[0],
-    secondLowest: values[1],
     max: values.at(-1),
     mean: values.reduce((sum, value) => sum + value) / values.length,
   };
@@ -79,9 +92,6 @@ function summarizeSides(sides, name) {
 function measureFeatures(planes, { points, sides }) {
   const surroundings = measureSurroundings(planes, points);
   const contrast = summarizeSides(surroundings, "contrast");
-  const fillInside = summarizeSides(surroundings, "fillInside");
-  // One side of a filled table may be a ruling or a white row.
-  const isFilled = fillInside.secondLowest > MIN_FILL_FRACTION;
   const corners = normalizeCorners(points, planes);
   const { aspectRatio, cornerCosine } = estimateShape(corners, planes);
   return {
@@ -91,9 +101,8 @@ function measureFeatures(planes, { points, sides }) {
     contrastSpread: contrast.mean - contrast.min,
     meanOvershoot: summarizeSides(sides, "overshoot").mean,
     meanRuling: summarizeSides(surroundings, "ruling").mean,
-    minFillInside: fillInside.min,
-    // Without print around it, a dark rectangle is a coloured sheet on a white desk.
-    fillAmidPrint: Number(isFilled && hasPrintOutside(planes, points)),
+    minFillInside: summarizeSides(surroundings, "fillInside").min,
+    fillAmidPrint: Number(isFillAmidPrint(planes, points, surroundings)),
     maxPrintInside: summarizeSides(surroundings, "printInside").max,
     // The root gives weight to a short title.
     maxPrintOutside: Math.sqrt(summarizeSides(surroundings, "printOutside").max),
