@@ -1,3 +1,4 @@
+import { userInfo } from "node:os";
 import { fileURLToPath } from "node:url";
 import { runMigrations as runQueueMigrations } from "graphile-worker";
 import { PG_MIGRATE_LOCK_ID, runner as runMigrations } from "node-pg-migrate";
@@ -7,6 +8,11 @@ const MIGRATION_DIRECTORY = fileURLToPath(new URL("../migrations", import.meta.u
 
 /** Bounds each wait on a dead connection, and the time that a frozen server can hold a lock. */
 const DATABASE_TIMEOUT_MS = 20_000;
+
+/** Like psql, falls back to the OS user. pg itself reads only $USER, which a container lacks. */
+function setDefaultUser(connectionString) {
+  if (!new pg.Client({ connectionString }).user) pg.defaults.user = userInfo().username;
+}
 
 async function migrateDatabase(connectionString, logger) {
   const client = new pg.Client({ connectionString, connectionTimeoutMillis: DATABASE_TIMEOUT_MS });
@@ -36,6 +42,7 @@ async function migrateDatabase(connectionString, logger) {
  * @returns {Promise<pg.Pool>}
  */
 export async function openDatabase(connectionString, logger) {
+  setDefaultUser(connectionString);
   await migrateDatabase(connectionString, logger);
   const pool = new pg.Pool({
     connectionString,

@@ -1,3 +1,4 @@
+import { createPrivateKey } from "node:crypto";
 import { readFile } from "node:fs/promises";
 import { AppStoreServerAPIClient } from "@apple/app-store-server-library";
 import { androidpublisher, auth } from "@googleapis/androidpublisher";
@@ -5,9 +6,19 @@ import { APPLICATION_ID } from "@quadrille/api-contract";
 import { createAppleStore } from "./appleStore.js";
 import { createGoogleStore } from "./googleStore.js";
 
+/** The stores' libraries parse a key only for a request, which would then fail for each subscriber. */
+function assertPrivateKey(pem, settingName) {
+  try {
+    createPrivateKey(pem);
+  } catch (error) {
+    throw new Error(`${settingName} has no valid private key`, { cause: error });
+  }
+}
+
 async function loadAppleStore(config) {
   const { APPLE_KEY_ID: keyId, APPLE_ISSUER_ID: issuerId } = config;
   const privateKey = await readFile(config.APPLE_PRIVATE_KEY_FILE, "utf8");
+  assertPrivateKey(privateKey, "APPLE_PRIVATE_KEY_FILE");
   return createAppleStore({
     rootCertificates: await Promise.all(
       config.APPLE_ROOT_CERTIFICATE_FILES.map((path) => readFile(path)),
@@ -20,6 +31,7 @@ async function loadAppleStore(config) {
 
 async function loadGoogleStore(config) {
   const serviceAccount = JSON.parse(await readFile(config.GOOGLE_SERVICE_ACCOUNT_FILE, "utf8"));
+  assertPrivateKey(serviceAccount.private_key, "GOOGLE_SERVICE_ACCOUNT_FILE");
   // GoogleAuth would also probe the cloud metadata address.
   const authClient = new auth.JWT({ scopes: "https://www.googleapis.com/auth/androidpublisher" });
   authClient.fromJSON(serviceAccount);

@@ -6,6 +6,8 @@ import { createTemporaryPath } from "../../testing/temporaryFiles.js";
 import { readConfig } from "../config.js";
 import { createStores } from "./stores.js";
 
+const PRIVATE_KEY = generateKeyPair().privateKey;
+
 async function writeTemporaryFile(t, content) {
   const path = createTemporaryPath(t);
   await writeFile(path, content);
@@ -27,20 +29,32 @@ test("warns at start about each store without credentials", async () => {
   );
 });
 
-test("creates both stores from their credential files", async (t) => {
-  const { privateKey } = generateKeyPair();
-  const serviceAccount = { client_email: "server@example.test", private_key: privateKey };
-  const config = readConfig({
+async function createConfig(t, { appleKey = PRIVATE_KEY, googleKey = PRIVATE_KEY } = {}) {
+  const serviceAccount = { client_email: "server@example.test", private_key: googleKey };
+  return readConfig({
     DATABASE_URL: "unused",
     APPLE_APP_ID: "123",
     APPLE_ISSUER_ID: "issuer",
     APPLE_KEY_ID: "key",
-    APPLE_PRIVATE_KEY_FILE: await writeTemporaryFile(t, privateKey),
+    APPLE_PRIVATE_KEY_FILE: await writeTemporaryFile(t, appleKey),
     APPLE_ROOT_CERTIFICATE_FILES: await writeTemporaryFile(t, createSigner().rootCertificate),
     GOOGLE_SERVICE_ACCOUNT_FILE: await writeTemporaryFile(t, JSON.stringify(serviceAccount)),
   });
+}
 
-  const stores = await createStores(config, { warn: assert.fail });
+test("creates both stores from their credential files", async (t) => {
+  const stores = await createStores(await createConfig(t), { warn: assert.fail });
 
   assert.deepEqual(Object.keys(stores), ["apple", "google"]);
 });
+
+for (const [keys, settingName] of [
+  [{ appleKey: "no key" }, "APPLE_PRIVATE_KEY_FILE"],
+  [{ googleKey: "no key" }, "GOOGLE_SERVICE_ACCOUNT_FILE"],
+]) {
+  test(`rejects an invalid key in ${settingName} at start`, async (t) => {
+    const config = await createConfig(t, keys);
+
+    await assert.rejects(createStores(config, { warn: assert.fail }), new RegExp(settingName));
+  });
+}
