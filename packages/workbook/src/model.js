@@ -51,6 +51,8 @@
  * @property {"." | ","} decimalSeparator
  * @property {"DMY" | "MDY"} dateOrder
  * @property {boolean} [isCode] The column holds identifiers, whose digits stay text.
+ * @property {boolean} [isPast] No two-digit year is in the future, as with dates of birth.
+ * @property {boolean} [omitsHours] `58:12` is minutes and seconds.
  */
 
 /**

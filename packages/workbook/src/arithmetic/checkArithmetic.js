@@ -1,10 +1,10 @@
 import { getCellText, replaceCells, replaceFlags } from "../cells.js";
+import { createElapsedFormat } from "../values/numberFormats.js";
 import { findBalances } from "./balances.js";
 import { listMisreadCandidates } from "./equations.js";
-import { formatValue } from "./formulas.js";
 import { findProducts } from "./products.js";
 import { findSums } from "./sums.js";
-import { createTermGrid } from "./terms.js";
+import { createTermGrid, formatTermValue } from "./terms.js";
 
 const RULES = ["column_sum", "row_sum", "product", "balance"];
 /** Where nothing points to one cell, a longer equation has only its result flagged. */
@@ -18,14 +18,25 @@ function listRecognitionFlags({ flags = [] }) {
   return flags.filter(({ reason }) => !RULES.includes(reason));
 }
 
-/** One misread term cannot leave an equation exact, except for a product with zero. */
-function collectVerifiedTerms(equations) {
-  const verifiedTerms = new Set();
-  for (const equation of equations) {
-    if (!equation.isExact || equation.result.value === 0) continue;
-    for (const term of listTerms(equation)) if (!term.isUnparsed) verifiedTerms.add(term);
-  }
-  return verifiedTerms;
+function isDoubtful({ cell }) {
+  return listRecognitionFlags(cell).length > 0;
+}
+
+/** Rounding hides the last digit of a factor if the other is small: 0.731 to 0.735 × 2.99 is 2.19. */
+function isFactorDetermined({ operands, decimalCount }, index) {
+  const step = Math.abs(operands[1 - index].value) / 10 ** operands[index].decimalCount;
+  return step >= 1 / 10 ** decimalCount;
+}
+
+/** Returns the terms of an exact equation in which a misread digit would have broken it. */
+function listVerifiedTerms(equation) {
+  const { rule, result, operands } = equation;
+  // The same printed digits can be misread in the same way twice, as in 1 × 18.00 = 18.00.
+  const repeatsDoubt = (term) => term.value === result.value && isDoubtful(term);
+  if (result.value === 0 || (isDoubtful(result) && operands.some(repeatsDoubt))) return [];
+  const isVerified = (term, index) =>
+    rule === "product" ? isFactorDetermined(equation, index) : !term.isUnparsed;
+  return [...operands.filter(isVerified), result];
 }
 
 /** Returns the terms of a broken equation that are most likely misread. May be empty. */
@@ -34,7 +45,6 @@ function selectSuspects(equation, verifiedTerms, brokenCounts) {
   const unverifiedTerms = listTerms(equation).filter((term) => !verifiedTerms.has(term));
   const candidates = listMisreadCandidates(equation).filter((term) => !verifiedTerms.has(term));
   const breaksTwoRules = (term) => brokenCounts.get(term) > 1;
-  const isDoubtful = ({ cell }) => listRecognitionFlags(cell).length > 0;
   const groups = [
     unparsedTerms,
     candidates.filter(breaksTwoRules),
@@ -58,7 +68,7 @@ function collectFlags(brokenEquations, verifiedTerms) {
     const { rule, result, computed } = equation;
     const flag = {
       reason: rule,
-      computed: formatValue(computed, result.cell.format),
+      computed: formatTermValue(result, computed),
       printed: getCellText(result.cell),
     };
     for (const term of [result, ...selectSuspects(equation, verifiedTerms, brokenCounts)]) {
@@ -81,7 +91,8 @@ function updateCell(cell, { flag, formula, isVerified }) {
   if (flag && !cell.isReviewed) flags.push(flag);
   const hasNewFormula = formula !== undefined && cell.formula === undefined;
   if (!hasNewFormula && JSON.stringify(flags) === JSON.stringify(cell.flags ?? [])) return cell;
-  return replaceFlags(hasNewFormula ? { ...cell, formula } : cell, flags);
+  if (!hasNewFormula) return replaceFlags(cell, flags);
+  return replaceFlags({ ...cell, formula, format: createElapsedFormat(cell.format) }, flags);
 }
 
 /**
@@ -97,7 +108,9 @@ export function checkArithmetic(sheet) {
   const grid = createTermGrid(sheet);
   const rowEquations = [...findProducts(sheet, grid), ...findBalances(sheet, grid)];
   const equations = [...rowEquations, ...findSums(sheet, grid, rowEquations)];
-  const verifiedTerms = collectVerifiedTerms(equations);
+  const verifiedTerms = new Set(
+    equations.filter(({ isExact }) => isExact).flatMap(listVerifiedTerms),
+  );
   const flagByTerm = collectFlags(
     equations.filter(({ isExact }) => !isExact),
     verifiedTerms,

@@ -83,6 +83,30 @@ test("clears the doubt about a number that an exact total proves", () => {
   assert.deepEqual(collectFlags(sheet), {});
 });
 
+test("keeps the doubt about two equal numbers, which can share one misreading", () => {
+  const doubtful = { text: "18.00", flag: "low_confidence" };
+  const sheet = buildSheet([...INVOICE.slice(0, 3), ["Bulb", "1", doubtful, doubtful]]);
+  assert.deepEqual(collectFlags(sheet), { C4: "low_confidence", D4: "low_confidence" });
+});
+
+test("keeps the doubt about a weight whose last digit is lost in rounding", () => {
+  const weight = { text: "0.734", flag: "low_confidence" };
+  const sheet = buildSheet([...INVOICE.slice(0, 3), ["Nails", weight, "2.99", "2.19"]]);
+  assert.deepEqual(collectFlags(sheet), { B4: "low_confidence" });
+});
+
+test("says what a column of durations adds up to", () => {
+  const sheet = buildSheet([
+    ["Day", "Hours"],
+    ["Mon", "9:30"],
+    ["Tue", "9:15"],
+    ["Wed", "8:00"],
+    ["Total", "20:45"],
+  ]);
+  const expected = [{ reason: "column_sum", computed: "26:45", printed: "20:45" }];
+  assert.deepEqual(sheet.rows[4][1].flags, expected);
+});
+
 test("locates a fault where its row and its column cross", () => {
   const sheet = buildSheet(replaceCell(MATRIX, 2, 1, "26"));
   assert.deepEqual(collectFlags(sheet), { B3: "column_sum", D3: "row_sum", B5: "column_sum" });

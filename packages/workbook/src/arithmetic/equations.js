@@ -1,5 +1,6 @@
 import { sumValues } from "../arrays.js";
 import { isWithinOneEdit } from "../text.js";
+import { formatTermValue } from "./terms.js";
 
 /**
  * One instance of an arithmetic rule, such as the total of one column.
@@ -69,6 +70,9 @@ function solveForOperand({ rule, result, operands, signs, computed }, index) {
 
 /** One edit covers a wrong, lost or extra digit, decimal point or minus sign. */
 function isMisreadingOf(term, value, decimalCount) {
+  if (term.unit === "duration") {
+    return value >= 0 && isWithinOneEdit(term.cell.text, formatTermValue(term, value));
+  }
   return isWithinOneEdit(term.value.toFixed(term.decimalCount), value.toFixed(decimalCount));
 }
 

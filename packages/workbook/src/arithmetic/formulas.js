@@ -1,11 +1,12 @@
-import { format as formatNumber } from "numfmt";
-
 import { createRange, sumValues } from "../arrays.js";
 import { formatCellAddress, parseCellAddress, replaceCells } from "../cells.js";
+import { describeFormat, extendDecimals, formatValue } from "../values/numberFormats.js";
 import { roundToDecimals } from "./equations.js";
 
 /** The decimal digits that a spreadsheet number holds. */
 const SIGNIFICANT_DIGITS = 15;
+/** Excel reports a file as corrupt if a function has more arguments. */
+const MAX_ARGUMENT_COUNT = 255;
 
 function listPositions(start, end) {
   return createRange(start.row, end.row + 1).flatMap((row) =>
@@ -13,12 +14,10 @@ function listPositions(start, end) {
   );
 }
 
-/** Returns the text that a spreadsheet program displays for `value` under the XLSX `format`. */
-export function formatValue(value, format) {
-  return formatNumber(format, value, { nbsp: false });
-}
-
-/** Returns `SUM(…)` over `positions`, which are in order. A range bridges cells without a number. */
+/**
+ * Returns `SUM(…)` over `positions`, which are in order, or undefined if that needs too many ranges.
+ * A range bridges cells without a number.
+ */
 export function createSumFormula(sheet, positions) {
   const holdsNumber = ({ row, column }) => typeof sheet.rows[row][column].v === "number";
   const canBridge = (end, next) =>
@@ -30,6 +29,7 @@ export function createSumFormula(sheet, positions) {
     if (range && canBridge(range.end, position)) range.end = position;
     else ranges.push({ start: position, end: position });
   }
+  if (ranges.length > MAX_ARGUMENT_COUNT) return undefined;
   const references = ranges.map(({ start, end }) =>
     (start === end ? [start] : [start, end]).map(formatCellAddress).join(":"),
   );
@@ -43,8 +43,11 @@ function parseRanges(formula) {
   });
 }
 
-function listFormulaPositions(formula) {
-  return parseRanges(formula).flatMap(({ start, end }) => listPositions(start, end));
+function listOperandCells(formula, rows) {
+  return parseRanges(formula)
+    .flatMap(({ start, end }) => listPositions(start, end))
+    .map(({ row, column }) => rows[row][column])
+    .filter(({ v }) => typeof v === "number");
 }
 
 function refersTo(formula, { row, column }) {
@@ -54,13 +57,22 @@ function refersTo(formula, { row, column }) {
   );
 }
 
-function evaluateFormula(formula, rows) {
-  const values = listFormulaPositions(formula)
-    .map(({ row, column }) => rows[row][column].v)
-    .filter((value) => typeof value === "number");
+/** Returns the sum without its binary rounding error. It is `cell.v` itself if that is current. */
+function evaluateFormula(cell, rows) {
+  const values = listOperandCells(cell.formula, rows).map(({ v }) => v);
   const integerDigitCount = sumValues(values.map(Math.abs)).toFixed(0).length;
   const decimalCount = Math.max(0, SIGNIFICANT_DIGITS - 1 - integerDigitCount);
-  return roundToDecimals(sumValues(values), decimalCount);
+  const sum = sumValues(values);
+  return roundToDecimals(sum - cell.v, decimalCount) === 0
+    ? cell.v
+    : roundToDecimals(sum, decimalCount);
+}
+
+/** A total of integers must show the decimals that a correction gives one of its operands. */
+function fitFormat({ formula, format }, rows) {
+  const formats = new Set(listOperandCells(formula, rows).map((operand) => operand.format));
+  const decimalCounts = [...formats].map((item) => describeFormat(item).decimalCount);
+  return extendDecimals(format, Math.max(0, ...decimalCounts));
 }
 
 /**
@@ -76,9 +88,10 @@ export function recalculateDependents(sheet, position) {
   for (const { row, column } of positionsInLine) {
     const cell = result.rows[row][column];
     if (!cell.formula || !refersTo(cell.formula, position)) continue;
-    const v = evaluateFormula(cell.formula, result.rows);
+    const v = evaluateFormula(cell, result.rows);
     if (v === cell.v) continue;
-    const update = { row, column, cell: { ...cell, v, text: formatValue(v, cell.format) } };
+    const format = fitFormat(cell, result.rows);
+    const update = { row, column, cell: { ...cell, v, text: formatValue(v, format), format } };
     result = recalculateDependents(replaceCells(result, [update]), update);
   }
   return result;
@@ -88,7 +101,7 @@ export function recalculateDependents(sheet, position) {
 export function removeStaleFormulas(sheet) {
   const updates = sheet.rows.flatMap((cells, row) =>
     cells.flatMap((cell, column) => {
-      if (!cell.formula || evaluateFormula(cell.formula, sheet.rows) === cell.v) return [];
+      if (!cell.formula || evaluateFormula(cell, sheet.rows) === cell.v) return [];
       const constantCell = { ...cell };
       delete constantCell.formula;
       return [{ row, column, cell: constantCell }];

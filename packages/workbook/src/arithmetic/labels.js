@@ -38,21 +38,38 @@ export const isRoundedLabel = createLabelTest(
   "rounded|gerundet|arrondi|a?r?redond[a-z]+|arrotondato",
 );
 
-/** A line that describes the others, and so is no addend. */
-export const isStatisticLabel = createLabelTest(
+/** A line of an income statement. It is a total only if its numbers show that. */
+export const isResultLabel = createLabelTest(
+  "profit|loss|net (?:income|assets|cash)|operating income|ebit(?:da)?",
+  "[a-z]*ergebnis|[a-z]*uberschuss|gewinn|resultat|resultado|risultato|beneficio|utile|lucro",
+);
+
+const isStatisticLabel = createLabelTest(
   "^(?:average|avg|mean|median|durchschnitt|mittel(?:wert)?|moy(?:enne)?|promedio)",
 );
+
+const TAX = "(?:vat|tax|gst|mwst|ust|tva|iva)";
+const isIncludedLabel = createLabelTest(
+  "^(?:of which|thereof|davon|darunter|dont|di cui|de l[ao]s cuales|d[ao]s quais)",
+  `^(?:in[ck]l[a-z]*|enth[a-z]*)[^a-z]+${TAX}`,
+  `^${TAX}[^a-z]+(?:inclu[a-z]+|enthalten)`,
+);
+
+/** A line that describes the others or is a part of one, and so is no addend. */
+export function isMemoLabel(text) {
+  return isStatisticLabel(text) || isIncludedLabel(text);
+}
 
 /** An amount that is printed without a sign but may be subtracted. */
 export const isDeductionLabel = createLabelTest(
   "discount|less|coupon|voucher|deposit|paid|payments?|credit|deductions?|expen[a-z]+|costs?",
   "rabatt|skonto|abzuglich|anzahlung|ausgaben|remise|acompte|depenses|descuento|gastos|sconto",
-  "acconto|spese|desconto|despesas",
+  "acconto|spese|desconto|despesas|withholding|irpf|retencion|retencao|ritenuta|retenue",
 );
 
 export const isQuantityLabel = createLabelTest(
   "qty|quantity|units|hours|hrs|menge|anzahl|stunden|qte|quantite|heures|cant|cantidad|horas",
-  "qta|quantita|ore|qtd|quantidade",
+  "q\\.?ta|quantita|ore|qtde?|quantidade|pcs|stk|stuck|anz|uds|unidades",
 );
 
 export const isBalanceLabel = createLabelTest(

@@ -86,7 +86,7 @@ export function createSums(rule, totalLine, addendLines) {
     // A rate, such as "Tax rate 8%", can stand among the amounts.
     const operandLines = addendLines.filter(({ terms }) => {
       const term = terms[index];
-      return term !== null && (term.isUnparsed || term.isPercent === result.isPercent);
+      return term !== null && (term.isUnparsed || term.unit === result.unit);
     });
     const operands = operandLines.map(({ terms }) => terms[index]);
     if (!operands.some(isParsed)) return [];
@@ -97,7 +97,7 @@ export function createSums(rule, totalLine, addendLines) {
 
 /** Shares that add up to 100, and measurements, are rounded. Counts and cents are not. */
 function isRoundedByKind({ result, computed, decimalCount }) {
-  if (result.isPercent || result.value === 100) return true;
+  if (result.unit === "percent" || result.value === 100) return true;
   const isMeasurement = decimalCount !== 0 && decimalCount !== 2;
   return isMeasurement && Math.abs(computed - result.value) < 1.5 * 10 ** -decimalCount;
 }

@@ -1,7 +1,7 @@
 import { getCellStyle } from "../cells.js";
 import { countMatchingDigits } from "./equations.js";
 import { createSumFormula } from "./formulas.js";
-import { isStatisticLabel, isTotalLabel } from "./labels.js";
+import { isMemoLabel, isResultLabel, isTotalLabel } from "./labels.js";
 import { FIT_SCORES, omitRoundedSums } from "./sumFit.js";
 import { isParsed, listColumnLabels, listRowLabels } from "./terms.js";
 import { findTotals } from "./totals.js";
@@ -23,7 +23,7 @@ function createLine(index, terms, labels) {
 }
 
 function holdsAmounts({ terms, labels }) {
-  return terms.some(Boolean) && !labels.some(isStatisticLabel);
+  return terms.some(Boolean) && !labels.some(isMemoLabel);
 }
 
 function listRowLines(sheet, grid) {
@@ -34,7 +34,8 @@ function listRowLines(sheet, grid) {
   lines.slice(1).forEach((line, previousIndex) => {
     const previous = lines[previousIndex];
     const hasBlankLabel = line.labels.length === 0 && previous.labels.length > 0;
-    line.isEmphasized = hasBlankLabel || (isBold(line) && !isBold(previous));
+    line.isEmphasized =
+      hasBlankLabel || line.labels.some(isResultLabel) || (isBold(line) && !isBold(previous));
   });
   return lines;
 }

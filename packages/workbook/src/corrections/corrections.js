@@ -1,5 +1,5 @@
 import { checkArithmetic } from "../arithmetic/checkArithmetic.js";
-import { formatValue, recalculateDependents, removeStaleFormulas } from "../arithmetic/formulas.js";
+import { recalculateDependents, removeStaleFormulas } from "../arithmetic/formulas.js";
 import {
   getCellStyle,
   getCellText,
@@ -9,8 +9,10 @@ import {
 } from "../cells.js";
 import { fitDimensions, needsWrapping } from "../sheets/dimensions.js";
 import { sanitizeText } from "../text.js";
-import { createCellValue, listReadings, NOTATION_KEYS, selectReading } from "../values/readings.js";
-import { parseEnteredValue } from "./enteredValues.js";
+import { isMalformedValue } from "../values/irregularities.js";
+import { formatValue } from "../values/numberFormats.js";
+import { createCellValue, listReadings, NOTATION_KEYS } from "../values/readings.js";
+import { parseEnteredValue, readCellText } from "./enteredValues.js";
 
 /** @typedef {import("../model.js").Workbook} Workbook */
 /** @typedef {import("../model.js").CellPosition} CellPosition */
@@ -77,7 +79,12 @@ export function correctCell(workbook, position, enteredText) {
   const text = sanitizeText(enteredText);
   if (text === getCellText(original)) return confirmCell(workbook, position);
 
-  const cell = { ...parseEnteredValue(sheet, position, text), lowConf: false, isReviewed: true };
+  const value = parseEnteredValue(sheet, position, text);
+  // A mistyped number, such as "12..5", is text, and would silently drop out of its totals.
+  const isMistyped =
+    typeof original.v === "number" && value.format === undefined && isMalformedValue(text);
+  const flags = isMistyped ? [{ reason: "irregular" }] : [];
+  const cell = replaceFlags({ ...value, isReviewed: true }, flags);
   if (original.source) cell.source = original.source;
   if (original.styleIndex !== undefined) cell.styleIndex = original.styleIndex;
   const style = getCellStyle(sheet, original);
@@ -102,9 +109,10 @@ export function listInterpretations(cell) {
   if (!findAmbiguity(cell)) return [];
   return listReadings(getCellText(cell)).map((reading) => {
     const key = NOTATION_KEYS[reading.kind];
-    const text =
-      reading.kind === "date" ? formatValue(reading.value, "d mmmm yyyy") : String(reading.value);
-    return { text, value: reading.value, notation: { [key]: reading[key] } };
+    const notation = { [key]: reading[key] };
+    const { value } = readCellText(cell, cell.text, notation);
+    const text = reading.kind === "date" ? formatValue(value, "d mmmm yyyy") : String(value);
+    return { text, value, notation };
   });
 }
 
@@ -124,7 +132,7 @@ export function resolveAmbiguity(workbook, position, notation) {
   const updates = original.rows.flatMap((cells, row) =>
     cells.flatMap((cell, column) => {
       if (findAmbiguity(cell) !== ambiguity) return [];
-      const value = createCellValue(cell.text, selectReading(listReadings(cell.text), notation));
+      const value = createCellValue(cell.text, readCellText(cell, cell.text, notation));
       const flags = cell.flags.filter(({ reason }) => reason !== ambiguity);
       return [{ row, column, cell: replaceFlags({ ...cell, ...value }, flags) }];
     }),

@@ -63,14 +63,40 @@ test("does not keep the format of a misread value", () => {
 });
 
 test("hides no digit that the format of the column lacks", () => {
-  assert.equal(getCell(enterText(buildReceipt(), "C3", "6.125"), "C3").text, "6.125");
+  assert.equal(getCell(enterText(buildReceipt(), "C3", "6.125"), "C3").text, "£6.125");
 });
 
-test("reads a bare number among percentages as a percentage", () => {
-  assert.equal(
-    getCell(enterText(buildTableWorkbook([["Share"], ["14.1%"]]), "A2", "12.3"), "A2").v,
-    0.123,
-  );
+for (const [kind, contents] of [
+  ["percentages", ["14.1%"]],
+  ["percentages with fewer decimals", ["14%"]],
+  ["percentages of mixed precision", ["", "14%", "15.25%"]],
+]) {
+  test(`reads a bare number among ${kind} as a percentage`, () => {
+    const workbook = buildTableWorkbook([["Share"], ...contents.map((text) => [text])]);
+    assert.equal(getCell(enterText(workbook, "A2", "12.3"), "A2").v, 0.123);
+  });
+}
+
+test("shows the decimals that a correction adds to a total of integers", () => {
+  const workbook = buildTableWorkbook([
+    ["Item", "Qty"],
+    ["A", "12"],
+    ["B", "27"],
+    ["Total", "39"],
+  ]);
+  assert.equal(getCell(enterText(workbook, "B2", "12.5"), "B4").text, "39.5");
+});
+
+test("flags a mistyped number, which its total would omit", () => {
+  assert.equal(collectFlags(enterText(buildReceipt(), "C3", "6..50").sheets[0]).C3, "irregular");
+});
+
+test("keeps a corrected date of birth in the past", () => {
+  const workbook = buildTableWorkbook([
+    ["Name", "Ada"],
+    ["Born", "13/02/49"],
+  ]);
+  assert.equal(getCell(enterText(workbook, "B2", "14/02/49"), "B2").v, 17943);
 });
 
 test("reads an entered number in the notation of its column", () => {
@@ -137,6 +163,14 @@ test("offers both meanings of an ambiguous date", () => {
   assert.deepEqual(
     listInterpretations(cell).map(({ text }) => text),
     ["3 April 2026", "4 March 2026"],
+  );
+});
+
+test("offers both meanings of an ambiguous date of birth in the past", () => {
+  const cell = getCell(buildTableWorkbook([["Born"], ["03/04/49"]]), "A2");
+  assert.deepEqual(
+    listInterpretations(cell).map(({ text }) => text),
+    ["3 April 1949", "4 March 1949"],
   );
 });
 

@@ -1,8 +1,7 @@
-import { getFormatInfo } from "numfmt";
-
 import { roundToDecimals } from "../arithmetic/equations.js";
-import { formatValue } from "../arithmetic/formulas.js";
 import { countMatches } from "../arrays.js";
+import { isMovedToPast } from "../values/dateContext.js";
+import { describeFormat, extendDecimals, formatValue } from "../values/numberFormats.js";
 import { createCellValue, listReadings, selectReading } from "../values/readings.js";
 
 /** Digits without a currency, a percent sign or parentheses. */
@@ -17,9 +16,9 @@ function findFormat(sheet, cell, column) {
     .filter(Boolean);
   // A format that more than half of the cells have is in the middle of the sorted list.
   const median = formats.sort()[Math.floor(formats.length / 2)];
-  return countMatches(formats, (format) => format === median) > formats.length / 2
-    ? median
-    : undefined;
+  const isUsual = (isMatch) => countMatches(formats, isMatch) > formats.length / 2;
+  if (isUsual((format) => format === median)) return median;
+  return isUsual((format) => format.includes("%")) ? "0%" : undefined;
 }
 
 /** Text that could have been typed was kept as text on purpose, as an invoice number is. */
@@ -28,13 +27,19 @@ function isCode({ v }, notation) {
 }
 
 /** As in a spreadsheet, "12.5" becomes £12.50 among pounds and 12.5% among percentages. */
-function applyFormat(reading, format) {
-  const { isDate, isPercent, maxDecimals } = getFormatInfo(format);
-  if (isDate || reading.decimalCount > maxDecimals) return null;
-  const v = isPercent
-    ? roundToDecimals(reading.value / 100, reading.decimalCount + 2)
-    : reading.value;
+function applyFormat(reading, baseFormat) {
+  const { isDate, isPercent } = describeFormat(baseFormat);
+  if (isDate) return null;
+  const decimalCount = reading.decimalCount + (isPercent ? 2 : 0);
+  const v = isPercent ? roundToDecimals(reading.value / 100, decimalCount) : reading.value;
+  const format = extendDecimals(baseFormat, decimalCount);
   return { v, text: formatValue(v, format), format };
+}
+
+/** Returns the reading of `text` in `cell`, whose row can have set its century, as in a form. */
+export function readCellText(cell, text, notation) {
+  const isPast = notation.isPast || isMovedToPast(cell);
+  return selectReading(listReadings(text), { ...notation, isPast });
 }
 
 /**
@@ -45,7 +50,7 @@ function applyFormat(reading, format) {
 export function parseEnteredValue(sheet, { row, column }, text) {
   const cell = sheet.rows[row][column];
   const notation = sheet.notations[column];
-  const reading = isCode(cell, notation) ? undefined : selectReading(listReadings(text), notation);
+  const reading = isCode(cell, notation) ? undefined : readCellText(cell, text, notation);
   const inheritsFormat =
     reading?.kind === "number" && row >= sheet.headerRowCount && BARE_NUMBER.test(text);
   const format = inheritsFormat && findFormat(sheet, cell, column);

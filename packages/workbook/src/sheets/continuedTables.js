@@ -1,25 +1,15 @@
 import { isCarryLabel, isSubtotalLabel, isTotalLabel } from "../arithmetic/labels.js";
-import { foldText, isSameWord, isWithinOneEdit, listWords } from "../text.js";
+import { isWithinOneEdit } from "../text.js";
+import {
+  introducesContent,
+  isContinuationNote,
+  listProseTexts,
+  restartsPageNumbers,
+} from "./pageProse.js";
 import { countRepeatedRows, hasSameColumns, listRowTexts } from "./tableParts.js";
 
 /** The total of a receipt is among its last rows, above such lines as cash and change. */
 const CLOSING_ROW_COUNT = 5;
-/** In a longer text, "continued" is a word of a sentence. */
-const MAX_NOTE_LENGTH = 120;
-const CONTINUATION_NOTE =
-  /\b(?:continued|cont['’]?d|fortsetzung|continuacion|continuacao|continuazione)\b|\((?:cont\.?|suite|segue|continua)\)/;
-const PAGE_NUMBER =
-  /\b(?:page|seite|blatt|pagina|pag|p)\.? ?(\d+)(?: ?(?:of|von|sur|de|di|\/) ?\d+)?|^[-– ]*\d{1,3}(?: ?\/ ?\d+)?[-– ]*$/;
-
-function listProseTexts(blocks) {
-  return blocks.flatMap(({ type, cells = [] }) =>
-    type === "table" ? [] : cells.map(({ text }) => text),
-  );
-}
-
-function isContinuationNote(text) {
-  return text.length <= MAX_NOTE_LENGTH && CONTINUATION_NOTE.test(foldText(text));
-}
 
 function isFinalTotal(text) {
   return isTotalLabel(text) && !isCarryLabel(text) && !isSubtotalLabel(text);
@@ -30,15 +20,6 @@ function endsWithTotal(rows) {
   const hasTotal = (texts) => texts.some(isFinalTotal);
   const hasSections = rows.slice(0, -CLOSING_ROW_COUNT).some(hasTotal);
   return rows.slice(hasSections ? -1 : -CLOSING_ROW_COUNT).some(hasTotal);
-}
-
-/** Returns true if `text` is more than a page number or a running header of the earlier pages. */
-function introducesContent(text, earlierWords) {
-  const folded = foldText(text);
-  if (PAGE_NUMBER.exec(folded)?.[1] === "1") return true;
-  return listWords(folded.replace(PAGE_NUMBER, "")).some(
-    (word) => !earlierWords.some((earlierWord) => isSameWord(word, earlierWord)),
-  );
 }
 
 /** Returns the values of the first column if they count up by one, else an empty array. */
@@ -67,11 +48,6 @@ function carriesTotalOver(lastRow = [], firstRow = []) {
   return !firstRow.some(isCarryLabel) || isWithinOneEdit(lastRow.at(-1), firstRow.at(-1));
 }
 
-function listProseWords(pages) {
-  const texts = pages.flatMap(({ blocks }) => listProseTexts(blocks));
-  return [...new Set(texts.flatMap((text) => listWords(foldText(text).replace(PAGE_NUMBER, ""))))];
-}
-
 /**
  * Weighs the signs for and against a continuation, strongest first.
  *
@@ -94,11 +70,10 @@ function continuesTable(parts, partPages, table, page) {
   if ([...textsAfter, ...textsBefore].some(isContinuationNote)) return true;
   if (carriesTotalOver(previousRows.at(-1), rows[0])) return true;
   if (endsWithTotal(previousRows) || textsAfter.some(isFinalTotal)) return false;
-  if (restartsRows(previousRows, rows)) return false;
+  if (restartsRows(previousRows, rows) || restartsPageNumbers(partPages.at(-1), page)) return false;
   if (continuesRowNumbers(previousRows, rows)) return true;
   if (blocksAfter.some(({ type }) => type === "heading")) return false;
-  const earlierWords = listProseWords(partPages);
-  return !textsBefore.some((text) => introducesContent(text, earlierWords));
+  return !introducesContent(textsBefore, partPages);
 }
 
 /**

@@ -91,6 +91,22 @@ const SEPARATE_TABLES = [
     [createParagraph("Invoice 1002"), SECOND_PART],
   ],
   [
+    "a sentence after the first has the word continued",
+    [
+      createParagraph("Invoice 1001"),
+      FIRST_PART,
+      createParagraph("Thanks for your continued custom"),
+    ],
+    [createParagraph("Invoice 1002"), SECOND_PART],
+  ],
+  [
+    "their dates differ, though in no new number",
+    [createParagraph("Delivered 02/03/2026"), FIRST_PART],
+    [createParagraph("Delivered 03/03/2026"), SECOND_PART],
+  ],
+  ["the first is on a last page", [FIRST_PART, createParagraph("Page 2 of 2")], [SECOND_PART]],
+  ["the footer of the second says page 1", [FIRST_PART], [SECOND_PART, createParagraph("Page 1")]],
+  [
     "their captions differ",
     [{ ...FIRST_PART, caption: "March" }],
     [{ ...SECOND_PART, caption: "April" }],

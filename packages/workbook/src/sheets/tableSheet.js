@@ -1,10 +1,10 @@
 import { createRange } from "../arrays.js";
 import { DEFAULT_FONT_SIZE } from "../model.js";
-import { isCodeColumn } from "../values/codes.js";
 import { addTableEvidence } from "../values/notation.js";
 import { parseColumn } from "../values/parseColumn.js";
 import { createSheet } from "./createSheet.js";
 import { MIN_COLUMN_WIDTH, MIN_ROW_HEIGHT } from "./dimensions.js";
+import { applyRowLabels } from "./rowLabels.js";
 
 /** Arial's digit width as a fraction of its font size. */
 const DIGIT_WIDTH_EM = 0.556;
@@ -33,17 +33,6 @@ function findColumnLabel(headerCells, column) {
   return label?.text ?? "";
 }
 
-/** In a form of two columns, the label of a value such as a postcode is beside it. */
-function keepLabelledCodes(labelEntries, valueEntries) {
-  const labelByRow = new Map(labelEntries.map(({ row, text }) => [row, text]));
-  return valueEntries.map((entry) => {
-    const { text, reading, row } = entry;
-    const isCode =
-      reading && isCodeColumn(labelByRow.get(row) ?? "", [{ text, readings: [reading] }]);
-    return isCode ? { ...entry, reading: undefined, flagReason: undefined } : entry;
-  });
-}
-
 /**
  * @param {import("../recognizedPage.js").TableBlock} table Its cells are in row order.
  * @param {string} name
@@ -63,9 +52,6 @@ export function createTableSheet(table, name, page) {
   const columns = bodyColumns.map((columnCells, column) =>
     parseCells(columnCells, findColumnLabel(headerCells, column), context),
   );
-  if (columns.length === 2) {
-    columns[1].entries = keepLabelledCodes(columns[0].entries, columns[1].entries);
-  }
 
   const properties = {
     name,
@@ -80,8 +66,8 @@ export function createTableSheet(table, name, page) {
     notations: columns.map(({ notation }) => notation),
     figures: [],
   };
-  return createSheet(
-    properties,
-    [...headerRows, ...columns].flatMap(({ entries }) => entries),
-  );
+  return createSheet(properties, [
+    ...headerRows.flatMap(({ entries }) => entries),
+    ...applyRowLabels(columns.map(({ entries }) => entries)),
+  ]);
 }

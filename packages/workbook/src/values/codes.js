@@ -1,27 +1,36 @@
 import { countMatches } from "../arrays.js";
 import { foldText } from "../text.js";
+import {
+  CODE_LABEL,
+  DATE_LABEL,
+  NOTE_LABEL,
+  NUMBERING_LABEL,
+  PHONE_LABEL,
+  POSTCODE_ABBREVIATION,
+  RATIO_LABEL,
+  SECTION_LABEL,
+  TIME_LABEL,
+} from "./codeLabels.js";
 import { hasDateShape } from "./dates.js";
 
 /** Unseparated integers of one length, at least this long, are phone numbers or barcodes. */
 const MIN_UNLABELLED_CODE_LENGTH = 10;
+/** A smaller share of entries that cannot be values is taken for misread values. */
+const MIN_COUNTEREXAMPLE_SHARE = 0.25;
 
-const CODE_LABEL = new RegExp(
-  "(?:^|[^a-z])(?:zip|postcode|plz|postleitzahl|cep|postal|code|codigo|codice|id|sku|ean|upc|isbn|" +
-    "barcode|iban|ref|reference|serial|ext|[a-z]*nummer|[a-z]+[-. ]+nr|" +
-    "(?:account|acct|card|customer|invoice|order|part|policy|serial|tracking) (?:no|number|#))[.:]*$",
-);
-const PHONE_LABEL = /\b(?:tel|phone|telephone|telefon[eo]?|fax|mobile?|movil|cell|celular|handy)\b/;
-const SECTION_LABEL =
-  /^(?:§|section|clause|chapter|version|abschnitt|kapitel|chapitre|seccion|sezione|secao)\.?$/;
-/** "No" also heads the answers of a survey, so the numbers below it must ascend. */
-const NUMBERING_LABEL = /^(?:#|no|nr|pos|item)\.?$/;
-const STATISTIC_LABEL = /\((?:%|n|s\.?[de]\.?)\)$/;
 const OUTLINE_NUMBER = /^\d{1,2}(?:\.\d{1,2})*\.?$/;
-const PARENTHESIZED_NUMBER = /^\([\d.,]+%?\)$/;
+/** "Ext" also heads extended prices, and "Fecha de ref." dates. */
+const AMOUNT_OR_DATE = /[$€£%]|,\d|\.\d{1,2}$|\/\d\d\/\d{4}$/;
+const DOTTED_PARTIAL_DATE = /^(?:[0-3]?\d\.(?:0[1-9]|1[0-2])|[01]?\d\.(?:19|20)\d\d)$/;
+const DOTTED_TIME = /^[0-2]?\d\.[0-5]\d$/;
+export const PARENTHESIZED_NUMBER = /^\([\d.,]+ ?%?\)$/;
 
 function hasCodeLabel(label, texts) {
-  if (PHONE_LABEL.test(label)) return texts.every((text) => /^\+?(?:[-.()/ ]*\d){7,}$/.test(text));
-  return CODE_LABEL.test(label) && !texts.some((text) => /[$€£%]|[.,]\d{1,2}$/.test(text));
+  if (PHONE_LABEL.test(label)) {
+    return countMatches(texts, (text) => /^\+?(?:[-.()/ ]*\d){7,}$/.test(text)) > texts.length / 2;
+  }
+  if (POSTCODE_ABBREVIATION.test(label)) return texts.every((text) => /^\d{5}$/.test(text));
+  return CODE_LABEL.test(label) && !texts.some((text) => AMOUNT_OR_DATE.test(text));
 }
 
 /** 10115 is a postcode where it stands beside 01067. */
@@ -36,26 +45,34 @@ function isAscending(values) {
   return values.every((value, index) => index === 0 || value > values[index - 1]);
 }
 
+function hasCounterexamples(items, isCounterexample) {
+  return countMatches(items, isCounterexample) >= MIN_COUNTEREXAMPLE_SHARE * items.length;
+}
+
 /** 1.9, 1.10 ascends as an outline but not as decimals, and 1.2.1 is no value at all. */
 function hasSectionNumbers(label, entries) {
   const texts = entries.map(({ text }) => text);
   if (!texts.every((text) => OUTLINE_NUMBER.test(text))) return false;
   if (!texts.some((text) => /\.\d/.test(text))) return false;
   if (SECTION_LABEL.test(label) || CODE_LABEL.test(label)) return true;
+  const hasThirdLevel = (text) => /\.\d+\.\d$/.test(text);
+  const isPadded = texts.some((text) => /\.0\d/.test(text));
+  if (!isPadded && hasCounterexamples(texts, hasThirdLevel)) return true;
+
   const sortKeys = texts.map((text) => text.replace(/\d+/g, (digits) => digits.padStart(2, "0")));
-  if (!isAscending(sortKeys) || texts.some((text) => /\.0\d/.test(text))) return false;
-  if (NUMBERING_LABEL.test(label) && texts.length > 1 && /^\d+(?:\.1)?$/.test(texts[0]))
-    return true;
-  if (texts.some((text) => /\.\d+\.\d$/.test(text))) return true;
+  if (texts.length === 1 || !isAscending(sortKeys)) return false;
+  if (NUMBERING_LABEL.test(label) && /^\d+(?:\.0?1(?:\.\d+)?)?$/.test(texts[0])) return true;
+  if (isPadded) return false;
+  if (texts.some(hasThirdLevel)) return true;
   const isNumeric = entries.every(({ readings }) => readings[0]?.kind === "number");
   return isNumeric && texts.some((text) => /\.\d0$/.test(text)) && !isAscending(texts.map(Number));
 }
 
-/** Parentheses mark the numbering (1), (2), (3) and statistics such as "(%)", not negatives. */
+/** Parentheses mark the numbering (1), (2), (3), notes and statistics such as "(%)", not negatives. */
 function hasParenthesizedNotes(label, texts) {
   if (texts.length > 1 && texts.every((text, index) => text === `(${index + 1})`)) return true;
   const parenthesizedCount = countMatches(texts, (text) => PARENTHESIZED_NUMBER.test(text));
-  return STATISTIC_LABEL.test(label) && parenthesizedCount > 0.8 * texts.length;
+  return NOTE_LABEL.test(label) && parenthesizedCount > 0.8 * texts.length;
 }
 
 /** Sort codes such as 20-45-77 are laid out as dates, and a few of them are valid ones. */
@@ -64,11 +81,32 @@ function hasDateShapedCodes(entries) {
     entries,
     ({ text, readings }) => readings.length === 0 && hasDateShape(text),
   );
-  return invalidDateCount > entries.length / 2;
+  return invalidDateCount > 1 && invalidDateCount >= entries.length / 2;
+}
+
+/** Scores and scales such as 28:25 are laid out as times, but 3:1 and 61:65 beside them are none. */
+function hasRatios(label, entries) {
+  if (!entries.every(({ text }) => /^\d+:\d+$/.test(text) && !/\b0\d/.test(text))) return false;
+  return (
+    RATIO_LABEL.test(label) || hasCounterexamples(entries, ({ readings }) => readings.length === 0)
+  );
+}
+
+/** 192.168.100.200 is laid out as thousands, but 192.168.1.1 beside it is not. */
+function hasIpAddresses(entries) {
+  if (!entries.every(({ text }) => /^\d{1,3}(?:\.\d{1,3}){3}$/.test(text))) return false;
+  return hasCounterexamples(entries, ({ readings }) => readings.length === 0);
+}
+
+/** Under "Date" or "Departs", 12.03 is no decimal. A single one can be a price beside "Data". */
+function hasDottedDatesOrTimes(label, texts) {
+  const hasForm = (pattern) => texts.length > 1 && texts.every((text) => pattern.test(text));
+  if (DATE_LABEL.test(label)) return hasForm(DOTTED_PARTIAL_DATE);
+  return TIME_LABEL.test(label) && hasForm(DOTTED_TIME);
 }
 
 /**
- * Returns true if the digits of a column are identifiers rather than quantities or dates.
+ * Returns true if the digits of a column stay text, because they are neither quantities nor dates.
  *
  * @param {string} label The column's header, or the label beside a single value.
  * @param {Array<{text: string, readings: import("./readings.js").Reading[]}>} entries
@@ -83,6 +121,9 @@ export function isCodeColumn(label, entries) {
     hasFixedWidthCodes(texts) ||
     hasSectionNumbers(foldedLabel, digitEntries) ||
     hasParenthesizedNotes(foldedLabel, texts) ||
-    hasDateShapedCodes(digitEntries)
+    hasDateShapedCodes(digitEntries) ||
+    hasRatios(foldedLabel, digitEntries) ||
+    hasIpAddresses(digitEntries) ||
+    hasDottedDatesOrTimes(foldedLabel, texts)
   );
 }

@@ -16,7 +16,7 @@ const MIN_WEEKDAY_PREFIX_LENGTH = 2;
 
 /** The languages whose dates are parsed. Weekdays start at Sunday. */
 export const DATE_LANGUAGES = Object.entries(LOCALE_TAGS).map(([language, tag]) => {
-  const { mmmm, mmm, dddd } = getLocale(language);
+  const { mmmm, mmm, dddd, ddd } = getLocale(language);
   return {
     tag,
     // Spreadsheet programs display French abbreviations with their full stop.
@@ -25,13 +25,18 @@ export const DATE_LANGUAGES = Object.entries(LOCALE_TAGS).map(([language, tag]) 
     months: mmmm.map(foldText),
     shortMonths: mmm.map(foldText),
     weekdays: dddd.map(foldText),
+    shortWeekdays: ddd.map(foldText),
   };
 });
 
 /** Returns the month (1 to 12) that `name` spells or abbreviates, and its format code, or null. */
-export function findMonth(name, { months, shortMonths }) {
+export function findMonth(name, { printedMonths, months, shortMonths }) {
   const folded = foldText(name);
   if (folded.length < MIN_MONTH_PREFIX_LENGTH) return null;
+  // Print can omit an accent, but adds none: "Mär" is not English.
+  const lowerName = name.toLowerCase();
+  const hasSameAccents = (month) => month.toLowerCase().startsWith(lowerName);
+  if (lowerName !== folded && !printedMonths.some(hasSameAccents)) return null;
   const index = months.findIndex(
     (month, monthIndex) => month.startsWith(folded) || shortMonths[monthIndex] === folded,
   );
@@ -44,4 +49,11 @@ export function findWeekdayCode(name, weekdayIndex, { weekdays }) {
   const weekday = weekdays[weekdayIndex];
   if (folded.length < MIN_WEEKDAY_PREFIX_LENGTH || !weekday.startsWith(folded)) return null;
   return weekday === folded ? "dddd" : "ddd";
+}
+
+/** Returns DATE_LANGUAGES, first those that display a weekday as `name`: "Mo" is German. */
+export function rankLanguages(name, isDotted) {
+  const scoreLanguage = ({ shortWeekdays, hasDottedAbbreviations }) =>
+    Number(shortWeekdays.includes(foldText(name)) && (isDotted || !hasDottedAbbreviations));
+  return [...DATE_LANGUAGES].sort((first, second) => scoreLanguage(second) - scoreLanguage(first));
 }

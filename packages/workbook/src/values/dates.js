@@ -1,15 +1,15 @@
-import { DATE_LANGUAGES, findMonth, findWeekdayCode } from "./dateNames.js";
+import { DATE_LANGUAGES, findMonth, findWeekdayCode, rankLanguages } from "./dateNames.js";
 import { quoteLiteral } from "./numberFormats.js";
 
 const DAY_MS = 86_400_000;
-const DAY_SECONDS = 86_400;
+export const DAY_SECONDS = 86_400;
 const SERIAL_EPOCH_MS = Date.UTC(1899, 11, 30);
 /** 1 March 1900. Spreadsheet programs disagree about earlier serial numbers. */
 const MIN_SERIAL = 61;
 /** Four digits above this are more likely a part of a code than a year. */
 const MAX_YEAR = 2199;
 /** A two-digit year below this is in the 2000s. */
-const CENTURY_PIVOT = 50;
+export const CENTURY_PIVOT = 50;
 
 const NAME = "([A-Za-zÀ-ÿ]+)";
 const DAY = "(\\d{1,2})";
@@ -32,12 +32,20 @@ const NAMED_MONTH_LAYOUTS = [
   { fields: ["month", "year"], source: `${NAME}(\\.? de |\\.? |[-/])(\\d{4})` },
 ].map(({ fields, source }) => ({ fields, pattern: new RegExp(`^${source}$`) }));
 
+export function convertToDate(serial) {
+  return new Date(SERIAL_EPOCH_MS + serial * DAY_MS);
+}
+
+export function convertToSerial(date) {
+  return (date.getTime() - SERIAL_EPOCH_MS) / DAY_MS;
+}
+
 /** Uses UTC only, so the result is the same in every time zone. Returns null for an invalid date. */
 function computeSerial(yearDigits, month, day) {
   let year = Number(yearDigits);
   if (yearDigits.length === 2) year += year < CENTURY_PIVOT ? 2000 : 1900;
   const date = new Date(Date.UTC(year, month - 1, day));
-  const serial = (date.getTime() - SERIAL_EPOCH_MS) / DAY_MS;
+  const serial = convertToSerial(date);
   const isCalendarDate = date.getUTCFullYear() === year && date.getUTCMonth() === month - 1;
   return isCalendarDate && serial >= MIN_SERIAL && year <= MAX_YEAR ? serial : null;
 }
@@ -119,9 +127,9 @@ function readWeekdayDate(text) {
   const match = WEEKDAY_PATTERN.exec(text);
   if (!match) return [];
   const [, name, gap, dateText] = match;
-  for (const language of DATE_LANGUAGES) {
+  for (const language of rankLanguages(name, gap.startsWith("."))) {
     const readings = readDate(dateText, [language]).flatMap((reading) => {
-      const weekdayIndex = new Date(SERIAL_EPOCH_MS + reading.value * DAY_MS).getUTCDay();
+      const weekdayIndex = convertToDate(reading.value).getUTCDay();
       const code = findWeekdayCode(name, weekdayIndex, language);
       if (!code) return [];
       const dateFormat = reading.format.replace(language.tag, "");

@@ -3,9 +3,9 @@ import { test } from "node:test";
 
 import fc from "fast-check";
 
-import { formatValue } from "../arithmetic/formulas.js";
 import { PROPERTY_OPTIONS } from "../testing/workbooks.js";
 import { listDateReadings } from "./dates.js";
+import { formatValue } from "./numberFormats.js";
 
 function listIsoDates(text) {
   return listDateReadings(text).map(({ value }) => formatValue(value, "yyyy-mm-dd"));
@@ -45,6 +45,8 @@ for (const text of [
   "September 5, 2025",
   "4. März 2025",
   "Mon 3 Mar 2025",
+  "Mo, 03.03.2025",
+  "lun 3 mar 2025",
   "06:03",
   "9:30 PM",
   "14h30",
@@ -75,6 +77,10 @@ for (const text of [
     assert.deepEqual(listDateReadings(text), []);
   });
 }
+
+test("displays an abbreviation with an accent in its own language", () => {
+  assert.match(listDateReadings("4. Mär. 2025")[0].format, /^\[\$-407\]/);
+});
 
 test("gives both readings of 03/04/26", () => {
   assert.deepEqual(listIsoDates("03/04/26"), ["2026-04-03", "2026-03-04"]);

@@ -12,6 +12,8 @@ import { isAmbiguous, listReadings } from "./readings.js";
 const MIN_VOTE_RATIO = 3;
 /** A smaller lead of foreign keywords can come from names, such as "Los Angeles". */
 const MIN_KEYWORD_LEAD = 2;
+/** 732 beside 3.597 shows thousands. 98 beside 1.008 only suggests them: it may be a round value. */
+const MIN_INTEGER = { showsThousands: 100, suggestsThousands: 10 };
 
 /** Common words of prose and of table headers that the other languages do not share. */
 const ENGLISH_KEYWORDS = new Set(
@@ -45,18 +47,18 @@ export function findIntegerReading(readings) {
 }
 
 /** Returns the decimal separator under which the ambiguous numbers of a column are integers. */
-export function findIntegerSeparator(readingLists) {
+function findIntegerSeparator(readingLists) {
   const integerReadings = readingLists.map(findIntegerReading).filter(Boolean);
   return electValue(integerReadings.map(({ decimalSeparator }) => decimalSeparator));
 }
 
-/** A column that prints 732 beside 3.597 holds integers: with decimals it would print 732.000. */
-function hasSmallIntegers(readingLists) {
+/** Returns true if a column has an integer from `minValue` to 999. */
+function hasSmallIntegers(readingLists, minValue) {
   return readingLists.some(
     ([reading, alternative]) =>
       !alternative &&
       reading?.decimalCount === 0 &&
-      Math.abs(reading.value) >= 10 &&
+      Math.abs(reading.value) >= minValue &&
       Math.abs(reading.value) < 1000,
   );
 }
@@ -105,8 +107,33 @@ export function mergeEvidence(evidence, weakerEvidence) {
 export function addTableEvidence(page, columnTexts) {
   const columns = columnTexts.map((texts) => texts.map(listReadings));
   const evidence = findEvidence(columns.flat());
-  evidence.decimalSeparator ??= findIntegerSeparator(columns.filter(hasSmallIntegers).flat());
-  return { ...page, evidence: mergeEvidence(evidence, page.evidence) };
+  const findSeparator = (minValue) =>
+    findIntegerSeparator(columns.filter((column) => hasSmallIntegers(column, minValue)).flat());
+  evidence.decimalSeparator ??= findSeparator(MIN_INTEGER.showsThousands);
+  const context = { ...page, evidence: mergeEvidence(evidence, page.evidence) };
+  const suggested = !evidence.decimalSeparator && findSeparator(MIN_INTEGER.suggestsThousands);
+  if (!suggested) return context;
+
+  const pageAgrees = suggested === mergeEvidence(page.evidence, page.fallback).decimalSeparator;
+  return {
+    ...page,
+    evidence: { ...context.evidence, decimalSeparator: pageAgrees ? suggested : undefined },
+    fallback: { ...page.fallback, decimalSeparator: suggested },
+  };
+}
+
+/**
+ * @param {import("./readings.js").Reading[][]} readingLists The readings of each text of a column.
+ * @param {PageContext} page
+ * @returns {NotationEvidence} From the column, else from `page` unless the column contradicts it.
+ */
+export function findColumnEvidence(readingLists, page) {
+  const shownSeparator =
+    hasSmallIntegers(readingLists, MIN_INTEGER.showsThousands) &&
+    findIntegerSeparator(readingLists);
+  const isContradicted = shownSeparator && shownSeparator !== page.evidence.decimalSeparator;
+  const pageEvidence = isContradicted ? { dateOrder: page.evidence.dateOrder } : page.evidence;
+  return mergeEvidence(findEvidence(readingLists), pageEvidence);
 }
 
 /** In running text, "2.1" is as likely a section number, so only amounts and commas count. */

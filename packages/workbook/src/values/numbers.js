@@ -21,10 +21,10 @@ const CURRENCY_CODES =
   "RON|SEK|SGD|USD|ZAR";
 const CURRENCY = `(?:(?:US|AU|CA|NZ|HK|MX|[ACR])?\\$|[€£¥₹₩₽₺]|${CURRENCY_CODES})`;
 const NUMBER_PATTERN = new RegExp(
-  `^((?:[-+(] ?)?(?:${CURRENCY} ?[-+(]?)?)` +
+  `^((?:[-+(] ?)?(?:${CURRENCY} ?(?:[-+(] ?)?)?)` +
     `([.,]?\\d(?:[\\d.,' ]{0,30}\\d)?)` +
     `([.,]--?)?` +
-    `(\\)?(?: ?(?:%|${CURRENCY}))?(?: ?\\)|-)?)$`,
+    `((?:\\)| ?[-+])?(?: ?(?:%|${CURRENCY}))?(?: ?[-+)])?)$`,
 );
 const DIGIT_PATTERNS = {
   ".": /^(0?|[1-9]\d*|[1-9]\d{0,2}([,' ])\d{3}(?:\2\d{3})*|[1-9]\d?(,\d\d)+,\d{3})(?:\.(\d+))?$/,
@@ -77,6 +77,8 @@ export function listNumberReadings(text) {
   const [, prefix, digits, dashFraction = "", suffix] = match;
   const sign = (prefix + suffix).replace(/[^-+()]/g, "");
   if (!VALID_SIGNS.includes(sign)) return [];
+  // A bank statement prints "12,00 +" and "14,00 -", but "50+" and "1990 -" are open ranges.
+  if (/\+| -/.test(suffix) && !/[.,]\d\d$/.test(digits)) return [];
 
   return listDecimalSeparators(digits, dashFraction)
     .map((decimalSeparator) => splitDigits(digits, decimalSeparator))

@@ -3,8 +3,8 @@ import { test } from "node:test";
 
 import fc from "fast-check";
 
-import { formatValue } from "../arithmetic/formulas.js";
 import { PROPERTY_OPTIONS } from "../testing/workbooks.js";
+import { formatValue } from "./numberFormats.js";
 import { listNumberReadings } from "./numbers.js";
 
 const NUMBERS = [
@@ -36,6 +36,12 @@ const NUMBERS = [
   ["123456789012345", 123456789012345],
   ["12,- €", 12],
   ["CHF 1'250.-", 1250],
+  ["12,00+", 12],
+  ["15,00 +", 15],
+  ["14,00 -", -14],
+  ["16,00- €", -16],
+  ["$ - 5.00", -5],
+  ["12 345 %", 123.45],
 ];
 for (const [text, expected] of NUMBERS) {
   test(`reads ${text} as ${expected}, with a format that displays it as printed`, () => {
@@ -57,6 +63,7 @@ const TEXTS = [
   "-(5)",
   "<0.5",
   "50+",
+  "1990 -",
   "123¹",
   "1,204*",
   "12 (1)",

@@ -1,56 +1,12 @@
-import { countMatches } from "../arrays.js";
 import { isCodeColumn } from "./codes.js";
-import { hasDateShape } from "./dates.js";
-import { findEvidence, findIntegerReading, mergeEvidence } from "./notation.js";
+import { findDateContext, straddlesCenturyPivot } from "./dateContext.js";
+import { createIrregularityTest, createStraySeparatorReader } from "./irregularities.js";
+import { findColumnEvidence, mergeEvidence } from "./notation.js";
 import { isAmbiguous, listReadings, NOTATION_KEYS, selectReading } from "./readings.js";
-
-/** A column has a regular form if this share of its cells, and this many, are written in it. */
-const MIN_REGULAR_SHARE = 0.75;
-const MIN_REGULAR_COUNT = 3;
-
-/** Digits and separators, mixed with the letters that recognition confuses with digits. */
-const MALFORMED_VALUE = /^[-($€£]?[\dOoIlSB|.,:' ]+[)%€]?$/;
-const UNSEPARATED_DIGITS = /^\D*\d{3,}\D*$/;
-
-function isRegular(entries, hasForm) {
-  const count = countMatches(entries, hasForm);
-  return count >= MIN_REGULAR_COUNT && count >= MIN_REGULAR_SHARE * entries.length;
-}
-
-/** Returns a predicate for the entries that look like a misread value of their column. */
-function createIrregularityTest(entries, notation) {
-  const digitEntries = entries.filter(({ text }) => /\d/.test(text));
-  const hasValues = isRegular(digitEntries, ({ reading }) => reading);
-  const hasCents = isRegular(digitEntries, ({ reading }) => reading?.decimalCount === 2);
-  const hasIntegers = isRegular(digitEntries, ({ reading }) => reading?.decimalCount === 0);
-  return ({ text, reading }) => {
-    if (!reading)
-      return hasValues && /\d/.test(text) && (MALFORMED_VALUE.test(text) || hasDateShape(text));
-    if (reading.decimalCount === 0) return hasCents && UNSEPARATED_DIGITS.test(text);
-    return (
-      hasIntegers &&
-      reading.decimalCount > 0 &&
-      reading.decimalSeparator !== notation.decimalSeparator
-    );
-  };
-}
-
-/**
- * In a column of integers such as 2,345, 1.094 has a misread separator. Returns its integer
- * reading, since the decimal one would be wrong by a factor of 1,000.
- */
-function createStraySeparatorReader(readingLists, notation) {
-  const isIntegerColumn =
-    readingLists.some(
-      (readings) => findIntegerReading(readings)?.decimalSeparator === notation.decimalSeparator,
-    ) && !readingLists.some((readings) => readings.length === 1 && readings[0].decimalCount > 0);
-  return ({ readings, reading }) =>
-    isIntegerColumn && reading?.decimalCount > 0 ? findIntegerReading(readings) : undefined;
-}
 
 function isUndecided({ readings, reading }, evidence, page) {
   if (!isAmbiguous(readings) || evidence[NOTATION_KEYS[reading.kind]]) return false;
-  return !(page.isEnglish && reading.decimalCount === 0);
+  return !(page.isEnglish && reading.decimalCount === 0 && reading.decimalSeparator === ".");
 }
 
 /**
@@ -66,14 +22,16 @@ function isUndecided({ readings, reading }, evidence, page) {
  */
 export function parseColumn(texts, label, page) {
   const readingLists = texts.map(listReadings);
-  const evidence = mergeEvidence(findEvidence(readingLists), page.evidence);
-  const notation = mergeEvidence(evidence, page.fallback);
+  const evidence = findColumnEvidence(readingLists, page);
+  const notation = { ...mergeEvidence(evidence, page.fallback), ...findDateContext(label, texts) };
   const entries = readingLists.map((readings, index) => ({
     text: texts[index],
     readings,
     reading: selectReading(readings, notation),
   }));
-  if (isCodeColumn(label, entries)) {
+  const hasUnknownCentury =
+    !notation.isPast && straddlesCenturyPivot(entries.map(({ reading }) => reading));
+  if (hasUnknownCentury || isCodeColumn(label, entries)) {
     return { notation: { ...notation, isCode: true }, values: texts.map(() => ({})) };
   }
 

@@ -1,3 +1,4 @@
+import { applyDateContext } from "./dateContext.js";
 import { listDateReadings } from "./dates.js";
 import { listNumberReadings } from "./numbers.js";
 
@@ -35,9 +36,9 @@ export function isAmbiguous(readings) {
 
 /** Returns the reading that agrees with `notation`, else the only one, else undefined. */
 export function selectReading(readings, notation) {
-  if (readings.length < 2) return readings[0];
-  const key = NOTATION_KEYS[readings[0].kind];
-  return readings.find((reading) => reading[key] === notation[key]);
+  const key = NOTATION_KEYS[readings[0]?.kind];
+  const reading = readings.find((item) => readings.length === 1 || item[key] === notation[key]);
+  return reading && applyDateContext(reading, notation);
 }
 
 /** Returns the `v`, `text` and `format` of a cell. Without `reading`, the cell is text. */
