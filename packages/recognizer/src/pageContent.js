@@ -1,7 +1,7 @@
 /**
  * The result of rectification and OCR, and the input of layout, table and formatting analysis.
  * All coordinates are pixels of the rectified page, on which text lines and rulings are parallel to
- * the axes and text is upright.
+ * the axes and text is upright. It is cropped to its content.
  *
  * @typedef {object} PageContent
  * @property {number} width

@@ -14,7 +14,7 @@ import { readWords } from "./words/index.js";
  * Runs every stage that works on pixels: rectification, ruling detection and OCR.
  *
  * @param {Uint8Array} jpegBytes
- * @param {Awaited<ReturnType<import("./ocr/index.js").createOcr>>} ocr
+ * @param {import("./ocr/index.js").Ocr} ocr
  * @returns {Promise<import("./pageContent.js").PageContent>}
  * @throws {Error} With `code` "invalid_image" or "unsupported_script".
  */

@@ -1,10 +1,10 @@
 import { expandBox, getHeight, getWidth } from "../image/box.js";
 import { createBoxIndex } from "../image/boxIndex.js";
-import { getMedian, getQuantile, getSum } from "../image/statistics.js";
+import { getQuantile, getSum } from "../image/statistics.js";
 import { findStems } from "../image/stems.js";
 
 // Bold stems are 1.4 to 1.9 times as heavy as regular ones; blur narrows the difference.
-const BOLD_RATIO = 1.27;
+const BOLD_RATIO = 1.25;
 // Regular text is assumed to make up at least this fraction of the words.
 const REGULAR_QUANTILE = 0.35;
 // Below 1, because blur widens the strokes of small text more than those of large text.
@@ -14,6 +14,8 @@ const LARGE_TEXT_RATIO = 1.3;
 const MIN_BOLD_STEM_WIDTH = 0.115;
 // Text with fewer characters has too few stems to be judged without its neighbours.
 const MIN_RELIABLE_LENGTH = 6;
+// In text heights.
+const COLUMN_REACH = 4;
 
 const hasLetters = ({ text }) => /[\p{L}\p{N}]/u.test(text);
 
@@ -46,7 +48,12 @@ export function addFontWeights(words, gray, textHeight) {
     const segment = row.filter((other) => other.word.segmentIndex === word.segmentIndex);
     if (getHeight(box) >= LARGE_TEXT_RATIO * textHeight && width >= MIN_BOLD_STEM_WIDTH)
       return true;
-    const neighborWeight = getMedian(getWeights(segment.length > 1 ? segment : row));
+    const findColumn = () => findReferences(expandBox(box, 0, COLUMN_REACH * textHeight));
+    // A lone word is bold along with its row, or along with its column.
+    const contexts = segment.length > 1 ? [segment] : [row, findColumn()];
+    const neighborWeight = Math.max(
+      ...contexts.map((items) => getQuantile(getWeights(items), 0.45) ?? 0),
+    );
     const ownShare = weight ? 0.75 * Math.min(1, word.text.length / MIN_RELIABLE_LENGTH) : 0;
     return ownShare * (weight ?? 0) + (1 - ownShare) * neighborWeight > threshold;
   }

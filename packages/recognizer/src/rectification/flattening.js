@@ -22,6 +22,8 @@ const LARGE_TEXT_RATIO = 2.2;
 const MIN_BACKGROUND_LEVEL = 70;
 // The blurred edge of a dark fill, in pixels to either side.
 const FILL_EDGE_WIDTH = 2;
+// Thin light strokes reach about this fraction of their true level.
+const BLURRED_PEAK_RATIO = 0.91;
 
 /** A morphological closing of a half-size image. */
 function removeStrokes(halfLuma, textHeight) {
@@ -99,7 +101,11 @@ export function flattenPage(luma, regions, textHeight) {
     const box = clipBox(expandBox(fill.box, -1), luma);
     const patch = invertRaster(cropRaster(luma, box));
     const fillBackground = removeStrokes(halveRaster(patch), fill.textHeight);
-    pasteRaster(gray, divideByBackground(patch, fillBackground, WHITE - 1.1 * fill.textLevel), box);
+    pasteRaster(
+      gray,
+      divideByBackground(patch, fillBackground, WHITE - fill.textLevel / BLURRED_PEAK_RATIO),
+      box,
+    );
   }
   return { gray, background };
 }

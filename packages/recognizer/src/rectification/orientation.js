@@ -19,8 +19,8 @@ const MAX_PROBE_LENGTH = 4;
 const PROBE_HEIGHT = 1.35;
 // Probes with this mean score are upright beyond doubt.
 const LEGIBLE_SCORE = 4.5;
-// Most pages are upright, and digits read almost as well upside down.
-const UPRIGHT_PREFERENCE = 1.2;
+// Added to the score of the photo's own orientation, which an illegible page therefore keeps.
+const UPRIGHT_BONUS = 0.3;
 // The detector also marks columns of sideways numbers as lines, so it is run on the turned page
 // too unless at least this fraction of the text's length is horizontal.
 const MIN_HORIZONTAL_FRACTION = 0.8;
@@ -116,7 +116,7 @@ async function chooseDirection(detection, photo, ocr) {
     backwardScores.push(await scoreProbe(line, line.angle + Math.PI, photo, ocr));
   }
   const isUpright = Math.abs(detection.angle) < QUARTER_TURN / 2;
-  const forwardScore = getMean(forwardScores) * (isUpright ? UPRIGHT_PREFERENCE : 1);
+  const forwardScore = getMean(forwardScores) + (isUpright ? UPRIGHT_BONUS : 0);
   const backwardScore = getMean(backwardScores);
   return forwardScore >= backwardScore
     ? { ...detection, score: forwardScore }

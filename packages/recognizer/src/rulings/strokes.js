@@ -1,4 +1,4 @@
-import { expandBox, getBoundingBox } from "../image/box.js";
+import { expandBox, getBoundingBox, uniteBoxes } from "../image/box.js";
 import { createBoxIndex } from "../image/boxIndex.js";
 import { orientPoint, traceRidges } from "../image/ridges.js";
 import { findRanges, getFraction, getMedian, getQuantile, getSum } from "../image/statistics.js";
@@ -37,6 +37,8 @@ const MAX_DASH_GAP = 0.7;
 const MIN_LENGTH = { horizontal: 1.9, vertical: 1.7 };
 // A shorter vertical stroke is a ruling if both its ends meet horizontal ones.
 const MIN_CONNECTOR_LENGTH = 0.9;
+// A shorter vertical stroke that stands alone is a handwritten 1.
+const MAX_DIGIT_HEIGHT = 3.5;
 // Vertically, longer dashes are the digit 1 in consecutive rows.
 const MAX_DASH_LENGTH = { horizontal: Infinity, vertical: 0.5 };
 // JPEG ringing beside text and lines forms faint ridges of up to these lengths.
@@ -190,16 +192,19 @@ function traceStrokes({ gray, regions, textHeight }, axis) {
 export function findStrokes(page) {
   const horizontal = traceStrokes(page, "horizontal");
   const vertical = traceStrokes(page, "vertical");
-  const longVertical = vertical.filter(({ isShort }) => !isShort);
+  const isLong = ({ path }) => path.length > MAX_DIGIT_HEIGHT * page.textHeight;
+  const longVertical = vertical.filter(isLong);
   const findHorizontal = createRulingIndex(horizontal.map(convertToRuling), "horizontal");
   const findRegions = createBoxIndex(page.regions);
-  function isConnector(line) {
+  function isAttached(line) {
     const getPointBox = (index) => getBoundingBox([getLinePoint(line, index)]);
-    const meetsRuling = (index) => findHorizontal(expandBox(getPointBox(index), 2.5)).length > 0;
+    const meetsRuling = (box) => findHorizontal(expandBox(box, 2.5)).length > 0;
+    const ends = [0, line.path.length - 1].map(getPointBox);
+    const isInColumn = longVertical.some(({ path }) => Math.abs(path[0] - line.path[0]) <= 2);
+    if (!line.isShort) return isInColumn || meetsRuling(uniteBoxes(ends));
     // In a tight row, a stem can touch both rulings too.
     const isClear = findRegions(getPointBox(line.path.length >> 1)).length === 0;
-    const isInColumn = longVertical.some(({ path }) => Math.abs(path[0] - line.path[0]) <= 2);
-    return meetsRuling(0) && meetsRuling(line.path.length - 1) && (isClear || isInColumn);
+    return ends.every(meetsRuling) && (isClear || isInColumn);
   }
-  return { horizontal, vertical: vertical.filter((line) => !line.isShort || isConnector(line)) };
+  return { horizontal, vertical: vertical.filter((line) => isLong(line) || isAttached(line)) };
 }

@@ -81,7 +81,7 @@ export async function readWords(page, extraction, ocr) {
   );
 
   const scrawls = drawings
-    .filter(({ box }) => Math.min(getWidth(box), getHeight(box)) > page.textHeight / 2)
+    .filter(({ box }) => getHeight(box) > page.textHeight && getWidth(box) > page.textHeight / 5)
     .filter(({ box }) => getHeight(box) < MAX_SCRAWL_HEIGHT * page.textHeight)
     .map(createUnreadableSegment);
   const words = removeNoise([...readSegments, ...scrawls], page, rulings).flatMap(

@@ -7,6 +7,10 @@ const ASCENT = 0.75;
 const DESCENT = 0.2;
 // Rows between the baseline and the x-line cross at least this fraction of the most strokes.
 const BODY_STROKE_FRACTION = 0.42;
+const ASCENDER_STROKE_FRACTION = 0.07;
+// Lower bounds of the font size, which keep the loops of handwriting and all accents in the crop.
+const MIN_SIZE_PER_INK_HEIGHT = 0.77;
+const MIN_SIZE_PER_BOX_HEIGHT = 0.7;
 // Text that is longer than this many font sizes almost always has an ascender.
 const MIN_RELIABLE_LENGTH = 5;
 // Components below this fraction of the tallest one are accents and punctuation.
@@ -58,12 +62,12 @@ function measureGroup({ components, box }) {
       : level;
 
   const bodyCount = getQuantile(counts, 0.8);
-  const start = counts.findIndex((count) => count >= 0.06 * bodyCount);
+  const start = counts.findIndex((count) => count >= ASCENDER_STROKE_FRACTION * bodyCount);
   const end = counts.findLastIndex((count) => count >= BODY_STROKE_FRACTION * bodyCount) + 1;
   const fontSize = Math.max(
     (end - start) / ASCENT,
-    0.9 * counts.length,
-    slope ? 0 : 0.72 * getHeight(box),
+    MIN_SIZE_PER_INK_HEIGHT * counts.length,
+    slope ? 0 : MIN_SIZE_PER_BOX_HEIGHT * getHeight(box),
   );
   return { baseline: top + end, fontSize, slope };
 }
@@ -90,7 +94,8 @@ export function addLineMetrics(groups, textHeight) {
     getWeightedMedian(
       items,
       ({ fontSize }) => fontSize,
-      ({ box, fontSize }) => Math.sqrt(getWidth(box) / fontSize),
+      // A lone character may be a small letter, so it hardly counts.
+      ({ box }) => Math.sqrt(Math.max(0.01, getWidth(box) / getHeight(box) - 1.2)),
     );
   const pageSize = getTypicalSize(references) ?? textHeight;
   const findReferences = createBoxIndex(references);

@@ -1,10 +1,7 @@
 import {
   expandBox,
-  getCenter,
-  getCenterX,
   getCenterY,
   getCorners,
-  getBoundingBox,
   getHeight,
   getOverlapX,
   getOverlapY,
@@ -13,13 +10,12 @@ import {
 import { groupNeighbors } from "../image/boxIndex.js";
 import { WHITE } from "../image/raster.js";
 import { getMedian } from "../image/statistics.js";
-import { getMaxLineDarkness } from "../rulings/erasure.js";
-import { createRulingIndex } from "../rulings/lines.js";
 import { assignInkToRegions, attachMarks } from "./assignment.js";
 import { measureDarkness } from "./ink.js";
 import { createGroup, divideGroup, mergeGroups } from "./inkGroups.js";
 import { addLineMetrics } from "./lineMetrics.js";
-import { removeLeaders, splitAt, splitAtGaps, splitRows } from "./splitting.js";
+import { createBarriers, createRemnantTest } from "./rulingContacts.js";
+import { removeLeaders, splitAtGaps, splitRows } from "./splitting.js";
 import { findTurnedText } from "./turnedText.js";
 
 /**
@@ -31,8 +27,6 @@ import { findTurnedText } from "./turnedText.js";
 
 // All in text heights.
 const MAX_JOINED_GAP = 0.55;
-// A vertical ruling on a photocopy crumbles for up to this length.
-const MAX_RULING_BREAK = 4;
 const MIN_POINT_SIZE = 0.075;
 const MAX_SPECK_SIZE = 0.2;
 const MIN_LETTER_HEIGHT = 0.33;
@@ -42,27 +36,6 @@ const MAX_LETTER_HEIGHT = 2.5;
 const MAX_LETTER_WIDTH = 8;
 // As a fraction of the darkness of the detected text.
 const MIN_RELATIVE_DARKNESS = 0.35;
-
-/** Returns a test for what erasing leaves along a ruling, or at its end. */
-function createRemnantTest({ rulings, textGray }, textHeight) {
-  const [findHorizontal, findVertical] = ["horizontal", "vertical"].map((axis) =>
-    createRulingIndex(rulings[axis], axis),
-  );
-  const maxThickness = Math.max(2, 0.16 * textHeight);
-  return ({ box, runs, components = [{ runs }] }) => {
-    const nearby = [
-      ...(getHeight(box) <= maxThickness
-        ? findHorizontal(expandBox(box, textHeight / 2, 1.5))
-        : []),
-      ...(getWidth(box) <= maxThickness
-        ? findVertical(expandBox(box, 1, MAX_RULING_BREAK * textHeight))
-        : []),
-    ];
-    return nearby.some(
-      ({ ruling }) => measureDarkness(components[0], textGray) <= getMaxLineDarkness(ruling),
-    );
-  };
-}
 
 /** Joins groups that continue each other on a line, such as a number and its undetected sign. */
 function joinGroups(groups, textHeight, isSeparated) {
@@ -92,29 +65,6 @@ function isCharacterSized({ box, components }, textHeight) {
   const isColon = components.length === 2 && width < MAX_SPECK_SIZE;
   if (components.every(isSpeck) && !isColon) return false;
   return height >= MIN_LETTER_HEIGHT || (width >= 1.3 * height && width <= MAX_DASH_WIDTH);
-}
-
-/** Returns the tests and cuts by which rulings keep text apart. */
-function createBarriers(rulings) {
-  const isBarrier = ({ kind }) => kind === "stroke" || kind === "fill_edge";
-  const [findHorizontal, findVertical] = ["horizontal", "vertical"].map((axis) =>
-    createRulingIndex(rulings[axis].filter(isBarrier), axis),
-  );
-  return {
-    isSeparated(first, second) {
-      const between = getBoundingBox([getCenter(first), getCenter(second)]);
-      return getOverlapY(first, second) > 0
-        ? getOverlapX(first, second) <= 0 && findVertical(between).length > 0
-        : findHorizontal(between).length > 0;
-    },
-    splitAtRulings(group) {
-      const crossings = findVertical(expandBox(group.box, 0, -0.4 * getHeight(group.box)));
-      return splitAt(
-        group,
-        crossings.map(({ box }) => getCenterX(box)),
-      );
-    },
-  };
 }
 
 /** The ink that the detector missed, without noise and what shows through the sheet. */
@@ -173,7 +123,7 @@ export function findSegments(components, page, { rulings, textGray }) {
     .filter((group) => isUpright(group.components[0]))
     .flatMap(splitAtRulings)
     .flatMap((group) => splitRows(group, textHeight))
-    .filter((group) => !isRemnant(group));
+    .filter((group) => !group.components.every(isRemnant));
   const marks = undetectedInk.filter((component) => isUpright(component) && !isRemnant(component));
   const attached = attachMarks(detectedGroups, marks, textHeight, isSeparated);
   const looseInk = attached.remainingComponents.filter(({ box }) =>

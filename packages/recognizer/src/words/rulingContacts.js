@@ -1,0 +1,62 @@
+import {
+  expandBox,
+  getBoundingBox,
+  getCenter,
+  getCenterX,
+  getHeight,
+  getOverlapX,
+  getOverlapY,
+  getWidth,
+} from "../image/box.js";
+import { getMaxLineDarkness } from "../rulings/erasure.js";
+import { createRulingIndex } from "../rulings/lines.js";
+import { measureDarkness } from "./ink.js";
+import { splitAt } from "./splitting.js";
+
+// All in text heights.
+const MAX_REMNANT_THICKNESS = 0.16;
+// How far beyond its end a ruling leaves pieces. A vertical one on a photocopy crumbles for rows.
+const MAX_REMNANT_DISTANCE = { horizontal: 0.5, vertical: 4 };
+
+/** Returns a test for the components that erasing leaves along a ruling, or beyond its end. */
+export function createRemnantTest({ rulings, textGray }, textHeight) {
+  const findHorizontal = createRulingIndex(rulings.horizontal, "horizontal");
+  const findVertical = createRulingIndex(rulings.vertical, "vertical");
+  const maxThickness = Math.max(2, MAX_REMNANT_THICKNESS * textHeight);
+  return (component) => {
+    const { box } = component;
+    const isAsPale = ({ ruling }) =>
+      measureDarkness(component, textGray) <= getMaxLineDarkness(ruling);
+    return (
+      (getHeight(box) <= maxThickness &&
+        findHorizontal(expandBox(box, MAX_REMNANT_DISTANCE.horizontal * textHeight, 1.5)).some(
+          isAsPale,
+        )) ||
+      (getWidth(box) <= maxThickness &&
+        findVertical(expandBox(box, 1, MAX_REMNANT_DISTANCE.vertical * textHeight)).some(isAsPale))
+    );
+  };
+}
+
+/** Returns the tests and cuts by which rulings keep text apart. */
+export function createBarriers(rulings) {
+  const isBarrier = ({ kind }) => kind === "stroke" || kind === "fill_edge";
+  const [findHorizontal, findVertical] = ["horizontal", "vertical"].map((axis) =>
+    createRulingIndex(rulings[axis].filter(isBarrier), axis),
+  );
+  return {
+    isSeparated(first, second) {
+      const between = getBoundingBox([getCenter(first), getCenter(second)]);
+      return getOverlapY(first, second) > 0
+        ? getOverlapX(first, second) <= 0 && findVertical(between).length > 0
+        : findHorizontal(between).length > 0;
+    },
+    splitAtRulings(group) {
+      const crossings = findVertical(expandBox(group.box, 0, -0.4 * getHeight(group.box)));
+      return splitAt(
+        group,
+        crossings.map(({ box }) => getCenterX(box)),
+      );
+    },
+  };
+}
