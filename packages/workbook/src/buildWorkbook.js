@@ -3,10 +3,11 @@ import { WORKBOOK_VERSION } from "./model.js";
 import { groupContinuedTables } from "./sheets/continuedTables.js";
 import { createSheetNames } from "./sheets/sheetNames.js";
 import { joinTables } from "./sheets/tableParts.js";
-import { createTableSheet } from "./sheets/tableSheet.js";
+import { createTableSheet, listTableEvidence } from "./sheets/tableSheet.js";
 import { createTextSheet } from "./sheets/textSheet.js";
 import { sanitizeText } from "./text.js";
-import { createPageContext } from "./values/notation.js";
+import { isCodeColumn } from "./values/codes.js";
+import { createPageContext } from "./values/pageContext.js";
 
 /** Returns `page` with sanitized texts, and with `pageIndex` in each cell. */
 function preparePage(page, pageIndex) {
@@ -18,8 +19,14 @@ function preparePage(page, pageIndex) {
   };
 }
 
-function listTexts({ blocks }) {
-  return blocks.flatMap(({ cells = [] }) => cells.map(({ text }) => text)).filter(Boolean);
+function hasText({ blocks }) {
+  return blocks.some(({ cells = [] }) => cells.some(({ text }) => text !== ""));
+}
+
+function listEvidenceTexts(block) {
+  if (block.type === "table") return listTableEvidence(block);
+  const texts = block.cells?.map(({ text }) => text) ?? [];
+  return texts.filter((text, index) => index === 0 || !isCodeColumn(texts[index - 1], [text]));
 }
 
 /**
@@ -30,11 +37,10 @@ function listTexts({ blocks }) {
  */
 export function buildWorkbook(recognizedPages) {
   const pages = recognizedPages.map(preparePage);
-  const pageTexts = pages.map(listTexts);
-  if (pageTexts.every((texts) => texts.length === 0)) {
-    return { version: WORKBOOK_VERSION, sheets: [] };
-  }
-  const pageContexts = pageTexts.map(createPageContext);
+  if (!pages.some(hasText)) return { version: WORKBOOK_VERSION, sheets: [] };
+  const pageContexts = pages.map(({ blocks }) =>
+    createPageContext(blocks.flatMap(listEvidenceTexts)),
+  );
   const groups = groupContinuedTables(pages);
   const names = createSheetNames(groups.map(([{ caption }]) => caption));
   const sheets = groups.map((parts, index) => {

@@ -1,3 +1,6 @@
+/** @typedef {import("./recognizedPage.js").RecognizedPage} RecognizedPage */
+/** @typedef {import("./recognizedPage.js").RecognizedText} RecognizedText */
+
 export { buildWorkbook } from "./buildWorkbook.js";
 export { formatCellAddress, formatColumnName, getCellStyle, getCellText } from "./cells.js";
 export {

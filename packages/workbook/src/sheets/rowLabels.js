@@ -10,7 +10,7 @@ function keepAsText(entry) {
 function applyFormLabel(entry, label) {
   const { text, reading } = entry;
   if (!reading) return entry;
-  if (isCodeColumn(label, [{ text, readings: [reading] }])) return keepAsText(entry);
+  if (isCodeColumn(label, [text])) return keepAsText(entry);
   return { ...entry, reading: applyDateContext(reading, findDateContext(label, [text])) };
 }
 

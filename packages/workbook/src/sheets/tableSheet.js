@@ -1,5 +1,6 @@
 import { createRange } from "../arrays.js";
 import { DEFAULT_FONT_SIZE } from "../model.js";
+import { isCodeColumn } from "../values/codes.js";
 import { addTableEvidence } from "../values/notation.js";
 import { parseColumn } from "../values/parseColumn.js";
 import { createSheet } from "./createSheet.js";
@@ -33,6 +34,28 @@ function findColumnLabel(headerCells, column) {
   return label?.text ?? "";
 }
 
+function splitTable({ cells, columnWidths, headerRowCount }) {
+  const headerCells = cells.filter(({ row }) => row < headerRowCount);
+  const bodyColumns = columnWidths.map((_, column) => ({
+    label: findColumnLabel(headerCells, column),
+    cells: cells.filter((cell) => cell.column === column && cell.row >= headerRowCount),
+  }));
+  return { headerCells, bodyColumns };
+}
+
+/** Codes, such as the section numbers 1.1 and 1.2, say nothing about the notation of values. */
+function listEvidenceColumns(bodyColumns) {
+  return bodyColumns
+    .filter(({ label, cells }) => !isCodeColumn(label, listTexts(cells)))
+    .map(({ cells }) => listTexts(cells));
+}
+
+/** Returns the texts of a TableBlock that can show the notation and the language of its page. */
+export function listTableEvidence(table) {
+  const { headerCells, bodyColumns } = splitTable(table);
+  return [listTexts(headerCells), ...listEvidenceColumns(bodyColumns)].flat();
+}
+
 /**
  * @param {import("../recognizedPage.js").TableBlock} table Its cells are in row order.
  * @param {string} name
@@ -40,18 +63,13 @@ function findColumnLabel(headerCells, column) {
  * @returns {import("../model.js").Sheet} The table from cell A1, with typed values.
  */
 export function createTableSheet(table, name, page) {
-  const { cells, headerRowCount } = table;
-  const headerCells = cells.filter(({ row }) => row < headerRowCount);
-  const bodyColumns = table.columnWidths.map((_, column) =>
-    cells.filter((cell) => cell.column === column && cell.row >= headerRowCount),
-  );
-  const context = addTableEvidence(page, bodyColumns.map(listTexts));
+  const { headerRowCount } = table;
+  const { headerCells, bodyColumns } = splitTable(table);
+  const context = addTableEvidence(page, listEvidenceColumns(bodyColumns));
   const headerRows = createRange(0, headerRowCount)
     .map((row) => headerCells.filter((cell) => cell.row === row))
     .map((rowCells) => parseCells(rowCells, "", context));
-  const columns = bodyColumns.map((columnCells, column) =>
-    parseCells(columnCells, findColumnLabel(headerCells, column), context),
-  );
+  const columns = bodyColumns.map(({ label, cells }) => parseCells(cells, label, context));
 
   const properties = {
     name,

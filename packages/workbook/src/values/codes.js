@@ -12,10 +12,11 @@ import {
   TIME_LABEL,
 } from "./codeLabels.js";
 import { hasDateShape } from "./dates.js";
+import { listReadings } from "./readings.js";
 
 /** Unseparated integers of one length, at least this long, are phone numbers or barcodes. */
 const MIN_UNLABELLED_CODE_LENGTH = 10;
-/** A smaller share of entries that cannot be values is taken for misread values. */
+/** A smaller share of texts that cannot be values is taken for misread values. */
 const MIN_COUNTEREXAMPLE_SHARE = 0.25;
 
 const OUTLINE_NUMBER = /^\d{1,2}(?:\.\d{1,2})*\.?$/;
@@ -45,13 +46,16 @@ function isAscending(values) {
   return values.every((value, index) => index === 0 || value > values[index - 1]);
 }
 
+function hasNoReading(text) {
+  return listReadings(text).length === 0;
+}
+
 function hasCounterexamples(items, isCounterexample) {
   return countMatches(items, isCounterexample) >= MIN_COUNTEREXAMPLE_SHARE * items.length;
 }
 
 /** 1.9, 1.10 ascends as an outline but not as decimals, and 1.2.1 is no value at all. */
-function hasSectionNumbers(label, entries) {
-  const texts = entries.map(({ text }) => text);
+function hasSectionNumbers(label, texts) {
   if (!texts.every((text) => OUTLINE_NUMBER.test(text))) return false;
   if (!texts.some((text) => /\.\d/.test(text))) return false;
   if (SECTION_LABEL.test(label) || CODE_LABEL.test(label)) return true;
@@ -64,7 +68,7 @@ function hasSectionNumbers(label, entries) {
   if (NUMBERING_LABEL.test(label) && /^\d+(?:\.0?1(?:\.\d+)?)?$/.test(texts[0])) return true;
   if (isPadded) return false;
   if (texts.some(hasThirdLevel)) return true;
-  const isNumeric = entries.every(({ readings }) => readings[0]?.kind === "number");
+  const isNumeric = texts.every((text) => listReadings(text)[0]?.kind === "number");
   return isNumeric && texts.some((text) => /\.\d0$/.test(text)) && !isAscending(texts.map(Number));
 }
 
@@ -76,26 +80,28 @@ function hasParenthesizedNotes(label, texts) {
 }
 
 /** Sort codes such as 20-45-77 are laid out as dates, and a few of them are valid ones. */
-function hasDateShapedCodes(entries) {
-  const invalidDateCount = countMatches(
-    entries,
-    ({ text, readings }) => readings.length === 0 && hasDateShape(text),
-  );
-  return invalidDateCount > 1 && invalidDateCount >= entries.length / 2;
+function hasDateShapedCodes(texts) {
+  const invalidDateCount = countMatches(texts, (text) => hasDateShape(text) && hasNoReading(text));
+  return invalidDateCount > 1 && invalidDateCount >= texts.length / 2;
 }
 
 /** Scores and scales such as 28:25 are laid out as times, but 3:1 and 61:65 beside them are none. */
-function hasRatios(label, entries) {
-  if (!entries.every(({ text }) => /^\d+:\d+$/.test(text) && !/\b0\d/.test(text))) return false;
-  return (
-    RATIO_LABEL.test(label) || hasCounterexamples(entries, ({ readings }) => readings.length === 0)
-  );
+function hasRatios(label, texts) {
+  if (!texts.every((text) => /^\d+:\d+$/.test(text) && !/\b0\d/.test(text))) return false;
+  return RATIO_LABEL.test(label) || hasCounterexamples(texts, hasNoReading);
+}
+
+/** "15-" beside "65+" or "5-14", and "2019–", are open ranges, not negative numbers. */
+function hasOpenRanges(texts) {
+  if (!texts.every((text) => /^\d+(?:\+| ?[-–] ?\d*)$/.test(text))) return false;
+  const hasOnlyYears = texts.every((text) => /^(?:19|20)\d\d\D/.test(text));
+  return hasOnlyYears || texts.some((text) => /[\d+]$/.test(text));
 }
 
 /** 192.168.100.200 is laid out as thousands, but 192.168.1.1 beside it is not. */
-function hasIpAddresses(entries) {
-  if (!entries.every(({ text }) => /^\d{1,3}(?:\.\d{1,3}){3}$/.test(text))) return false;
-  return hasCounterexamples(entries, ({ readings }) => readings.length === 0);
+function hasIpAddresses(texts) {
+  if (!texts.every((text) => /^\d{1,3}(?:\.\d{1,3}){3}$/.test(text))) return false;
+  return hasCounterexamples(texts, hasNoReading);
 }
 
 /** Under "Date" or "Departs", 12.03 is no decimal. A single one can be a price beside "Data". */
@@ -109,21 +115,21 @@ function hasDottedDatesOrTimes(label, texts) {
  * Returns true if the digits of a column stay text, because they are neither quantities nor dates.
  *
  * @param {string} label The column's header, or the label beside a single value.
- * @param {Array<{text: string, readings: import("./readings.js").Reading[]}>} entries
+ * @param {string[]} columnTexts
  */
-export function isCodeColumn(label, entries) {
-  const digitEntries = entries.filter(({ text }) => /\d/.test(text));
-  if (digitEntries.length === 0) return false;
-  const texts = digitEntries.map(({ text }) => text);
+export function isCodeColumn(label, columnTexts) {
+  const texts = columnTexts.filter((text) => /\d/.test(text));
+  if (texts.length === 0) return false;
   const foldedLabel = foldText(label);
   return (
     hasCodeLabel(foldedLabel, texts) ||
     hasFixedWidthCodes(texts) ||
-    hasSectionNumbers(foldedLabel, digitEntries) ||
+    hasSectionNumbers(foldedLabel, texts) ||
     hasParenthesizedNotes(foldedLabel, texts) ||
-    hasDateShapedCodes(digitEntries) ||
-    hasRatios(foldedLabel, digitEntries) ||
-    hasIpAddresses(digitEntries) ||
+    hasDateShapedCodes(texts) ||
+    hasRatios(foldedLabel, texts) ||
+    hasOpenRanges(texts) ||
+    hasIpAddresses(texts) ||
     hasDottedDatesOrTimes(foldedLabel, texts)
   );
 }

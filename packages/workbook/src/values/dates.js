@@ -19,7 +19,7 @@ const GAP = "(?:\\.? del? |[.,]{0,2} ?|[-/])";
 const YEAR_FIRST_PATTERN = /^(\d{4})([-/.])(\d{1,2})\2(\d{1,2})$/;
 const YEAR_LAST_PATTERN = /^(\d{1,2})([-/]|\. ?)(\d{1,2})\2(\d{4}|\d{2})$/;
 const WEEKDAY_PATTERN = /^([A-Za-zÀ-ÿ]+(?:-feira)?)(\.?,? )(.+)$/;
-const TIME_PATTERN = /^(\d{1,2})([:h])([0-5]\d)(?::([0-5]\d))?(?:( ?)([ap])\.?m\.?)?$/i;
+const TIME_PATTERN = /^(\d{1,2}|[1-9]\d\d)([:h])([0-5]\d)(?::([0-5]\d))?(?:( ?)([ap])\.?m\.?)?$/i;
 const DATE_TIME_PATTERN = /^(.+\d)(,? |T)(\d{1,2}:\d\d.*)$/;
 
 /** In each pattern, the groups alternate between a field and the literal text after it. */

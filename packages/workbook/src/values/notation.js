@@ -1,5 +1,4 @@
 import { countMatches } from "../arrays.js";
-import { listWords } from "../text.js";
 import { isAmbiguous, listReadings } from "./readings.js";
 
 /**
@@ -8,28 +7,12 @@ import { isAmbiguous, listReadings } from "./readings.js";
  * @typedef {Partial<import("../model.js").Notation>} NotationEvidence
  */
 
+/** @typedef {import("./pageContext.js").PageContext} PageContext */
+
 /** A notation needs this many times the votes of the other. It outvotes a misread separator. */
 const MIN_VOTE_RATIO = 3;
-/** A smaller lead of foreign keywords can come from names, such as "Los Angeles". */
-const MIN_KEYWORD_LEAD = 2;
 /** 732 beside 3.597 shows thousands. 98 beside 1.008 only suggests them: it may be a round value. */
 const MIN_INTEGER = { showsThousands: 100, suggestsThousands: 10 };
-
-/** Common words of prose and of table headers that the other languages do not share. */
-const ENGLISH_KEYWORDS = new Set(
-  (
-    "the and of for with from by to is are year month day amount number price cost value " +
-    "quantity qty sales income revenue country city other"
-  ).split(" "),
-);
-/** German, French, Spanish, Italian and Portuguese, which all put the day first. */
-const CONTINENTAL_KEYWORDS = new Set(
-  (
-    "und der das fur von nach mit datum betrag menge summe preis les du pour avec montant prix " +
-    "quantite el los para fecha importe cantidad precio il di della importo prezzo quantita " +
-    "descrizione em dos valor preco quantidade descricao"
-  ).split(" "),
-);
 
 function electValue(values) {
   const votes = values.filter(Boolean);
@@ -134,46 +117,4 @@ export function findColumnEvidence(readingLists, page) {
   const isContradicted = shownSeparator && shownSeparator !== page.evidence.decimalSeparator;
   const pageEvidence = isContradicted ? { dateOrder: page.evidence.dateOrder } : page.evidence;
   return mergeEvidence(findEvidence(readingLists), pageEvidence);
-}
-
-/** In running text, "2.1" is as likely a section number, so only amounts and commas count. */
-function listEmbeddedReadings(text) {
-  const tokens = text.match(/[$€£]?\d[\d.,/-]*\d(?: ?[%€])?/g) ?? [];
-  return tokens.filter((token) => !/^\d{1,2}\.\d{1,2}$|^\d,\d$/.test(token)).map(listReadings);
-}
-
-/**
- * @typedef {object} PageContext
- * @property {NotationEvidence} evidence
- * @property {import("../model.js").Notation} fallback The likelier notation, without evidence.
- * @property {boolean} isEnglish English pages never use the comma of `1,234` as a decimal comma.
- */
-
-/**
- * @param {string[]} texts Every cell and paragraph of the pages that a sheet comes from.
- * @returns {PageContext}
- */
-export function createPageContext(texts) {
-  const { decimalSeparator, dateOrder } = findEvidence(
-    texts.flatMap((text) => {
-      const readings = listReadings(text);
-      return readings.length > 0 ? [readings] : listEmbeddedReadings(text);
-    }),
-  );
-  const pageText = texts.join(" ");
-  const words = [...new Set(listWords(pageText))];
-  const englishCount = countMatches(words, (word) => ENGLISH_KEYWORDS.has(word));
-  const continentalCount = countMatches(words, (word) => CONTINENTAL_KEYWORDS.has(word));
-  const isContinental = continentalCount >= englishCount + MIN_KEYWORD_LEAD;
-  const hasDollars = pageText.includes("$");
-  const isDayFirst =
-    isContinental || decimalSeparator === "," || (/[£€₹]/.test(pageText) && !hasDollars);
-  return {
-    evidence: { decimalSeparator, dateOrder: dateOrder ?? (isDayFirst ? "DMY" : undefined) },
-    fallback: {
-      decimalSeparator: isContinental ? "," : ".",
-      dateOrder: hasDollars ? "MDY" : "DMY",
-    },
-    isEnglish: englishCount > continentalCount || (!isContinental && /[$£₹]/.test(pageText)),
-  };
 }

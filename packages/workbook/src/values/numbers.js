@@ -32,6 +32,8 @@ const DIGIT_PATTERNS = {
 };
 const VALID_SIGNS = ["", "+", "-", "()"];
 const PHONE_NUMBER_PATTERN = /^\+(?: ?\d){8,}$/;
+/** "-,50" is 0,50 in a German price list, and negative in a German statistics table. */
+const DASH_FOR_ZERO = /-,\d\d$/;
 
 function listDecimalSeparators(digits, dashFraction) {
   if (dashFraction) return [dashFraction[0]];
@@ -76,7 +78,7 @@ export function listNumberReadings(text) {
   if (!match || PHONE_NUMBER_PATTERN.test(text)) return [];
   const [, prefix, digits, dashFraction = "", suffix] = match;
   const sign = (prefix + suffix).replace(/[^-+()]/g, "");
-  if (!VALID_SIGNS.includes(sign)) return [];
+  if (!VALID_SIGNS.includes(sign) || DASH_FOR_ZERO.test(prefix + digits)) return [];
   // A bank statement prints "12,00 +" and "14,00 -", but "50+" and "1990 -" are open ranges.
   if (/\+| -/.test(suffix) && !/[.,]\d\d$/.test(digits)) return [];
 

@@ -31,7 +31,7 @@ export function parseColumn(texts, label, page) {
   }));
   const hasUnknownCentury =
     !notation.isPast && straddlesCenturyPivot(entries.map(({ reading }) => reading));
-  if (hasUnknownCentury || isCodeColumn(label, entries)) {
+  if (hasUnknownCentury || isCodeColumn(label, texts)) {
     return { notation: { ...notation, isCode: true }, values: texts.map(() => ({})) };
   }
 
