@@ -1,6 +1,6 @@
 /** A dash is an uninterrupted stretch of ink along a Line: a range of its path's indices. */
 import { expandBox, getBoundingBox, getHeight, getOverlapY } from "../image/box.js";
-import { findRanges, getFraction, getQuantile } from "../image/statistics.js";
+import { findRanges, getFraction, getMedian, getQuantile } from "../image/statistics.js";
 import { getLength, getLinePoint, sampleIndices, sliceLine } from "./lines.js";
 
 /** In gray levels. Lower values find fainter lines, and more noise. */
@@ -120,4 +120,11 @@ export function isIsolated({ start, path }, dash, { readDarkness, textHeight }) 
     if (Math.max(readAt(-offset), readAt(offset)) > maxDarkness) return false;
   }
   return true;
+}
+
+/** The fraction of the dashes that are as far from the next one as the median is. */
+export function measureRegularity(dashes) {
+  const pitches = dashes.slice(1).map(({ end }, index) => end - dashes[index].end);
+  const pitch = getMedian(pitches);
+  return getFraction(pitches, (other) => Math.abs(other - pitch) <= 1 + 0.1 * pitch);
 }

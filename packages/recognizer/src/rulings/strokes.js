@@ -8,6 +8,7 @@ import {
   isIsolated,
   isLetterStroke,
   joinDashes,
+  measureRegularity,
   MIN_CONTRAST,
   sampleClearIndices,
 } from "./dashes.js";
@@ -47,27 +48,20 @@ const HALO_WIDTH = 0.6;
 // In gray levels.
 const MAX_HALO_DARKNESS = 38;
 const MIN_DASH_COUNT = 6;
-// Writing may cover a horizontal line, but a vertical one with ink beside it is a column of digits.
-const MIN_ISOLATED_FRACTION = { horizontal: 0.25, vertical: 0.75 };
+// The sum of the fractions of dashes that are isolated and evenly spaced, as parts of letters are
+// not. Writing may cover much of a horizontal line.
+const MIN_DASH_EVIDENCE = { horizontal: 0.9, vertical: 1.55 };
 const MIN_VISIBLE_STRETCH_COUNT = 3;
 
 const containsRange = (outer, inner) => inner.start >= outer.start && inner.end <= outer.end;
 
-/** Whether most dashes are as far from the next one as the median is, unlike the parts of digits. */
-function hasEvenPitch({ dashes }) {
-  const pitches = dashes.slice(1).map(({ end }, index) => end - dashes[index].end);
-  const pitch = getMedian(pitches);
-  return getFraction(pitches, (other) => Math.abs(other - pitch) <= 1 + 0.1 * pitch) >= 0.75;
-}
-
 function isDashed(line, range, context) {
   const dashes = range.dashes.filter((dash) => !isCrossing(line, dash, context));
+  if (dashes.length < MIN_DASH_COUNT) return false;
   const lengths = dashes.map(getLength);
+  const isolation = getFraction(dashes, (dash) => isIsolated(line, dash, context));
   return (
-    dashes.length >= MIN_DASH_COUNT &&
-    (line.axis === "horizontal" || hasEvenPitch(range)) &&
-    getFraction(dashes, (dash) => isIsolated(line, dash, context)) >=
-      MIN_ISOLATED_FRACTION[line.axis] &&
+    isolation + measureRegularity(range.dashes) >= MIN_DASH_EVIDENCE[line.axis] &&
     getLength(range) >= 2 * MIN_LENGTH[line.axis] * context.textHeight &&
     getSum(lengths) >= 0.15 * getLength(range) &&
     getQuantile(lengths, 0.8) <= MAX_DASH_LENGTH[line.axis] * context.textHeight

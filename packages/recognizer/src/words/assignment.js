@@ -9,8 +9,10 @@ import {
 } from "../image/box.js";
 import { createBoxIndex } from "../image/boxIndex.js";
 import { paintComponent } from "../image/components.js";
-import { findMaximum, groupBy } from "../image/statistics.js";
+import { WHITE } from "../image/raster.js";
+import { findMaximum, getMedian, groupBy } from "../image/statistics.js";
 import { getCenterlineY } from "../rectification/textRegions.js";
+import { findInkComponents, measureDarkness } from "./ink.js";
 import { createGroup, cutComponent } from "./inkGroups.js";
 
 // Ink that reaches this many text heights beyond its regions is a drawing that touches the text.
@@ -20,6 +22,9 @@ const MIN_SHARED_FRACTION = 0.2;
 // How far accents, dots and punctuation lie from the rest of their line, in text heights.
 const ATTACHMENT_REACH_X = 0.45;
 const ATTACHMENT_REACH_Y = 0.3;
+// The smallest decimal point in text heights, and the palest as a fraction of the text's darkness.
+const MIN_POINT_SIZE = 0.075;
+const MIN_RELATIVE_DARKNESS = 0.35;
 
 /** Returns a function that counts a component's pixels in each region's core. */
 function createCoreCounter({ regions, coreScale, gray }) {
@@ -69,21 +74,31 @@ function assignComponent(component, overlaps) {
 }
 
 /**
- * Distributes ink among the detected text regions.
- *
- * @returns `groups`, an InkGroup per region with ink, and the `remainingComponents`.
+ * @typedef {object} AssignedInk
+ * @property {import("./inkGroups.js").InkGroup[]} groups One per detected region with ink.
+ * @property {import("../image/components.js").Component[]} undetectedComponents The rest, without
+ *   noise and what shows through the sheet.
  */
-export function assignInkToRegions(components, page) {
+
+/** @returns {AssignedInk} */
+export function assignInkToRegions(textGray, page) {
+  const components = findInkComponents(textGray);
   const countCorePixels = createCoreCounter(page);
   const pairs = components.flatMap((item) => assignComponent(item, countCorePixels(item)));
   const pairsByRegion = groupBy(pairs, ([region]) => region);
   const getComponents = (regionPairs = []) => regionPairs.map(([, component]) => component);
   const remainingComponents = getComponents(pairsByRegion.get(null));
   pairsByRegion.delete(null);
-  return {
-    groups: Array.from(pairsByRegion.values(), (list) => createGroup(getComponents(list), true)),
-    remainingComponents,
-  };
+  const groups = Array.from(pairsByRegion.values(), (list) =>
+    createGroup(getComponents(list), true),
+  );
+  const textDarkness = getMedian(
+    groups.map((group) => measureDarkness(group.components[0], textGray)),
+  );
+  const isInk = (component) =>
+    component.area >= (MIN_POINT_SIZE * page.textHeight) ** 2 &&
+    measureDarkness(component, textGray) >= MIN_RELATIVE_DARKNESS * (textDarkness ?? WHITE);
+  return { groups, undetectedComponents: remainingComponents.filter(isInk) };
 }
 
 /**

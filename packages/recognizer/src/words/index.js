@@ -1,10 +1,13 @@
 import { getHeight, getOverlapY, getWidth } from "../image/box.js";
 import { getSum, groupBy } from "../image/statistics.js";
+import { assignInkToRegions } from "./assignment.js";
 import { createCropper } from "./crops.js";
-import { findInkComponents } from "./ink.js";
 import { removeNoise } from "./noise.js";
 import { readSegment } from "./reading.js";
+import { createRulingTests } from "./rulingContacts.js";
 import { findSegments } from "./segments.js";
+import { readTurnedSegments } from "./turnedReading.js";
+import { findTurnedSegments } from "./turnedText.js";
 
 // A page with more of its text in another script is refused. With less, that text is flagged.
 const MAX_UNSUPPORTED_FRACTION = 0.5;
@@ -13,6 +16,8 @@ const MAX_SCRAWL_HEIGHT = 4;
 // Bounds the time for a noisy page: undetected ink is read until failures outnumber numbers by this.
 const MAX_FAILURE_SURPLUS = 40;
 const MIN_SUCCESS_CONFIDENCE = 0.5;
+
+const listComponents = (segments) => segments.flatMap(({ components }) => components);
 
 function assertSupportedScript(segments) {
   const getLength = (items) => getSum(items.map(({ box }) => getWidth(box)));
@@ -67,10 +72,22 @@ async function readUndetectedSegments(segments, detectedSegments, cropSegment, o
  */
 export async function readWords(page, extraction, ocr) {
   const { textGray, rulings } = extraction;
-  const { segments, drawings } = findSegments(findInkComponents(textGray), page, extraction);
-  const components = [...segments.flatMap((segment) => segment.components), ...drawings];
-  const cropSegment = createCropper(textGray, components);
-  const readSegments = [];
+  const ink = assignInkToRegions(textGray, page);
+  const rulingTests = createRulingTests(extraction, page.textHeight);
+  const turnedSegments = await readTurnedSegments(
+    findTurnedSegments(ink, page.textHeight, rulingTests),
+    { textGray, textHeight: page.textHeight, isSeparated: rulingTests.isSeparated },
+    ocr,
+  );
+  const turnedComponents = new Set(listComponents(turnedSegments));
+  const { segments, drawings } = findSegments(ink, turnedComponents, page, rulingTests);
+
+  const cropSegment = createCropper(textGray, [
+    ...listComponents(segments),
+    ...turnedComponents,
+    ...drawings,
+  ]);
+  const readSegments = [...turnedSegments];
   for (const segment of segments.filter(({ isDetected }) => isDetected)) {
     readSegments.push({ ...segment, ...(await readSegment(segment, cropSegment, ocr)) });
   }

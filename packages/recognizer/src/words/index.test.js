@@ -92,6 +92,16 @@ test("reads headers that are turned by 90°", async () => {
   assert.deepEqual(turnedTexts.sort(), ["Attendance", "Final exam"]);
 });
 
+test("joins the lines of a turned header in reading order", async () => {
+  const lines = ["Total", "amount"].map((text, index) =>
+    drawText(text, 270 + 24 * index, 160, { angle: -90 }),
+  );
+
+  const { words } = await readElements([...lines, drawTable(PRICE_ROWS, { top: 170 })]);
+
+  assert.equal(words.find(({ isTurned }) => isTurned).text, "Total amount");
+});
+
 test("reports a blot in a cell as a word of low confidence", async () => {
   const blot =
     '<path d="M260 270l40 18l-38 -4l36 -12l-30 20l8 -24l14 24l6 -22" fill="none" stroke="#000" stroke-width="4"/>';

@@ -1,31 +1,10 @@
-import { getHeight } from "../image/box.js";
-import { findMaximum, getSum } from "../image/statistics.js";
-import { QUARTER_TURN } from "../image/views.js";
 import { isIncompleteNumber, isNumber, joinCharacters, readLoneMark, spellWord } from "./marks.js";
 import { splitIntoWords } from "./wordBoundaries.js";
 
-const MIN_CERTAIN_CONFIDENCE = 0.9;
 // The network merges narrow, repeated characters, and keeps them apart in a wider crop.
 const REREADING_STRETCH = 1.6;
 const MAX_INCOMPLETE_CONFIDENCE = 0.5;
 const LEADER_REMNANT_PATTERN = /^(\.{1,2}|\.{4,})$/;
-
-/** Reads a tall segment upward, downward and upright, until one reading is certain. */
-async function readTurnedSegment(segment, cropSegment, ocr) {
-  const readings = [];
-  for (const angle of [-QUARTER_TURN, QUARTER_TURN, 0]) {
-    const fontSize = angle === 0 ? 1.2 * getHeight(segment.box) : segment.fontSize;
-    const reading = await ocr.readLine(cropSegment({ ...segment, fontSize }, { angle }).raster);
-    readings.push({ ...reading, isTurned: angle !== 0 });
-    if (reading.text.length > 2 && reading.confidence > MIN_CERTAIN_CONFIDENCE) break;
-  }
-  const { text, confidence, isHandwritten, isTurned } = findMaximum(readings, (reading) =>
-    getSum(reading.characters.map(({ probability }) => probability ** 4)),
-  );
-  return {
-    words: [{ text, confidence: text ? confidence : 0, isHandwritten, isTurned, box: segment.box }],
-  };
-}
 
 /** The reading of an upright segment, with the x of each character in page coordinates. */
 async function readCharacters(segment, cropSegment, ocr, stretch = 1) {
@@ -50,7 +29,6 @@ async function readAllCharacters(segment, cropSegment, ocr) {
  * @returns {Promise<{words: object[], isUnsupportedScript?: boolean}>} At least one word.
  */
 export async function readSegment(segment, cropSegment, ocr) {
-  if (segment.isTurned) return readTurnedSegment(segment, cropSegment, ocr);
   const mark = readLoneMark(segment);
   if (mark)
     return { words: [{ text: mark, confidence: 1, isHandwritten: false, box: segment.lineBox }] };

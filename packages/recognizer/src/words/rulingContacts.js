@@ -19,7 +19,7 @@ const MAX_REMNANT_THICKNESS = 0.16;
 const MAX_REMNANT_DISTANCE = { horizontal: 0.5, vertical: 4 };
 
 /** Returns a test for the components that erasing leaves along a ruling, or beyond its end. */
-export function createRemnantTest({ rulings, textGray }, textHeight) {
+function createRemnantTest({ rulings, textGray }, textHeight) {
   const findHorizontal = createRulingIndex(rulings.horizontal, "horizontal");
   const findVertical = createRulingIndex(rulings.vertical, "vertical");
   const maxThickness = Math.max(2, MAX_REMNANT_THICKNESS * textHeight);
@@ -38,18 +38,21 @@ export function createRemnantTest({ rulings, textGray }, textHeight) {
   };
 }
 
-/** Returns the tests and cuts by which rulings keep text apart. */
-export function createBarriers(rulings) {
+/** Returns the tests and cuts by which rulings affect the ink around them. */
+export function createRulingTests(extraction, textHeight) {
+  const { rulings } = extraction;
   const isBarrier = ({ kind }) => kind === "stroke" || kind === "fill_edge";
   const [findHorizontal, findVertical] = ["horizontal", "vertical"].map((axis) =>
     createRulingIndex(rulings[axis].filter(isBarrier), axis),
   );
   return {
+    isRemnant: createRemnantTest(extraction, textHeight),
     isSeparated(first, second) {
       const between = getBoundingBox([getCenter(first), getCenter(second)]);
-      return getOverlapY(first, second) > 0
-        ? getOverlapX(first, second) <= 0 && findVertical(between).length > 0
-        : findHorizontal(between).length > 0;
+      return (
+        (getOverlapX(first, second) <= 0 && findVertical(between).length > 0) ||
+        (getOverlapY(first, second) <= 0 && findHorizontal(between).length > 0)
+      );
     },
     splitAtRulings(group) {
       const crossings = findVertical(expandBox(group.box, 0, -0.4 * getHeight(group.box)));

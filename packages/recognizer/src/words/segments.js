@@ -8,15 +8,10 @@ import {
   getWidth,
 } from "../image/box.js";
 import { groupNeighbors } from "../image/boxIndex.js";
-import { WHITE } from "../image/raster.js";
-import { getMedian } from "../image/statistics.js";
-import { assignInkToRegions, attachMarks } from "./assignment.js";
-import { measureDarkness } from "./ink.js";
+import { attachMarks } from "./assignment.js";
 import { createGroup, divideGroup, mergeGroups } from "./inkGroups.js";
 import { addLineMetrics } from "./lineMetrics.js";
-import { createBarriers, createRemnantTest } from "./rulingContacts.js";
 import { removeLeaders, splitAtGaps, splitRows } from "./splitting.js";
-import { findTurnedText } from "./turnedText.js";
 
 /**
  * An InkGroup that is read as one crop: part of one line, between column gaps and rulings.
@@ -27,15 +22,12 @@ import { findTurnedText } from "./turnedText.js";
 
 // All in text heights.
 const MAX_JOINED_GAP = 0.55;
-const MIN_POINT_SIZE = 0.075;
 const MAX_SPECK_SIZE = 0.2;
 const MIN_LETTER_HEIGHT = 0.33;
 const MAX_DASH_WIDTH = 3;
 // Undetected ink beyond these sizes is a drawing.
 const MAX_LETTER_HEIGHT = 2.5;
 const MAX_LETTER_WIDTH = 8;
-// As a fraction of the darkness of the detected text.
-const MIN_RELATIVE_DARKNESS = 0.35;
 
 /** Joins groups that continue each other on a line, such as a number and its undetected sign. */
 function joinGroups(groups, textHeight, isSeparated) {
@@ -67,65 +59,31 @@ function isCharacterSized({ box, components }, textHeight) {
   return height >= MIN_LETTER_HEIGHT || (width >= 1.3 * height && width <= MAX_DASH_WIDTH);
 }
 
-/** The ink that the detector missed, without noise and what shows through the sheet. */
-function findUndetectedInk({ groups, remainingComponents }, textGray, textHeight) {
-  const textDarkness = getMedian(
-    groups.map(({ components }) => measureDarkness(components[0], textGray)),
-  );
-  const minDarkness = MIN_RELATIVE_DARKNESS * (textDarkness ?? WHITE);
-  return remainingComponents.filter(
-    (component) =>
-      component.area >= (MIN_POINT_SIZE * textHeight) ** 2 &&
-      measureDarkness(component, textGray) >= minDarkness,
-  );
-}
-
-function createTurnedSegment(group) {
-  return {
-    ...group,
-    isTurned: true,
-    slope: 0,
-    fontSize: 1.15 * getWidth(group.box),
-    lineBox: group.box,
-  };
-}
-
 /**
  * Divides the ink of a page into segments of text. The detector says where lines are, and the ink
  * gives their exact extent and all that the detector missed.
  *
+ * @param {import("./assignment.js").AssignedInk} ink
+ * @param {Set<object>} turnedComponents The ink to leave out.
  * @param {import("../rectification/index.js").RectifiedPage} page
  * @returns {{segments: Segment[], drawings: import("../image/components.js").Component[]}}
  */
-export function findSegments(components, page, { rulings, textGray }) {
+export function findSegments(ink, turnedComponents, page, rulingTests) {
   const { textHeight, isOnPaper } = page;
-  const { isSeparated, splitAtRulings } = createBarriers(rulings);
-  const isRemnant = createRemnantTest({ rulings, textGray }, textHeight);
-  const assigned = assignInkToRegions(components, page);
-  const undetectedInk = findUndetectedInk(assigned, textGray, textHeight);
-
-  const isLevelLine = ({ box }) =>
-    getWidth(box) > (getHeight(box) < 1.6 * textHeight ? 2 : 12) * getHeight(box);
-  const turnedGroups = findTurnedText(
-    [
-      ...assigned.groups.flatMap((group) => (isLevelLine(group) ? [] : group.components)),
-      ...undetectedInk,
-    ].filter((component) => !isRemnant(component)),
-    components,
-    textHeight,
-    isSeparated,
-  );
-  const turnedComponents = new Set(turnedGroups.flatMap((group) => group.components));
+  const { isRemnant, isSeparated, splitAtRulings } = rulingTests;
   const isUpright = (component) => !turnedComponents.has(component);
-
-  const detectedGroups = assigned.groups
+  const detectedGroups = ink.groups
     .flatMap((group) => divideGroup(group, isUpright))
     .filter((group) => isUpright(group.components[0]))
     .flatMap(splitAtRulings)
     .flatMap((group) => splitRows(group, textHeight))
     .filter((group) => !group.components.every(isRemnant));
-  const marks = undetectedInk.filter((component) => isUpright(component) && !isRemnant(component));
-  const attached = attachMarks(detectedGroups, marks, textHeight, isSeparated);
+  const marks = ink.undetectedComponents.filter(
+    (component) => isUpright(component) && !isRemnant(component),
+  );
+  const inner = attachMarks(detectedGroups, marks, textHeight, isSeparated);
+  // A core can end two characters early, before the last letter and its full stop.
+  const attached = attachMarks(inner.groups, inner.remainingComponents, textHeight, isSeparated);
   const looseInk = attached.remainingComponents.filter(({ box }) =>
     getCorners(expandBox(box, 3)).every((corner) => isOnPaper(...corner)),
   );
@@ -140,7 +98,7 @@ export function findSegments(components, page, { rulings, textGray }) {
     .flatMap((group) => splitAtGaps(group, textHeight))
     .filter((group) => isCharacterSized(group, textHeight));
   return {
-    segments: [...addLineMetrics(groups, textHeight), ...turnedGroups.map(createTurnedSegment)],
+    segments: addLineMetrics(groups, textHeight),
     drawings: looseInk.filter(isDrawing),
   };
 }

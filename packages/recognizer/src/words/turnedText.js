@@ -21,17 +21,35 @@ function isUprightShaped({ box }, textHeight) {
   return getHeight(box) > 1.15 * getWidth(box) && getHeight(box) < 1.25 * textHeight;
 }
 
+/** The detector may also take a row of turned headers for one line of large text. */
+function isLevelLine({ box }, textHeight) {
+  return getWidth(box) > (getHeight(box) < 1.6 * textHeight ? 2 : 12) * getHeight(box);
+}
+
+function createTurnedSegment(group) {
+  return {
+    ...group,
+    isTurned: true,
+    slope: 0,
+    fontSize: 1.15 * getWidth(group.box),
+    lineBox: group.box,
+  };
+}
+
 /**
  * Finds text that is turned by 90°, as in narrow header cells. The detector marks it poorly, so
  * this goes by the ink: letters whose nearest neighbours are above and below them, not beside them.
  *
- * @param {import("../image/components.js").Component[]} candidates Ink outside long horizontal lines.
- * @param {import("../image/components.js").Component[]} components All ink of the page.
- * @param {(first: object, second: object) => boolean} isSeparated Whether a ruling lies between boxes.
- * @returns {import("./inkGroups.js").InkGroup[]}
+ * @param {import("./assignment.js").AssignedInk} ink
+ * @returns {import("./segments.js").Segment[]} Candidates, which only a reading can confirm.
  */
-export function findTurnedText(candidates, components, textHeight, isSeparated) {
-  const findComponents = createBoxIndex(components);
+export function findTurnedSegments({ groups, undetectedComponents }, textHeight, rulingTests) {
+  const { isRemnant, isSeparated } = rulingTests;
+  const listComponents = (items) => [
+    ...items.flatMap(({ components }) => components),
+    ...undetectedComponents,
+  ];
+  const findComponents = createBoxIndex(listComponents(groups));
   const stackItems = (items, maxGap) =>
     groupNeighbors(
       items,
@@ -60,7 +78,9 @@ export function findTurnedText(candidates, components, textHeight, isSeparated) 
     );
   }
 
-  const letters = candidates.filter(({ box }) => getWidth(box) <= MAX_THICKNESS * textHeight);
+  const letters = listComponents(groups.filter((group) => !isLevelLine(group, textHeight))).filter(
+    (letter) => getWidth(letter.box) <= MAX_THICKNESS * textHeight && !isRemnant(letter),
+  );
   const stacks = stackItems(letters, MAX_LETTER_GAP).map((stack) => createGroup(stack, true));
   const words = stacks.filter(isTurnedWord);
   // Words that are too short to show their direction continue those that do.
@@ -74,5 +94,6 @@ export function findTurnedText(candidates, components, textHeight, isSeparated) 
       return getTotalHeight(lineWords) >= 0.4 * getTotalHeight(line)
         ? [mergeGroups(line)]
         : lineWords;
-    });
+    })
+    .map(createTurnedSegment);
 }

@@ -1,5 +1,5 @@
 import { getCenterX, getWidth } from "../image/box.js";
-import { clamp, findMaximum, getQuantile } from "../image/statistics.js";
+import { clamp, findMaximum, getMedian, getQuantile } from "../image/statistics.js";
 import { findGaps } from "./splitting.js";
 
 /**
@@ -14,6 +14,8 @@ import { findGaps } from "./splitting.js";
 const MIN_SPACE_WIDTH = 0.14;
 const MAX_LETTER_GAP = 0.28;
 const MAX_NARROW_LETTER_GAP = 0.62;
+// Blur narrows the measured spaces of a line, which are never taken for less than this.
+const MIN_TYPICAL_SPACE = 0.24;
 // The error of a character's x.
 const POSITION_TOLERANCE = 0.25;
 const NUMBER_PAIR_PATTERN = /^[\d.,()%/:-]{2}$/;
@@ -57,7 +59,7 @@ function createPair(previous, next, hasSpace, gaps, fontSize) {
 }
 
 /** Whether the ink agrees with a space in a pair of printed characters. */
-function isPrintedSpace(pairs, index, typicalGap) {
+function isPrintedSpace(pairs, index, { typicalGap, typicalSpace }) {
   const { text, hasSpace, width } = pairs[index];
   // The dash of a range has equal room on both sides, and so a space on both or on neither.
   const opposite = (/\d-/.test(text) && pairs[index + 1]) || (/-\d/.test(text) && pairs[index - 1]);
@@ -65,6 +67,8 @@ function isPrintedSpace(pairs, index, typicalGap) {
     opposite?.hasSpace && width > 0.7 * opposite.width && width > MIN_SPACE_WIDTH;
   if (hasSpace || mirrorsSpace) return width >= MIN_SPACE_WIDTH || !NUMBER_PAIR_PATTERN.test(text);
   if (/^[,;]\p{L}/u.test(text)) return width > Math.max(MIN_SPACE_WIDTH, 2 * typicalGap);
+  if (/^\p{L}{2}$/u.test(text) && width >= Math.max(0.8 * typicalSpace, 2.5 * typicalGap))
+    return true;
   const maxGap = WIDE_PAIR_PATTERN.test(text) ? MAX_LETTER_GAP : MAX_NARROW_LETTER_GAP;
   return width > Math.max(maxGap, 3 * typicalGap);
 }
@@ -88,12 +92,18 @@ export function splitIntoWords(segment, readCharacters, isHandwritten) {
       createPair(entries[index].character, character, followsSpace, gaps, fontSize),
     );
 
+  const spaceWidths = pairs.filter(({ hasSpace }) => hasSpace).map(({ width }) => width);
+  const typicalSpace =
+    spaceWidths.length >= 3 ? Math.max(getMedian(spaceWidths), MIN_TYPICAL_SPACE) : Infinity;
   const words = [{ characters: [], left: box.left, right: box.right }];
   entries.forEach(({ character }, index) => {
     const word = words.at(-1);
     word.characters.push(character);
     const pair = pairs[index];
-    if (!pair || !(isHandwritten ? pair.hasSpace : isPrintedSpace(pairs, index, typicalGap)))
+    if (
+      !pair ||
+      !(isHandwritten ? pair.hasSpace : isPrintedSpace(pairs, index, { typicalGap, typicalSpace }))
+    )
       return;
     const x = clamp(pair.x, word.left + 1, box.right - 1);
     const gap = pair.gap?.left > word.left ? pair.gap : { left: x, right: x };
