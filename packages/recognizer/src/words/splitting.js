@@ -70,16 +70,18 @@ export function splitAtGaps(group, textHeight) {
 
 /** The group without its rows of dots, in a list that is empty if nothing else remains. */
 export function removeLeaders(group, textHeight) {
-  const size = Math.max(textHeight, getHeight(group.box));
   const components = group.components.toSorted((first, second) => first.box.left - second.box.left);
-  const isDot = ({ box }) => Math.max(getWidth(box), getHeight(box)) <= MAX_DOT_SIZE * size + 1;
+  // Unlike a small letter, a dot has one run in each row.
+  const isDot = ({ box, runs }) =>
+    Math.max(getWidth(box), getHeight(box)) <= MAX_DOT_SIZE * textHeight &&
+    runs.length === getHeight(box);
   const continuesLeader = (component, index) => {
     const previous = components[index - 1];
     return (
       index > 0 &&
       isDot(component) &&
       isDot(previous) &&
-      component.box.left - previous.box.right <= MAX_LEADER_GAP * size &&
+      component.box.left - previous.box.right <= MAX_LEADER_GAP * textHeight &&
       Math.abs(getCenterY(component.box) - getCenterY(previous.box)) <= 1.5
     );
   };
