@@ -67,13 +67,15 @@ export function createPageFactory(services) {
 
   return {
     /**
-     * Stores a photo, and the page that is found in it, and returns the page's record.
+     * Stores a photo and its page, and returns the page's record. An imported photo stays whole,
+     * since a wrong crop would go unseen in a thumbnail; the server then finds the page in it.
      *
      * @param {string | object} photo A URI or a native image reference, which the caller frees.
      * @param {{source: "camera" | "library", mimeType?: string}} options
      */
     async createPage(photo, { source, mimeType }) {
       const { jpegBytes, width, height } = await encodeSourcePhoto(photo, mimeType, services);
+      const getCorners = source === "camera" ? findCorners : () => null;
       const sourcePath = createPagePath();
       try {
         await files.write(sourcePath, jpegBytes);
@@ -84,7 +86,7 @@ export function createPageFactory(services) {
           sourcePath,
           sourceWidth: width,
           sourceHeight: height,
-          ...(await writePageImage(jpegBytes, findCorners)),
+          ...(await writePageImage(jpegBytes, getCorners)),
         };
       } catch (error) {
         await files.delete(sourcePath);
@@ -99,7 +101,7 @@ export function createPageFactory(services) {
       return { sourcePath: path, sourceWidth: width, sourceHeight: height, ...imageFields };
     },
 
-    /** Returns the corners that `createPage` finds in the source image of `page`. */
+    /** Returns the corners of the paper in the source image of `page`, or null. */
     async detectCorners(page) {
       return bitmaps.processImage(await files.readBytes(getSourceImage(page).path), findCorners);
     },

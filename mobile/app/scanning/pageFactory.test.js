@@ -54,6 +54,12 @@ test("keeps a scan whole, and does not crop to its table", async () => {
   expect(page).toMatchObject({ corners: null, width: 420, height: 594, isBlurry: false });
 });
 
+test("keeps an imported photo whole, although it shows a page's edges", async () => {
+  const { pageFactory } = createRuntime(createScannerServices());
+  const page = await pageFactory.createPage(PHOTO, { source: "library" });
+  expect(page).toMatchObject({ corners: null, width: 480, height: 640 });
+});
+
 test.each([
   ["standard", 1600],
   ["high", 2400],

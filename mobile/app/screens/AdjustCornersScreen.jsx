@@ -1,6 +1,6 @@
 import { FULL_FRAME } from "@quadrille/page-detection";
 import { useMutation } from "@tanstack/react-query";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { Text, View } from "react-native";
 import { useSharedValue } from "react-native-reanimated";
 import Button from "../components/Button";
@@ -26,14 +26,24 @@ export default function AdjustCornersScreen({ navigation, route }) {
   const corners = useSharedValue(photo.corners ?? FULL_FRAME);
   const [bounds, onLayout] = useLayoutSize();
 
-  const reset = useMutation({
+  const { mutate: detectCorners, isPending: isDetecting } = useMutation({
     mutationFn: () => pageFactory.detectCorners(page),
-    onSuccess(detectedCorners) {
-      corners.set(detectedCorners ?? FULL_FRAME);
-      if (!detectedCorners) showNotice("No page edges found");
-    },
+    onSuccess: (detectedCorners) => corners.set(detectedCorners ?? FULL_FRAME),
     onError: () => showNotice("The photo could not be read"),
   });
+
+  useEffect(() => {
+    // An imported photo is stored whole, so its corners are proposed here.
+    if (page.source === "library" && page.corners === null) detectCorners();
+  }, [page, detectCorners]);
+
+  function resetCorners() {
+    detectCorners(undefined, {
+      onSuccess(detectedCorners) {
+        if (!detectedCorners) showNotice("No page edges found");
+      },
+    });
+  }
 
   const save = useMutation({
     async mutationFn() {
@@ -43,7 +53,7 @@ export default function AdjustCornersScreen({ navigation, route }) {
     onError: showSaveError,
   });
 
-  const isBusy = reset.isPending || save.isPending;
+  const isBusy = isDetecting || save.isPending;
 
   return (
     <Screen>
@@ -69,7 +79,7 @@ export default function AdjustCornersScreen({ navigation, route }) {
       <ScreenFooter>
         <ButtonRow
           buttons={[
-            { label: "Reset", variant: "secondary", disabled: isBusy, onPress: reset.mutate },
+            { label: "Reset", variant: "secondary", disabled: isBusy, onPress: resetCorners },
             {
               label: "Whole photo",
               variant: "secondary",
@@ -81,7 +91,7 @@ export default function AdjustCornersScreen({ navigation, route }) {
         <Button
           label="Save"
           isBusy={save.isPending}
-          disabled={reset.isPending}
+          disabled={isDetecting}
           // This callback, unlike the mutation's own, is skipped if the user has left meanwhile.
           onPress={() => save.mutate(undefined, { onSuccess: () => navigation.goBack() })}
         />

@@ -1,3 +1,4 @@
+import { TILTED_CORNERS } from "@quadrille/page-detection/testing";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { State } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
@@ -9,11 +10,11 @@ const PHOTO = createPhoto();
 // Shows the photo at 300 × 400 points.
 const EDITOR_LAYOUT = { width: 364, height: 600 };
 
-/** Opens Adjust corners from Batch review, for an imported photo of a page on a desk. */
-async function openEditor() {
+/** Opens Adjust corners from Batch review, for a photo of a page on a desk. */
+async function openEditor(source = "camera") {
   const app = await renderApp(createScannerServices());
   const { addPages, getPages } = app.draftStore.getState();
-  const original = await app.pageFactory.createPage(PHOTO, { source: "library" });
+  const original = await app.pageFactory.createPage(PHOTO, { source });
   await act(() => addPages([original]));
   await app.navigate("BatchReview");
   await press("Adjust corners of page 1");
@@ -50,6 +51,13 @@ test("saves a dragged corner", async () => {
     [expect.closeTo(x + 0.1), expect.closeTo(y + 0.05)],
     ...otherCorners,
   ]);
+});
+
+test("proposes the detected corners for an imported photo", async () => {
+  const { getPage } = await openEditor("library");
+  await saveCorners();
+  const expected = TILTED_CORNERS.map((corner) => corner.map((value) => expect.closeTo(value)));
+  expect(getPage().corners).toEqual(expected);
 });
 
 test("a screen reader's action moves a corner", async () => {
