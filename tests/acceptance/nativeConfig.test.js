@@ -27,11 +27,16 @@ test("Android asks for no microphone, storage or location permission", () => {
   ]);
 });
 
-test("iOS asks for no microphone, photo library or location permission", () => {
+test("iOS asks for no microphone or location permission", () => {
   const keys = Object.keys(config.ios.infoPlist).filter((key) => key.endsWith("UsageDescription"));
 
-  // expo-dev-client adds the second key, and removes it from a release build.
-  assert.deepEqual(keys.sort(), ["NSCameraUsageDescription", "NSLocalNetworkUsageDescription"]);
+  assert.deepEqual(keys.sort(), [
+    "NSCameraUsageDescription",
+    // expo-dev-client adds this key, and removes it from a release build.
+    "NSLocalNetworkUsageDescription",
+    // Never requested. App Store Connect rejects a build that links the picker without this key.
+    "NSPhotoLibraryUsageDescription",
+  ]);
 });
 
 test("Android backs up by the rules that name the device id only", () => {
@@ -39,6 +44,10 @@ test("Android backs up by the rules that name the device id only", () => {
 
   assert.equal(attributes["android:fullBackupContent"], "@xml/backup_rules");
   assert.equal(attributes["android:dataExtractionRules"], "@xml/data_extraction_rules");
+});
+
+test("Android does not mirror the layout in a right-to-left language", () => {
+  assert.equal(manifest.application[0].$["android:supportsRtl"], "false");
 });
 
 test("iOS backs up the records, without which a restored phone would delete the files", () => {
