@@ -58,7 +58,8 @@ export function createBrowserFiles() {
     deleteCached: async (uri) => URL.revokeObjectURL(uri),
     // A browser's temporary files are object URLs, which end with the page.
     deleteSharedCopies: async () => {},
-    clearCache: async () => {},
+    // The app waits for this at start, so `getUri` is ready for the first screen.
+    clearCache: () => cachePromise,
 
     createUploadPart: async (uri, name) =>
       new File([await fetchBlob(uri)], name, { type: "image/jpeg" }),

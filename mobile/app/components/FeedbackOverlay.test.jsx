@@ -6,6 +6,7 @@ let app;
 let feedback;
 
 beforeEach(async () => {
+  jest.useFakeTimers();
   app = await renderApp();
   feedback = app.feedbackStore.getState();
   await app.navigate("Legal", { document: "terms" });

@@ -1,8 +1,13 @@
 import { useEffect, useEffectEvent } from "react";
 import { BackHandler, ScrollView, View } from "react-native";
-import Animated, { FadeIn } from "react-native-reanimated";
+import Animated from "react-native-reanimated";
 import { FADE_DURATION_MS } from "../theme";
 import styles from "./ModalCard.styles";
+
+const FADE_IN_STYLE = {
+  animationName: { from: { opacity: 0 }, to: { opacity: 1 } },
+  animationDuration: FADE_DURATION_MS,
+};
 
 /**
  * A card that covers the screens while it is mounted in FeedbackOverlay. Android's back button calls
@@ -26,9 +31,8 @@ export default function ModalCard({ onClose, style, children }) {
     <Animated.View
       role="dialog"
       aria-modal
-      entering={FadeIn.duration(FADE_DURATION_MS)}
       onAccessibilityEscape={onClose}
-      style={styles.scrim}
+      style={[styles.scrim, FADE_IN_STYLE]}
     >
       <ScrollView
         alwaysBounceVertical={false}

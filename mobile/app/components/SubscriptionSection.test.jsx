@@ -8,6 +8,8 @@ async function openSettings(switches) {
   return app;
 }
 
+beforeEach(() => jest.useFakeTimers());
+
 test("shows a free user's status", async () => {
   await openSettings();
 

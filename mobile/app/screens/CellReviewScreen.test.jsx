@@ -1,9 +1,10 @@
 import { createFakeServices } from "@quadrille/dev-mobile/testing/fakeServices";
 import { buildWorkbook } from "@quadrille/workbook";
 import { createTableBlock } from "@quadrille/workbook/testing";
-import { fireEvent, screen, userEvent } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { storeDocument } from "../testing/documentFixtures";
 import { renderApp } from "../testing/renderApp";
+import { advanceScreenTime, enterText, findSheetCell, press } from "../testing/userActions";
 
 const RECEIPT = [
   ["Item", "Price"],
@@ -14,8 +15,10 @@ const RECEIPT = [
 ];
 const DATES = [["Seen"], ["03/04/26"], ["03/05/26"]];
 
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole("button", { name }));
+/** A cell's buttons ignore a tap that comes as soon as the cell appears. */
+async function pressAfterDelay(name) {
+  await advanceScreenTime(1000);
+  await press(name);
 }
 
 async function openDetail(rows = RECEIPT) {
@@ -24,21 +27,17 @@ async function openDetail(rows = RECEIPT) {
   const { id } = await storeDocument(services, { workbook });
   const app = await renderApp(services);
   await app.navigate("ConversionDetail", { documentId: id });
-  fireEvent(await screen.findByTestId("sheet-viewport"), "layout", {
-    nativeEvent: { layout: { width: 390, height: 480 } },
-  });
+  await findSheetCell(rows[0][0]);
   return app;
 }
 
 async function openReview(rows) {
   const app = await openDetail(rows);
-  await pressButton(/^Check \d+ highlighted/);
+  await press(/^Check \d+ highlighted/);
   return app;
 }
 
-async function enterValue(text) {
-  fireEvent.changeText(await screen.findByLabelText("Value"), text);
-}
+beforeEach(() => jest.useFakeTimers());
 
 test("starts at the first flagged cell, with its source and its reason", async () => {
   await openReview();
@@ -49,30 +48,37 @@ test("starts at the first flagged cell, with its source and its reason", async (
 
 test("Looks right clears the flag and moves on", async () => {
   await openReview();
-  await pressButton("Looks right");
+  await pressAfterDelay("Looks right");
   expect(await screen.findByDisplayValue("8.10")).toBeOnTheScreen();
   expect(await screen.findByText("2 to check")).toBeOnTheScreen();
 });
 
+test("a double tap on Looks right confirms one cell", async () => {
+  await openReview();
+  await pressAfterDelay("Looks right");
+  await press("Looks right");
+  expect(screen.getByDisplayValue("8.10")).toBeOnTheScreen();
+});
+
 test("Next moves on and leaves the flag", async () => {
   await openReview();
-  await pressButton("Next");
+  await pressAfterDelay("Next");
   expect(await screen.findByText("The column adds up to 12.35")).toBeOnTheScreen();
   expect(screen.getByText("3 to check")).toBeOnTheScreen();
 });
 
 test("ends once a correction makes the total add up", async () => {
   await openReview();
-  await pressButton("Looks right");
-  fireEvent.changeText(await screen.findByDisplayValue("8.10"), "6.10");
-  await pressButton("Save");
+  await pressAfterDelay("Looks right");
+  await enterText("Value", "6.10");
+  await pressAfterDelay("Save");
   expect(await screen.findByText("All cells checked")).toBeOnTheScreen();
 });
 
 test("resolves a column of ambiguous dates with one choice", async () => {
   const { queryClient } = await openReview(DATES);
-  await userEvent.press(await screen.findByRole("radio", { name: "4 March 2026" }));
-  await pressButton("Save");
+  await press("4 March 2026", "radio");
+  await pressAfterDelay("Save");
 
   await screen.findByText("All cells checked");
   const [[, { corrected }]] = queryClient.getQueriesData({ queryKey: ["workbook"] });
@@ -81,33 +87,33 @@ test("resolves a column of ambiguous dates with one choice", async () => {
 
 test("edits an empty cell from the grid, and returns to it", async () => {
   await openDetail();
-  await pressButton("B4, empty");
-  await enterValue("1.5");
-  await pressButton("Save");
+  await press("B4, empty");
+  await enterText("Value", "1.5");
+  await pressAfterDelay("Save");
   expect(await screen.findByRole("button", { name: "B4, 1.50" })).toBeOnTheScreen();
 });
 
 test("keeps the typed value when it cannot be saved", async () => {
   const { files } = await openReview();
   files.isFull = true;
-  await enterValue("Tea");
-  await pressButton("Save");
+  await enterText("Value", "Tea");
+  await pressAfterDelay("Save");
   expect(await screen.findByText(/^Could not save/)).toBeOnTheScreen();
   expect(screen.getByDisplayValue("Tea")).toBeOnTheScreen();
 });
 
 test.each(["Close", "Next"])("asks before %s discards a typed value", async (name) => {
   await openReview();
-  await enterValue("Tea");
-  await pressButton(name);
+  await enterText("Value", "Tea");
+  await pressAfterDelay(name);
   expect(await screen.findByText("Discard your change?")).toBeOnTheScreen();
 });
 
 test("warns that Reconvert replaces a correction", async () => {
   await openDetail();
-  await pressButton("A3, Cake");
-  await enterValue("Cakes");
-  await pressButton("Save");
-  await pressButton("Reconvert");
+  await press("A3, Cake");
+  await enterText("Value", "Cakes");
+  await pressAfterDelay("Save");
+  await press("Reconvert");
   expect(await screen.findByText(/corrections will be lost/)).toBeOnTheScreen();
 });

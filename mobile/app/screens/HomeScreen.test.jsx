@@ -71,6 +71,17 @@ test("says that a record is unreadable, and lists the others", async () => {
   expect(screen.getByText("Invoice")).toBeOnTheScreen();
 });
 
+test("deletes an unreadable record after asking, and keeps the others", async () => {
+  await services.storage.setItem("document:damaged", "{");
+  await renderApp(services);
+
+  await press(/1 document could not be opened/);
+  await press("Delete");
+
+  expect(await services.storage.getItem("document:damaged")).toBeNull();
+  expect(await services.storage.getItem(`document:${invoice.id}`)).not.toBeNull();
+});
+
 test("shows a queued document as waiting until the connection returns", async () => {
   await storeDocument(services, { status: "queued" });
   services.network.setOnline(false);

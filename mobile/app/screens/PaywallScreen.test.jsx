@@ -15,6 +15,8 @@ function waitForRoute({ navigation }, name) {
   return waitFor(() => expect(navigation.getCurrentRoute().name).toBe(name));
 }
 
+beforeEach(() => jest.useFakeTimers());
+
 test("shows both plans at the store's prices, with the yearly one selected", async () => {
   await openPaywall();
 

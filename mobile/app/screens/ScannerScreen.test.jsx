@@ -2,7 +2,7 @@ import { act, screen } from "@testing-library/react-native";
 import { storePage } from "../testing/documentFixtures";
 import { renderApp } from "../testing/renderApp";
 import { createPhoto, createScannerServices } from "../testing/scannerFixtures";
-import { press, setAppState } from "../testing/userActions";
+import { advanceScreenTime, press, setAppState } from "../testing/userActions";
 
 const PHOTO = createPhoto();
 
@@ -13,8 +13,6 @@ async function openScanner({ pageCount = 0, ...cameraOptions } = {}) {
   await app.navigate("Scanner");
   return app;
 }
-
-const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
@@ -38,7 +36,7 @@ describe("without the camera permission", () => {
 describe("a capture", () => {
   test("is in the tray within 3 s, and shown with Retake and Adjust corners", async () => {
     await openScanner();
-    await advanceTime(3000);
+    await advanceScreenTime(3000);
     for (const name of ["Page 1", "Retake", "Adjust corners"]) {
       expect(screen.getByRole("button", { name })).toBeOnTheScreen();
     }
@@ -46,15 +44,15 @@ describe("a capture", () => {
 
   test("gives way to the preview without a tap", async () => {
     await openScanner();
-    await advanceTime(1550);
-    await advanceTime(2500);
-    await advanceTime(1000);
+    await advanceScreenTime(1550);
+    await advanceScreenTime(2500);
+    await advanceScreenTime(1000);
     expect(screen.getByText("Scanned. Show the next page")).toBeOnTheScreen();
   });
 
   test("is deleted by Retake", async () => {
     const { files } = await openScanner();
-    await advanceTime(1550);
+    await advanceScreenTime(1550);
     await press("Retake");
     expect(screen.queryByRole("button", { name: "Page 1" })).toBeNull();
     expect(files.stored.size).toBe(0);
@@ -64,19 +62,19 @@ describe("a capture", () => {
 test("the shutter captures while Auto is off", async () => {
   await openScanner();
   await press("Auto", "switch");
-  await advanceTime(3000);
+  await advanceScreenTime(3000);
   expect(screen.getByText("Ready. Tap the shutter")).toBeOnTheScreen();
   await press("Shutter");
-  await advanceTime(1500);
+  await advanceScreenTime(1500);
   expect(screen.getByRole("button", { name: "Page 1" })).toBeOnTheScreen();
 });
 
 test("Scan more does not capture the page that is still on the desk", async () => {
   await openScanner();
-  await advanceTime(1550);
+  await advanceScreenTime(1550);
   await press("Done");
   await press("Scan more");
-  await advanceTime(3000);
+  await advanceScreenTime(3000);
   expect(screen.getByText("Scanned. Show the next page")).toBeOnTheScreen();
 });
 
@@ -96,7 +94,7 @@ describe("the camera stops", () => {
   test("in the background", async () => {
     const { camera } = await openScanner();
     await setAppState("background");
-    await advanceTime(5000);
+    await advanceScreenTime(5000);
     expect(camera).toMatchObject({ isRunning: false, pictureCount: 1, unreleasedCount: 0 });
   });
 
@@ -116,11 +114,11 @@ describe.each([
   test("is reported, and scans after Try again", async () => {
     const { camera } = await openScanner(cameraOptions);
     await press("Shutter");
-    await advanceTime(15_000);
+    await advanceScreenTime(15_000);
     expect(screen.getByText("The camera is not responding")).toBeOnTheScreen();
     Object.assign(camera, { canStart: true, getSource: () => PHOTO });
     await press("Try again");
-    await advanceTime(1550);
+    await advanceScreenTime(1550);
     expect(screen.getByRole("button", { name: "Page 1" })).toBeOnTheScreen();
   });
 });

@@ -18,6 +18,7 @@ async function deleteAllData() {
 }
 
 beforeEach(async () => {
+  jest.useFakeTimers();
   services = createFakeServices();
   await storeDocument(services);
   await openSettings();

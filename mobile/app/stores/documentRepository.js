@@ -56,7 +56,8 @@ function isDocument(data) {
     !Number.isNaN(Date.parse(data.createdAt)) &&
     STATUSES.includes(data.status) &&
     Array.isArray(data.pages) &&
-    data.pages.length > 0
+    data.pages.length > 0 &&
+    data.pages.every((page) => typeof page?.imagePath === "string")
   );
 }
 
@@ -68,15 +69,21 @@ export function createDocumentRepository(storage) {
   }
 
   return {
-    /** An unreadable record is counted and stays in storage. */
+    /** An unreadable record is listed by its id, and stays in storage. */
     async loadAll() {
       const keys = await getKeys();
       const entries = [];
       for (let start = 0; start < keys.length; start += KEYS_PER_READ) {
         entries.push(...(await storage.multiGet(keys.slice(start, start + KEYS_PER_READ))));
       }
-      const documents = entries.map(([, text]) => parseRecord(text, MIGRATIONS)).filter(isDocument);
-      return { documents, unreadableCount: entries.length - documents.length };
+      const documents = [];
+      const unreadableIds = [];
+      for (const [key, text] of entries) {
+        const data = parseRecord(text, MIGRATIONS);
+        if (isDocument(data)) documents.push(data);
+        else unreadableIds.push(key.slice(KEY_PREFIX.length));
+      }
+      return { documents, unreadableIds };
     },
 
     save: (documents) =>

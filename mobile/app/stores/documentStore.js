@@ -64,17 +64,18 @@ export function createDocumentStore({ storage, files }) {
       documents: new Map(),
       /** Newest first. Keeps its identity while the order is unchanged. */
       documentIds: [],
-      unreadableCount: 0,
+      unreadableIds: [],
 
       getDocument: (id) => get().documents.get(id),
       getDocuments: (ids) => ids.map(get().getDocument).filter(Boolean),
 
       async load() {
-        const { documents, unreadableCount } = await repository.loadAll();
+        const { documents, unreadableIds } = await repository.loadAll();
         setDocuments(new Map(documents.map((document) => [document.id, document])));
-        set({ unreadableCount });
+        set({ unreadableIds });
         // An interrupted action may have left files. Those of an unreadable record look the same.
-        if (unreadableCount === 0) await deleteUnreferencedFiles(await listDataFiles(), documents);
+        if (unreadableIds.length === 0)
+          await deleteUnreferencedFiles(await listDataFiles(), documents);
       },
 
       /** Adds or replaces whole documents in one write. */
@@ -120,10 +121,16 @@ export function createDocumentStore({ storage, files }) {
         await get().retryFailedWrites();
       },
 
+      /** The next `load` deletes their files, which no record references. */
+      async removeUnreadableRecords() {
+        await repository.remove(get().unreadableIds);
+        set({ unreadableIds: [] });
+      },
+
       /** Also removes unreadable records and their files. */
       async removeAllDocuments() {
         setDocuments(new Map());
-        set({ unreadableCount: 0 });
+        set({ unreadableIds: [] });
         unsavedIds.clear();
 
         await repository.removeAll();

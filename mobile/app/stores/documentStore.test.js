@@ -44,6 +44,10 @@ test("opens a record of version 1 whole", async () => {
 test.each([
   ["truncated", '{"version":1,"data":{"id":'],
   ["incomplete", '{"version":1,"data":{"id":"other"}}'],
+  [
+    "without its page",
+    JSON.stringify({ version: 1, data: { ...documentRecordV1.data, pages: [null] } }),
+  ],
   ["from a later release", JSON.stringify({ ...documentRecordV1, version: 99 })],
 ])("skips a record that is %s, and deletes nothing", async (description, text) => {
   const readable = await storeDocument(services);
@@ -52,7 +56,7 @@ test.each([
 
   const library = await loadLibrary();
 
-  expect(library).toMatchObject({ documentIds: [readable.id], unreadableCount: 1 });
+  expect(library).toMatchObject({ documentIds: [readable.id], unreadableIds: ["other"] });
   expect(await services.storage.getItem("document:other")).toBe(text);
   expect(getStoredPaths()).toContain("pages/other.jpg");
 });

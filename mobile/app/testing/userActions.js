@@ -13,6 +13,11 @@ export async function enterText(label, text) {
   await act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
 }
 
+/** Advances Jest's fake timers, and renders what they change. */
+export function advanceScreenTime(durationMs) {
+  return act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
 /** Calls the listeners newest first until one handles the press, as Android does. */
 export function pressBackButton() {
   const { calls, results } = BackHandler.addEventListener.mock;
