@@ -5,8 +5,10 @@ import { getSum } from "../image/statistics.js";
 
 // In gray levels.
 const MIN_TEXT_CONTRAST = 30;
-// Light text lies this many times farther above the median of its box than anything lies below it.
+// Light text lies this many times farther above its ground than anything in its box lies below it.
 const LIGHT_TEXT_RATIO = 1.6;
+// The ground is sampled this many text heights beside the text.
+const MARGIN_WIDTH = 0.4;
 // A pixel belongs to the fill if it differs from it by less than this fraction of the contrast.
 const FILL_TOLERANCE = 0.28;
 // How fast the expected fill level follows the lighting, per pixel.
@@ -16,38 +18,62 @@ const MAX_INTERRUPTION = { horizontal: 0.5, vertical: 0.3 };
 // A row or column of a fill that passes through text still shows this fraction of fill pixels.
 const MIN_FILL_FRACTION = { horizontal: 0.35, vertical: 0.3 };
 
-/** The levels of the fill and the text in a box if the text is the lighter one, or else null. */
-function measureLightText(luma, box) {
+/** The gray levels below which the `fractions` of the pixels of a box lie. */
+function measureLevels(luma, box, fractions) {
   const { left, top, right, bottom } = clipBox(box, luma);
-  const counts = new Int32Array(WHITE + 1);
+  const counts = new Array(WHITE + 1).fill(0);
   for (let y = top; y < bottom; y++) {
     for (let x = left; x < right; x += 2) counts[luma.data[y * luma.width + x]]++;
   }
-  for (let level = 1; level <= WHITE; level++) counts[level] += counts[level - 1];
-  function getLevel(fraction) {
+  const totalCount = (bottom - top) * Math.ceil((right - left) / 2);
+  return fractions.map((fraction) => {
     let level = 0;
-    while (counts[level] <= fraction * counts[WHITE]) level++;
+    for (let count = counts[0]; count <= fraction * totalCount; count += counts[level]) level++;
     return level;
-  }
-  const [dark, fillLevel, median, textLevel] = [0.02, 0.25, 0.5, 0.98].map(getLevel);
-  const isLight =
-    textLevel - median > Math.max(MIN_TEXT_CONTRAST, LIGHT_TEXT_RATIO * (median - dark));
-  return isLight ? { fillLevel, textLevel } : null;
+  });
+}
+
+/** Whether half of a region, the left one for `side` -1, shows light text on a darker ground. */
+function isLightHalf(luma, { box, textHeight }, side) {
+  const edge = side < 0 ? box.left : box.right;
+  const getSlice = (...xs) => ({ ...box, left: Math.min(...xs), right: Math.max(...xs) });
+  const [dark, median, light] = measureLevels(
+    luma,
+    getSlice(edge, getCenterX(box)),
+    [0.03, 0.5, 0.98],
+  );
+  const isGround = (level) =>
+    light - level > Math.max(MIN_TEXT_CONTRAST, LIGHT_TEXT_RATIO * (level - dark));
+  // Regular dark text leaves most of its box light, which settles most regions at once.
+  if (median - dark > LIGHT_TEXT_RATIO * (light - median)) return false;
+  const [margin] = measureLevels(
+    luma,
+    getSlice(edge, edge + side * MARGIN_WIDTH * textHeight),
+    [0.5],
+  );
+  const [surroundings] = measureLevels(
+    luma,
+    expandBox(getSlice(edge, getCenterX(box)), 0.12 * textHeight),
+    [0.5],
+  );
+  return isGround(margin) || isGround(surroundings);
 }
 
 /** The regions whose text is lighter than its background, with the levels of both. */
 function findLightText(luma, regions) {
-  return regions.flatMap((region) => {
-    const box = expandBox(region.box, 0.12 * region.textHeight);
-    const levels = measureLightText(luma, box);
-    // Where dark text leaves a shadow, the lit paper passes for light text, but in one half only.
-    const halves = [
-      { ...box, right: getCenterX(box) },
-      { ...box, left: getCenterX(box) },
-    ];
-    const isLight = levels && halves.every((half) => measureLightText(luma, half));
-    return isLight ? [{ ...region, ...levels }] : [];
-  });
+  return (
+    regions
+      // Where dark text leaves a shadow, the lit paper passes for light text, but in one half only.
+      .filter((region) => isLightHalf(luma, region, -1) && isLightHalf(luma, region, 1))
+      .map((region) => {
+        const [fillLevel, textLevel] = measureLevels(
+          luma,
+          expandBox(region.box, 0.12 * region.textHeight),
+          [0.27, 0.98],
+        );
+        return { ...region, fillLevel, textLevel };
+      })
+  );
 }
 
 /** Whether most text is lighter than its background, as in a screenshot in dark mode. */
@@ -113,7 +139,9 @@ export function findDarkFills(luma, regions) {
     if (fills.some(({ box }) => containsPoint(box, getCenter(text.box)))) continue;
     const box = growFill(luma, text);
     // Heavy black type also has a dark median, but nothing dark around it.
-    const surroundsText = box.top < text.box.top - 1 && box.bottom > text.box.bottom + 1;
+    const surroundsText =
+      (box.top < text.box.top - 1 && box.bottom > text.box.bottom + 1) ||
+      getWidth(box) > getWidth(text.box) + 2 * text.textHeight;
     if (surroundsText) fills.push({ ...text, box });
   }
   return fills;

@@ -5,6 +5,7 @@ import {
   createRaster,
   cropRaster,
   fillBox,
+  getPixel,
   halveRaster,
   invertRaster,
   pasteRaster,
@@ -24,6 +25,8 @@ const MIN_BACKGROUND_LEVEL = 70;
 const FILL_EDGE_WIDTH = 2;
 // Thin light strokes reach about this fraction of their true level.
 const BLURRED_PEAK_RATIO = 0.91;
+// On a dark fill, lighter values are the ringing around its text.
+const MAX_RULING_LEVEL = 140;
 
 /** A morphological closing of a half-size image. */
 function removeStrokes(halfLuma, textHeight) {
@@ -68,6 +71,46 @@ function divideByBackground({ data, width, height }, background, inkLevel = 0) {
   return gray;
 }
 
+/** Paints over the paper that shows at the ends of a fill's rows, as at rounded corners. */
+function squareOffFill(patch, { fillLevel, textLevel }) {
+  const { data, width, height } = patch;
+  const maxRadius = Math.min(width, height) / 2;
+  for (const [edge, step] of [
+    [0, 1],
+    [width - 1, -1],
+  ]) {
+    const level = getPixel(patch, edge + 2 * step, height / 2);
+    const minPaperLevel = level + (textLevel - fillLevel) / 4;
+    for (let y = 0; y < height; y++) {
+      let index = y * width + edge;
+      for (let count = 0; count < maxRadius && data[index] > minPaperLevel; count++, index += step)
+        data[index] = level;
+    }
+  }
+}
+
+/** Renders both the light text and the black rulings on a dark fill as ink. */
+function flattenDarkFill(patch, fill) {
+  squareOffFill(patch, fill);
+  const inverted = invertRaster(patch);
+  const invertedGround = removeStrokes(halveRaster(inverted), fill.textHeight);
+  const lightInk = divideByBackground(
+    inverted,
+    invertedGround,
+    WHITE - fill.textLevel / BLURRED_PEAK_RATIO,
+  );
+  const darkInk = divideByBackground(
+    patch,
+    removeStrokes(invertRaster(invertedGround), fill.textHeight),
+  ).data;
+  // The fill's box cuts through the rulings above and below it.
+  const margin = (FILL_EDGE_WIDTH + 1) * patch.width;
+  for (let index = margin; index < darkInk.length - margin; index++) {
+    if (darkInk[index] < MAX_RULING_LEVEL) lightInk.data[index] = darkInk[index];
+  }
+  return lightInk;
+}
+
 /**
  * Removes lighting and fills, and turns light text into dark text.
  *
@@ -99,13 +142,7 @@ export function flattenPage(luma, regions, textHeight) {
   }
   for (const fill of darkFills) {
     const box = clipBox(expandBox(fill.box, -1), luma);
-    const patch = invertRaster(cropRaster(luma, box));
-    const fillBackground = removeStrokes(halveRaster(patch), fill.textHeight);
-    pasteRaster(
-      gray,
-      divideByBackground(patch, fillBackground, WHITE - fill.textLevel / BLURRED_PEAK_RATIO),
-      box,
-    );
+    pasteRaster(gray, flattenDarkFill(cropRaster(luma, box), fill), box);
   }
   return { gray, background };
 }

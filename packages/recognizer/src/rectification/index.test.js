@@ -59,6 +59,18 @@ test("reads light text on a dark header row", async () => {
   assert.deepEqual(getRows(content), PRICE_ROWS);
 });
 
+test("does not read the rounded corners of a dark fill as brackets", async () => {
+  const badge = '<rect x="420" y="280" width="66" height="28" rx="14" fill="#282"/>';
+
+  const content = await readElements([
+    drawTable(PRICE_ROWS),
+    badge,
+    drawText("4.50", 430, 301, { color: "#fff" }),
+  ]);
+
+  assert.deepEqual(getRows(content).at(-1), ["4.50"]);
+});
+
 test("keeps text that touches the edges of the photo", async () => {
   const table = drawTable(PRICE_ROWS, {
     rulings: "none",

@@ -2,6 +2,7 @@ import { getHeight, getOverlapY, getWidth } from "../image/box.js";
 import { getSum, groupBy } from "../image/statistics.js";
 import { assignInkToRegions } from "./assignment.js";
 import { createCropper } from "./crops.js";
+import { createGroup } from "./inkGroups.js";
 import { removeNoise } from "./noise.js";
 import { readSegment } from "./reading.js";
 import { createRulingTests } from "./rulingContacts.js";
@@ -31,9 +32,9 @@ function assertSupportedScript(segments) {
   }
 }
 
-function createUnreadableSegment({ box, lineBox = box }) {
+function createUnreadableSegment({ components, box, lineBox = box }) {
   const words = [{ text: "", confidence: 0, isHandwritten: false, box: lineBox }];
-  return { box, lineBox, isDetected: false, words };
+  return { components, box, lineBox, isDetected: false, words };
 }
 
 /** Reads the ink that is in line with detected text first, and gives up on the texture of a picture. */
@@ -71,7 +72,7 @@ async function readUndetectedSegments(segments, detectedSegments, cropSegment, o
  * @throws {Error} With `code` "unsupported_script".
  */
 export async function readWords(page, extraction, ocr) {
-  const { textGray, rulings } = extraction;
+  const { textGray } = extraction;
   const ink = assignInkToRegions(textGray, page);
   const rulingTests = createRulingTests(extraction, page.textHeight);
   const turnedSegments = await readTurnedSegments(
@@ -100,8 +101,8 @@ export async function readWords(page, extraction, ocr) {
   const scrawls = drawings
     .filter(({ box }) => getHeight(box) > page.textHeight && getWidth(box) > page.textHeight / 5)
     .filter(({ box }) => getHeight(box) < MAX_SCRAWL_HEIGHT * page.textHeight)
-    .map(createUnreadableSegment);
-  const words = removeNoise([...readSegments, ...scrawls], page, rulings).flatMap(
+    .map((drawing) => createUnreadableSegment(createGroup([drawing], false)));
+  const words = removeNoise([...readSegments, ...scrawls], page, extraction).flatMap(
     (segment, segmentIndex) =>
       segment.words.map((word) => ({ ...word, segmentIndex, isDetected: segment.isDetected })),
   );

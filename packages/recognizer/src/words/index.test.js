@@ -117,6 +117,13 @@ test("ignores specks", async () => {
   assert.deepEqual(getRows(await readElements([drawTable(PRICE_ROWS), ...specks])), PRICE_ROWS);
 });
 
+test("ignores print that shows through the sheet", async () => {
+  const table = drawTable(PRICE_ROWS, { rulings: "none" });
+  const back = `<g transform="translate(690 18) scale(-1 1)" opacity="0.13">${table}</g>`;
+
+  assert.deepEqual(getRows(await readElements([back, table])), PRICE_ROWS);
+});
+
 test("drops the strip of a facing page", async () => {
   const fragments = Array.from({ length: 11 }, (_, index) =>
     drawText("that was cut", 50, 45 + 31 * index, { anchor: "end" }),

@@ -8,11 +8,14 @@ import {
   getWidth,
   uniteBoxes,
 } from "../image/box.js";
-import { getFraction } from "../image/statistics.js";
+import { getFraction, getQuantile } from "../image/statistics.js";
+import { measureDarkness } from "./ink.js";
 
 /** @typedef {import("./segments.js").Segment & {words: object[]}} ReadSegment */
 
 const MIN_LEGIBLE_CONFIDENCE = 0.8;
+// As a fraction of the text's darkness. Higher values lose faint pencil.
+const MAX_SHOW_THROUGH_DARKNESS = 0.24;
 // In text heights.
 const MAX_DASH_HEIGHT = 0.3;
 // A facing page shows as a strip of at most this fraction of the width, with this many lines.
@@ -70,6 +73,15 @@ function findFacingPage(segments, { gray, textHeight, isInPhoto }) {
   );
 }
 
+/** The print on the back of the sheet, and watermarks: far paler than the text, and illegible. */
+function findShowThrough(segments, textGray) {
+  const darknesses = segments.map(({ components }) =>
+    Math.max(...components.slice(0, 5).map((component) => measureDarkness(component, textGray))),
+  );
+  const maxDarkness = MAX_SHOW_THROUGH_DARKNESS * getQuantile(darknesses, 0.75);
+  return segments.filter((segment, index) => darknesses[index] < maxDarkness && !hasWord(segment));
+}
+
 function isBetweenRulings({ box }, { horizontal, vertical }) {
   const [x, y] = getCenter(box);
   const isEnclosed = (rulings, along, across) =>
@@ -83,17 +95,20 @@ function isBetweenRulings({ box }, { horizontal, vertical }) {
 }
 
 /**
- * Drops what is not this page's text: the desk, specks in the margins and the facing page.
+ * Drops what is not this page's text: the desk, specks in the margins and other pages.
  *
  * @param {ReadSegment[]} segments
  * @param {import("../rectification/index.js").RectifiedPage} page
  */
-export function removeNoise(segments, page, rulings) {
+export function removeNoise(segments, page, { rulings, textGray }) {
   const { isOnPaper, textHeight } = page;
-  const facingPage = new Set(findFacingPage(segments, page));
+  const otherPages = new Set([
+    ...findFacingPage(segments, page),
+    ...findShowThrough(segments, textGray),
+  ]);
   const candidates = segments.filter(
     (segment) =>
-      !facingPage.has(segment) && (isOnPaper(...getCenter(segment.box)) || hasWord(segment)),
+      !otherPages.has(segment) && (isOnPaper(...getCenter(segment.box)) || hasWord(segment)),
   );
   const isText = (segment) =>
     hasWord(segment) ||
