@@ -1,6 +1,5 @@
 import { containsPoint, getCenter, getCenterY, getOverlapX, getOverlapY } from "../image/box.js";
-import { joinContinuedTables } from "../tables/continuation.js";
-import { findAlignedTables, findRuledTables } from "../tables/index.js";
+import { findAlignedTables, findRuledTables, joinContinuedTables } from "../tables/index.js";
 import { groupLines, listWords, measureSpaceWidth } from "./lines.js";
 import { groupTextRows } from "./paragraphs.js";
 import { excludeItems, groupConsecutive, sortBy } from "./sequences.js";

@@ -1,5 +1,3 @@
-import { joinContinuedTables } from "./continuation.js";
-
 /**
  * @typedef {object} Region
  * @property {import("../pageContent.js").Word[]} words
