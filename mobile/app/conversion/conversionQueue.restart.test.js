@@ -59,6 +59,27 @@ test.each([
   expect(new Set(app.files.stored.keys())).toEqual(new Set(getFilePaths(expected)));
 });
 
+test.each([1, 2])("keeps the draft whole when Convert stored %i of 3 records", async (count) => {
+  const id = await app.createDraft([{}, {}, {}]);
+  await app.draftStore.getState().setGrouping("perPage");
+  const expected = app.getDocument(id);
+  let writeCount = 0;
+  app.storage.multiSet = async (pairs) => {
+    for (const [key, value] of pairs) {
+      writeCount += 1;
+      if (writeCount > count) throw new Error("The disk is full.");
+      app.storage.values.set(key, value);
+    }
+  };
+  await app.conversionQueue.convert(id);
+
+  const restart = app.kill();
+  app = await restart();
+
+  expect([...app.documentStore.getState().documents.values()]).toEqual([expected]);
+  expect(new Set(app.files.stored.keys())).toEqual(new Set(getFilePaths(expected)));
+});
+
 test("polls before it applies the processing timeout", async () => {
   app.api.jobStatus = "processing";
   const id = await app.convertPages();

@@ -1,8 +1,14 @@
 import NetInfo from "@react-native-community/netinfo";
+import { AppState } from "react-native";
 
 export function createNetwork() {
   // By default NetInfo polls a Google address on iOS.
   NetInfo.configure({ reachabilityShouldRun: () => false });
+
+  // iOS sends no event for a change that happened while the app was in the background.
+  AppState.addEventListener("change", (appState) => {
+    if (appState === "active") NetInfo.refresh();
+  });
 
   return {
     /**

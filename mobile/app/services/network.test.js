@@ -1,11 +1,12 @@
 import { waitFor } from "@testing-library/react-native";
 import { DeviceEventEmitter, NativeModules } from "react-native";
+import { setAppState } from "../testing/userActions";
 import { createNetwork } from "./network";
 
 let values;
 let unsubscribe;
 
-beforeAll(async () => {
+beforeEach(async () => {
   // Only the native module is mocked, so NetInfo's own reachability check would run.
   NativeModules.RNCNetInfo.getCurrentState.mockResolvedValue({ type: "wifi", isConnected: true });
   globalThis.fetch = jest.fn();
@@ -14,7 +15,7 @@ beforeAll(async () => {
   await waitFor(() => expect(values).toContain(true));
 });
 
-afterAll(() => unsubscribe());
+afterEach(() => unsubscribe());
 
 test("contacts no host to test the connection", () => {
   expect(fetch).not.toHaveBeenCalled();
@@ -28,4 +29,12 @@ test.each([
   DeviceEventEmitter.emit("netInfo.networkStatusDidChange", state);
 
   expect(values.at(-1)).toBe(expected);
+});
+
+test("notices a connection that returned while the app was in the background", async () => {
+  DeviceEventEmitter.emit("netInfo.networkStatusDidChange", { type: "none", isConnected: false });
+
+  await setAppState("active");
+
+  expect(values.at(-1)).toBe(true);
 });

@@ -22,12 +22,25 @@ function addDerivedFields(document) {
   };
 }
 
+/** Returns the ids of the documents that an interrupted Convert split from a draft that remains. */
+function findIncompleteSplitIds(documents) {
+  const draftPageIds = new Set(
+    documents.flatMap(({ status, pages }) => (status === "draft" ? pages.map(({ id }) => id) : [])),
+  );
+  return documents
+    .filter(({ status, pages }) => status !== "draft" && draftPageIds.has(pages[0].id))
+    .map(({ id }) => id);
+}
+
 /**
  * The library. An action changes the state at once, then writes the records, then deletes the files
  * that they no longer reference. If the write fails, the action rejects and deletes nothing.
  */
 export function createDocumentStore({ storage, files }) {
   const repository = createDocumentRepository(storage);
+  /** Documents that have no record yet. */
+  const newIds = new Set();
+  /** Documents whose last write failed. */
   const unsavedIds = new Set();
 
   async function listDataFiles() {
@@ -47,12 +60,22 @@ export function createDocumentStore({ storage, files }) {
       set({ documents, documentIds: getIdsNewestFirst(documents) });
     }
 
+    async function writeGroup(ids) {
+      const documents = get().getDocuments(ids);
+      if (documents.length > 0) await repository.save(documents);
+      for (const id of ids) newIds.delete(id);
+    }
+
     /** Also writes the documents whose last write failed. */
     async function writeRecords(ids) {
       const pendingIds = [...new Set([...unsavedIds, ...ids])];
+      const addedIds = pendingIds.filter((id) => newIds.has(id));
+      const replacedIds = pendingIds.filter((id) => !newIds.has(id));
       unsavedIds.clear();
       try {
-        await repository.save(get().getDocuments(pendingIds));
+        // iOS writes key by key, so a draft keeps its pages until their new documents are stored.
+        await writeGroup(addedIds);
+        await writeGroup(replacedIds);
       } catch (error) {
         for (const id of pendingIds) unsavedIds.add(id);
         throw error;
@@ -71,14 +94,19 @@ export function createDocumentStore({ storage, files }) {
 
       async load() {
         const { documents, unreadableIds } = await repository.loadAll();
-        setDocuments(new Map(documents.map((document) => [document.id, document])));
+        const documentsById = new Map(documents.map((document) => [document.id, document]));
+        for (const id of findIncompleteSplitIds(documents)) {
+          await repository.remove([id]);
+          documentsById.delete(id);
+        }
+        setDocuments(documentsById);
         set({ unreadableIds });
         // An interrupted action may have left files. Those of an unreadable record look the same.
         if (unreadableIds.length === 0)
           await deleteUnreferencedFiles(await listDataFiles(), documents);
       },
 
-      /** Adds or replaces whole documents in one write. */
+      /** Adds or replaces whole documents. */
       async saveDocuments(changedDocuments) {
         const saved = changedDocuments.map(addDerivedFields);
         const replaced = get().getDocuments(saved.map(({ id }) => id));
@@ -86,7 +114,10 @@ export function createDocumentStore({ storage, files }) {
           ({ id, createdAt }) => get().getDocument(id)?.createdAt === createdAt,
         );
         const documents = new Map(get().documents);
-        for (const document of saved) documents.set(document.id, document);
+        for (const document of saved) {
+          if (!documents.has(document.id)) newIds.add(document.id);
+          documents.set(document.id, document);
+        }
         if (keepsOrder) set({ documents });
         else setDocuments(documents);
 
@@ -101,17 +132,12 @@ export function createDocumentStore({ storage, files }) {
       },
 
       /** Never rejects: a record that still cannot be written waits for the next attempt. */
-      async retryFailedWrites() {
-        if (unsavedIds.size > 0) await writeRecords([]).catch(() => {});
-      },
+      retryFailedWrites: () => writeRecords([]).catch(() => {}),
 
       async removeDocuments(ids) {
         const removed = get().getDocuments(ids);
         const documents = new Map(get().documents);
-        for (const id of ids) {
-          documents.delete(id);
-          unsavedIds.delete(id);
-        }
+        for (const id of ids) documents.delete(id);
         setDocuments(documents);
 
         await repository.remove(ids);
@@ -131,7 +157,6 @@ export function createDocumentStore({ storage, files }) {
       async removeAllDocuments() {
         setDocuments(new Map());
         set({ unreadableIds: [] });
-        unsavedIds.clear();
 
         await repository.removeAll();
         await deleteUnreferencedFiles(await listDataFiles(), []);
