@@ -57,19 +57,19 @@ async function findPrintBox(image) {
 }
 
 // The limit of 3 s is checked with fake timers, in mobile/app/scanning/scanSession.test.js.
-test("check 3: the camera points at an A4 page on a table", async (t) => {
+test("check 3: the camera points at an A4 page on a table", async (context) => {
   const directory = await mkdtemp(path.join(tmpdir(), "quadrille-camera-"));
-  t.after(() => rm(directory, { recursive: true }));
+  context.after(() => rm(directory, { recursive: true }));
   const cameraVideoPath = path.join(directory, "page.mjpeg");
   await writeCameraVideo(cameraVideoPath);
-  const { page } = await startApp(t, {
+  const { page } = await startApp(context, {
     apiMode: "success",
     cameraVideoPath,
     permissions: ["camera"],
   });
   await pressButton(page, "Scan");
 
-  await t.test("adds the page to the tray once, without a tap", async () => {
+  await context.test("adds the page to the tray once, without a tap", async () => {
     await waitForText(page, "Scanned. Show the next page");
     assert.equal(await getButton(page, /^Page \d/).count(), 1);
   });
@@ -77,23 +77,26 @@ test("check 3: the camera points at an A4 page on a table", async (t) => {
   await pressButton(page, "Page 1");
   const scan = await readShownScan(page);
 
-  await t.test("restores the shape of A4", async () => {
+  await context.test("restores the shape of A4", async () => {
     const { width, height } = await sharp(scan).metadata();
     assert.ok(Math.abs(width / height - A4_ASPECT_RATIO) < 0.01, `size is ${width} × ${height}`);
   });
 
-  await t.test("crops the table away and keeps the print where it is on the page", async () => {
-    const expected = await findPrintBox(getSamplePath("invoice"));
-    const actual = await findPrintBox(scan);
-    const errors = actual.map((value, index) => Math.abs(value - expected[index]));
-    assert.ok(Math.max(...errors) < 0.01, `print box is ${actual}, expected ${expected}`);
-  });
+  await context.test(
+    "crops the table away and keeps the print where it is on the page",
+    async () => {
+      const expected = await findPrintBox(getSamplePath("invoice"));
+      const actual = await findPrintBox(scan);
+      const errors = actual.map((value, index) => Math.abs(value - expected[index]));
+      assert.ok(Math.max(...errors) < 0.01, `print box is ${actual}, expected ${expected}`);
+    },
+  );
 
-  await t.test("keeps the page and its uncropped photo, and no frame", async () => {
+  await context.test("keeps the page and its uncropped photo, and no frame", async () => {
     assert.equal((await listStoredData(page)).filePaths.length, 2);
   });
 
-  await t.test("Done leads to Batch review", async () => {
+  await context.test("Done leads to Batch review", async () => {
     await pressButton(page, "Done");
     await waitForText(page, "Review pages");
     assert.equal(await getButton(page, "View page 1").isVisible(), true);

@@ -54,31 +54,31 @@ async function captureOutlinedInk(page) {
   });
 }
 
-test("correcting a cell of a skewed, sideways photo", async (t) => {
-  const { page } = await startApp(t, { deviceScaleFactor: 2 });
+test("correcting a cell of a skewed, sideways photo", async (context) => {
+  const { page } = await startApp(context, { deviceScaleFactor: 2 });
   await convertPhotos(page, [await createPhoto()], { title: "Art supplies" });
   await pressButton(page, /^E4, 146\.70/);
 
-  await t.test("outlines the printed cell, upright", async () => {
+  await context.test("outlines the printed cell, upright", async () => {
     const expected = await extractInk(getSamplePath("invoice"), PRINTED_AMOUNT_BOX);
     const correlation = computeCorrelation(await captureOutlinedInk(page), expected);
     assert.ok(correlation > MIN_CORRELATION, `correlation is ${correlation}`);
   });
 
-  await t.test("updates the total in the preview, offline", async () => {
+  await context.test("updates the total in the preview, offline", async () => {
     await page.context().setOffline(true);
     await page.getByRole("textbox", { name: "Value" }).fill("156.7");
     await pressButton(page, "Save");
     await getButton(page, "E8, 1,189.80").waitFor();
   });
 
-  await t.test("shares the new value and the new total, offline", async () => {
+  await context.test("shares the new value and the new total, offline", async () => {
     const [sheet] = (await shareWorkbook(page)).workbook.worksheets;
     assert.equal(sheet.getCell("E4").value, 156.7);
     assert.deepEqual(sheet.getCell("E8").value, { formula: "SUM(E2:E7)", result: 1189.8 });
   });
 
-  await t.test("survives a restart", async () => {
+  await context.test("survives a restart", async () => {
     await page.context().setOffline(false);
     await page.reload();
     await pressButton(page, /^Art supplies/);

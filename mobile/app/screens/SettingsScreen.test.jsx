@@ -70,3 +70,7 @@ test("Delete all data keeps the purchase", async () => {
 
   expect(screen.getByText("Premium")).toBeOnTheScreen();
 });
+
+test("says that pages are not kept", () => {
+  expect(screen.getByText(/processed transiently and not kept/)).toBeOnTheScreen();
+});
