@@ -11,6 +11,8 @@ const TEXT_CLEARANCE = 0.3;
 // In text heights. No stem is longer than the first, and no letters fuse for longer than the second.
 const MAX_STEM_LENGTH = 2.2;
 const MAX_FUSED_LENGTH = 12;
+// The detector misses numbers in consecutive rows for at most this length.
+const MAX_UNDETECTED_LENGTH = 8;
 
 /** Indices along a line that are clear of text or, if too few are, spread over all of it. */
 export function sampleClearIndices(line, { findRegions, textHeight }) {
@@ -88,7 +90,13 @@ export function isLetterStroke(line, dash, { findRegions, readDarkness, textHeig
     Math.min(SAMPLE_COUNT, Math.ceil(getLength(dash) / 6)),
   ).map((index) => findRegions(expandBox(getBoundingBox([getLinePoint(part, index)]), 1, 0)));
   const textFraction = getFraction(regionLists, (regions) => regions.length > 0);
-  if (textFraction <= 0.4) return false;
+  if (textFraction <= 0.4) {
+    const isShortVertical =
+      line.axis === "vertical" &&
+      getLength(dash) > textHeight &&
+      getLength(dash) < MAX_UNDETECTED_LENGTH * textHeight;
+    return isShortVertical && isRagged(part, readDarkness);
+  }
   const length =
     getLength(dash) / Math.max(...regionLists.flat().map((region) => region.textHeight));
   if (line.axis === "vertical") return length < MAX_STEM_LENGTH || isRagged(part, readDarkness);

@@ -1,4 +1,4 @@
-import { expandBox, getBoundingBox, uniteBoxes } from "../image/box.js";
+import { expandBox, getBoundingBox } from "../image/box.js";
 import { createBoxIndex } from "../image/boxIndex.js";
 import { orientPoint, traceRidges } from "../image/ridges.js";
 import { findRanges, getFraction, getMedian, getQuantile, getSum } from "../image/statistics.js";
@@ -12,12 +12,11 @@ import {
   MIN_CONTRAST,
   sampleClearIndices,
 } from "./dashes.js";
+import { fitVerticalStrokes } from "./junctions.js";
 import { extendLeader, isLeader } from "./leaders.js";
 import {
-  convertToRuling,
   createDarknessReader,
   createLine,
-  createRulingIndex,
   getLength,
   getLinePoint,
   sampleIndices,
@@ -36,10 +35,9 @@ const MAX_THICKNESS = 0.5;
 const MAX_DASH_GAP = 0.7;
 // Longer than an em dash, and than a bracket.
 const MIN_LENGTH = { horizontal: 1.9, vertical: 1.7 };
+const MIN_DASHED_LENGTH = { horizontal: 3.8, vertical: 5 };
 // A shorter vertical stroke is a ruling if both its ends meet horizontal ones.
 const MIN_CONNECTOR_LENGTH = 0.9;
-// A shorter vertical stroke that stands alone is a handwritten 1.
-const MAX_DIGIT_HEIGHT = 3.5;
 // Vertically, longer dashes are the digit 1 in consecutive rows.
 const MAX_DASH_LENGTH = { horizontal: Infinity, vertical: 0.5 };
 // JPEG ringing beside text and lines forms faint ridges of up to these lengths.
@@ -62,7 +60,7 @@ function isDashed(line, range, context) {
   const isolation = getFraction(dashes, (dash) => isIsolated(line, dash, context));
   return (
     isolation + measureRegularity(range.dashes) >= MIN_DASH_EVIDENCE[line.axis] &&
-    getLength(range) >= 2 * MIN_LENGTH[line.axis] * context.textHeight &&
+    getLength(range) >= MIN_DASHED_LENGTH[line.axis] * context.textHeight &&
     getSum(lengths) >= 0.15 * getLength(range) &&
     getQuantile(lengths, 0.8) <= MAX_DASH_LENGTH[line.axis] * context.textHeight
   );
@@ -185,20 +183,8 @@ function traceStrokes({ gray, regions, textHeight }, axis) {
  */
 export function findStrokes(page) {
   const horizontal = traceStrokes(page, "horizontal");
-  const vertical = traceStrokes(page, "vertical");
-  const isLong = ({ path }) => path.length > MAX_DIGIT_HEIGHT * page.textHeight;
-  const longVertical = vertical.filter(isLong);
-  const findHorizontal = createRulingIndex(horizontal.map(convertToRuling), "horizontal");
-  const findRegions = createBoxIndex(page.regions);
-  function isAttached(line) {
-    const getPointBox = (index) => getBoundingBox([getLinePoint(line, index)]);
-    const meetsRuling = (box) => findHorizontal(expandBox(box, 2.5)).length > 0;
-    const ends = [0, line.path.length - 1].map(getPointBox);
-    const isInColumn = longVertical.some(({ path }) => Math.abs(path[0] - line.path[0]) <= 2);
-    if (!line.isShort) return isInColumn || meetsRuling(uniteBoxes(ends));
-    // In a tight row, a stem can touch both rulings too.
-    const isClear = findRegions(getPointBox(line.path.length >> 1)).length === 0;
-    return ends.every(meetsRuling) && (isClear || isInColumn);
-  }
-  return { horizontal, vertical: vertical.filter((line) => isLong(line) || isAttached(line)) };
+  return {
+    horizontal,
+    vertical: fitVerticalStrokes(traceStrokes(page, "vertical"), horizontal, page),
+  };
 }

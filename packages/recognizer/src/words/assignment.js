@@ -23,7 +23,7 @@ const MIN_SHARED_FRACTION = 0.2;
 const ATTACHMENT_REACH_X = 0.45;
 const ATTACHMENT_REACH_Y = 0.3;
 // The smallest decimal point in text heights, and the palest as a fraction of the text's darkness.
-const MIN_POINT_SIZE = 0.075;
+const MIN_POINT_SIZE = 0.055;
 const MIN_RELATIVE_DARKNESS = 0.35;
 
 /** Returns a function that counts a component's pixels in each region's core. */

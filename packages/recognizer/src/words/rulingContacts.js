@@ -32,7 +32,7 @@ function createRemnantTest({ rulings, textGray }, textHeight) {
         findHorizontal(expandBox(box, MAX_REMNANT_DISTANCE.horizontal * textHeight, 1.5)).some(
           isAsPale,
         )) ||
-      (getWidth(box) <= maxThickness &&
+      (getWidth(box) <= Math.min(maxThickness, Math.max(1, getHeight(box) / 1.5)) &&
         findVertical(expandBox(box, 1, MAX_REMNANT_DISTANCE.vertical * textHeight)).some(isAsPale))
     );
   };

@@ -9,8 +9,8 @@ import { findGaps } from "./splitting.js";
  * @typedef {{text: string, x: number, hasSpace: boolean, gap?: object, width: number}} Pair
  */
 
-// All in font sizes. A space that the network reads within a number is false below the first gap,
-// and one that it omits is lost above the second, or above the third beside a narrow character.
+// All in font sizes. A space that the network reads in a number or before a stop is false below the
+// first gap. One that it omits is lost above the second, or the third beside a narrow character.
 const MIN_SPACE_WIDTH = 0.14;
 const MAX_LETTER_GAP = 0.28;
 const MAX_NARROW_LETTER_GAP = 0.62;
@@ -18,7 +18,7 @@ const MAX_NARROW_LETTER_GAP = 0.62;
 const MIN_TYPICAL_SPACE = 0.24;
 // The error of a character's x.
 const POSITION_TOLERANCE = 0.25;
-const NUMBER_PAIR_PATTERN = /^[\d.,()%/:-]{2}$/;
+const TIGHT_PAIR_PATTERN = /^([\d.,()%/:-]{2}|.[.,])$/;
 const WIDE_PAIR_PATTERN = /^(?:(?![1Iijlrtf])[\p{L}\d€£$%]){2}$/u;
 // Monospaced type leaves as much room around separators as other type does for a space.
 const UNSPACED_PATTERNS = [
@@ -60,12 +60,16 @@ function createPair(previous, next, hasSpace, gaps, fontSize) {
 
 /** Whether the ink agrees with a space in a pair of printed characters. */
 function isPrintedSpace(pairs, index, { typicalGap, typicalSpace }) {
-  const { text, hasSpace, width } = pairs[index];
+  const { text, hasSpace, gap, width } = pairs[index];
   // The dash of a range has equal room on both sides, and so a space on both or on neither.
   const opposite = (/\d-/.test(text) && pairs[index + 1]) || (/-\d/.test(text) && pairs[index - 1]);
   const mirrorsSpace =
     opposite?.hasSpace && width > 0.7 * opposite.width && width > MIN_SPACE_WIDTH;
-  if (hasSpace || mirrorsSpace) return width >= MIN_SPACE_WIDTH || !NUMBER_PAIR_PATTERN.test(text);
+  if (hasSpace || mirrorsSpace) return width >= MIN_SPACE_WIDTH || !TIGHT_PAIR_PATTERN.test(text);
+  const isTaken = [pairs[index - 1], pairs[index + 1]].some(
+    (other) => other?.hasSpace && other.gap === gap,
+  );
+  if (isTaken) return false;
   if (/^[,;]\p{L}/u.test(text)) return width > Math.max(MIN_SPACE_WIDTH, 2 * typicalGap);
   if (/^\p{L}{2}$/u.test(text) && width >= Math.max(0.8 * typicalSpace, 2.5 * typicalGap))
     return true;
