@@ -46,16 +46,17 @@ function hasSmallIntegers(readingLists, minValue) {
   );
 }
 
-/** One "45,61" among many numbers like "45,611" has lost a digit. Only "0,611" would be proof. */
+/** Among many numbers like "45,611", one "45,61" or "0,611" is misread. Two like "0,611" are proof. */
 function isOutnumbered(decimalSeparator, votes, readingLists) {
   const contradictedCount = countMatches(
     readingLists.map(findIntegerReading),
     (reading) => reading && reading.decimalSeparator !== decimalSeparator,
   );
-  const hasProof = votes.some(
+  const proofCount = countMatches(
+    votes,
     ({ value, decimalCount }) => decimalCount === 3 && Math.abs(value) < 1,
   );
-  return !hasProof && contradictedCount > MIN_VOTE_RATIO * votes.length;
+  return proofCount < 2 && contradictedCount > MIN_VOTE_RATIO * votes.length;
 }
 
 /**

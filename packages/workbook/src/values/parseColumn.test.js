@@ -75,6 +75,11 @@ test("does not let one lost digit turn a column of thousands into decimals", () 
   assert.deepEqual(cells.slice(0, 2).map(summarizeCell), [[45.61, "irregular"], [46127]]);
 });
 
+test("does not let one misread zero turn a column of thousands into decimals", () => {
+  const cells = buildColumn("Number of cases", ["0,946", "8,103", "9,661", "5,716", "7,422"]);
+  assert.deepEqual(cells.slice(0, 2).map(summarizeCell), [[0.946, "irregular"], [8103]]);
+});
+
 test("reads a weight among counts as a decimal where the prices have decimal points", () => {
   const sheet = buildSheet([
     ["Qty", "Price"],
