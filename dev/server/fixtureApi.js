@@ -46,13 +46,11 @@ export async function createFixtureApi() {
       return reply.code(500).send({ errorCode: ErrorCode.SERVER_ERROR, message: "mode is 500" });
     }
     if (mode === "402") {
-      return reply
-        .code(402)
-        .send({
-          errorCode: ErrorCode.QUOTA_EXCEEDED,
-          message: "mode is 402",
-          nextFreeAt: getSlotEnd(),
-        });
+      return reply.code(402).send({
+        errorCode: ErrorCode.QUOTA_EXCEEDED,
+        message: "mode is 402",
+        nextFreeAt: getSlotEnd(),
+      });
     }
     const { deviceId, purchaseToken, requestId: jobId = randomUUID() } = body;
     const doneAt = Date.now() + (mode === "slow" ? SLOW_JOB_DURATION_MS : 0);
