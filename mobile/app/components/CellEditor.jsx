@@ -9,10 +9,9 @@ import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import { useWindowDimensions } from "react-native";
 import useDiscardGuard from "../hooks/useDiscardGuard";
-import useHasElapsed from "../hooks/useHasElapsed";
-import ButtonRow from "./ButtonRow";
 import styles from "./CellEditor.styles";
 import CellNotes from "./CellNotes";
+import DelayedButtonRow from "./DelayedButtonRow";
 import ScreenBody from "./ScreenBody";
 import ScreenFooter from "./ScreenFooter";
 import SourceRegion from "./SourceRegion";
@@ -22,8 +21,6 @@ import TextField from "./TextField";
 const SOURCE_HEIGHT_FRACTIONS = { reading: 0.26, typing: 0.13 };
 /** A longer text does not fit one line of the field. */
 const MAX_SINGLE_LINE_LENGTH = 30;
-/** The second tap of a double tap must not confirm the next cell, which the user has not seen. */
-const DOUBLE_TAP_INTERVAL_MS = 300;
 const SAVE_ERROR = "Could not save. Free up some space on this phone and try again.";
 
 /**
@@ -35,7 +32,6 @@ export default function CellEditor({ cell, position, pages, onSave, onNext }) {
   const [enteredText, setEnteredText] = useState(null);
   const [chosenValue, setChosenValue] = useState(null);
   const [isTyping, setIsTyping] = useState(false);
-  const acceptsTaps = useHasElapsed(DOUBLE_TAP_INTERVAL_MS);
   const cellText = getCellText(cell);
   const text = enteredText ?? cellText;
   const selectedValue = chosenValue ?? cell.v;
@@ -78,6 +74,8 @@ export default function CellEditor({ cell, position, pages, onSave, onNext }) {
           <SourceRegion
             page={page}
             corners={cell.source.corners}
+            // In the shorter view, the button would cover the cell's last characters.
+            hasExpandButton={!isTyping}
             height={Math.round(
               windowHeight * SOURCE_HEIGHT_FRACTIONS[isTyping ? "typing" : "reading"],
             )}
@@ -110,10 +108,7 @@ export default function CellEditor({ cell, position, pages, onSave, onNext }) {
         />
       </ScreenBody>
       <ScreenFooter>
-        <ButtonRow
-          buttons={onNext ? [nextButton, saveButton] : [saveButton]}
-          style={!acceptsTaps && styles.inert}
-        />
+        <DelayedButtonRow buttons={onNext ? [nextButton, saveButton] : [saveButton]} />
       </ScreenFooter>
     </>
   );

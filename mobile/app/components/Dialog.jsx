@@ -1,6 +1,6 @@
 import { useEffect } from "react";
 import { AccessibilityInfo, Text } from "react-native";
-import ButtonRow from "./ButtonRow";
+import DelayedButtonRow from "./DelayedButtonRow";
 import styles from "./Dialog.styles";
 import ModalCard from "./ModalCard";
 
@@ -17,7 +17,7 @@ export default function Dialog({ title, message, actions, onClose, children }) {
       </Text>
       {message && <Text style={styles.message}>{message}</Text>}
       {children}
-      <ButtonRow buttons={actions} style={styles.actions} />
+      <DelayedButtonRow buttons={actions} style={styles.actions} />
     </ModalCard>
   );
 }

@@ -39,7 +39,7 @@ function FramedPage({ page, corners, viewSize }) {
 }
 
 /** Shows the part of `page` around `corners`, upright, with that region outlined. */
-export default function SourceRegion({ page, corners, height }) {
+export default function SourceRegion({ page, corners, height, hasExpandButton }) {
   const navigation = useNavigation();
   const [viewSize, onLayout] = useLayoutSize();
   return (
@@ -53,19 +53,21 @@ export default function SourceRegion({ page, corners, height }) {
       >
         {viewSize && <FramedPage page={page} corners={corners} viewSize={viewSize} />}
       </View>
-      <View style={styles.expand}>
-        <IconButton
-          icon="expand-outline"
-          size={20}
-          label="Show the whole page"
-          onPress={() =>
-            navigation.navigate("PageViewer", {
-              documentId: page.documentId,
-              pageIndex: page.index,
-            })
-          }
-        />
-      </View>
+      {hasExpandButton && (
+        <View style={styles.expand}>
+          <IconButton
+            icon="expand-outline"
+            size={20}
+            label="Show the whole page"
+            onPress={() =>
+              navigation.navigate("PageViewer", {
+                documentId: page.documentId,
+                pageIndex: page.index,
+              })
+            }
+          />
+        </View>
+      )}
     </View>
   );
 }

@@ -1,8 +1,8 @@
 import { createMemoryStorage } from "@quadrille/dev-mobile/testing/memoryStorage";
-import { act, renderHook } from "@testing-library/react-native";
+import { renderHook } from "@testing-library/react-native";
 import { ServicesContext } from "../context/ServicesContext";
 import { createEntitlementStore } from "../stores/entitlementStore";
-import { setAppState } from "../testing/userActions";
+import { advanceScreenTime, setAppState } from "../testing/userActions";
 import useEntitlementRefresh from "./useEntitlementRefresh";
 
 const HOUR_MS = 3_600_000;
@@ -32,7 +32,7 @@ test("picks up a renewal at the expiry", async () => {
   const renewal = { isPremium: true, expiresAt: "2030-04-12T13:00:00Z" };
   getEntitlement.mockResolvedValue(renewal);
 
-  await act(() => jest.advanceTimersByTimeAsync(HOUR_MS));
+  await advanceScreenTime(HOUR_MS);
 
   expect(getState()).toMatchObject(renewal);
 });
@@ -41,7 +41,7 @@ test("ends premium at the expiry while the app stays open offline", async () => 
   const { getEntitlement, getState } = await renderSubscriber();
   getEntitlement.mockRejectedValue(new Error("offline"));
 
-  await act(() => jest.advanceTimersByTimeAsync(HOUR_MS));
+  await advanceScreenTime(HOUR_MS);
 
   expect(getState().isPremium).toBe(false);
 });

@@ -1,10 +1,10 @@
 import { createFakeServices } from "@quadrille/dev-mobile/testing/fakeServices";
 import { buildWorkbook } from "@quadrille/workbook";
 import { createTableBlock } from "@quadrille/workbook/testing";
-import { screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { storeDocument } from "../testing/documentFixtures";
 import { renderApp } from "../testing/renderApp";
-import { advanceScreenTime, enterText, findSheetCell, press } from "../testing/userActions";
+import { enterText, findSheetCell, press } from "../testing/userActions";
 
 const RECEIPT = [
   ["Item", "Price"],
@@ -14,12 +14,6 @@ const RECEIPT = [
   ["Total", "10.35"],
 ];
 const DATES = [["Seen"], ["03/04/26"], ["03/05/26"]];
-
-/** A cell's buttons ignore a tap that comes as soon as the cell appears. */
-async function pressAfterDelay(name) {
-  await advanceScreenTime(1000);
-  await press(name);
-}
 
 async function openDetail(rows = RECEIPT) {
   const services = createFakeServices();
@@ -48,37 +42,37 @@ test("starts at the first flagged cell, with its source and its reason", async (
 
 test("Looks right clears the flag and moves on", async () => {
   await openReview();
-  await pressAfterDelay("Looks right");
+  await press("Looks right");
   expect(await screen.findByDisplayValue("8.10")).toBeOnTheScreen();
   expect(await screen.findByText("2 to check")).toBeOnTheScreen();
 });
 
 test("a double tap on Looks right confirms one cell", async () => {
   await openReview();
-  await pressAfterDelay("Looks right");
   await press("Looks right");
+  await act(async () => fireEvent.press(screen.getByText("Looks right")));
   expect(screen.getByDisplayValue("8.10")).toBeOnTheScreen();
 });
 
 test("Next moves on and leaves the flag", async () => {
   await openReview();
-  await pressAfterDelay("Next");
+  await press("Next");
   expect(await screen.findByText("The column adds up to 12.35")).toBeOnTheScreen();
   expect(screen.getByText("3 to check")).toBeOnTheScreen();
 });
 
 test("ends once a correction makes the total add up", async () => {
   await openReview();
-  await pressAfterDelay("Looks right");
+  await press("Looks right");
   await enterText("Value", "6.10");
-  await pressAfterDelay("Save");
+  await press("Save");
   expect(await screen.findByText("All cells checked")).toBeOnTheScreen();
 });
 
 test("resolves a column of ambiguous dates with one choice", async () => {
   const { queryClient } = await openReview(DATES);
   await press("4 March 2026", "radio");
-  await pressAfterDelay("Save");
+  await press("Save");
 
   await screen.findByText("All cells checked");
   const [[, { corrected }]] = queryClient.getQueriesData({ queryKey: ["workbook"] });
@@ -89,7 +83,7 @@ test("edits an empty cell from the grid, and returns to it", async () => {
   await openDetail();
   await press("B4, empty");
   await enterText("Value", "1.5");
-  await pressAfterDelay("Save");
+  await press("Save");
   expect(await screen.findByRole("button", { name: "B4, 1.50" })).toBeOnTheScreen();
 });
 
@@ -97,7 +91,7 @@ test("keeps the typed value when it cannot be saved", async () => {
   const { files } = await openReview();
   files.isFull = true;
   await enterText("Value", "Tea");
-  await pressAfterDelay("Save");
+  await press("Save");
   expect(await screen.findByText(/^Could not save/)).toBeOnTheScreen();
   expect(screen.getByDisplayValue("Tea")).toBeOnTheScreen();
 });
@@ -105,7 +99,7 @@ test("keeps the typed value when it cannot be saved", async () => {
 test.each(["Close", "Next"])("asks before %s discards a typed value", async (name) => {
   await openReview();
   await enterText("Value", "Tea");
-  await pressAfterDelay(name);
+  await press(name);
   expect(await screen.findByText("Discard your change?")).toBeOnTheScreen();
 });
 
@@ -113,7 +107,7 @@ test("warns that Reconvert replaces a correction", async () => {
   await openDetail();
   await press("A3, Cake");
   await enterText("Value", "Cakes");
-  await pressAfterDelay("Save");
+  await press("Save");
   await press("Reconvert");
   expect(await screen.findByText(/corrections will be lost/)).toBeOnTheScreen();
 });

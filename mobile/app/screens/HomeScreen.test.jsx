@@ -2,7 +2,7 @@ import { createFakeServices } from "@quadrille/dev-mobile/testing/fakeServices";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { storeDocument } from "../testing/documentFixtures";
 import { renderApp } from "../testing/renderApp";
-import { enterText, press, pressBackButton } from "../testing/userActions";
+import { advanceScreenTime, enterText, press, pressBackButton } from "../testing/userActions";
 
 let services;
 let invoice;
@@ -49,7 +49,7 @@ test("counts the quota banner down to the next free conversion", async () => {
   expect(screen.getByText("Next free conversion in 3 h 59 min")).toBeOnTheScreen();
 
   jest.setSystemTime(Date.now() + 4 * 60 * 60 * 1000);
-  await act(() => jest.advanceTimersByTimeAsync(1000));
+  await advanceScreenTime(1000);
 
   expect(screen.getByText("1 free conversion available")).toBeOnTheScreen();
 });
@@ -131,6 +131,15 @@ describe("row actions", () => {
     await press("Save");
 
     expect(screen.getByText("Enter a title.")).toBeOnTheScreen();
+  });
+
+  test("a double tap does not answer the delete question", async () => {
+    const { documentStore } = await renderApp(services);
+
+    await runRowAction("Invoice", "delete");
+    await act(async () => fireEvent.press(screen.getByText("Delete")));
+
+    expect(documentStore.getState().documentIds).toContain(invoice.id);
   });
 
   test.each([

@@ -1,9 +1,19 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
-import { AppState, BackHandler } from "react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { AppState, BackHandler, StyleSheet } from "react-native";
 
-/** Presses the topmost element with `role` and `name`, and lets the resulting promises settle. */
+function acceptsTaps(element) {
+  if (!element) return true;
+  const { pointerEvents } = StyleSheet.flatten(element.props.style) ?? {};
+  return pointerEvents !== "none" && acceptsTaps(element.parent);
+}
+
+/**
+ * Presses the topmost element with `role` and `name` once it accepts taps, and lets the resulting
+ * promises settle.
+ */
 export async function press(name, role = "button") {
   const elements = await screen.findAllByRole(role, { name });
+  await waitFor(() => expect(acceptsTaps(elements.at(-1))).toBe(true));
   await act(async () => {
     fireEvent.press(elements.at(-1));
   });
