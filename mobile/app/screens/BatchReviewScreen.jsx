@@ -80,8 +80,6 @@ export default function BatchReviewScreen({ navigation }) {
             onReorder={({ from, to }) => movePage(from, to)}
             panGesture={dragGesture}
             keyboardShouldPersistTaps="handled"
-            // On Android, clipping takes the focus from a field that the keyboard covers.
-            removeClippedSubviews={false}
             contentContainerStyle={styles.list}
             ListHeaderComponent={<DraftOptions draft={draft} />}
             ListFooterComponent={draft.pageCount < PREMIUM_PAGE_LIMIT ? addButtons : null}
