@@ -1,5 +1,7 @@
 import { containsPoint, getCenter, getCenterY, getOverlapX, getOverlapY } from "../image/box.js";
-import { findAlignedTables, findRuledTables, joinContinuedTables } from "../tables/index.js";
+import { findAlignedTables } from "../tables/alignedTables.js";
+import { joinContinuedTables } from "../tables/continuation.js";
+import { findRuledTables } from "../tables/ruledTables.js";
 import { groupLines, listWords, measureSpaceWidth } from "./lines.js";
 import { groupTextRows } from "./paragraphs.js";
 import { excludeItems, groupConsecutive, sortBy } from "./sequences.js";

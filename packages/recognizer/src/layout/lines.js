@@ -107,14 +107,14 @@ export function createLine(words, page) {
   return { ...createPhrase(words), phrases: groups.map(createPhrase) };
 }
 
-function getLineAffinity(lineWords, word) {
+function getLineAffinity(lineWords, { box }) {
   const previous = lineWords.at(-1).box;
-  const isStacked =
-    getOverlapX(previous, word.box) > 0.6 * Math.min(getWidth(previous), getWidth(word.box));
-  const overlap = getOverlapY(previous, word.box);
-  const [smaller, larger] = sortBy([previous, word.box].map(getHeight), Number);
-  if (overlap < (isStacked ? 0.8 : MIN_LINE_OVERLAP) * smaller) return -Infinity;
-  return overlap / larger;
+  const overlap = getOverlapY(previous, box);
+  if (overlap <= 0) return -Infinity;
+  const heights = [getHeight(previous), getHeight(box)];
+  const isStacked = getOverlapX(previous, box) > 0.6 * Math.min(getWidth(previous), getWidth(box));
+  const minOverlap = (isStacked ? 0.8 : MIN_LINE_OVERLAP) * Math.min(...heights);
+  return overlap < minOverlap ? -Infinity : overlap / Math.max(...heights);
 }
 
 /**

@@ -66,7 +66,13 @@ function isIndependentOfProse(side, prose) {
   return getFraction(continuations, hasNeighbour) > 0.6;
 }
 
-function separatesTextColumns({ leftItems, rightItems }, page) {
+function separatesTextColumns({ items, leftItems, rightItems }, page) {
+  const lowerCaseCount = countMatches(
+    items,
+    (item) => isWord(item) && startsInLowerCase(item.text),
+  );
+  if (lowerCaseCount < 2 * MIN_PROSE_LINE_COUNT) return false;
+
   const left = describeSide(leftItems, -1, page);
   const right = describeSide(rightItems, 0, page);
   if (left.prose.length > 0 && right.prose.length > 0) {
