@@ -1,12 +1,12 @@
-import { convertToLuma, WHITE } from "../image/raster.js";
+import { WHITE } from "../image/raster.js";
 import { clamp, getMedian } from "../image/statistics.js";
 
 /** @typedef {[number, number, number]} Color Red, green and blue, from 0 to 255. */
 
 export const PAPER_COLOR = [WHITE, WHITE, WHITE];
 
-export const getColorLuma = (color) =>
-  convertToLuma({ data: Uint8Array.from(color), width: 1, height: 1, channels: 3 }).data[0];
+/** The perceived brightness, from 0 to 255. */
+export const getColorLuma = (color) => 0.3 * color[0] + 0.59 * color[1] + 0.11 * color[2];
 
 export const getChroma = (color) => Math.max(...color) - Math.min(...color);
 

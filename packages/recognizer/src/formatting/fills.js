@@ -13,10 +13,10 @@ const MAX_ERROR = 18;
 const NEAR_DISTANCES = [7, 5, 4, 3];
 // In text heights: about the middle of the neighbouring row.
 const FAR_DISTANCES = [0.6, 0.75, 0.45, 0.9, 0.3, 0.15];
-const SAMPLE_OFFSETS = [-8, -4, 0, 4, 8];
+const SAMPLE_OFFSETS = [-7, 0, 7];
 const MIN_BLANK_LEVEL = 244;
 // Positions at which a box is probed, as fractions of its width.
-const PROBE_FRACTIONS = [0.15, 0.5, 0.85];
+const PROBE_FRACTIONS = [0.2, 0.5, 0.8];
 
 /** The colour near `x` at the first of the `ys` without ink. */
 function sampleBackground(x, ys, { gray, getColor }) {
@@ -82,17 +82,17 @@ function scanColumn(x, content) {
  */
 export function createFillMeter(content) {
   const columns = new Map();
-  function getFill(x, y) {
-    const columnX = content.textHeight * Math.round(x / content.textHeight);
-    if (!columns.has(columnX)) columns.set(columnX, scanColumn(columnX, content));
-    return columns.get(columnX)(y);
+  function probeFill(box, fraction) {
+    // Boxes share scans at multiples of the coarsest power of two that their width allows.
+    const step = 2 ** Math.floor(Math.log2(Math.max(content.textHeight, getWidth(box) / 3)));
+    const x = step * Math.round((box.left + fraction * getWidth(box)) / step);
+    if (!columns.has(x)) columns.set(x, scanColumn(x, content));
+    return columns.get(x)(getCenterY(box));
   }
   return (box) => {
-    const fill = getMedianColor(
-      PROBE_FRACTIONS.map((fraction) =>
-        getFill(box.left + fraction * getWidth(box), getCenterY(box)),
-      ),
-    );
+    if (PROBE_FRACTIONS.slice(1).every((fraction) => probeFill(box, fraction) === PAPER_COLOR))
+      return null;
+    const fill = getMedianColor(PROBE_FRACTIONS.map((fraction) => probeFill(box, fraction)));
     return getColorDistance(fill, PAPER_COLOR) < MIN_FILL_DISTANCE ? null : fill;
   };
 }

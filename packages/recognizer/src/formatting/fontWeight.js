@@ -5,6 +5,8 @@ import { findStems } from "../image/stems.js";
 
 // Bold stems are 1.4 to 1.9 times as heavy as regular ones; blur narrows the difference.
 const BOLD_RATIO = 1.25;
+// Below this fraction of the threshold, a word's neighbours are not consulted.
+const CLEARLY_REGULAR_RATIO = 0.88;
 // Regular text is assumed to make up at least this fraction of the words.
 const REGULAR_QUANTILE = 0.35;
 // Below 1, because blur widens the strokes of small text more than those of large text.
@@ -43,11 +45,12 @@ export function addFontWeights(words, gray, textHeight) {
   const findReferences = createBoxIndex(references);
 
   function isBold({ word, box, weight, width }) {
-    if (word.isHandwritten) return false;
-    const row = findReferences(expandBox(box, gray.width, -0.4 * getHeight(box)));
-    const segment = row.filter((other) => other.word.segmentIndex === word.segmentIndex);
     if (getHeight(box) >= LARGE_TEXT_RATIO * textHeight && width >= MIN_BOLD_STEM_WIDTH)
       return true;
+    if (word.isHandwritten || weight < CLEARLY_REGULAR_RATIO * threshold) return false;
+    const row = findReferences(expandBox(box, gray.width, -0.4 * getHeight(box)));
+    const segment = row.filter((other) => other.word.segmentIndex === word.segmentIndex);
+
     const findColumn = () => findReferences(expandBox(box, 0, COLUMN_REACH * textHeight));
     // A lone word is bold along with its row, or along with its column.
     const contexts = segment.length > 1 ? [segment] : [row, findColumn()];

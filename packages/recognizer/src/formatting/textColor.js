@@ -1,12 +1,13 @@
 import { getCenterY } from "../image/box.js";
 import { getPixel } from "../image/raster.js";
+import { sampleEvenly } from "../image/statistics.js";
 import { getChroma, getColorLuma, getMedianColor, PAPER_COLOR } from "./colors.js";
 
 // Black ink shows up to this much chroma under coloured light and JPEG compression.
 const MIN_CHROMA = 32;
 // Light text is kept only on a fill that is darker than this, so that it stays legible.
 const MAX_DARK_FILL_LUMA = 175;
-const MAX_WORD_COUNT = 6;
+const MAX_WORD_COUNT = 3;
 
 /** The colours of the darkest and the lightest pixel of `gray` along the middle of a word. */
 function sampleWord({ box }, { gray, getColor }) {
@@ -27,10 +28,9 @@ function sampleWord({ box }, { gray, getColor }) {
 export function measureTextColor(words, fill, content) {
   const printedWords = words.filter(({ text, isHandwritten }) => text !== "" && !isHandwritten);
   if (printedWords.length === 0) return null;
-  const step = Math.ceil(printedWords.length / MAX_WORD_COUNT);
-  const samples = printedWords
-    .filter((_, index) => index % step === 0)
-    .map((word) => sampleWord(word, content));
+  const samples = sampleEvenly(printedWords, MAX_WORD_COUNT).map((word) =>
+    sampleWord(word, content),
+  );
   const ink = getMedianColor(samples.map((sample) => sample.ink));
   const background = getMedianColor(samples.map((sample) => sample.background));
   if (getColorLuma(ink) > getColorLuma(background)) {

@@ -1,3 +1,6 @@
+// These functions are inlined into many callers. They index arrays instead of iterating or
+// destructuring them, which would multiply the time that the JIT compiler takes for each caller.
+
 /** @typedef {import("../pageContent.js").Box} Box */
 
 export const getWidth = (box) => box.right - box.left;
@@ -26,8 +29,15 @@ export function getDistance(first, second) {
   return -Math.min(getOverlapX(first, second), getOverlapY(first, second));
 }
 
-export function containsPoint({ left, top, right, bottom }, [x, y]) {
-  return x >= left && x < right && y >= top && y < bottom;
+export function containsPoint({ left, top, right, bottom }, point) {
+  return point[0] >= left && point[0] < right && point[1] >= top && point[1] < bottom;
+}
+
+/** The square that reaches `radius` from a point. */
+export function createPointBox(point, radius = 0) {
+  const x = point[0];
+  const y = point[1];
+  return { left: x - radius, top: y - radius, right: x + radius, bottom: y + radius };
 }
 
 export function expandBox({ left, top, right, bottom }, marginX, marginY = marginX) {
@@ -46,7 +56,8 @@ export function scaleBox({ left, top, right, bottom }, scale) {
 /** @param {Box[]} boxes At least one. */
 export function uniteBoxes(boxes) {
   let { left, top, right, bottom } = boxes[0];
-  for (const box of boxes) {
+  for (let index = 1; index < boxes.length; index++) {
+    const box = boxes[index];
     left = Math.min(left, box.left);
     top = Math.min(top, box.top);
     right = Math.max(right, box.right);

@@ -5,6 +5,20 @@ const BAND_HEIGHT = 32;
 
 const getBandIndex = (y) => Math.max(0, Math.floor(y / BAND_HEIGHT));
 
+function findInBands(bands, box) {
+  const matches = [];
+  const firstIndex = getBandIndex(box.top);
+  const lastIndex = Math.min(bands.length - 1, getBandIndex(box.bottom));
+  for (let index = firstIndex; index <= lastIndex; index++) {
+    for (const item of bands[index] ?? []) {
+      if (item.box.right < box.left || item.box.left > box.right) continue;
+      const isFirstVisit = index === Math.max(firstIndex, getBandIndex(item.box.top));
+      if (isFirstVisit && getDistance(item.box, box) <= 0) matches.push(item);
+    }
+  }
+  return matches;
+}
+
 /**
  * Indexes items by their `box`, so that neighbour searches do not visit the whole page.
  *
@@ -17,19 +31,8 @@ export function createBoxIndex(items) {
       (bands[index] ??= []).push(item);
     }
   }
-  return (box) => {
-    const matches = [];
-    const firstIndex = getBandIndex(box.top);
-    const lastIndex = Math.min(bands.length - 1, getBandIndex(box.bottom));
-    for (let index = firstIndex; index <= lastIndex; index++) {
-      for (const item of bands[index] ?? []) {
-        if (item.box.right < box.left || item.box.left > box.right) continue;
-        const isFirstVisit = index === Math.max(firstIndex, getBandIndex(item.box.top));
-        if (isFirstVisit && getDistance(item.box, box) <= 0) matches.push(item);
-      }
-    }
-    return matches;
-  };
+  // Unlike a closure, a bound function is not compiled again for each page.
+  return findInBands.bind(null, bands);
 }
 
 /**

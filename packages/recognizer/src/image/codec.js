@@ -30,7 +30,7 @@ function createPipeline({ data, width, height, channels }) {
 export async function decodeImage(bytes) {
   try {
     return await readRaster(
-      sharp(bytes, { autoOrient: true, failOn: "error" })
+      sharp(bytes, { autoOrient: true })
         .resize(MAX_LONG_SIDE, MAX_LONG_SIDE, { fit: "inside", withoutEnlargement: true })
         .flatten({ background: "white" })
         .toColourspace("srgb"),

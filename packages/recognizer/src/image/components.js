@@ -29,33 +29,35 @@ function findRuns({ data, width }) {
   return runs;
 }
 
+function findRoot(parents, index) {
+  while (parents[index] !== index) index = parents[index] = parents[parents[index]];
+  return index;
+}
+
 /** @returns {Component[]} The 8-connected components of a raster of zeros and ones. */
 export function findComponents(mask) {
   const runs = findRuns(mask);
   const parents = new Int32Array(runs.length);
-  function findRoot(index) {
-    while (parents[index] !== index) index = parents[index] = parents[parents[index]];
-    return index;
-  }
 
   let firstAbove = 0;
-  runs.forEach(({ y, left, right }, index) => {
+  for (let index = 0; index < runs.length; index++) {
+    const { y, left, right } = runs[index];
     parents[index] = index;
     while (runs[firstAbove].y < y - 1) firstAbove++;
     while (runs[firstAbove].y < y && runs[firstAbove].right < left) firstAbove++;
     for (let above = firstAbove; runs[above].y < y && runs[above].left <= right; above++) {
-      parents[findRoot(index)] = findRoot(above);
+      parents[findRoot(parents, index)] = findRoot(parents, above);
     }
-  });
+  }
 
-  const runsByRoot = new Map();
-  runs.forEach((run, index) => {
-    const root = findRoot(index);
-    const group = runsByRoot.get(root);
-    if (group) group.push(run);
-    else runsByRoot.set(root, [run]);
-  });
-  return Array.from(runsByRoot.values(), createComponent);
+  const groups = [];
+  const groupIndices = new Int32Array(runs.length).fill(-1);
+  for (let index = 0; index < runs.length; index++) {
+    const root = findRoot(parents, index);
+    if (groupIndices[root] < 0) groupIndices[root] = groups.push([]) - 1;
+    groups[groupIndices[root]].push(runs[index]);
+  }
+  return groups.map(createComponent);
 }
 
 /** Sets the pixels of a component to `value` in a row-major array. */

@@ -1,6 +1,6 @@
 export function getSum(values) {
   let sum = 0;
-  for (const value of values) sum += value;
+  for (let index = 0; index < values.length; index++) sum += values[index];
   return sum;
 }
 
@@ -45,7 +45,10 @@ export function findMaximum(items, getScore) {
   let bestScore = -Infinity;
   for (const item of items) {
     const score = getScore(item);
-    if (score > bestScore) [best, bestScore] = [item, score];
+    if (score > bestScore) {
+      best = item;
+      bestScore = score;
+    }
   }
   return best;
 }
@@ -78,4 +81,13 @@ export function groupBy(items, getKey) {
     else groups.set(key, [item]);
   }
   return groups;
+}
+
+/** At most `count` items, from the middles of equal parts of the list. */
+export function sampleEvenly(items, count) {
+  const length = Math.min(Math.ceil(count), items.length);
+  const samples = [];
+  for (let index = 0.5; index < length; index++)
+    samples.push(items[Math.floor((index * items.length) / length)]);
+  return samples;
 }

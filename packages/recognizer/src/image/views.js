@@ -20,8 +20,8 @@ export function scaleView({ width, height, mapPoint }, viewScale, sourceScale = 
     width: Math.max(1, Math.round(width * viewScale)),
     height: Math.max(1, Math.round(height * viewScale)),
     mapPoint(x, y) {
-      const [sourceX, sourceY] = mapPoint(x / viewScale, y / viewScale);
-      return [sourceX * sourceScale, sourceY * sourceScale];
+      const point = mapPoint(x / viewScale, y / viewScale);
+      return [point[0] * sourceScale, point[1] * sourceScale];
     },
   };
 }
@@ -29,6 +29,22 @@ export function scaleView({ width, height, mapPoint }, viewScale, sourceScale = 
 /** The view that `outer` has of the source of `inner`. */
 export function chainViews(outer, inner) {
   return { ...outer, mapPoint: (x, y) => inner.mapPoint(...outer.mapPoint(x, y)) };
+}
+
+function interpolateTable({ nodes, columnCount, rowCount }, x, y) {
+  const gridX = (x - 0.5) / TABLE_STEP;
+  const gridY = (y - 0.5) / TABLE_STEP;
+  const column = clamp(Math.floor(gridX), 0, columnCount - 2);
+  const row = clamp(Math.floor(gridY), 0, rowCount - 2);
+  const point = [0, 0];
+  for (let corner = 0; corner < 4; corner++) {
+    const node = nodes[(row + (corner >> 1)) * columnCount + column + (corner & 1)];
+    const weightX = corner & 1 ? gridX - column : column + 1 - gridX;
+    const weightY = corner >> 1 ? gridY - row : row + 1 - gridY;
+    point[0] += weightX * weightY * node[0];
+    point[1] += weightX * weightY * node[1];
+  }
+  return point;
 }
 
 /** Replaces a costly mapping by interpolation in a table of its values. */
@@ -40,20 +56,7 @@ export function tabulateView({ width, height, mapPoint }) {
       Math.floor(index / columnCount) * TABLE_STEP + 0.5,
     ),
   );
-  function interpolate(gridX, gridY, axis) {
-    const column = clamp(Math.floor(gridX), 0, columnCount - 2);
-    const row = clamp(Math.floor(gridY), 0, rowCount - 2);
-    const getInRow = (index) =>
-      nodes[index][axis] + (gridX - column) * (nodes[index + 1][axis] - nodes[index][axis]);
-    const upper = getInRow(row * columnCount + column);
-    return upper + (gridY - row) * (getInRow((row + 1) * columnCount + column) - upper);
-  }
-  return {
-    width,
-    height,
-    mapPoint: (x, y) =>
-      [0, 1].map((axis) => interpolate((x - 0.5) / TABLE_STEP, (y - 0.5) / TABLE_STEP, axis)),
-  };
+  return { width, height, mapPoint: interpolateTable.bind(null, { nodes, columnCount, rowCount }) };
 }
 
 /** The view of `box`, in the coordinates that `mapPoint` takes. */

@@ -83,29 +83,37 @@ function sampleCubic(source, channel, output, span) {
   }
 }
 
-function renderView(source, { width, height, mapPoint }, outsideValue, sampleSpan) {
+/** The fixed-point source position of the center of a pixel. */
+function mapPixel({ mapPoint }, column, row) {
+  const point = mapPoint(column + 0.5, row + 0.5);
+  return { x: Math.round((point[0] - 0.5) * ONE) | 0, y: Math.round((point[1] - 0.5) * ONE) | 0 };
+}
+
+const blend = (upper, lower, row) => (upper + ((lower - upper) * row) / TILE_SIZE) | 0;
+
+function renderTile(source, view, output, left, top, sampleSpan) {
   const { channels } = source;
-  const warped = createRaster(width, height, channels);
+  const topLeft = mapPixel(view, left, top);
+  const topRight = mapPixel(view, left + TILE_SIZE, top);
+  const bottomLeft = mapPixel(view, left, top + TILE_SIZE);
+  const bottomRight = mapPixel(view, left + TILE_SIZE, top + TILE_SIZE);
+  const count = Math.min(TILE_SIZE, view.width - left);
+  for (let row = 0; row < Math.min(TILE_SIZE, view.height - top); row++) {
+    const x = blend(topLeft.x, bottomLeft.x, row);
+    const y = blend(topLeft.y, bottomLeft.y, row);
+    const stepX = ((blend(topRight.x, bottomRight.x, row) - x) / TILE_SIZE) | 0;
+    const stepY = ((blend(topRight.y, bottomRight.y, row) - y) / TILE_SIZE) | 0;
+    const span = { index: ((top + row) * view.width + left) * channels, count, x, y, stepX, stepY };
+    for (let channel = 0; channel < channels; channel++) sampleSpan(source, channel, output, span);
+  }
+}
+
+function renderView(source, view, outsideValue, sampleSpan) {
+  const warped = createRaster(view.width, view.height, source.channels);
   const output = new Uint8ClampedArray(warped.data.buffer).fill(outsideValue);
-  const mapPixel = (x, y) =>
-    mapPoint(x + 0.5, y + 0.5).map((value) => Math.round((value - 0.5) * ONE));
-  for (let top = 0; top < height; top += TILE_SIZE) {
-    for (let left = 0; left < width; left += TILE_SIZE) {
-      const [topLeft, topRight, bottomLeft, bottomRight] = [0, 1, 2, 3].map((corner) =>
-        mapPixel(left + (corner & 1) * TILE_SIZE, top + (corner >> 1) * TILE_SIZE),
-      );
-      const count = Math.min(TILE_SIZE, width - left);
-      for (let row = 0; row < Math.min(TILE_SIZE, height - top); row++) {
-        const blend = (upper, lower) => (upper + ((lower - upper) * row) / TILE_SIZE) | 0;
-        const x = blend(topLeft[0], bottomLeft[0]);
-        const y = blend(topLeft[1], bottomLeft[1]);
-        const stepX = ((blend(topRight[0], bottomRight[0]) - x) / TILE_SIZE) | 0;
-        const stepY = ((blend(topRight[1], bottomRight[1]) - y) / TILE_SIZE) | 0;
-        const span = { index: ((top + row) * width + left) * channels, count, x, y, stepX, stepY };
-        for (let channel = 0; channel < channels; channel++)
-          sampleSpan(source, channel, output, span);
-      }
-    }
+  for (let top = 0; top < view.height; top += TILE_SIZE) {
+    for (let left = 0; left < view.width; left += TILE_SIZE)
+      renderTile(source, view, output, left, top, sampleSpan);
   }
   return warped;
 }

@@ -22,7 +22,7 @@ const STIFFNESS = { horizontal: 0.02, vertical: 0.2 };
 // preview pixels. Without a field, a scan keeps its pixels exactly.
 const MIN_LOSS_REDUCTION = 0.15;
 const MIN_CORRECTION = 0.5;
-const INVERSION_STEP_COUNT = 4;
+const INVERSION_STEP_COUNT = 3;
 
 /** By how many pixels the field straightens the more crooked guides. */
 function getCorrection(guides, field) {

@@ -18,6 +18,7 @@ const ACROSS_INTERVAL_COUNT = 5;
 const ROW_LENGTH = ALONG_INTERVAL_COUNT + 3;
 const ROW_COUNT = ACROSS_INTERVAL_COUNT + 3;
 const COEFFICIENT_COUNT = ROW_LENGTH * ROW_COUNT;
+const DIFFERENCES = [[1], [1, -1], [1, -2, 1]];
 // Penalties on differences of coefficients, in 1/px². They decide where guides are absent: the
 // field continues linearly, as perspective does, and does not stretch the page.
 const ACROSS_STIFFNESS = 0.08;
@@ -38,8 +39,10 @@ function getSplineWeight(index, fraction) {
     : (remainder * remainder * remainder) / 6;
 }
 
-/** Calls `visit(coefficientIndex, weight)` for the 16 coefficients that affect a point, in order. */
-function visitBasis(along, across, { alongSize, acrossSize }, visit) {
+/** The `indices` of the 16 coefficients that affect a point, and their weights as `values`. */
+function getBasis(along, across, { alongSize, acrossSize }) {
+  const indices = [];
+  const values = [];
   const x = clamp(along / alongSize, 0, 0.999999) * ALONG_INTERVAL_COUNT;
   const y = clamp(across / acrossSize, 0, 0.999999) * ACROSS_INTERVAL_COUNT;
   const firstColumn = Math.floor(x);
@@ -47,10 +50,19 @@ function visitBasis(along, across, { alongSize, acrossSize }, visit) {
   for (let row = 0; row < 4; row++) {
     const rowWeight = getSplineWeight(row, y - firstRow);
     for (let column = 0; column < 4; column++) {
-      const index = (firstRow + row) * ROW_LENGTH + firstColumn + column;
-      visit(index, rowWeight * getSplineWeight(column, x - firstColumn));
+      indices.push((firstRow + row) * ROW_LENGTH + firstColumn + column);
+      values.push(rowWeight * getSplineWeight(column, x - firstColumn));
     }
   }
+  return { indices, values };
+}
+
+function evaluateField(coefficients, size, along, across) {
+  const { indices, values } = getBasis(along, across, size);
+  let shift = 0;
+  for (let term = 0; term < indices.length; term++)
+    shift += values[term] * coefficients[indices[term]];
+  return shift;
 }
 
 /** Adds `weight * v * vᵀ` for the sparse vector v, each pair on one side of the diagonal only. */
@@ -70,31 +82,31 @@ function symmetrizeMatrix(matrix) {
   });
 }
 
+/** Penalizes the differences of the given orders between neighbouring coefficients. */
+function addPenalty(matrix, alongOrder, acrossOrder, weight) {
+  const [alongFactors, acrossFactors] = [DIFFERENCES[alongOrder], DIFFERENCES[acrossOrder]];
+  const offsets = acrossFactors.flatMap((_, row) =>
+    alongFactors.map((__, column) => row * ROW_LENGTH + column),
+  );
+  const values = acrossFactors.flatMap((factor) => alongFactors.map((value) => factor * value));
+  for (let row = 0; row + acrossOrder < ROW_COUNT; row++) {
+    for (let column = 0; column + alongOrder < ROW_LENGTH; column++) {
+      const indices = offsets.map((offset) => row * ROW_LENGTH + column + offset);
+      addOuterProduct(matrix, indices, values, weight);
+    }
+  }
+}
+
 function createPenaltyMatrix(stiffness) {
   const matrix = Array.from(
     { length: COEFFICIENT_COUNT },
     () => new Float64Array(COEFFICIENT_COUNT),
   );
-  const differences = [[1], [1, -1], [1, -2, 1]];
-  function addPenalty(alongOrder, acrossOrder, weight) {
-    const offsets = differences[acrossOrder].flatMap((_, row) =>
-      differences[alongOrder].map((__, column) => row * ROW_LENGTH + column),
-    );
-    const values = differences[acrossOrder].flatMap((factor) =>
-      differences[alongOrder].map((value) => factor * value),
-    );
-    for (let row = 0; row + acrossOrder < ROW_COUNT; row++) {
-      for (let column = 0; column + alongOrder < ROW_LENGTH; column++) {
-        const indices = offsets.map((offset) => row * ROW_LENGTH + column + offset);
-        addOuterProduct(matrix, indices, values, weight);
-      }
-    }
-  }
-  addPenalty(2, 0, stiffness);
-  addPenalty(2, 1, 4 * stiffness);
-  addPenalty(0, 2, ACROSS_STIFFNESS);
-  addPenalty(0, 1, STRETCH_PENALTY);
-  addPenalty(1, 0, SLOPE_PENALTY);
+  addPenalty(matrix, 2, 0, stiffness);
+  addPenalty(matrix, 2, 1, 4 * stiffness);
+  addPenalty(matrix, 0, 2, ACROSS_STIFFNESS);
+  addPenalty(matrix, 0, 1, STRETCH_PENALTY);
+  addPenalty(matrix, 1, 0, SLOPE_PENALTY);
   return matrix;
 }
 
@@ -114,22 +126,20 @@ function addGuide(matrix, vector, { points, deviation }, residuals, { size, tole
   const mean = getSum(points.map(({ across }, index) => weights[index] * across)) / totalWeight;
   const sums = new Array(COEFFICIENT_COUNT).fill(0);
   const usedIndices = [];
-  points.forEach(({ along, across }, pointIndex) => {
+  for (let pointIndex = 0; pointIndex < points.length; pointIndex++) {
+    const { along, across } = points[pointIndex];
     const weight = weights[pointIndex];
-    const indices = [];
-    const values = [];
     // The field is evaluated on the fitted line. At the measured point, squeezing the page would
     // shrink the measurement errors too, and so pass for a better fit.
-    visitBasis(along, across - residuals[pointIndex] * deviation, size, (index, value) => {
-      if (value === 0) return;
-      if (sums[index] === 0) usedIndices.push(index);
-      indices.push(index);
-      values.push(value);
-      sums[index] += weight * value;
-      vector[index] -= weight * value * (across - mean);
-    });
+    const { indices, values } = getBasis(along, across - residuals[pointIndex] * deviation, size);
+    for (let term = 0; term < indices.length; term++) {
+      const index = indices[term];
+      if (sums[index] === 0 && values[term] > 0) usedIndices.push(index);
+      sums[index] += weight * values[term];
+      vector[index] -= weight * values[term] * (across - mean);
+    }
     addOuterProduct(matrix, indices, values, weight);
-  });
+  }
   addOuterProduct(
     matrix,
     usedIndices,
@@ -142,11 +152,7 @@ function addGuide(matrix, vector, { points, deviation }, residuals, { size, tole
 function addAnchors(matrix, guides, size) {
   const along = getMedian(guides.flatMap(({ points }) => points.map((point) => point.along))) ?? 0;
   for (let step = 0; step <= ROW_COUNT; step++) {
-    const [indices, values] = [[], []];
-    visitBasis(along, (step * size.acrossSize) / ROW_COUNT, size, (index, value) => {
-      indices.push(index);
-      values.push(value);
-    });
+    const { indices, values } = getBasis(along, (step * size.acrossSize) / ROW_COUNT, size);
     addOuterProduct(matrix, indices, values, ANCHOR_WEIGHT);
   }
 }
@@ -178,9 +184,5 @@ export function refitField(guides, previousField, { size, stiffness, tolerance }
   const coefficients = new CholeskyDecomposition(new Matrix(matrix))
     .solve(Matrix.columnVector(vector))
     .to1DArray();
-  return (along, across) => {
-    let shift = 0;
-    visitBasis(along, across, size, (index, weight) => (shift += weight * coefficients[index]));
-    return shift;
-  };
+  return evaluateField.bind(null, coefficients, size);
 }

@@ -1,7 +1,7 @@
-import { expandBox, getBoundingBox, getCenterX, getCenterY } from "../image/box.js";
+import { expandBox, createPointBox, getCenterX, getCenterY } from "../image/box.js";
 import { createBoxIndex } from "../image/boxIndex.js";
 import { orientPoint, STRIP_WIDTH, traceRidges } from "../image/ridges.js";
-import { findMaximum, getFraction, getMean } from "../image/statistics.js";
+import { findMaximum, getFraction, getMean, sampleEvenly } from "../image/statistics.js";
 
 /** @typedef {import("./displacementField.js").Guide} Guide */
 
@@ -27,7 +27,7 @@ export function findRulingGuides(luma, axis, regions, isOnPaper) {
     const point = orientPoint(axis, along, across);
     return (
       isOnPaper(...point) &&
-      findRegions(getBoundingBox([point])).every(
+      findRegions(createPointBox(point)).every(
         ({ box, textHeight }) =>
           axis === "horizontal" && Math.abs(getCenterY(box) - across) > 0.45 * textHeight,
       )
@@ -36,7 +36,8 @@ export function findRulingGuides(luma, axis, regions, isOnPaper) {
   const guides = [];
   for (const ridge of traceRidges(luma, axis, RIDGE_LIMITS)) {
     const coverage = (STRIP_WIDTH * ridge.length) / (ridge.at(-1).along - ridge[0].along);
-    if (coverage < MIN_RULING_COVERAGE || getFraction(ridge, isRulingPoint) < 0.6) continue;
+    if (coverage < MIN_RULING_COVERAGE || getFraction(sampleEvenly(ridge, 8), isRulingPoint) < 0.6)
+      continue;
     const pointCount = Math.max(2, Math.round(ridge.length / STRIPS_PER_POINT));
     const points = Array.from({ length: pointCount }, (_, index) => {
       const [start, end] = [index, index + 1].map((value) => (value * ridge.length) / pointCount);
@@ -63,8 +64,7 @@ export function getBaselineGuides(baselines) {
  * applied. `maxGap` is in text heights.
  */
 function linkItems(items, field, maxGap) {
-  const getPointBox = ({ along, across }) =>
-    getBoundingBox([[along, across + field(along, across)]]);
+  const getPointBox = ({ along, across }) => createPointBox([along, across + field(along, across)]);
   const nodes = items
     .map((item) => ({ item, box: getPointBox(item.points.at(-1)), chain: null }))
     .sort((first, second) => first.item.points[0].along - second.item.points[0].along);

@@ -6,11 +6,11 @@ import { getFraction, getQuantile, getSum } from "../image/statistics.js";
 import { findTextCores } from "./textRegions.js";
 
 // Preview pixels per mask pixel.
-const STEP = 2;
+const STEP = 3;
 // Removes rulings and body text, in mask pixels.
 const CLOSING_RADIUS = 2;
 // The relative step in brightness that ends the paper. The edge of a shadow is more gradual.
-const EDGE_CONTRAST = 0.16;
+const EDGE_CONTRAST = 0.19;
 // In gray levels; keeps noise on a dark background from counting as an edge.
 const MIN_EDGE_STEP = 12;
 // A surface with less of the text is the desk, or an object on it.

@@ -1,3 +1,4 @@
+import { sampleEvenly } from "../image/statistics.js";
 import { QUARTER_TURN, scaleView } from "../image/views.js";
 import { warpMask, warpRaster } from "../image/warp.js";
 import {
@@ -30,8 +31,7 @@ const SAMPLED_REGION_COUNT = 40;
 
 function createPreview(luma, textMap, scale) {
   const regions = findTextRegions(textMap);
-  const step = Math.ceil(regions.length / SAMPLED_REGION_COUNT);
-  const samples = regions.filter((_, index) => index % step === 0);
+  const samples = sampleEvenly(regions, SAMPLED_REGION_COUNT);
   const textHeight = getDominantTextHeight(
     samples.map((region) => fitRegionToStrokes(region, luma)),
   );

@@ -14,9 +14,10 @@ import {
   getArea,
   getBoundingBox,
   getCenter,
+  getCorners,
   uniteBoxes,
 } from "../image/box.js";
-import { getPixel } from "../image/raster.js";
+import { getPixel, getRasterBox, WHITE } from "../image/raster.js";
 import { findMaximum, getFraction, getWeightedMedian } from "../image/statistics.js";
 import { createBoxView, createRotatedImageView, QUARTER_TURN } from "../image/views.js";
 import { createPaperTest } from "./paperMask.js";
@@ -74,8 +75,13 @@ function getResidualSkew(lines, mapToPage) {
   );
 }
 
+/** A photo of a desk has no pure white corners; a scan or a screenshot has no outline to look for. */
+function hasWhiteCorners(luma) {
+  return getCorners(getRasterBox(luma)).every((corner) => getPixel(luma, ...corner) >= WHITE - 2);
+}
+
 function findOutlinedPlane({ preview, luma }, { textMap, lines, angle }, isOnPaper) {
-  const corners = findUprightCorners(preview, angle);
+  const corners = hasWhiteCorners(luma) ? null : findUprightCorners(preview, angle);
   if (!corners || !isLighterThanSurroundings(corners, luma)) return null;
   const pageCorners = scaleCorners(FULL_FRAME, computePageSize(corners, luma));
   const toPage = computeHomography(scaleCorners(corners, preview), pageCorners);

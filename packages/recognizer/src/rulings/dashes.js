@@ -1,5 +1,5 @@
 /** A dash is an uninterrupted stretch of ink along a Line: a range of its path's indices. */
-import { expandBox, getBoundingBox, getHeight, getOverlapY } from "../image/box.js";
+import { expandBox, createPointBox, getBoundingBox, getHeight, getOverlapY } from "../image/box.js";
 import { findRanges, getFraction, getMedian, getQuantile } from "../image/statistics.js";
 import { getLength, getLinePoint, sampleIndices, sliceLine } from "./lines.js";
 
@@ -19,7 +19,7 @@ export function sampleClearIndices(line, { findRegions, textHeight }) {
   const indices = sampleIndices(line, SAMPLE_COUNT);
   if (line.path.length < 4 * textHeight) return indices;
   const clearIndices = indices.filter((index) => {
-    const box = getBoundingBox([getLinePoint(line, index)]);
+    const box = createPointBox(getLinePoint(line, index));
     return findRegions(expandBox(box, TEXT_CLEARANCE * textHeight)).length === 0;
   });
   return clearIndices.length >= indices.length / 3 ? clearIndices : indices;
@@ -88,7 +88,7 @@ export function isLetterStroke(line, dash, { findRegions, readDarkness, textHeig
   const regionLists = sampleIndices(
     part,
     Math.min(SAMPLE_COUNT, Math.ceil(getLength(dash) / 6)),
-  ).map((index) => findRegions(expandBox(getBoundingBox([getLinePoint(part, index)]), 1, 0)));
+  ).map((index) => findRegions(expandBox(createPointBox(getLinePoint(part, index)), 1, 0)));
   const textFraction = getFraction(regionLists, (regions) => regions.length > 0);
   if (textFraction <= 0.4) {
     const isShortVertical =

@@ -1,7 +1,7 @@
 import { getMaximum, getMinimum } from "../image/morphology.js";
 import { createRaster, getPixel, WHITE } from "../image/raster.js";
 import { getAxisLayout, orientPoint, STRIP_WIDTH, traceRidges } from "../image/ridges.js";
-import { getMedian, getQuantile } from "../image/statistics.js";
+import { getMedian, getQuantile, sampleEvenly } from "../image/statistics.js";
 import { BACKGROUND_STEP } from "../rectification/flattening.js";
 
 // In gray levels. Lower values find paler fills, and the blur around columns of text.
@@ -35,7 +35,7 @@ function renderSteps(background, axis) {
 
 /** Whether the background changes for good at an edge, unlike at the halo of a camera's sharpening. */
 function isFillBoundary(ridge, axis, { background, textHeight }) {
-  const points = ridge.filter((_, index) => index % Math.ceil(ridge.length / 15) === 0);
+  const points = sampleEvenly(ridge, 15);
   const getLevels = (offset) =>
     points.map(({ along, across }) =>
       getPixel(background, ...orientPoint(axis, along, across + offset)),

@@ -1,4 +1,4 @@
-import { expandBox, getBoundingBox, uniteBoxes } from "../image/box.js";
+import { expandBox, createPointBox, uniteBoxes } from "../image/box.js";
 import { createBoxIndex } from "../image/boxIndex.js";
 import { convertToRuling, createRulingIndex, getLinePoint, sliceLine } from "./lines.js";
 
@@ -8,7 +8,7 @@ const MAX_STEM_HEIGHT = 1.1;
 // In pixels.
 const JUNCTION_TOLERANCE = 2.5;
 
-const getPointBox = (line, index) => getBoundingBox([getLinePoint(line, index)]);
+const getPointBox = (line, index) => createPointBox(getLinePoint(line, index));
 const getEndBoxes = (line) => [0, line.path.length - 1].map((index) => getPointBox(line, index));
 
 /**

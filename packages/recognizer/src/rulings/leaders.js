@@ -1,4 +1,4 @@
-import { expandBox, getBoundingBox, getHeight, getWidth } from "../image/box.js";
+import { expandBox, createPointBox, getHeight, getWidth } from "../image/box.js";
 import { getMedian } from "../image/statistics.js";
 import { getLength, getLinePoint } from "./lines.js";
 
@@ -15,7 +15,7 @@ export function isLeader(line, range, { findRegions, textHeight }) {
   if (getMedian(range.dashes.map(getLength)) > MAX_DOT_LENGTH * textHeight) return false;
   return [range.start, range.end - 1].some((index) => {
     const [x, y] = getLinePoint(line, index);
-    const searchBox = expandBox(getBoundingBox([[x, y]]), MAX_TEXT_DISTANCE * textHeight, 1);
+    const searchBox = expandBox(createPointBox([x, y]), MAX_TEXT_DISTANCE * textHeight, 1);
     return findRegions(searchBox).some(
       ({ box, isFlat }) =>
         !isFlat && getWidth(box) > 1.2 * getHeight(box) && y > box.top + 0.3 * getHeight(box),

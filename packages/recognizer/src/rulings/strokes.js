@@ -1,7 +1,14 @@
-import { expandBox, getBoundingBox } from "../image/box.js";
+import { expandBox, createPointBox } from "../image/box.js";
 import { createBoxIndex } from "../image/boxIndex.js";
 import { orientPoint, traceRidges } from "../image/ridges.js";
-import { findRanges, getFraction, getMedian, getQuantile, getSum } from "../image/statistics.js";
+import {
+  findRanges,
+  getFraction,
+  getMedian,
+  getQuantile,
+  getSum,
+  sampleEvenly,
+} from "../image/statistics.js";
 import {
   findDashes,
   isCrossing,
@@ -119,7 +126,7 @@ function classifyParts(line, context) {
 /** A camera's sharpening brightens the paper around text, which leaves a pale ridge along it. */
 function runsAlongText(line, { findRegions, textHeight }) {
   const isNearText = (index) =>
-    findRegions(expandBox(getBoundingBox([getLinePoint(line, index)]), HALO_WIDTH * textHeight))
+    findRegions(expandBox(createPointBox(getLinePoint(line, index)), HALO_WIDTH * textHeight))
       .length > 0;
   return getFraction(sampleIndices(line, 12), isNearText) > 0.9;
 }
@@ -162,7 +169,7 @@ function traceStrokes({ gray, regions, textHeight }, axis) {
   const findRegions = createBoxIndex(regions);
   const context = { readDarkness: createDarknessReader(gray, axis), findRegions, textHeight };
   const isClear = ({ along, across }) =>
-    findRegions(getBoundingBox([orientPoint(axis, along, across)])).length === 0;
+    findRegions(createPointBox(orientPoint(axis, along, across))).length === 0;
   const ridges = traceRidges(gray, axis, {
     minContrast: MIN_CONTRAST,
     maxThickness: Math.max(4, Math.round(MAX_THICKNESS * textHeight)),
@@ -170,7 +177,9 @@ function traceStrokes({ gray, regions, textHeight }, axis) {
     minLength: 0.8 * (axis === "vertical" ? MIN_CONNECTOR_LENGTH : MIN_LENGTH[axis]) * textHeight,
   });
   return ridges
-    .filter((ridge) => ridge.some(isClear))
+    .filter((ridge) =>
+      [ridge[0], ridge.at(-1), ...sampleEvenly(ridge, Math.min(8, ridge.length / 6))].some(isClear),
+    )
     .flatMap((ridge) => classifyParts(createLine(ridge, axis, gray), context))
     .flatMap((line) => measureStroke(line, context) ?? []);
 }
