@@ -39,6 +39,11 @@ export function isAmount(text) {
   );
 }
 
+/** A time, a date or a document number, which receipts print right above and below their amounts. */
+export function isReference(text) {
+  return /\d:\d\d|\d\/\d+\/\d|#\d|\d{6}(?![.,]?\d)/.test(text);
+}
+
 export function isCurrencySign(text) {
   return /^\p{Sc}$/u.test(text);
 }

@@ -2,14 +2,19 @@ import { getHeight, getOverlapX } from "../image/box.js";
 import { getSum } from "../image/statistics.js";
 import { groupLines, listWords } from "../layout/lines.js";
 import { countMatches, excludeItems, groupConsecutive, sortBy } from "../layout/sequences.js";
-import { isCaption, isValue } from "../layout/tokens.js";
+import { isAmount, isCaption, isReference, isValue } from "../layout/tokens.js";
 import { buildTable } from "./buildTable.js";
 import { isPlausibleAlignedTable } from "./plausibility.js";
 import { growTable } from "./regionGrowth.js";
 import { splitSideBySide } from "./sideBySide.js";
+import { findMarginSpecks } from "./specks.js";
 
-const MAX_SPECK_LENGTH = 3;
-const MAX_SPECK_CONFIDENCE = 0.8;
+function isSameKind(first, second) {
+  const texts = [first, second];
+  const mixesAmountAndReference =
+    texts.some(isReference) && texts.some((text) => isAmount(text) && !isReference(text));
+  return isValue(first) === isValue(second) && !mixesAmountAndReference;
+}
 
 /** Whether two lines have phrases of the same kinds above each other, one to one. */
 function isSimilarRow(upper, lower) {
@@ -19,7 +24,7 @@ function isSimilarRow(upper, lower) {
     upper.phrases.every((phrase) => listPartners(phrase, lower).length <= 1) &&
     lower.phrases.every((phrase) => listPartners(phrase, upper).length <= 1);
   const matchCount = countMatches(upper.phrases, (phrase) =>
-    listPartners(phrase, lower).some(({ text }) => isValue(text) === isValue(phrase.text)),
+    listPartners(phrase, lower).some(({ text }) => isSameKind(text, phrase.text)),
   );
   const isNear = lower.box.top - upper.box.bottom < 4.5 * getHeight(upper.box);
   return (
@@ -56,20 +61,6 @@ function findTablesInLines(lines, page) {
     for (const line of run) rejectedLines.add(line);
   }
   return [];
-}
-
-/** Short, doubtful marks with no legible text above or below them. They must not form a column. */
-function findMarginSpecks(words, page) {
-  const phrases = groupLines(words, page).flatMap((line) => line.phrases);
-  const doubtful = phrases.filter(
-    (phrase) =>
-      phrase.text.length <= MAX_SPECK_LENGTH &&
-      phrase.words.every(({ confidence }) => confidence < MAX_SPECK_CONFIDENCE),
-  );
-  const legible = excludeItems(phrases, doubtful);
-  return listWords(
-    doubtful.filter((phrase) => !legible.some(({ box }) => getOverlapX(box, phrase.box) > 0)),
-  );
 }
 
 /**

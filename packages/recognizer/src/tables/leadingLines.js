@@ -1,6 +1,6 @@
 import { isBoldText } from "../formatting/fontWeight.js";
 import { getCenterX, getHeight, getOverlapX } from "../image/box.js";
-import { countAlphabeticWords, isCaption, isValue } from "../layout/tokens.js";
+import { countAlphabeticWords, isCaption, isReference, isValue } from "../layout/tokens.js";
 import { isLabelSequence, MAX_HEADER_LINE_COUNT } from "./headerLines.js";
 import {
   classifyLine,
@@ -59,7 +59,10 @@ function describeLine(line, lineBelow, lineAbove, model, page) {
     isClose:
       getLineGap(line, lineBelow) < 0.8 * model.textHeight ||
       getExcessGap(line, lineBelow, model) < 0.3,
-    isSpanner: line.box.left > model.strips[0].box.right && !isTitle(line, model),
+    isSpanner:
+      line.box.left > model.strips[0].box.right &&
+      !isTitle(line, model) &&
+      !/^[([]/.test(line.text),
     coversColumns:
       line.phrases.length > 1 &&
       (line.phrases.length > model.strips.length / 2 ||
@@ -71,14 +74,14 @@ function describeLine(line, lineBelow, lineAbove, model, page) {
 
 /** Whether a line with several phrases can be the lowest line of a header. */
 function canStartHeader(line, { isClose, coversColumns, hasRulingBelow }, model) {
+  if (!isClose && !coversColumns) return false;
+  if (line.phrases.length > 3) return true;
+
+  // A short line with a value is more likely a field of the document, such as its date or number.
+  if (isValue(line.phrases[0].text) && line.box.left < model.strips[0].box.right) return false;
   const values = line.phrases.map(({ text }) => text).filter(isValue);
-  const startsWithValue =
-    isValue(line.phrases[0].text) && line.box.left < model.strips[0].box.right;
-  const isDocumentField =
-    line.phrases.length <= 3 &&
-    (startsWithValue ||
-      (values.length > 0 && !isLabelSequence(values) && !isClose && !hasRulingBelow));
-  return (isClose || coversColumns) && !isDocumentField;
+  if (values.length === 0 || hasRulingBelow || isLabelSequence(values)) return true;
+  return isClose && !(model.hasAmounts && values.length === 1 && isReference(values[0]));
 }
 
 /** A ruling along the whole table ends the header, unless another one encloses the next line. */

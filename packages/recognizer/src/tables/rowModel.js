@@ -6,6 +6,7 @@ import {
   countAlphabeticWords,
   isAmount,
   isCaption,
+  isReference,
   isTableNote,
   isValue,
 } from "../layout/tokens.js";
@@ -84,6 +85,8 @@ export function classifyLine(line, model) {
   }
   if (counts.valueCount === 0 && counts.labelCount > 0) return "header";
   if (counts.labelCount > counts.valueCount + 1) return "header";
+  if (model.hasAmounts && !hasAmount(line) && isReference(line.phrases.at(-1).text))
+    return "partial";
   if (counts.valueCount > 0)
     return counts.bridgingCount <= 1 || counts.fittingCount > 2 ? "row" : "foreign";
   if (counts.bridgingCount > 0) return counts.fittingCount > 2 ? "row" : "foreign";
