@@ -1,5 +1,5 @@
 import { getCenterY, getOverlapY, getWidth } from "../image/box.js";
-import { findMaximum, getFraction, getQuantile } from "../image/statistics.js";
+import { findMaximum, getFraction, getMedian, getQuantile } from "../image/statistics.js";
 import { getBounds, groupLines } from "./lines.js";
 import { countMatches, excludeItems, groupConsecutive, sortBy } from "./sequences.js";
 import { countAlphabeticWords, isListMarker, startsInLowerCase } from "./tokens.js";
@@ -54,9 +54,11 @@ function describeSide(items, gutterPhraseIndex, page) {
 }
 
 /** In a table, the other columns are blank beside the continuation lines of a wrapped cell. */
-function isIndependentOfProse(side, prose) {
+function isIndependentOfProse(side, { prose, lines }) {
   if (side.hasFloat) return true;
-  if (side.tabularLines.length < 3) return false;
+  const isTextColumn =
+    prose.length >= 0.5 * lines.length && getMedian(prose.map(({ words }) => words.length)) >= 5;
+  if (side.tabularLines.length < 3 || !isTextColumn) return false;
   const tableBox = getBounds(side.tabularLines);
   const continuations = prose.filter(
     ({ text, box }) => startsInLowerCase(text) && getOverlapY(box, tableBox) > 0,
@@ -78,8 +80,8 @@ function separatesTextColumns({ items, leftItems, rightItems }, page) {
   if (left.prose.length > 0 && right.prose.length > 0) {
     return left.labelledLineCount < Math.max(2, 0.25 * left.prose.length);
   }
-  if (left.prose.length > 0) return isIndependentOfProse(right, left.prose);
-  return right.prose.length > 0 && isIndependentOfProse(left, right.prose);
+  if (left.prose.length > 0) return isIndependentOfProse(right, left);
+  return right.prose.length > 0 && isIndependentOfProse(left, right);
 }
 
 /** Drops a running header or footer that a blank band separates from the columns. */
