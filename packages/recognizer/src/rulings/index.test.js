@@ -112,3 +112,16 @@ test("does not take a column of percent signs for a dashed ruling", async () => 
     [11, 4],
   );
 });
+
+test("finds the short vertical rulings of a table with two tight rows", async () => {
+  const rows = [
+    ["2001", "2002", "2003", "2004"],
+    ["29 300", "25 800", "33 300", "33 500"],
+  ];
+
+  const content = await readElements([
+    drawTable(rows, { rowHeight: 27, columnWidths: [88, 88, 88, 88], lineStyle: { width: 1 } }),
+  ]);
+
+  assert.deepEqual(countRulings(content, "stroke"), [3, 5]);
+});

@@ -1,12 +1,22 @@
 import { expandBox, createPointBox, uniteBoxes } from "../image/box.js";
 import { createBoxIndex } from "../image/boxIndex.js";
-import { convertToRuling, createRulingIndex, getLinePoint, sliceLine } from "./lines.js";
+import { getFraction } from "../image/statistics.js";
+import { isIsolated } from "./dashes.js";
+import {
+  convertToRuling,
+  createDarknessReader,
+  createRulingIndex,
+  getLinePoint,
+  sampleIndices,
+  sliceLine,
+} from "./lines.js";
 
 // In text heights. A shorter stroke that stands alone is a handwritten 1.
 const MAX_DIGIT_HEIGHT = 3.5;
 const MAX_STEM_HEIGHT = 1.1;
 // In pixels.
 const JUNCTION_TOLERANCE = 2.5;
+const MIN_FREE_FRACTION = 0.7;
 
 const getPointBox = (line, index) => createPointBox(getLinePoint(line, index));
 const getEndBoxes = (line) => [0, line.path.length - 1].map((index) => getPointBox(line, index));
@@ -18,13 +28,20 @@ const getEndBoxes = (line) => [0, line.path.length - 1].map((index) => getPointB
  * @param {import("./strokes.js").Stroke[]} horizontal
  * @returns {import("./strokes.js").Stroke[]} The vertical strokes without what belongs to letters.
  */
-export function fitVerticalStrokes(vertical, horizontal, { regions, textHeight }) {
+export function fitVerticalStrokes(vertical, horizontal, { gray, regions, textHeight }) {
   const findHorizontal = createRulingIndex(horizontal.map(convertToRuling), "horizontal");
   const findRegions = createBoxIndex(regions);
   const meetsRuling = (box) => findHorizontal(expandBox(box, JUNCTION_TOLERANCE)).length > 0;
   const isInText = (line, index) => findRegions(getPointBox(line, index)).length > 0;
   const isLong = ({ path }) => path.length > MAX_DIGIT_HEIGHT * textHeight;
   const longStrokes = vertical.filter(isLong);
+
+  /** The detector can mark a whole row, across its rulings, as one line of text. */
+  function standsFree(line) {
+    const context = { readDarkness: createDarknessReader(gray, "vertical"), textHeight };
+    const isFreeAt = (index) => isIsolated(line, { start: index, end: index + 1 }, context);
+    return getFraction(sampleIndices(line, 20), isFreeAt) >= MIN_FREE_FRACTION;
+  }
 
   function isAttached(line) {
     const ends = getEndBoxes(line);
@@ -34,7 +51,10 @@ export function fitVerticalStrokes(vertical, horizontal, { regions, textHeight }
     // In tight rows, letters touch the rulings too.
     const isClear = findRegions(expandBox(uniteBoxes(ends), 0, -JUNCTION_TOLERANCE)).length === 0;
     if (line.isShort) return ends.every(meetsRuling) && (isClear || isInColumn);
-    return isInColumn || (isClear && meetsRuling(uniteBoxes(ends)));
+    return (
+      isInColumn ||
+      (isClear ? meetsRuling(uniteBoxes(ends)) : ends.every(meetsRuling) && standsFree(line))
+    );
   }
 
   /** A ruling that ends at a spanning cell can run on into the stem of a letter there. */

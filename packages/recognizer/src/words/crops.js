@@ -17,11 +17,13 @@ import { LINE_HEIGHT } from "../ocr/index.js";
 
 // In pixels of the crop. Reading time is linear in the font size.
 const FONT_SIZE = 33;
-const MARGIN = 8;
+const MARGIN = 6;
 const FRAME_WIDTH = 8;
 // The network drops letters whose stems are closer than those of a regular face at FONT_SIZE, so
-// condensed type and cramped handwriting are stretched to this pitch.
+// condensed type and cramped handwriting are stretched to this pitch. Wide type is squeezed toward
+// it, which saves time.
 const STEM_PITCH = 10.5;
+const MIN_STRETCH = 0.8;
 const MAX_STRETCH = 1.8;
 // The regular pitch counts as this many measured ones, which steadies the estimate for short text.
 const PRIOR_PITCH_COUNT = 8;
@@ -79,7 +81,7 @@ function measureStretch({ lineBox, fontSize }, gray) {
     // Longer distances span a space.
     .filter((relativePitch) => relativePitch < 1.9);
   const stretch = (pitches.length + PRIOR_PITCH_COUNT) / (getSum(pitches) + PRIOR_PITCH_COUNT);
-  return clamp(stretch, 1, MAX_STRETCH);
+  return clamp(stretch, MIN_STRETCH, MAX_STRETCH);
 }
 
 function darkenPaleInk({ data }) {

@@ -17,6 +17,10 @@ import { splitAt } from "./splitting.js";
 const MAX_REMNANT_THICKNESS = 0.16;
 // How far beyond its end a ruling leaves pieces. A vertical one on a photocopy crumbles for rows.
 const MAX_REMNANT_DISTANCE = { horizontal: 0.5, vertical: 4 };
+// Spreadsheet programs draw a triangle of this size in an upper corner of annotated cells.
+const MAX_CORNER_MARK_SIZE = 0.5;
+
+const isDrawn = ({ ruling }) => ruling.kind === "stroke";
 
 /** Returns a test for the components that erasing leaves along a ruling, or beyond its end. */
 function createRemnantTest({ rulings, textGray }, textHeight) {
@@ -25,9 +29,14 @@ function createRemnantTest({ rulings, textGray }, textHeight) {
   const maxThickness = Math.max(2, MAX_REMNANT_THICKNESS * textHeight);
   return (component) => {
     const { box } = component;
+    const isCornerMark =
+      Math.max(getWidth(box), getHeight(box)) <= MAX_CORNER_MARK_SIZE * textHeight &&
+      findVertical(expandBox(box, 2.5)).some(isDrawn) &&
+      findHorizontal({ ...box, top: box.top - 2.5, bottom: box.top }).some(isDrawn);
     const isAsPale = ({ ruling }) =>
       measureDarkness(component, textGray) <= getMaxLineDarkness(ruling);
     return (
+      isCornerMark ||
       (getHeight(box) <= maxThickness &&
         findHorizontal(expandBox(box, MAX_REMNANT_DISTANCE.horizontal * textHeight, 1.5)).some(
           isAsPale,
