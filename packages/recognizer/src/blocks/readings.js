@@ -19,7 +19,6 @@ export function createReading(lines, box = getBounds(lines)) {
     text: joinLines(lines),
     confidence: Math.min(1, ...words.map(({ confidence }) => confidence)),
     isHandwritten: words.some(({ isHandwritten }) => isHandwritten),
-    alternatives: words[0]?.alternatives,
     words,
     box,
     lineCount: lines.length,
