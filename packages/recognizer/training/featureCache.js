@@ -62,5 +62,5 @@ export async function openFeatureCache({ cacheDirectory, networks, handwriting }
     });
   }
 
-  return { statistics, loadShard };
+  return { statistics, loadEntry, loadShard };
 }

@@ -1,4 +1,5 @@
 import { CLASS_COUNT, encodeText } from "../src/ocr/alphabet.js";
+import { FEATURE_COUNT } from "../src/ocr/networks.js";
 import { buildModel } from "../src/ocr/onnxGraph.js";
 import {
   createOutputLayerGraph,
@@ -13,22 +14,18 @@ import { QUANTIZATION_STEP } from "./featureQuantization.js";
 import { createGradientGraph, getGradientName } from "./gradientGraph.js";
 import { createAdamOptimizer, createMuonOptimizer } from "./optimizer.js";
 
-const DEFAULT_SETTINGS = {
-  hiddenSize: 256,
-  batchFrameCount: 3000,
-  peakLearningRate: 0.004,
-  warmupShare: 0.05,
-  weightDecay: 0.1,
-  dropoutRate: 0.1,
-  // The style is an easier task than the text, and is labelled on every frame.
-  styleLossWeight: 0.05,
-};
+const HIDDEN_SIZE = 192;
+const BATCH_FRAME_COUNT = 3000;
+// The learning rate rises over this share of the steps, then falls to zero.
+const WARMUP_SHARE = 0.05;
+// The style is an easier task than the text, and is labelled on every frame.
+const STYLE_LOSS_WEIGHT = 0.05;
 const FRAME_LOGIT_COUNT = STEPS_PER_FRAME * CLASS_COUNT;
 const MASK_NAMES = Array.from({ length: DILATIONS.length + 1 }, (_, index) => `mask${index}`);
 // Dropout masks are random slices of one pool, as drawing each value would dominate a step.
 const MASK_POOL_SIZE = 2 ** 23;
 
-function initializeParameters(random, featureCount, hiddenSize) {
+function initializeParameters(random) {
   const createLayer = (name, rowCount, columnCount, gain) => [
     {
       name: `${name}.weights`,
@@ -40,13 +37,13 @@ function initializeParameters(random, featureCount, hiddenSize) {
     { name: `${name}.biases`, dims: [columnCount], values: new Float32Array(columnCount) },
   ];
   return [
-    ...createLayer("projection", featureCount, hiddenSize, 0.5),
+    ...createLayer("projection", FEATURE_COUNT, HIDDEN_SIZE, 0.5),
     ...DILATIONS.flatMap((_, index) =>
-      createLayer(`block${index}`, 3 * hiddenSize, hiddenSize, 0.5),
+      createLayer(`block${index}`, 3 * HIDDEN_SIZE, HIDDEN_SIZE, 0.5),
     ),
     // From zero, so that training starts at the stock classifier's reading.
-    ...createLayer("classes", hiddenSize, FRAME_LOGIT_COUNT, 0),
-    ...createLayer("styles", hiddenSize, STYLES.length, 0),
+    ...createLayer("classes", HIDDEN_SIZE, FRAME_LOGIT_COUNT, 0),
+    ...createLayer("styles", HIDDEN_SIZE, STYLES.length, 0),
   ];
 }
 
@@ -70,28 +67,28 @@ async function createSessions(stockClassifier, statistics, parameterNames) {
   };
 }
 
-function createBatchInputs(batch, featureCount, hiddenSize, pickMask) {
-  const input = new Float32Array(batch.frameCount * featureCount);
+function createBatchInputs(batch, pickMask) {
+  const input = new Float32Array(batch.frameCount * FEATURE_COUNT);
   for (const line of batch.lines) {
     const { features } = line.sample;
-    const rows = getLineRows(input, line, featureCount);
+    const rows = getLineRows(input, line, FEATURE_COUNT);
     const mask = pickMask(rows.length);
     for (let index = 0; index < rows.length; index++) {
       rows[index] = features[index] * QUANTIZATION_STEP * mask[index];
     }
   }
-  const inputs = { input: new Tensor(input, [batch.frameCount, featureCount]) };
+  const inputs = { input: new Tensor(input, [batch.frameCount, FEATURE_COUNT]) };
   for (const name of MASK_NAMES) {
-    const mask = new Float32Array(batch.frameCount * hiddenSize);
+    const mask = new Float32Array(batch.frameCount * HIDDEN_SIZE);
     for (const { sample, start } of batch.lines) {
-      mask.set(pickMask(sample.frameCount * hiddenSize), start * hiddenSize);
+      mask.set(pickMask(sample.frameCount * HIDDEN_SIZE), start * HIDDEN_SIZE);
     }
-    inputs[name] = new Tensor(mask, [batch.frameCount, hiddenSize]);
+    inputs[name] = new Tensor(mask, [batch.frameCount, HIDDEN_SIZE]);
   }
   return inputs;
 }
 
-function computeLoss({ frameCount, lines }, outputs, styleLossWeight) {
+function computeLoss({ frameCount, lines }, outputs) {
   const classGradient = new Float32Array(frameCount * FRAME_LOGIT_COUNT);
   const styleGradient = new Float32Array(frameCount * STYLES.length);
   let totalLoss = 0;
@@ -109,7 +106,7 @@ function computeLoss({ frameCount, lines }, outputs, styleLossWeight) {
     getLineRows(styleGradient, line, STYLES.length).set(
       getLineRows(outputs.styleProbabilities.data, line, STYLES.length).map(
         (probability, index) =>
-          styleLossWeight * (probability - (STYLES[index % STYLES.length] === style ? 1 : 0)),
+          STYLE_LOSS_WEIGHT * (probability - (STYLES[index % STYLES.length] === style ? 1 : 0)),
       ),
     );
   }
@@ -135,21 +132,23 @@ export async function fitParameters({
   random,
   epochCount,
   onStep,
-  ...overrides
+  peakLearningRate,
+  dropoutRate,
+  initialTensors,
 }) {
-  const settings = { ...DEFAULT_SETTINGS, ...overrides };
-  const { hiddenSize, dropoutRate, warmupShare } = settings;
-  const featureCount = statistics.means.length;
-  const parameters = initializeParameters(random, featureCount, hiddenSize);
+  const parameters = initializeParameters(random).map(
+    (parameter) => initialTensors.find(({ name }) => name === parameter.name) ?? parameter,
+  );
   const parameterNames = parameters.map(({ name }) => name);
   const parameterTensors = Object.fromEntries(
     parameters.map(({ name, dims, values }) => [name, new Tensor(values, dims)]),
   );
+  // Muon suits the hidden matrices, and Adam the output matrices and the biases.
   const optimizers = await Promise.all(
     parameters.map((parameter) =>
-      parameter.dims[1] === hiddenSize
-        ? createMuonOptimizer(parameter, settings.weightDecay)
-        : createAdamOptimizer(parameter, settings.weightDecay),
+      parameter.dims[1] === HIDDEN_SIZE
+        ? createMuonOptimizer(parameter)
+        : createAdamOptimizer(parameter),
     ),
   );
   const { forward, backward } = await createSessions(stockClassifier, statistics, parameterNames);
@@ -161,21 +160,20 @@ export async function fitParameters({
     maskPool.subarray(random.getInteger(0, MASK_POOL_SIZE - length)).subarray(0, length);
 
   const batches = Array.from({ length: epochCount }).flatMap(() =>
-    createBatches(random.shuffleItems(samples), settings.batchFrameCount),
+    createBatches(random.shuffleItems(samples), BATCH_FRAME_COUNT),
   );
   for (const [batchIndex, batch] of batches.entries()) {
     const inputs = {
       ...parameterTensors,
-      ...createBatchInputs(batch, featureCount, hiddenSize, pickMask),
+      ...createBatchInputs(batch, pickMask),
     };
     const outputs = await forward.run(inputs);
-    const { loss, logitGradients } = computeLoss(batch, outputs, settings.styleLossWeight);
+    const { loss, logitGradients } = computeLoss(batch, outputs);
     const gradients = await backward.run({ ...inputs, ...outputs, ...logitGradients });
 
     const progress = (batchIndex + 1) / batches.length;
     const learningRate =
-      settings.peakLearningRate *
-      Math.min(progress / warmupShare, (1 - progress) / (1 - warmupShare));
+      peakLearningRate * Math.min(progress / WARMUP_SHARE, (1 - progress) / (1 - WARMUP_SHARE));
     for (const [index, name] of parameterNames.entries()) {
       await optimizers[index](gradients[getGradientName(name)].data, learningRate);
     }

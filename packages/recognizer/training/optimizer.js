@@ -3,10 +3,11 @@ import { createSession, Tensor } from "../src/ocr/runtime.js";
 
 const FIRST_MOMENT_DECAY = 0.9;
 const SECOND_MOMENT_DECAY = 0.99;
+const WEIGHT_DECAY = 0.1;
 const EPSILON = 1e-8;
 
 /** AdamW for one array of parameters, which the returned function updates in place. */
-export function createAdamOptimizer({ values }, weightDecay) {
+export function createAdamOptimizer({ values }) {
   const firstMoments = new Float32Array(values.length);
   const secondMoments = new Float32Array(values.length);
   let stepCount = 0;
@@ -16,7 +17,7 @@ export function createAdamOptimizer({ values }, weightDecay) {
     const stepSize =
       (learningRate * Math.sqrt(1 - SECOND_MOMENT_DECAY ** stepCount)) /
       (1 - FIRST_MOMENT_DECAY ** stepCount);
-    const retention = 1 - learningRate * weightDecay;
+    const retention = 1 - learningRate * WEIGHT_DECAY;
     for (let index = 0; index < values.length; index++) {
       const slope = gradient[index];
       const first = FIRST_MOMENT_DECAY * firstMoments[index] + (1 - FIRST_MOMENT_DECAY) * slope;
@@ -54,7 +55,7 @@ function buildOrthogonalizationModel() {
 }
 
 /** Muon (momentum, orthogonalized) for one matrix, which the returned function updates in place. */
-export async function createMuonOptimizer({ dims, values }, weightDecay) {
+export async function createMuonOptimizer({ dims, values }) {
   const session = await createSession(buildOrthogonalizationModel());
   const momentum = new Float32Array(values.length);
   const direction = new Float32Array(values.length);
@@ -70,7 +71,7 @@ export async function createMuonOptimizer({ dims, values }, weightDecay) {
       await session.run({ matrix: new Tensor(direction, dims) }),
     );
     for (let index = 0; index < values.length; index++) {
-      values[index] -= learningRate * (scale * update[index] + weightDecay * values[index]);
+      values[index] -= learningRate * (scale * update[index] + WEIGHT_DECAY * values[index]);
     }
   };
 }

@@ -11,28 +11,18 @@ import {
   TRAINED_MODEL_DIRECTORY,
   WEIGHT_FILE_NAME,
 } from "../src/ocr/trainedFiles.js";
-import { encodeWeights } from "../src/ocr/weightFile.js";
+import { decodeWeights, encodeWeights } from "../src/ocr/weightFile.js";
 import { evaluateSamples } from "./evaluation.js";
 import { openFeatureCache } from "./featureCache.js";
 import { fitParameters } from "./fitParameters.js";
 import { createRandom } from "./random.js";
 import { loadHandwritingData } from "./samples/handwritingData.js";
+import { STAGES } from "./stages.js";
 import { generateWordCounts } from "./wordCounts.js";
 
 const USAGE =
-  "Usage: npm run train -- HANDWRITING_DIRECTORY [--output DIRECTORY] [--cache DIRECTORY] " +
-  "[--data-fraction 1] [--epochs 4]";
-const SHARD_COUNTS = {
-  printed: 72,
-  lookalike: 36,
-  blank: 2,
-  unsupported: 6,
-  upsideDown: 3,
-  scriptFont: 14,
-  pen: 60,
-  scanned: 39,
-};
-const VALIDATION_SOURCES = ["printed", "lookalike", "scriptFont", "pen", "scanned"];
+  "Usage: npm run train -- HANDWRITING_DIRECTORY [--output DIRECTORY] [--cache DIRECTORY]";
+const VALIDATION_SOURCES = ["printed", "squeezed", "pen", "scanned"];
 const STEPS_PER_REPORT = 200;
 
 function createProgressReporter() {
@@ -49,8 +39,6 @@ const { values: options, positionals } = parseArgs({
   options: {
     output: { type: "string", default: TRAINED_MODEL_DIRECTORY },
     cache: { type: "string", default: path.join(os.tmpdir(), "quadrille-training-cache") },
-    "data-fraction": { type: "string", default: "1" },
-    epochs: { type: "string", default: "4" },
   },
 });
 if (positionals.length !== 1) {
@@ -60,32 +48,43 @@ if (positionals.length !== 1) {
 
 const networks = await loadNetworks();
 const handwriting = await loadHandwritingData(positionals[0]);
-const { statistics, loadShard } = await openFeatureCache({
+const { statistics, loadEntry, loadShard } = await openFeatureCache({
   cacheDirectory: options.cache,
   networks,
   handwriting,
 });
 
-const samples = [];
-for (const [source, shardCount] of Object.entries(SHARD_COUNTS)) {
-  for (let index = 0; index < shardCount * Number(options["data-fraction"]); index++) {
-    samples.push(...(await loadShard("training", source, index)));
+async function trainStage({ seed, shardCounts, ...settings }, initialWeightBytes) {
+  const samples = [];
+  for (const [source, shardCount] of Object.entries(shardCounts)) {
+    for (let index = 0; index < shardCount; index++) {
+      samples.push(...(await loadShard("training", source, index)));
+    }
+    console.log(`Loaded source ${source}: ${samples.length} lines in total`);
   }
-  console.log(`Loaded source ${source}: ${samples.length} lines in total`);
+  const parameters = await fitParameters({
+    ...settings,
+    samples,
+    statistics,
+    stockClassifier: networks.stockClassifier,
+    initialTensors: initialWeightBytes ? decodeWeights(initialWeightBytes) : [],
+    random: createRandom(seed),
+    onStep: createProgressReporter(),
+  });
+  return encodeWeights([
+    ...parameters,
+    ...Object.entries(statistics).map(([name, values]) => ({
+      name,
+      dims: [FEATURE_COUNT],
+      values,
+    })),
+  ]);
 }
 
-const parameters = await fitParameters({
-  samples,
-  statistics,
-  stockClassifier: networks.stockClassifier,
-  random: createRandom("training"),
-  epochCount: Number(options.epochs),
-  onStep: createProgressReporter(),
-});
-const weightBytes = encodeWeights([
-  ...parameters,
-  ...Object.entries(statistics).map(([name, values]) => ({ name, dims: [FEATURE_COUNT], values })),
-]);
+let weightBytes = null;
+for (const stage of STAGES) {
+  weightBytes = await loadEntry(`weights-${stage.seed}`, () => trainStage(stage, weightBytes));
+}
 
 await mkdir(options.output, { recursive: true });
 await writeFile(path.join(options.output, WEIGHT_FILE_NAME), weightBytes);

@@ -14,6 +14,9 @@ const LANGUAGE_WEIGHTS = {
 const getRankCount = (rank) => 1500 / (rank + 5) ** 0.7;
 // Generated lines supply the forms of numbers, dates, codes and punctuation.
 const GENERATED_LINE_COUNT = 60000;
+// Forms write "Name(s)", which is easily read as "Name($)".
+const OPTIONAL_PLURAL_COUNT = 1000;
+// Each word of the handwriting labels counts this many times.
 const LABEL_WORD_COUNT = 3;
 
 /** Yields the `[word, count]` pairs that the language model is estimated from. */
@@ -23,6 +26,7 @@ export function* generateWordCounts(handwrittenLines) {
       yield [word, Math.round(weight * getRankCount(rank))];
     }
   }
+  for (const word of getWords("english").slice(0, OPTIONAL_PLURAL_COUNT)) yield [`${word}(s)`, 1];
   const random = createRandom("language-model");
   for (let index = 0; index < GENERATED_LINE_COUNT; index++) {
     for (const word of createLabel(createPrintedText(random)).split(" ")) yield [word, 1];

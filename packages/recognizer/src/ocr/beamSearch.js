@@ -3,7 +3,13 @@
 
 // Wider finds more alternatives, in proportionally more time.
 const BEAM_WIDTH = 16;
-const MIN_RELATIVE_SCORE = 1e-5;
+
+/**
+ * @typedef {object} SearchSettings
+ * @property {(prefix: string, character: string) => number} getPrior A factor for the score of a
+ *   character after `prefix`. The end of the text is scored as a space.
+ * @property {number} minRelativeScore Prefixes under this fraction of the best score are dropped.
+ */
 
 function createPrefix(parent, character, prior) {
   const text = parent ? parent.text + character : "";
@@ -22,7 +28,7 @@ function extendPrefix(prefix, character, getPrior) {
 
 const getScore = ({ blankScore, characterScore }) => blankScore + characterScore;
 
-function advanceBeam(beam, step, getPrior) {
+function advanceBeam(beam, step, { getPrior, minRelativeScore }) {
   const entries = new Map();
   function getEntry(prefix) {
     if (!entries.has(prefix)) entries.set(prefix, { prefix, blankScore: 0, characterScore: 0 });
@@ -44,7 +50,7 @@ function advanceBeam(beam, step, getPrior) {
       const repeatScore = character === " " ? 0 : blankScore;
       const extensionScore = probability * (isRepeat ? repeatScore : score);
       if (isRepeat) unchangedEntry.characterScore += probability * score - extensionScore;
-      if (extensionScore < MIN_RELATIVE_SCORE) continue;
+      if (extensionScore < minRelativeScore) continue;
 
       const child = extendPrefix(prefix, character, getPrior);
       getEntry(child).characterScore += extensionScore * child.prior;
@@ -58,7 +64,7 @@ function advanceBeam(beam, step, getPrior) {
     .sort((first, second) => getScore(second) - getScore(first))
     .filter(
       (entry, rank, [best]) =>
-        rank < BEAM_WIDTH && getScore(entry) >= MIN_RELATIVE_SCORE * getScore(best),
+        rank < BEAM_WIDTH && getScore(entry) >= minRelativeScore * getScore(best),
     );
 }
 
@@ -70,21 +76,20 @@ function listPositions(prefix) {
 
 /**
  * @param {import("./outputLayer.js").Step[]} steps
- * @param {(prefix: string, character: string) => number} getPrior A factor for the score of a
- *   character after `prefix`. The end of the text is scored as a space.
+ * @param {SearchSettings} settings
  * @returns {{text: string, score: number, positions: number[]}[]} `positions` has each character's x.
  */
-export function searchBeam(steps, getPrior) {
+export function searchBeam(steps, settings) {
   // The root counts as a space, which absorbs leading ones.
   let beam = [{ prefix: createPrefix(null, " ", 1), blankScore: 1, characterScore: 0 }];
-  for (const step of steps) beam = advanceBeam(beam, step, getPrior);
+  for (const step of steps) beam = advanceBeam(beam, step, settings);
 
   return beam.map((entry) => {
     const { prefix } = entry;
     const text = prefix.text.trimEnd();
     return {
       text,
-      score: getScore(entry) * (prefix.character === " " ? 1 : getPrior(text, " ")),
+      score: getScore(entry) * (prefix.character === " " ? 1 : settings.getPrior(text, " ")),
       positions: listPositions(prefix).slice(0, text.length),
     };
   });

@@ -1,16 +1,24 @@
 // The cells of a column mostly share one format: one decimal, dd.mm.yy, capitals. That decides
 // between readings that the ink alone does not, such as "119", "11.9" and "1l,9".
-import { getSum } from "../image/statistics.js";
+import { SUPERSCRIPTS } from "./alphabet.js";
 import { getReadingKey, normalizeScores } from "./tokens.js";
 
 // The share of a column that a format has when no other cell has it. Lower overrules clearer ink.
-const UNSEEN_FORMAT_SHARE = { printed: 0.05, handwritten: 0.002 };
+const UNSEEN_FORMAT_SHARE = { printed: 0.02, handwritten: 0.002 };
 const MIN_CELL_COUNT = 4;
+// Longer cells are prose, which has no format.
+const MAX_WORD_COUNT = 4;
 const ITERATION_COUNT = 3;
+// Not part of a format, so that a column can neither drop a minus nor make a digit of a mark.
+const SIGN_OR_FOOTNOTE_MARK = new RegExp(
+  `^[-+](?=.?\\d)|(?<=.)[*†‡${Object.values(SUPERSCRIPTS).join("")}]+$`,
+  "g",
+);
 
 /** "1,234.50" and "12.99" have the format "9.00"; "03.08.25" has "9.00.00"; "Oak Rd" has "Aa". */
 function getFormat(text) {
   return getReadingKey(text)
+    .replace(SIGN_OR_FOOTNOTE_MARK, "")
     .replace(/\d/g, "0")
     .replace(/0+([,.' ]000(?=[,.' ]0))*/, "9")
     .replace(/\p{Lu}\p{Ll}+( \p{L}\p{Ll}*)*/gu, "Aa")
@@ -18,8 +26,27 @@ function getFormat(text) {
     .replace(/\p{Ll}+( \p{Ll}+)*/gu, "a");
 }
 
-function hasAlternatives({ text, alternatives }) {
-  return alternatives?.length > 1 && getReadingKey(alternatives[0].text) === getReadingKey(text);
+/**
+ * Returns the cell's text and its variants with one token replaced, or null if its words do not
+ * spell their best alternatives, as after a correction by another stage.
+ */
+function listAlternatives({ text, words }) {
+  if (words.length > MAX_WORD_COUNT) return null;
+  const tokens = [];
+  for (let index = 0; index < words.length; index += tokens.at(-1)[0].text.split(" ").length) {
+    if (!words[index].alternatives?.length) return null;
+    tokens.push(words[index].alternatives);
+  }
+  const bestTexts = tokens.map(([best]) => best.text);
+  if (bestTexts.join(" ") !== text) return null;
+
+  const variants = tokens.flatMap(([best, ...others], index) =>
+    others.map((other) => ({
+      text: bestTexts.with(index, other.text).filter(Boolean).join(" "),
+      score: other.probability / best.probability,
+    })),
+  );
+  return normalizeScores([{ text, score: 1 }, ...variants]);
 }
 
 function sumByFormat(alternatives) {
@@ -32,17 +59,19 @@ function sumByFormat(alternatives) {
 
 /**
  * Chooses among each cell's alternatives by the formats of the other cells, without running the
- * network again. A cell is returned as it is unless its first alternative is its whole text.
+ * network again.
  *
- * @param {{text: string, confidence: number, isHandwritten: boolean, alternatives?: object[]}[]} cells
- *   The non-empty body cells of one column, with the `alternatives` of their first character.
+ * @param {{text: string, confidence: number, isHandwritten: boolean, words: object[]}[]} cells The
+ *   non-empty body cells of one column. Each word has the `alternatives` of its first character.
  * @returns {{text: string, confidence: number}[]}
  */
 export function decodeColumn(cells) {
-  const readings = cells.map((cell) =>
-    (hasAlternatives(cell) ? cell.alternatives : [{ text: cell.text, probability: 1 }]).map(
-      (alternative) => ({ ...alternative, format: getFormat(alternative.text) }),
-    ),
+  const cellAlternatives = cells.map(listAlternatives);
+  const readings = cells.map((cell, index) =>
+    (cellAlternatives[index] ?? [{ text: cell.text, probability: 1 }]).map((alternative) => ({
+      ...alternative,
+      format: getFormat(alternative.text),
+    })),
   );
 
   // Expectation-maximization, in which a cell does not vote on its own format.
@@ -61,13 +90,11 @@ export function decodeColumn(cells) {
     });
   }
 
-  return cells.map((cell, index) => {
-    if (cells.length < MIN_CELL_COUNT || !hasAlternatives(cell)) {
-      return { text: cell.text, confidence: cell.confidence };
-    }
-    const [{ text, probability }] = estimates[index];
+  return cells.map(({ text, confidence }, index) => {
+    if (cells.length < MIN_CELL_COUNT || !cellAlternatives[index]) return { text, confidence };
+    const [best] = estimates[index];
     // Doubt that did not come from the alternatives, such as about the script, remains.
-    const otherConfidence = Math.min(1, cell.confidence / cell.alternatives[0].probability);
-    return { text, confidence: probability * otherConfidence };
+    const otherConfidence = Math.min(1, confidence / cellAlternatives[index][0].probability);
+    return { text: best.text, confidence: best.probability * otherConfidence };
   });
 }

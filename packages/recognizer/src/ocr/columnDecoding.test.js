@@ -7,7 +7,13 @@ import { isLowConfidence } from "./confidence.js";
 function createCell(entries, overrides) {
   const alternatives = entries.map(([text, probability]) => ({ text, probability }));
   const [{ text, probability }] = alternatives;
-  return { text, confidence: probability, isHandwritten: true, alternatives, ...overrides };
+  return {
+    text,
+    confidence: probability,
+    isHandwritten: true,
+    words: [{ alternatives }],
+    ...overrides,
+  };
 }
 
 function decodeAmong(texts, cell) {
@@ -61,7 +67,38 @@ test("keeps the doubt between two numbers of the same format", () => {
   assert.equal(decodeAmong(WEIGHTS, cell).confidence, 0.5);
 });
 
-test("leaves a cell whose alternatives cover only its first word", () => {
+test("decides the separator of a number that has a unit", () => {
+  const cell = createCell(
+    [
+      ["85,7", 0.6],
+      ["85.7", 0.4],
+    ],
+    { text: "85,7 kcal" },
+  );
+  cell.words.push({ alternatives: [{ text: "kcal", probability: 1 }] });
+
+  assert.equal(decodeAmong(["12.5 kcal", "130.1 kcal", "9.9 kcal"], cell).text, "85.7 kcal");
+});
+
+test("keeps a footnote mark in a column of integers", () => {
+  const cell = createCell([
+    ["25²", 0.7],
+    ["252", 0.3],
+  ]);
+
+  assert.equal(decodeAmong(["130", "48", "217"], cell).text, "25²");
+});
+
+test("keeps a minus sign in a column of positive numbers", () => {
+  const cell = createCell([
+    ["-1.5", 0.7],
+    ["1.5", 0.3],
+  ]);
+
+  assert.equal(decodeAmong(WEIGHTS, cell).text, "-1.5");
+});
+
+test("leaves a cell whose text is not its words' best alternative", () => {
   const cell = createCell(
     [
       ["119", 0.6],

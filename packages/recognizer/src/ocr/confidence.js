@@ -1,6 +1,6 @@
 // Higher flags more of the misread cells, and more of the right ones.
-const MIN_PRINT_CONFIDENCE = 0.9;
-const MIN_HANDWRITING_CONFIDENCE = 0.95;
+const MIN_PRINT_CONFIDENCE = 0.96;
+const MIN_HANDWRITING_CONFIDENCE = 0.98;
 
 /** Whether a reading, or a word or cell made of readings, is flagged for review. */
 export function isLowConfidence({ confidence, isHandwritten }) {

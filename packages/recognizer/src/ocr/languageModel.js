@@ -2,6 +2,7 @@
 // and tells no digit from another, so it never prefers one number to another of the same form.
 import { gunzipSync, gzipSync } from "node:zlib";
 
+import { groupBy } from "../image/statistics.js";
 import { CLASS_COUNT } from "./alphabet.js";
 
 const MAX_CONTEXT_LENGTH = 6;
@@ -10,6 +11,7 @@ const MIN_CONTEXT_COUNT = 6;
 // The number of occurrences that the estimate from the next shorter context counts as.
 const SMOOTHING_COUNT = 12;
 const WORD_BOUNDARY = " ";
+const ROOT_NODE = 0;
 
 const foldText = (text) => text.toLowerCase().replace(/\d/g, "0");
 const isUpperCase = (character = "") => character !== character.toLowerCase();
@@ -28,8 +30,7 @@ function getUnfoldingProbability(prefix, character) {
   return isLowerCase(character) ? 1 - getCapitalProbability(prefix) : 1;
 }
 
-/** @param {Iterable<[word: string, count: number]>} wordCounts */
-export function encodeLanguageModel(wordCounts) {
+function countNgrams(wordCounts) {
   const counts = new Map();
   for (const [word, count] of wordCounts) {
     const text = WORD_BOUNDARY + foldText(word) + WORD_BOUNDARY;
@@ -40,10 +41,33 @@ export function encodeLanguageModel(wordCounts) {
       }
     }
   }
-  const entries = [...counts].filter(
-    ([ngram]) => counts.get(ngram.slice(0, -1)) >= MIN_CONTEXT_COUNT,
+  return counts;
+}
+
+/**
+ * Serializes the n-gram counts as a trie in breadth-first order, in which the children of a node
+ * are consecutive. It takes a fraction of the memory and loading time of a Map.
+ *
+ * @param {Iterable<[word: string, count: number]>} wordCounts
+ */
+export function encodeLanguageModel(wordCounts) {
+  const counts = countNgrams(wordCounts);
+  const extensions = groupBy([...counts.keys()].filter(Boolean), (ngram) => ngram.slice(0, -1));
+  const ngrams = [""];
+  const childCounts = [];
+  for (let index = 0; index < ngrams.length; index++) {
+    const isContext = counts.get(ngrams[index]) >= MIN_CONTEXT_COUNT;
+    const children = (isContext && extensions.get(ngrams[index])) || [];
+    ngrams.push(...children.sort((first, second) => counts.get(second) - counts.get(first)));
+    childCounts.push(children.length);
+  }
+  return gzipSync(
+    JSON.stringify({
+      symbols: ngrams.map((ngram) => ngram.at(-1) ?? WORD_BOUNDARY).join(""),
+      counts: ngrams.map((ngram) => counts.get(ngram)),
+      childCounts,
+    }),
   );
-  return gzipSync(JSON.stringify(entries.sort()));
 }
 
 /**
@@ -51,7 +75,24 @@ export function encodeLanguageModel(wordCounts) {
  *   `prefix`. A space is the end of the word.
  */
 export function decodeLanguageModel(bytes) {
-  const counts = new Map(JSON.parse(gunzipSync(bytes)));
+  const { symbols, counts, childCounts } = JSON.parse(gunzipSync(bytes));
+  const firstChildren = new Uint32Array(counts.length + 1).fill(ROOT_NODE + 1);
+  childCounts.forEach((count, node) => (firstChildren[node + 1] = firstChildren[node] + count));
+
+  function findChild(node, symbol) {
+    for (let child = firstChildren[node]; child < firstChildren[node + 1]; child++) {
+      if (symbols[child] === symbol) return child;
+    }
+    return null;
+  }
+
+  function findContext(history, start) {
+    let node = ROOT_NODE;
+    for (let index = start; index < history.length && node !== null; index++) {
+      node = findChild(node, history[index]);
+    }
+    return node;
+  }
 
   return function getProbability(prefix, character) {
     const word = prefix.slice(prefix.lastIndexOf(WORD_BOUNDARY) + 1);
@@ -59,12 +100,11 @@ export function decodeLanguageModel(bytes) {
     const symbol = foldText(character);
     let probability = 1 / CLASS_COUNT;
     for (let start = history.length; start >= 0; start--) {
-      const context = history.slice(start);
-      const contextCount = counts.get(context) ?? 0;
-      if (contextCount < MIN_CONTEXT_COUNT) break;
-      probability =
-        ((counts.get(context + symbol) ?? 0) + SMOOTHING_COUNT * probability) /
-        (contextCount + SMOOTHING_COUNT);
+      const context = findContext(history, start);
+      if (context === null || counts[context] < MIN_CONTEXT_COUNT) break;
+      const child = findChild(context, symbol);
+      const count = child === null ? 0 : counts[child];
+      probability = (count + SMOOTHING_COUNT * probability) / (counts[context] + SMOOTHING_COUNT);
     }
     return probability * getUnfoldingProbability(word, character);
   };

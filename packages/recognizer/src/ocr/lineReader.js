@@ -1,7 +1,7 @@
 import { cropRaster } from "../image/raster.js";
 import { getSum } from "../image/statistics.js";
-import { LINE_HEIGHT } from "./networks.js";
-import { resizeRaster } from "./resizeRaster.js";
+import { createSearchSettings } from "./searchSettings.js";
+import { stretchRaster } from "./stretchRaster.js";
 import { decodeToken, findTokenRanges, listCharacters } from "./tokens.js";
 
 /**
@@ -22,17 +22,17 @@ import { decodeToken, findTokenRanges, listCharacters } from "./tokens.js";
  *   that it is part of, most probable first. Where a space is uncertain, they span both words.
  */
 
-export const P = {
-  first: 0.6,
-  certain: 0.97,
-  pw: 0.25,
-  hw: 0.45,
-  neutral: 0.08,
-  floor: 1e-4,
-  scales: [1, 1.25],
-};
-// The context on each side of a word that is read again, in pixels.
-const CONTEXT_WIDTH = 40;
+// The network's time is linear in the width. Narrower than this, rereading cancels the gain.
+const FIRST_VIEW_SCALE = 0.6;
+// A printed word that is less certain is read again. Higher corrects more words, in more time.
+const MIN_CERTAIN_PROBABILITY = 0.97;
+const REREADING_SCALE = 1.2;
+// On each side of a word that is read again, in pixels.
+const REREADING_MARGIN = 12;
+const HANDWRITING_SCALES = [1, 1.25];
+// A narrower crop can resemble another script when squeezed, as a handwritten "111" does Hebrew.
+const MIN_UNSUPPORTED_LINE_WIDTH = 150;
+const MIN_CERTAIN_UNSUPPORTED_PROBABILITY = 0.9;
 
 /** The mean of a property over the steps, weighted to those that hold a character. */
 function getStyleProbability(steps, propertyName) {
@@ -59,52 +59,60 @@ function createReading(tokens, steps) {
   };
 }
 
+function decodeViews(views, lineWidth, searchSettings) {
+  const tokens = findTokenRanges(views[0], lineWidth).map((range) =>
+    decodeToken(range, views, searchSettings),
+  );
+  return createReading(tokens, views.flat());
+}
+
 /** @returns {(raster: import("../pageContent.js").Raster) => Promise<Reading>} */
 export function createLineReader({ extractFeatures, predictSteps, getLanguageProbability }) {
-  const createPrior = (weight) => (prefix, character) =>
-    ((getLanguageProbability(prefix, character) + P.floor) / P.neutral) ** P[weight];
-  const getPrintPrior = createPrior("pw");
-  const getHandwritingPrior = createPrior("hw");
+  const printSettings = createSearchSettings("printed", getLanguageProbability);
+  const handwritingSettings = createSearchSettings("handwritten", getLanguageProbability);
 
-  /** Runs the network on columns of the line, stretched by `scale`. */
+  /** A view is the steps of some columns of the line, read with their width times `scale`. */
   async function readView(raster, scale, left = 0, right = raster.width) {
     const crop = cropRaster(raster, { left, right, top: 0, bottom: raster.height });
     const width = Math.ceil(crop.width * scale);
-    const steps = await predictSteps(await extractFeatures(resizeRaster(crop, width, LINE_HEIGHT)));
+    const steps = await predictSteps(await extractFeatures(stretchRaster(crop, width)));
     for (const step of steps) step.x = left + Math.min(1, step.x / width) * crop.width;
     return steps;
   }
 
-  async function readPrint(raster, steps) {
-    const tokens = [];
-    for (const range of findTokenRanges(steps, raster.width)) {
-      let token = decodeToken(range, [steps], getPrintPrior);
-      if (token.alternatives[0].probability < P.certain) {
-        const left = Math.max(0, Math.round(range.left - CONTEXT_WIDTH));
-        const right = Math.min(raster.width, Math.round(range.right + CONTEXT_WIDTH));
-        token = decodeToken(range, [steps, await readView(raster, 1, left, right)], getPrintPrior);
-      }
-      tokens.push(token);
-    }
-    return createReading(tokens, steps);
+  async function readPrintedToken(raster, firstView, range) {
+    const token = decodeToken(range, [firstView], printSettings);
+    if (token.alternatives[0].probability >= MIN_CERTAIN_PROBABILITY) return token;
+
+    const left = Math.max(0, Math.round(range.left - REREADING_MARGIN));
+    const right = Math.min(raster.width, Math.round(range.right + REREADING_MARGIN));
+    const wideView = await readView(raster, REREADING_SCALE, left, right);
+    // The wide view is the more reliable one, and counts twice.
+    return decodeToken(range, [firstView, wideView, wideView], printSettings);
   }
 
-  function decodeViews(raster, views, getPrior) {
-    const tokens = findTokenRanges(views[0], raster.width).map((range) =>
-      decodeToken(range, views, getPrior),
-    );
-    return createReading(tokens, views.flat());
+  async function readPrintedLine(raster, firstView) {
+    const tokens = [];
+    for (const range of findTokenRanges(firstView, raster.width)) {
+      tokens.push(await readPrintedToken(raster, firstView, range));
+    }
+    return createReading(tokens, firstView);
   }
 
   return async function readLine(raster) {
-    const steps = await readView(raster, P.first);
-    const unsupportedProbability = getStyleProbability(steps, "unsupportedProbability");
-    if (unsupportedProbability > 0.9) return decodeViews(raster, [steps], getPrintPrior);
-    if (unsupportedProbability + getStyleProbability(steps, "handwrittenProbability") < 0.5) {
-      return readPrint(raster, steps);
+    const firstView = await readView(raster, FIRST_VIEW_SCALE);
+    const unsupportedProbability = getStyleProbability(firstView, "unsupportedProbability");
+    if (unsupportedProbability + getStyleProbability(firstView, "handwrittenProbability") < 0.5) {
+      return readPrintedLine(raster, firstView);
+    }
+    if (
+      unsupportedProbability >= MIN_CERTAIN_UNSUPPORTED_PROBABILITY &&
+      raster.width >= MIN_UNSUPPORTED_LINE_WIDTH
+    ) {
+      return decodeViews([firstView], raster.width, printSettings);
     }
     const views = [];
-    for (const scale of P.scales) views.push(await readView(raster, scale));
-    return decodeViews(raster, views, getHandwritingPrior);
+    for (const scale of HANDWRITING_SCALES) views.push(await readView(raster, scale));
+    return decodeViews(views, raster.width, handwritingSettings);
   };
 }

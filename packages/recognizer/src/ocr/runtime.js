@@ -14,8 +14,8 @@ const SESSION_OPTIONS = {
 };
 
 /** @param {Uint8Array} model A serialized ONNX model. */
-export function createSession(model, options = {}) {
-  return InferenceSession.create(model, { ...SESSION_OPTIONS, ...options });
+export function createSession(model) {
+  return InferenceSession.create(model, SESSION_OPTIONS);
 }
 
 export { Tensor };

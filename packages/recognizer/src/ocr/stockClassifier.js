@@ -26,6 +26,7 @@ export function extractStockClassifier(graph, dictionaryText) {
   ALPHABET.forEach((character, classIndex) => {
     const source = LOOKALIKES.get(character) ?? character.normalize("NFKD").slice(0, 1);
     const column = stockAlphabet.indexOf(source);
+    // A character without any look-alike starts from a logit of zero.
     if (column < 0) return;
     biases[classIndex] = stockBiases[column] - (source === character ? 0 : LOOKALIKE_PENALTY);
     for (let row = 0; row < rowCount; row++) {

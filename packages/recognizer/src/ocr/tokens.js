@@ -12,8 +12,6 @@ import { searchBeam } from "./beamSearch.js";
  */
 
 const MIN_CERTAIN_SPACE_PROBABILITY = 0.95;
-// The probability of a text that one view does not propose. Lower lets a single view veto it.
-const ABSENT_TEXT_PROBABILITY = 1e-4;
 
 function getSpaceProbability({ candidates }) {
   return candidates.find(({ character }) => character === " ")?.probability ?? 0;
@@ -37,9 +35,15 @@ export function findTokenRanges(steps, lineWidth) {
   return [0, ...boundaries].map((left, index) => ({ left, right: boundaries[index] ?? lineWidth }));
 }
 
-/** Texts that differ only in a leader's length or in spaces around punctuation are one reading. */
+/**
+ * Texts that differ only in a leader's length or in spaces around punctuation are one reading.
+ * Inside a number or a date, a space does make a difference.
+ */
 export function getReadingKey(text) {
-  return text.replace(/(?<![\p{L}\d]) | (?![\p{L}\d])/gu, "").replace(/\.{3,}/g, "...");
+  return text
+    .replace(/(?<=\d) ?[-.,:/] ?(?=\d)/g, (separator) => separator.replaceAll(" ", "_"))
+    .replace(/(?<![\p{L}\d]) | (?![\p{L}\d])/gu, "")
+    .replace(/\.{3,}/g, "...");
 }
 
 /** Converts each item's `score` to a `probability`, and sorts the most probable first. */
@@ -65,17 +69,18 @@ function mergeAlternatives(alternatives, combineProbabilities) {
  * geometric mean.
  *
  * @param {import("./outputLayer.js").Step[][]} views With `x` in pixels of the line.
+ * @param {import("./beamSearch.js").SearchSettings} searchSettings
  * @returns {Token}
  */
-export function decodeToken({ left, right }, views, getPrior) {
+export function decodeToken({ left, right }, views, searchSettings) {
   const alternatives = views.flatMap((steps) => {
     const tokenSteps = steps.filter(({ x }) => x > left && x <= right);
-    return mergeAlternatives(normalizeScores(searchBeam(tokenSteps, getPrior)), getSum);
+    return mergeAlternatives(normalizeScores(searchBeam(tokenSteps, searchSettings)), getSum);
   });
+  // A text that one view did not propose was under that search's limit.
+  const absentProbability = searchSettings.minRelativeScore / 2;
   const getGeometricMean = (probabilities) =>
-    Math.exp(
-      getMean(views.map((_, index) => Math.log(probabilities[index] ?? ABSENT_TEXT_PROBABILITY))),
-    );
+    Math.exp(getMean(views.map((_, index) => Math.log(probabilities[index] ?? absentProbability))));
   return { left, right, alternatives: mergeAlternatives(alternatives, getGeometricMean) };
 }
 

@@ -9,7 +9,7 @@ import { decodeToken, findTokenRanges, listCharacters } from "./tokens.js";
 const WHOLE_LINE = { left: 0, right: Infinity };
 
 const decodeViews = (views, getPrior = () => 1) =>
-  decodeToken(WHOLE_LINE, views.map(createSteps), getPrior);
+  decodeToken(WHOLE_LINE, views.map(createSteps), { getPrior, minRelativeScore: 1e-5 });
 const roundItems = (items) =>
   items.map(({ text, probability }) => [text, Number(probability.toFixed(2))]);
 
@@ -44,6 +44,15 @@ test("has no doubt about a space beside punctuation", () => {
   const token = decodeViews([[{ 5: 1 }, { " ": 0.4 }, { "%": 1 }]]);
 
   assert.deepEqual(roundItems(token.alternatives), [["5%", 1]]);
+});
+
+test("has doubt about a space inside a number", () => {
+  const token = decodeViews([[{ 5: 1 }, { ".": 1 }, { " ": 0.4 }, { 6: 1 }]]);
+
+  assert.deepEqual(roundItems(token.alternatives), [
+    ["5.6", 0.6],
+    ["5. 6", 0.4],
+  ]);
 });
 
 test("lets the prior decide between look-alikes", () => {

@@ -1,7 +1,7 @@
 import sharp from "sharp";
 
 import { LINE_HEIGHT } from "../../src/ocr/networks.js";
-import { resizeRaster } from "../../src/ocr/resizeRaster.js";
+import { stretchRaster } from "../../src/ocr/stretchRaster.js";
 
 const MAX_INK_LEVEL = 105;
 const MAX_CONTRAST_GAIN = 3;
@@ -76,5 +76,5 @@ export async function degradeCrop(random, crop, { minHeight, widthScale }) {
 
   const lineWidth = Math.ceil((crop.width * LINE_HEIGHT) / crop.height);
   const line = await readRaster(sharp(jpeg).resize(lineWidth, LINE_HEIGHT, { fit: "fill" }));
-  return resizeRaster(darkenPaleInk(line), Math.ceil(widthScale * lineWidth), LINE_HEIGHT);
+  return stretchRaster(darkenPaleInk(line), Math.ceil(widthScale * lineWidth));
 }

@@ -46,6 +46,12 @@ export const UNSUPPORTED_SCRIPTS = [
   { weight: 3, language: "japanese", subset: "japanese", families: ["sawarabi-gothic"] },
 ];
 
+export const MONOSPACE_FAMILIES = [
+  "courier-prime",
+  "roboto-mono",
+  "inconsolata",
+  "share-tech-mono",
+];
 const SYMBOL_FAMILIES = ["noto-sans-math", "noto-sans-symbols-2"];
 /** Clones of Arial, Times New Roman, Calibri, Courier New and Cambria, and DejaVu. */
 export const OFFICE_FAMILIES = [

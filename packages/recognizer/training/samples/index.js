@@ -4,14 +4,21 @@ import { degradeCrop } from "./degradation.js";
 import { drawFontLine } from "./fontLine.js";
 import {
   HANDWRITING_FAMILIES,
+  MONOSPACE_FAMILIES,
   OFFICE_FAMILIES,
   pickFontList,
   PRINT_FAMILIES,
   UNSUPPORTED_SCRIPTS,
 } from "./fonts.js";
 import { readInkImage } from "./handwritingData.js";
-import { createHandwrittenText, createLabel, createPrintedText, isInAlphabet } from "./lineText.js";
-import { createLookalikeText } from "./lookalikeText.js";
+import {
+  capitalizeWord,
+  createHandwrittenText,
+  createLabel,
+  createPrintedText,
+  isInAlphabet,
+} from "./lineText.js";
+import { createLookalikeText, createNarrowText, createQuotedText } from "./lookalikeText.js";
 import { canDrawPenLine, drawPenLine } from "./penLine.js";
 import { createNumber } from "./valueText.js";
 
@@ -25,9 +32,14 @@ function createPrintedLine(random) {
   };
 }
 
-function createLookalikeLine(random) {
-  const text = createLookalikeText(random);
-  const family = random.pickItem(random.getBoolean(0.7) ? OFFICE_FAMILIES : PRINT_FAMILIES);
+function createOfficeLine(random, text) {
+  const family = random.pickItem(
+    random.pickWeightedItem([
+      [6, OFFICE_FAMILIES],
+      [3, PRINT_FAMILIES],
+      [1, MONOSPACE_FAMILIES],
+    ]),
+  );
   return {
     style: "printed",
     text,
@@ -51,12 +63,7 @@ function createUnsupportedLine(random) {
   );
   const text = words.join(random.pickItem([" ", " ", ", "])).slice(0, 30);
   if (/[a-z]/i.test(text)) return null;
-  const casedText = random.pickItem([
-    text,
-    text,
-    text[0].toUpperCase() + text.slice(1),
-    text.toUpperCase(),
-  ]);
+  const casedText = random.pickItem([text, text, capitalizeWord(text), text.toUpperCase()]);
   const fontList = pickFontList(random, random.pickItem(script.families), script.subset);
   return { style: "unsupported", text: null, image: drawFontLine(random, casedText, fontList) };
 }
@@ -88,7 +95,9 @@ async function createScannedLine(random, { lines }, index) {
 
 const LINE_FACTORIES = {
   printed: createPrintedLine,
-  lookalike: createLookalikeLine,
+  lookalike: (random) => createOfficeLine(random, createLookalikeText(random)),
+  quoted: (random) => createOfficeLine(random, createQuotedText(random)),
+  squeezed: (random) => createOfficeLine(random, createNarrowText(random)),
   blank: createBlankLine,
   unsupported: createUnsupportedLine,
   upsideDown: createUpsideDownLine,
@@ -96,6 +105,13 @@ const LINE_FACTORIES = {
   pen: createPenLine,
   scanned: createScannedLine,
 };
+
+/** The reader squeezes print to save time, and reads doubtful words and handwriting wider. */
+function pickWidthScale(random, source, isHandwritten) {
+  if (source === "squeezed") return random.getFloat(0.46, 0.62);
+  if (isHandwritten && random.getBoolean(0.9)) return random.getFloat(0.8, 1.3);
+  return 0.5 + 0.6 * random.getFloat() ** 1.7;
+}
 
 /**
  * Generates the sample with the given `index` of a `source`, which is a key of LINE_FACTORIES.
@@ -117,10 +133,7 @@ export async function createSample(random, source, handwriting, index) {
 
   const raster = await degradeCrop(random, crop, {
     minHeight: isHandwritten ? 28 : 15,
-    widthScale:
-      isHandwritten && random.getBoolean(0.9)
-        ? random.getFloat(0.8, 1.3)
-        : 0.5 + 0.6 * random.getFloat() ** 1.7,
+    widthScale: pickWidthScale(random, source, isHandwritten),
   });
   if (line.isUpsideDown) raster.data.reverse();
   return { raster, text: line.text && createLabel(line.text), style: line.style };

@@ -42,7 +42,7 @@ const SHORT_TOKENS = (
   "10th Q1 (%) ($) (€) (£) & & - – — / = + % # Qty VAT"
 ).split(" ");
 
-const capitalizeWord = (word) => word[0].toUpperCase() + word.slice(1);
+export const capitalizeWord = (word) => word[0].toUpperCase() + word.slice(1);
 
 function createWord(random, language) {
   const words = getWords(language);

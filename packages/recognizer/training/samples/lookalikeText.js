@@ -2,17 +2,25 @@
 // O and 0, points and commas, and footnote marks.
 import { ACCENTED_LETTERS } from "../../src/ocr/alphabet.js";
 import { getWords } from "../wordLists.js";
-import { createPhrase, FOOTNOTE_MARKS } from "./lineText.js";
-import { createDigits, createPlainNumber } from "./valueText.js";
+import { capitalizeWord, createPhrase, FOOTNOTE_MARKS } from "./lineText.js";
+import {
+  createCode,
+  createDate,
+  createDigits,
+  createNumber,
+  createPlainNumber,
+  createTime,
+} from "./valueText.js";
 
 const WORDS = ["german", "french", "spanish", "italian", "portuguese"].flatMap(getWords);
-const WORDS_BY_ACCENT = [...`${ACCENTED_LETTERS}ßéèêäöüíó`].map((letter) =>
-  WORDS.filter((word) => word.includes(letter)),
-);
+const WORDS_BY_ACCENT = [...`${ACCENTED_LETTERS}ßéèêäöüíó`]
+  .map((letter) => WORDS.filter((word) => word.includes(letter)))
+  .filter((words) => words.length > 0);
+const NARROW_WORDS = getWords("english").filter((word) => /(.)\1|[fijlrt]{2}/.test(word));
 
 function createAccentedWord(random) {
   const word = random.pickItem(random.pickItem(WORDS_BY_ACCENT));
-  return random.pickItem([word, word, word[0].toUpperCase() + word.slice(1), word.toUpperCase()]);
+  return random.pickItem([word, word, capitalizeWord(word), word.toUpperCase()]);
 }
 
 function createAbbreviation(random) {
@@ -42,7 +50,9 @@ export function createLookalikeText(random) {
       2,
       () => `${createPhrase(random, 1)} ${random.pickItem([digits, createAbbreviation(random)])}`,
     ],
-    [4, () => createPlainNumber(random)],
+    [3, () => createPlainNumber(random)],
+    [2, () => random.pickItem([createDate, createDate, createTime, createCode])(random)],
+    [0.5, () => random.pickItem(["RM", "CHF ", "EUR ", "R$", "US$"]) + createPlainNumber(random)],
     [2, () => createPlainNumber(random) + random.pickItem(FOOTNOTE_MARKS)],
     [1, () => createPhrase(random, 1) + random.pickItem(FOOTNOTE_MARKS)],
     [
@@ -51,5 +61,52 @@ export function createLookalikeText(random) {
         random.pickItem(FOOTNOTE_MARKS) + random.pickItem([` ${createPhrase(random, 1)}`, digits]),
     ],
     [1.5, () => `${random.pickItem("••••-–○■✓✗☐☐☑☒")} ${createPhrase(random, 1)}`],
+  ])();
+}
+
+/** Quotation marks resemble each other and footnote marks, and brackets resemble I, l and 1. */
+export function createQuotedText(random) {
+  const [opening, closing] = random.pickItem([
+    "‘’",
+    "‘’",
+    "‘’",
+    "“”",
+    "“”",
+    "''",
+    '""',
+    "[]",
+    "()",
+  ]);
+  return opening + createPhrase(random, 1) + closing + random.pickItem(["", "", "", ",", "."]);
+}
+
+/** Narrow and doubled characters, which merge in a squeezed crop. */
+export function createNarrowText(random) {
+  const createWord = () => {
+    const word = random.pickItem(NARROW_WORDS);
+    const casedWord = random.pickWeightedItem([
+      [7, word],
+      [3, capitalizeWord(word)],
+      [0.7, word.toUpperCase()],
+    ]);
+    return (
+      casedWord +
+      (random.getBoolean(0.2) ? random.pickItem([",", ",", ".", ".", ":", ".,", ".-"]) : "")
+    );
+  };
+  const createToken = () =>
+    random.pickWeightedItem([
+      [8, createWord],
+      [5, () => createPhrase(random, 1)],
+      [2, () => createNumber(random)],
+      [0.5, () => random.pickItem(["x", "-", "e.g.,", "i.e.,", "a", "I", "mg/L", "µg/l", "km/h"])],
+    ])();
+  return random.pickWeightedItem([
+    [
+      6,
+      () => Array.from({ length: random.pickItem([1, 1, 2, 2, 3, 4, 8]) }, createToken).join(" "),
+    ],
+    [3, () => createPlainNumber(random)],
+    [2, () => createNumber(random)],
   ])();
 }

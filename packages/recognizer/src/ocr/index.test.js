@@ -1,0 +1,92 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+
+import { createOcr, isLowConfidence } from "./index.js";
+import { renderLine } from "./testing/renderLine.js";
+
+const ocr = await createOcr();
+
+const readText = async (text, style) => ocr.readLine(await renderLine(text, style));
+
+const LINES = {
+  "word spaces": "Total amount due on delivery",
+  "currency signs": "€12.50 £8.99 $100 ¥300",
+  "group and decimal separators": "1,699.61 1.234,56 1'234.50",
+  "repeated digits": "1000000 111 0.00",
+  "signs and parentheses": "-45.10 (120) +3%",
+  "German letters": "Größe Gebühr Äpfel",
+  "French letters": "Quantité reçue à l'hôtel",
+  "Spanish letters": "Año Descripción Número",
+  "Italian letters": "Quantità più città",
+  "Portuguese letters": "Descrição Preço mês",
+  "mathematical symbols": "≤5 ≥10 ±2 37°C",
+  "a footnote mark as a superscript": "1,250²",
+  "a tick mark": "✓",
+  "a lone digit": "7",
+  "a blank crop as empty": "",
+};
+
+for (const [description, expected] of Object.entries(LINES)) {
+  test(`reads ${description}`, async () => {
+    assert.equal((await readText(expected)).text, expected);
+  });
+}
+
+test("inserts no space into a monospaced number", async () => {
+  assert.equal((await readText("1,699.61", { family: "Sans Mono" })).text, "1,699.61");
+});
+
+test("trusts clean print", async () => {
+  const reading = await readText("Invoice 2041");
+
+  assert.deepEqual(
+    [isLowConfidence(reading), reading.isHandwritten, reading.isUnsupportedScript],
+    [false, false, false],
+  );
+});
+
+test("locates each character within its advance width", async () => {
+  const advanceWidth = 18.06;
+
+  const { characters } = await readText("2468", { family: "Sans Mono" });
+
+  assert.deepEqual(
+    characters.map(({ x }) => Math.floor((x - 8) / advanceWidth)),
+    [0, 1, 2, 3],
+  );
+});
+
+const UNSUPPORTED_LINES = {
+  Cyrillic: "Наименование товара",
+  Greek: "Περιγραφή προϊόντος",
+  Hebrew: "תיאור המוצר",
+  Arabic: "وصف المنتج والكمية",
+};
+
+for (const [script, text] of Object.entries(UNSUPPORTED_LINES)) {
+  test(`reports ${script} text as unsupported, with low confidence`, async () => {
+    const reading = await readText(text);
+
+    assert.deepEqual([reading.isUnsupportedScript, isLowConfidence(reading)], [true, true]);
+  });
+}
+
+test("has low confidence in text that is upside down", async () => {
+  const raster = await renderLine("Total amount");
+  raster.data.reverse();
+
+  assert.equal(isLowConfidence(await ocr.readLine(raster)), true);
+});
+
+test("detects text, and none on blank paper, in a raster of any size", async () => {
+  const { data, width } = await ocr.detectText(await renderLine("Total amount", { width: 500 }));
+
+  assert.deepEqual([data[24 * width + 100], data[24 * width + 400]].map(Math.round), [1, 0]);
+});
+
+test("names the missing file of a model directory", async () => {
+  await assert.rejects(
+    createOcr({ modelDirectory: import.meta.dirname }),
+    /ch_PP-OCRv4_det_infer\.onnx/,
+  );
+});
