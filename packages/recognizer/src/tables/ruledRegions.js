@@ -15,7 +15,7 @@ import { getCoverage } from "./rulingCoverage.js";
 // In text heights: how far a ruling may stop short of the ruling that it meets.
 const JUNCTION_TOLERANCE = 0.6;
 
-function meets(vertical, horizontal, page) {
+function formsJunction(vertical, horizontal, page) {
   const tolerance = JUNCTION_TOLERANCE * page.textHeight;
   const reaches = (ruling, { position }) =>
     position > ruling.start - tolerance && position < ruling.end + tolerance;
@@ -25,7 +25,9 @@ function meets(vertical, horizontal, page) {
 /** The area that a vertical ruling divides, or null unless it has text on both sides. */
 function findDividedBox(vertical, words, page) {
   const margin = page.textHeight;
-  const touching = page.rulings.horizontal.filter((ruling) => meets(vertical, ruling, page));
+  const touching = page.rulings.horizontal.filter((ruling) =>
+    formsJunction(vertical, ruling, page),
+  );
   const starts = touching.map(({ start }) => start).filter((x) => x < vertical.position - margin);
   const ends = touching.map(({ end }) => end).filter((x) => x > vertical.position + margin);
   if (starts.length === 0 || ends.length === 0) return null;
@@ -72,7 +74,7 @@ function continuesGrid(upper, lower, words, page) {
   );
 }
 
-function overlaps(first, second, page) {
+function sharesArea(first, second, page) {
   return (
     getOverlapY(first, second) > 0.5 * page.textHeight &&
     getOverlapX(first, second) > page.textHeight
@@ -88,9 +90,9 @@ export function findRuledRegions(words, page) {
   const dividedBoxes = page.rulings.vertical
     .map((vertical) => findDividedBox(vertical, words, page))
     .filter(Boolean);
-  const parts = groupConnected(dividedBoxes, (first, second) => overlaps(first, second, page)).map(
-    uniteBoxes,
-  );
+  const parts = groupConnected(dividedBoxes, (first, second) =>
+    sharesArea(first, second, page),
+  ).map(uniteBoxes);
   return groupConnected(parts, (first, second) =>
     continuesGrid(...sortBy([first, second], (box) => box.top), words, page),
   )
