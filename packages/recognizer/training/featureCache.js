@@ -14,7 +14,7 @@ const STATISTICS_SOURCES = ["printed", "pen"];
 /**
  * Generates samples in seeded shards, runs the frozen network on them and keeps their features in
  * `cacheDirectory`. An entry's name holds no version: empty the directory after a change to the
- * samples or the features.
+ * samples or the features, and delete "weights-*" after a change to the training.
  */
 export async function openFeatureCache({ cacheDirectory, networks, handwriting }) {
   await mkdir(cacheDirectory, { recursive: true });

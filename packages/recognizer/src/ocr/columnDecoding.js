@@ -9,6 +9,9 @@ const MIN_CELL_COUNT = 4;
 // Longer cells are prose, which has no format.
 const MAX_WORD_COUNT = 4;
 const ITERATION_COUNT = 3;
+// A small comma can be read as a point with certainty. With this score, a printed separator that
+// contradicts its column is flagged, but not changed.
+const SWAPPED_SEPARATOR_SCORE = 0.003;
 // Not part of a format, so that a column can neither drop a minus nor make a digit of a mark.
 const SIGN_OR_FOOTNOTE_MARK = new RegExp(
   `^[-+](?=.?\\d)|(?<=.)[*†‡${Object.values(SUPERSCRIPTS).join("")}]+$`,
@@ -24,6 +27,10 @@ function getFormat(text) {
     .replace(/\p{Lu}\p{Ll}+( \p{L}\p{Ll}*)*/gu, "Aa")
     .replace(/\p{Lu}+( \p{Lu}+)*/gu, "A")
     .replace(/\p{Ll}+( \p{Ll}+)*/gu, "a");
+}
+
+function swapSeparators(text) {
+  return text.replace(/(?<=\d)[.,](?=\d)/g, (separator) => (separator === "." ? "," : "."));
 }
 
 /**
@@ -46,6 +53,10 @@ function listAlternatives({ text, words }) {
       score: other.probability / best.probability,
     })),
   );
+  const swappedText = swapSeparators(text);
+  if (swappedText !== text) {
+    variants.push({ text: swappedText, score: SWAPPED_SEPARATOR_SCORE });
+  }
   return normalizeScores([{ text, score: 1 }, ...variants]);
 }
 

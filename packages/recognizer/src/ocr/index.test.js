@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 
 import { createOcr, isLowConfidence } from "./index.js";
-import { renderLine } from "./testing/renderLine.js";
+import { renderLine, renderStrokes } from "./testing/renderLine.js";
 
 const ocr = await createOcr();
 
@@ -43,6 +43,19 @@ test("trusts clean print", async () => {
     [isLowConfidence(reading), reading.isHandwritten, reading.isUnsupportedScript],
     [false, false, false],
   );
+});
+
+test("reads pen strokes as handwriting", async () => {
+  const strokes = [
+    "M12 15Q22 5 27 13Q28 22 10 37Q20 33 30 36",
+    "M38 12Q47 14 56 10Q48 22 44 39M41 26L55 23",
+    "M62 35L59 43",
+    "M86 10L74 12L71 23Q87 19 83 32Q77 41 67 35",
+  ];
+
+  const reading = await ocr.readLine(await renderStrokes(strokes, 96));
+
+  assert.deepEqual([reading.text, reading.isHandwritten], ["27,5", true]);
 });
 
 test("locates each character within its advance width", async () => {

@@ -2,7 +2,7 @@ import { cropRaster } from "../image/raster.js";
 import { getSum } from "../image/statistics.js";
 import { createSearchSettings } from "./searchSettings.js";
 import { stretchRaster } from "./stretchRaster.js";
-import { decodeToken, findTokenRanges, listCharacters } from "./tokens.js";
+import { decodeToken, findTokenRanges, joinTokens } from "./tokens.js";
 
 /**
  * @typedef {object} Reading
@@ -42,14 +42,9 @@ function getStyleProbability(steps, propertyName) {
 
 function createReading(tokens, steps) {
   const unsupportedProbability = getStyleProbability(steps, "unsupportedProbability");
-  const characters = tokens
-    .filter(({ alternatives }) => alternatives[0].text !== "")
-    .flatMap((token) => [
-      { text: " ", probability: 1, x: token.left, alternatives: [] },
-      ...listCharacters(token),
-    ])
-    .slice(1);
-  for (const character of characters) character.probability *= 1 - unsupportedProbability;
+  const characters = joinTokens(tokens);
+  // Squared, since a few percent are normal for a short, symmetric text such as "0" or "11".
+  for (const character of characters) character.probability *= 1 - unsupportedProbability ** 2;
   return {
     text: characters.map(({ text }) => text).join(""),
     confidence: Math.min(1, ...characters.map(({ probability }) => probability)),

@@ -12,6 +12,8 @@ import { searchBeam } from "./beamSearch.js";
  */
 
 const MIN_CERTAIN_SPACE_PROBABILITY = 0.95;
+// A step is between characters if the blank and the space together are this probable.
+const MIN_GAP_PROBABILITY = 0.9;
 
 function getSpaceProbability({ candidates }) {
   return candidates.find(({ character }) => character === " ")?.probability ?? 0;
@@ -21,7 +23,7 @@ function getSpaceProbability({ candidates }) {
 export function findTokenRanges(steps, lineWidth) {
   const boundaries = findRanges(
     steps,
-    (step) => getSpaceProbability(step) + step.blankProbability > 0.9,
+    (step) => getSpaceProbability(step) + step.blankProbability > MIN_GAP_PROBABILITY,
   )
     .map(({ start, end }) => steps.slice(start, end))
     .filter((gapSteps) => {
@@ -101,7 +103,7 @@ function findDifference(text, otherText) {
 }
 
 /** Returns the characters of a token's best text. Each loses the alternatives that dispute it. */
-export function listCharacters(token) {
+function listCharacters(token) {
   const [{ text, positions }, ...others] = token.alternatives;
   const differences = others.map((other) => ({
     ...findDifference(text, other.text),
@@ -120,4 +122,28 @@ export function listCharacters(token) {
       alternatives,
     };
   });
+}
+
+/**
+ * Returns the characters of a line, with spaces between its tokens. A token that is most probably
+ * empty passes its doubt to the nearest character, so that a dropped dash or digit is flagged.
+ *
+ * @param {Token[]} tokens
+ * @returns {import("./lineReader.js").Character[]}
+ */
+export function joinTokens(tokens) {
+  const isEmpty = ({ alternatives }) => alternatives[0].text === "";
+  const characters = tokens
+    .filter((token) => !isEmpty(token))
+    .flatMap((token) => [
+      { text: " ", probability: 1, x: token.left, alternatives: [] },
+      ...listCharacters(token),
+    ])
+    .slice(1);
+  const visibleCharacters = characters.filter(({ text }) => text !== " ");
+  for (const { left, alternatives } of tokens.filter(isEmpty)) {
+    const nearest = findMaximum(visibleCharacters, ({ x }) => -Math.abs(x - left));
+    if (nearest) nearest.probability *= alternatives[0].probability;
+  }
+  return characters;
 }

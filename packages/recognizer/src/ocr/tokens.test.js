@@ -4,7 +4,7 @@ import { test } from "node:test";
 import fc from "fast-check";
 
 import { createSteps } from "./testing/steps.js";
-import { decodeToken, findTokenRanges, listCharacters } from "./tokens.js";
+import { decodeToken, findTokenRanges, joinTokens } from "./tokens.js";
 
 const WHOLE_LINE = { left: 0, right: Infinity };
 
@@ -33,11 +33,17 @@ test("finds a decimal point that is not the best class of any step", () => {
 test("lowers the probability of the characters beside a possibly missing one", () => {
   const token = decodeViews([[{ 2: 1 }, { 1: 1 }, { ".": 0.3 }, { 5: 1 }]]);
 
-  assert.deepEqual(roundItems(listCharacters(token)), [
+  assert.deepEqual(roundItems(joinTokens([token])), [
     ["2", 1],
     ["1", 0.7],
     ["5", 0.7],
   ]);
+});
+
+test("lowers the probability of the character beside a possibly missing word", () => {
+  const tokens = [decodeViews([[{ 3: 1 }]]), decodeViews([[{ "-": 0.4 }]])];
+
+  assert.deepEqual(roundItems(joinTokens(tokens)), [["3", 0.6]]);
 });
 
 test("has no doubt about a space beside punctuation", () => {
@@ -86,7 +92,7 @@ test("gives any steps ordered positions and probabilities between 0 and 1", () =
   const property = fc.property(
     fc.array(distribution, { maxLength: 300, size: "max" }),
     (distributions) =>
-      listCharacters(decodeViews([distributions])).every(
+      joinTokens([decodeViews([distributions])]).every(
         ({ x, probability }, index, characters) =>
           probability > 0 && probability <= 1 && x >= (characters[index - 1]?.x ?? 0),
       ),
