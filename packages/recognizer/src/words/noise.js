@@ -14,6 +14,8 @@ import { measureDarkness } from "./ink.js";
 /** @typedef {import("./segments.js").Segment & {words: object[]}} ReadSegment */
 
 const MIN_LEGIBLE_CONFIDENCE = 0.8;
+// Mirrored digits resemble digits, so very pale text must be more certain.
+const MIN_PALE_TEXT_CONFIDENCE = 0.9;
 // As a fraction of the text's darkness. Higher values lose faint pencil.
 const MAX_SHOW_THROUGH_DARKNESS = 0.24;
 // In text heights.
@@ -22,9 +24,10 @@ const MAX_DASH_HEIGHT = 0.3;
 const MAX_STRIP_WIDTH = 0.18;
 const MIN_STRIP_LINE_COUNT = 4;
 
-const hasLegibleText = ({ words }, pattern) =>
-  words.some(({ text, confidence }) => pattern.test(text) && confidence >= MIN_LEGIBLE_CONFIDENCE);
-const hasWord = (segment) => hasLegibleText(segment, /[\p{L}\p{N}]{2}/u);
+const hasLegibleText = ({ words }, pattern, minConfidence = MIN_LEGIBLE_CONFIDENCE) =>
+  words.some(({ text, confidence }) => pattern.test(text) && confidence >= minConfidence);
+const hasWord = (segment, minConfidence) =>
+  hasLegibleText(segment, /[\p{L}\p{N}]{2}/u, minConfidence);
 const hasCharacter = (segment) => hasLegibleText(segment, /./);
 
 /** The segments beyond a blank vertical band near one side; `getDepth(x)` is the distance to it. */
@@ -79,7 +82,10 @@ function findShowThrough(segments, textGray) {
     Math.max(...components.slice(0, 5).map((component) => measureDarkness(component, textGray))),
   );
   const maxDarkness = MAX_SHOW_THROUGH_DARKNESS * getQuantile(darknesses, 0.75);
-  return segments.filter((segment, index) => darknesses[index] < maxDarkness && !hasWord(segment));
+  return segments.filter(
+    (segment, index) =>
+      darknesses[index] < maxDarkness && !hasWord(segment, MIN_PALE_TEXT_CONFIDENCE),
+  );
 }
 
 function isBetweenRulings({ box }, { horizontal, vertical }) {
