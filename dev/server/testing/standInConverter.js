@@ -8,12 +8,12 @@ export function createRecognizedJson(text) {
   return JSON.stringify({ blocks: text ? [createTextBlock("paragraph", text)] : [] });
 }
 
-/** An in-process converter. `onRecognize` receives each page's text, and can delay its result. */
+/** An in-process converter. `onRecognize` gets each page's text and options, and can delay it. */
 export function createStandInConverter(onRecognize) {
   return {
     buildResult,
-    async recognizePage(jpeg) {
-      await onRecognize?.(readPageText(jpeg));
+    async recognizePage(jpeg, options) {
+      await onRecognize?.(readPageText(jpeg), options);
       if (FAILING_PAGE.equals(jpeg)) throw new ConversionError("server_error");
       return createRecognizedJson(readPageText(jpeg));
     },

@@ -32,7 +32,7 @@ startParentWatchdog();
 
 export default function confirmReady() {}
 
-export async function recognizePage(jpeg) {
+export async function recognizePage({ jpeg }) {
   const [name, argument] = readPageText(jpeg).split(":");
   await INSTRUCTIONS[name]?.(argument);
   return createRecognizedJson(name);

@@ -13,7 +13,9 @@ const resolvePath = (filePath) => path.resolve(process.env.INIT_CWD ?? "", fileP
 
 async function recognizeFile(recognizer, imagePath) {
   try {
-    return await recognizer.recognizePage(await readFile(resolvePath(imagePath)));
+    return await recognizer.recognizePage(await readFile(resolvePath(imagePath)), {
+      useAllCores: true,
+    });
   } catch (error) {
     throw new Error(`${imagePath}: ${error.message}`, { cause: error });
   }

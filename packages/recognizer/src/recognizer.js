@@ -20,11 +20,13 @@ export async function createRecognizer({ modelDirectory, visionModel, networks }
 
   /**
    * @param {Uint8Array} jpegBytes
+   * @param {{useAllCores?: boolean}} [options] `useAllCores` trades CPU time for a shorter wait.
    * @returns {Promise<import("@quadrille/workbook").RecognizedPage>}
    * @throws {Error} With `code` "invalid_image" or "unsupported_script".
    */
-  async function recognizePage(jpegBytes) {
-    const content = await readPageContent(jpegBytes, ocr);
+  async function recognizePage(jpegBytes, { useAllCores = false } = {}) {
+    const readLine = useAllCores ? ocr.readLineInParallel : ocr.readLine;
+    const content = await readPageContent(jpegBytes, { ...ocr, readLine });
     if (rereadWords) content.words = await rereadWords(content);
     return { blocks: await createBlocks(analyzeLayout(content, detectFigures(content)), content) };
   }

@@ -112,3 +112,12 @@ test("cells keep only the borders that are printed", async () => {
 
   assert.deepEqual(table.cells.at(-1).style.borders, ["top", "bottom"]);
 });
+
+test("a page is read the same on one core and on all cores", async () => {
+  const jpeg = await renderPage([drawTable(PRICE_ROWS)]);
+  const expected = await recognizer.recognizePage(jpeg);
+
+  const page = await recognizer.recognizePage(jpeg, { useAllCores: true });
+
+  assert.deepEqual(page, expected);
+});

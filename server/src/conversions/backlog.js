@@ -1,5 +1,6 @@
 import { ErrorCode, PREMIUM_PAGE_LIMIT, PROCESSING_TIMEOUT_MS } from "@quadrille/api-contract";
 import { ApiError } from "../http/errors.js";
+import { countWaitingPages } from "./pages.js";
 
 /** The graphile-worker task that recognizes one page. Its payload is `{runId, pageIndex}`. */
 export const PAGE_TASK = "process_page";
@@ -22,13 +23,12 @@ const MIN_RETRY_AFTER_SECONDS = 5;
 
 /** @throws {ApiError} overloaded, if all servers together cannot add `pageCount` pages in time. */
 export async function assertCapacity(database, pageCount) {
-  const { rows } = await database.query(
-    `SELECT (SELECT count(*)::integer FROM job_pages WHERE jpeg IS NOT NULL) AS "waitingPageCount",
-            (SELECT sum(pages_per_second) FROM heartbeats) AS "pagesPerSecond"`,
-  );
-  const [{ waitingPageCount }] = rows;
+  const waitingPageCount = await countWaitingPages(database);
   if (waitingPageCount === 0) return;
 
+  const { rows } = await database.query(
+    `SELECT sum(pages_per_second) AS "pagesPerSecond" FROM heartbeats`,
+  );
   // There is no heartbeat during a restart; assume that one worker returns.
   const pagesPerSecond = rows[0].pagesPerSecond ?? 1000 / DEFAULT_PAGE_DURATION_MS;
   const excessSeconds = (waitingPageCount + pageCount) / pagesPerSecond - MAX_BACKLOG_SECONDS;

@@ -20,6 +20,14 @@ export async function findPageJpeg(database, { runId, pageIndex }) {
   return rows[0]?.jpeg ?? null;
 }
 
+/** @returns {Promise<number>} The pages of all jobs that are queued or being recognized. */
+export async function countWaitingPages(database) {
+  const { rows } = await database.query(
+    "SELECT count(*)::integer FROM job_pages WHERE jpeg IS NOT NULL",
+  );
+  return rows[0].count;
+}
+
 /** Replaces the page's image by its recognized content. */
 export async function saveRecognizedPage(database, { runId, pageIndex }, recognizedJson) {
   await database.query(

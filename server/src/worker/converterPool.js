@@ -6,7 +6,8 @@ import { Tinypool } from "tinypool";
  * never parses. Both steps reject with a ConversionError.
  *
  * @typedef {object} Converter
- * @property {(jpeg: Uint8Array) => Promise<string>} recognizePage Returns a RecognizedPage.
+ * @property {(jpeg: Uint8Array, options?: {useAllCores: boolean}) => Promise<string>}
+ *   recognizePage Returns a RecognizedPage.
  * @property {(recognizedJsons: string[]) => Promise<{previewJson: string, xlsx: Uint8Array} | null>}
  *   buildResult Returns null if the pages have no content.
  * @property {() => Promise<void>} close
@@ -76,7 +77,7 @@ export async function createConverterPool(options) {
 
   await Promise.all(Array.from({ length: processCount }, () => pool.run()));
   return {
-    recognizePage: (jpeg) => runStep("recognizePage", jpeg),
+    recognizePage: (jpeg, options) => runStep("recognizePage", { jpeg, options }),
     buildResult: (recognizedJsons) => runStep("buildResult", recognizedJsons),
     close: () => pool.destroy(),
   };

@@ -8,8 +8,8 @@ const recognizer = await createRecognizer(JSON.parse(process.env.RECOGNIZER_OPTI
 /** The pool calls this at start. The call returns once this module, with its models, is loaded. */
 export default function confirmReady() {}
 
-export async function recognizePage(jpeg) {
-  return JSON.stringify(await recognizer.recognizePage(jpeg));
+export async function recognizePage({ jpeg, options }) {
+  return JSON.stringify(await recognizer.recognizePage(jpeg, options));
 }
 
 export { buildResult } from "./buildResult.js";

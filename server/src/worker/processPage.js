@@ -1,11 +1,23 @@
 import { ErrorCode } from "@quadrille/api-contract";
 import { completeJob, failJob } from "../conversions/jobs.js";
-import { findPageJpeg, findRecognizedDocument, saveRecognizedPage } from "../conversions/pages.js";
+import {
+  countWaitingPages,
+  findPageJpeg,
+  findRecognizedDocument,
+  saveRecognizedPage,
+} from "../conversions/pages.js";
 import { ConversionError } from "./converterPool.js";
 
 async function convertPage({ database, converter }, pageKey) {
   const jpeg = await findPageJpeg(database, pageKey);
-  if (jpeg) await saveRecognizedPage(database, pageKey, await converter.recognizePage(jpeg));
+  if (jpeg) {
+    const useAllCores = (await countWaitingPages(database)) === 1;
+    await saveRecognizedPage(
+      database,
+      pageKey,
+      await converter.recognizePage(jpeg, { useAllCores }),
+    );
+  }
 
   const recognizedJsons = await findRecognizedDocument(database, pageKey.runId);
   if (recognizedJsons.length === 0) return;

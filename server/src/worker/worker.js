@@ -17,9 +17,11 @@ function addTiming(converter) {
   return {
     ...converter,
     getMeanDurationMs: () => meanDurationMs,
-    async recognizePage(jpeg) {
+    async recognizePage(jpeg, options) {
+      // Under a backlog each page has one core, so only such pages predict the throughput.
+      if (options.useAllCores) return converter.recognizePage(jpeg, options);
       const startTime = performance.now();
-      const recognizedJson = await converter.recognizePage(jpeg);
+      const recognizedJson = await converter.recognizePage(jpeg, options);
       meanDurationMs += DURATION_SMOOTHING * (performance.now() - startTime - meanDurationMs);
       return recognizedJson;
     },

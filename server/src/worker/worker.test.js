@@ -17,6 +17,17 @@ test("recognizes the pages of one document on two workers at once", async () => 
   assert.equal(job.status, "done");
 });
 
+test("uses all cores for a page only while no other page waits", async () => {
+  const onRecognize = mock.fn();
+  const { api, startWorker } = await startServer({ settings: { WORKER_COUNT: 1 }, onRecognize });
+  startWorker();
+
+  await api.waitForJob(await api.startJob({ pages: createPages(2) }));
+
+  const options = onRecognize.mock.calls.map((call) => call.arguments[1]);
+  assert.deepEqual(options, [{ useAllCores: false }, { useAllCores: true }]);
+});
+
 test("reports the throughput of its workers", async () => {
   const { startWorker } = await startServer({ settings: { WORKER_COUNT: 3 } });
 

@@ -23,6 +23,7 @@ export { LINE_HEIGHT } from "./networks.js";
  *   Returns the probability of text at each pixel of a raster with 1 or 3 channels.
  * @property {(raster: Raster) => Promise<import("./lineReader.js").Reading>} readLine Reads a crop
  *   of one line: one channel, dark on white, LINE_HEIGHT high, with a font size of about 33 px.
+ * @property {Ocr["readLine"]} readLineInParallel The same, on several cores.
  */
 
 /**
@@ -37,20 +38,21 @@ export async function createOcr({
   networks,
   trainedModelDirectory = TRAINED_MODEL_DIRECTORY,
 } = {}) {
-  const { detectText, extractFeatures, stockClassifier } =
+  const { detectText, extractFeatures, extractFeaturesInParallel, stockClassifier } =
     networks ?? (await loadNetworks(modelDirectory));
   const readTrainedFile = (fileName) => readFile(path.join(trainedModelDirectory, fileName));
+  const decoders = {
+    predictSteps: await createOutputLayer(await readTrainedFile(WEIGHT_FILE_NAME), stockClassifier),
+    getLanguageProbability: decodeLanguageModel(await readTrainedFile(LANGUAGE_MODEL_FILE_NAME)),
+  };
   return {
     async detectText(raster) {
       return { data: await detectText(raster), width: raster.width, height: raster.height };
     },
-    readLine: createLineReader({
-      extractFeatures,
-      predictSteps: await createOutputLayer(
-        await readTrainedFile(WEIGHT_FILE_NAME),
-        stockClassifier,
-      ),
-      getLanguageProbability: decodeLanguageModel(await readTrainedFile(LANGUAGE_MODEL_FILE_NAME)),
+    readLine: createLineReader({ ...decoders, extractFeatures }),
+    readLineInParallel: createLineReader({
+      ...decoders,
+      extractFeatures: extractFeaturesInParallel,
     }),
   };
 }

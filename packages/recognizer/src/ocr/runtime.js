@@ -5,8 +5,8 @@ const { InferenceSession, Tensor } = await import("onnxruntime-node");
 
 const ERROR_SEVERITY_LEVEL = 3;
 const SESSION_OPTIONS = {
-  // Parallelism comes from worker processes. A thread pool would only add spinning.
-  intraOpNumThreads: 1,
+  // Threads stop spinning at the end of each run, which leaves the cores to other processes.
+  extra: { session: { force_spinning_stop: "1" } },
   interOpNumThreads: 1,
   // A memory pattern is kept for each input shape, and nearly every input has a new one.
   enableMemPattern: false,
@@ -14,8 +14,8 @@ const SESSION_OPTIONS = {
 };
 
 /** @param {Uint8Array} model A serialized ONNX model. */
-export function createSession(model) {
-  return InferenceSession.create(model, SESSION_OPTIONS);
+export function createSession(model, threadCount = 1) {
+  return InferenceSession.create(model, { ...SESSION_OPTIONS, intraOpNumThreads: threadCount });
 }
 
 export { Tensor };
