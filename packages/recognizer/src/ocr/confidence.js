@@ -1,6 +1,6 @@
 // Higher flags more of the misread cells, and more of the right ones.
-const MIN_PRINT_CONFIDENCE = 0.97;
-const MIN_HANDWRITING_CONFIDENCE = 0.98;
+const MIN_PRINT_CONFIDENCE = 0.98;
+const MIN_HANDWRITING_CONFIDENCE = 0.99;
 
 /** Whether a reading, or a word or cell made of readings, is flagged for review. */
 export function isLowConfidence({ confidence, isHandwritten }) {

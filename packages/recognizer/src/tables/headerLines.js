@@ -70,8 +70,9 @@ function countRuledHeaderLines(lines, strips, dataIndex, page) {
   // Numbers above the ruling are labels if they are few, or if the body has no such rulings.
   const texts = lines.slice(0, count).flatMap((line) => line.phrases.map(({ text }) => text));
   const hasFewValues = !texts.some(isAmount) && getFraction(texts, isValue) < 0.2;
-  const isOnlyRuling = count === dataIndex + 1 && ruledIndexes.length <= 2;
-  return count < 0.4 * lines.length && (hasFewValues || isOnlyRuling) ? count : null;
+  const isOnlyRuling =
+    count === dataIndex + 1 && ruledIndexes.length <= 2 && count < 0.4 * lines.length;
+  return count <= lines.length / 2 && (hasFewValues || isOnlyRuling) ? count : null;
 }
 
 /** Counts the lines at the top of a table that label its columns. */

@@ -62,7 +62,7 @@ function describeLine(line, lineBelow, lineAbove, model, page) {
     isSpanner:
       line.box.left > model.strips[0].box.right &&
       !isTitle(line, model) &&
-      !/^[([]/.test(line.text),
+      !/^[([\p{Ll}]/u.test(line.text),
     coversColumns:
       line.phrases.length > 1 &&
       (line.phrases.length > model.strips.length / 2 ||
