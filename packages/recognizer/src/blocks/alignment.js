@@ -1,8 +1,8 @@
 import { getCenterX } from "../image/box.js";
 import { findMaximum, getFraction, getMedian } from "../image/statistics.js";
-import { getBounds, getTextHeight } from "../layout/lines.js";
-import { createRange } from "../layout/sequences.js";
-import { isValue } from "../layout/tokens.js";
+import { getBounds, getTextHeight, joinLines } from "../layout/lines.js";
+import { createRange, excludeItems } from "../layout/sequences.js";
+import { isAmount, isValue } from "../layout/tokens.js";
 
 const ALIGNMENTS = ["left", "right", "center"];
 // In text heights: margins that differ by less than this are equal.
@@ -19,9 +19,13 @@ function getAlignmentInBox(textBox, box, textHeight) {
   return offset < 0 ? "left" : "right";
 }
 
-function measureColumn(cells, headerRowCount, textHeight) {
-  const bodyCells = cells.filter((cell) => cell.row >= headerRowCount);
-  const lines = (bodyCells.length > 0 ? bodyCells : cells).flatMap((cell) => cell.fragments);
+function measureColumn(columnCells, headerRowCount, textHeight) {
+  const bodyCells = columnCells.filter((cell) => cell.row >= headerRowCount);
+  // Labels among amounts, such as "Total", are often aligned differently.
+  const amountCells = bodyCells.filter((cell) => isAmount(joinLines(cell.fragments)));
+  const entryCells = amountCells.length > 1 ? amountCells : bodyCells;
+  const cells = [...excludeItems(columnCells, bodyCells), ...entryCells];
+  const lines = (entryCells.length > 0 ? entryCells : cells).flatMap((cell) => cell.fragments);
   const edges = Object.fromEntries(
     ALIGNMENTS.map((alignment) => [
       alignment,

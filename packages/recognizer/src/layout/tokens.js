@@ -16,7 +16,7 @@ const BULLET_PATTERN = /^[•·▪■□◦○●◆♦❖➢➤►▶‣]$/;
 const ENUMERATOR_PATTERN =
   /^(?:\(?(?:\d{1,3}|[a-z]|[ivx]{1,4})[.)]|\d{1,2}(?:\.\d{1,2})+\.|[⁰¹²³⁴-⁹]+)$/i;
 const CAPTION_PATTERN =
-  /^(?:table|tabelle|tableau|tabla|tabella|tabela|cuadro|quadro|exhibit|schedule|tab\.) ?(?:[A-Z]?[-–.]?\d|[IVX]+\b)/i;
+  /^(?:table|tabelle|tableau|tabla|tabella|tabela|cuadro|quadro|exhibit|schedule|tab\.):? ?(?:[A-Z]?[-–.]?\d|[IVX]+\b)/i;
 const NOTE_PATTERN = /^(?:sources?|notes?|notas?|quellen?|fuentes?|fonte|abbreviations) ?:/i;
 const POSTAL_LINE_PATTERN =
   /^(?:[A-Z]-)?\d{4,5} \p{Lu}\P{N}{3,}$|^\p{Lu}\P{N}+ (?:\d{5}|[A-Z]{1,2}\d{1,2} \d[A-Z]{2})$/u;
@@ -57,8 +57,9 @@ export function isListMarker(text) {
   return isBullet(text) || ENUMERATOR_PATTERN.test(text);
 }
 
+/** `Table 2. Costs` is a caption, and `Table 2 shows the costs` is a sentence. */
 export function isCaption(text) {
-  return CAPTION_PATTERN.test(text);
+  return CAPTION_PATTERN.test(text) && !/^\S+ \S*\w \p{Ll}/u.test(text);
 }
 
 /** The line of an address that has the postcode and the town. */
