@@ -4,7 +4,7 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 import App from "./App";
 import { storeDocument } from "./testing/documentFixtures";
 import { renderApp } from "./testing/renderApp";
-import { enterText, findSheetCell, press, setAppState } from "./testing/userActions";
+import { enterText, findSheetCell, pressElement, setAppState } from "./testing/userActions";
 
 jest.mock("expo-keep-awake", () => ({
   activateKeepAwakeAsync: jest.fn(async () => {}),
@@ -20,10 +20,10 @@ test("imports a photo, converts it, previews its cells and shares the file", asy
   const app = await renderApp();
   app.photoPicker.photos = [{ width: 3000, height: 4000 }];
 
-  await press("Import photos");
+  await pressElement("Import photos");
   await enterText("Title", "Stock: March");
-  await press(/^Convert/);
-  await press("Share / Export");
+  await pressElement(/^Convert/);
+  await pressElement("Share / Export");
 
   expect(await findSheetCell("Pencil")).toBeOnTheScreen();
   expect(app.sharing.shares).toEqual([
@@ -37,7 +37,7 @@ test("offers to try again when the records cannot be read", async () => {
   jest.spyOn(services.storage, "getAllKeys").mockRejectedValueOnce(new Error("disk I/O error"));
   render(<App services={services} />);
 
-  await press("Try again");
+  await pressElement("Try again");
 
   expect(await screen.findByText("Invoice")).toBeOnTheScreen();
 });
@@ -54,7 +54,7 @@ test("starts although the cache cannot be cleared", async () => {
 test("writes an unsaved record when the user returns from freeing up space", async () => {
   const app = await renderApp();
   app.photoPicker.photos = [{ width: 3000, height: 4000 }];
-  await press("Import photos");
+  await pressElement("Import photos");
   app.storage.isFull = true;
   await enterText("Title", "Receipts");
   await setAppState("background");

@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { renderWithBilling } from "../testing/renderWithBilling";
-import { press } from "../testing/userActions";
+import { pressElement } from "../testing/userActions";
 
 async function openSettings(switches) {
   const app = await renderWithBilling(switches);
@@ -26,7 +26,7 @@ test("opens the store to manage the subscription", async () => {
   const { billing } = await openSettings({ subscription: "active" });
   const openManagement = jest.spyOn(billing, "openManagement").mockResolvedValue();
 
-  await press("Manage subscription", "link");
+  await pressElement("Manage subscription", "link");
 
   expect(openManagement).toHaveBeenCalledTimes(1);
 });
@@ -38,7 +38,7 @@ test.each([
 ])("says so when Restore %s", async (_, switches, expectedText) => {
   await openSettings(switches);
 
-  await press("Restore purchases");
+  await pressElement("Restore purchases");
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });

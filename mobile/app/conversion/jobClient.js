@@ -100,7 +100,7 @@ export function createJobClient({ api, queryClient, quotaStore }) {
     },
 
     async downloadXlsx(xlsxUrl, signal) {
-      async function download(requestSignal) {
+      async function fetchCompleteXlsx(requestSignal) {
         const bytes = await api.downloadXlsx(xlsxUrl, { signal: requestSignal });
         if (!isCompleteZip(bytes))
           throw new Error(`The ${bytes.length} bytes are not a whole XLSX file.`);
@@ -110,7 +110,7 @@ export function createJobClient({ api, queryClient, quotaStore }) {
       try {
         return await runQuery({
           queryKey: ["xlsx", xlsxUrl],
-          queryFn: () => runWithTimeout(download, DOWNLOAD_TIMEOUT_MS, signal),
+          queryFn: () => runWithTimeout(fetchCompleteXlsx, DOWNLOAD_TIMEOUT_MS, signal),
           retry: (retryCount) => !signal.aborted && retryCount < READ_RETRY_COUNT,
         });
       } catch (cause) {

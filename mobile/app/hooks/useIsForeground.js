@@ -1,7 +1,7 @@
 import { useSyncExternalStore } from "react";
 import { AppState } from "react-native";
 
-function subscribe(listener) {
+function subscribeToAppState(listener) {
   const subscription = AppState.addEventListener("change", listener);
   return () => subscription.remove();
 }
@@ -10,5 +10,5 @@ function subscribe(listener) {
 const getIsForeground = () => AppState.currentState !== "background";
 
 export default function useIsForeground() {
-  return useSyncExternalStore(subscribe, getIsForeground);
+  return useSyncExternalStore(subscribeToAppState, getIsForeground);
 }

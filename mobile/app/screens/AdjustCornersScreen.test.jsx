@@ -4,7 +4,7 @@ import { State } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import { renderApp } from "../testing/renderApp";
 import { createPhoto, createScannerServices } from "../testing/scannerFixtures";
-import { press } from "../testing/userActions";
+import { pressElement } from "../testing/userActions";
 
 const PHOTO = createPhoto();
 // Shows the photo at 300 × 400 points.
@@ -17,7 +17,7 @@ async function openEditor(source = "camera") {
   const original = await app.pageFactory.createPage(PHOTO, { source });
   await act(() => addPages([original]));
   await app.navigate("BatchReview");
-  await press("Adjust corners of page 1");
+  await pressElement("Adjust corners of page 1");
   fireEvent(screen.getByTestId("corner-editor"), "layout", {
     nativeEvent: { layout: EDITOR_LAYOUT },
   });
@@ -35,7 +35,7 @@ function dragCorner(index, translationX, translationY) {
 }
 
 async function saveCorners() {
-  await press("Save");
+  await pressElement("Save");
   await waitFor(() => expect(screen.queryByTestId("corner-editor")).toBeNull());
 }
 
@@ -71,7 +71,7 @@ test("a screen reader's action moves a corner", async () => {
 
 test("Whole photo replaces the page's image with the uncropped photo", async () => {
   const { files, original, getPage } = await openEditor();
-  await press("Whole photo");
+  await pressElement("Whole photo");
   await saveCorners();
   expect(getPage()).toMatchObject({ corners: null, width: 480, height: 640 });
   expect([...files.stored.keys()]).toEqual([original.sourcePath, getPage().imagePath]);
@@ -80,7 +80,7 @@ test("Whole photo replaces the page's image with the uncropped photo", async () 
 test("Reset returns to the detected corners", async () => {
   const { original, getPage } = await openEditor();
   await dragCorner(2, -40, -40);
-  await press("Reset");
+  await pressElement("Reset");
   await act(() => jest.runOnlyPendingTimersAsync());
   await saveCorners();
   expect(getPage().corners).toEqual(original.corners);
@@ -89,15 +89,15 @@ test("Reset returns to the detected corners", async () => {
 test("Cancel leaves the page unchanged", async () => {
   const { original, getPage } = await openEditor();
   await dragCorner(0, 30, 20);
-  await press("Cancel");
+  await pressElement("Cancel");
   expect(getPage()).toMatchObject(original);
 });
 
 test("a failed save is shown and keeps the page", async () => {
   const { files, original, getPage } = await openEditor();
   files.isFull = true;
-  await press("Whole photo");
-  await press("Save");
+  await pressElement("Whole photo");
+  await pressElement("Save");
   expect(await screen.findByText(/storage/i)).toBeOnTheScreen();
   expect(getPage()).toMatchObject(original);
 });

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { renderApp } from "../testing/renderApp";
-import { enterText, press } from "../testing/userActions";
+import { enterText, pressElement } from "../testing/userActions";
 
 const PHOTO = { width: 3000, height: 4000 };
 
@@ -13,7 +13,7 @@ beforeEach(async () => {
 
 async function importPhotos(photos) {
   app.photoPicker.photos = photos;
-  await press("Import photos");
+  await pressElement("Import photos");
   await screen.findByText("Review pages", { includeHiddenElements: true });
 }
 
@@ -49,7 +49,7 @@ describe("import", () => {
   });
 
   test("stays on Home when the picker is cancelled", async () => {
-    await press("Import photos");
+    await pressElement("Import photos");
 
     expect(getRouteName()).toBe("Home");
   });
@@ -57,7 +57,7 @@ describe("import", () => {
   test("adds more photos to the same draft", async () => {
     await importPhotos([PHOTO]);
 
-    await press("Add photos");
+    await pressElement("Add photos");
 
     expect(await screen.findByText("2 pages · limit 3")).toBeOnTheScreen();
   });
@@ -77,13 +77,13 @@ describe("pages", () => {
   test("reorders without a gesture", async () => {
     const [first, second, third] = getPageIds();
 
-    await press("Move page 3 up");
+    await pressElement("Move page 3 up");
 
     expect(getPageIds()).toEqual([first, third, second]);
   });
 
   test("rotates a page by a quarter turn", async () => {
-    await press("Rotate page 2");
+    await pressElement("Rotate page 2");
 
     expect(getPages().map(({ rotation }) => rotation)).toEqual([0, 90, 0]);
   });
@@ -91,8 +91,8 @@ describe("pages", () => {
   test("deletes a page and its file after asking", async () => {
     const [first, second, third] = getPages();
 
-    await press("Delete page 2");
-    await press("Delete");
+    await pressElement("Delete page 2");
+    await pressElement("Delete");
 
     expect(getPageIds()).toEqual([first.id, third.id]);
     expect(app.files.stored.has(second.imagePath)).toBe(false);
@@ -106,9 +106,9 @@ describe("pages", () => {
 
   test("keeps the draft on Home after Back", async () => {
     await enterText("Title", "Receipts");
-    await press("Back");
+    await pressElement("Back");
 
-    await press(/^Receipts/);
+    await pressElement(/^Receipts/);
 
     expect(screen.getByText("3 pages · limit 3")).toBeOnTheScreen();
   });
@@ -120,16 +120,16 @@ describe("titles", () => {
   test("falls back to the prefilled title when the field is blank", async () => {
     await enterText("Title", "S");
     await enterText("Title", "");
-    await press(/^Convert/);
+    await pressElement(/^Convert/);
 
     expect(getSubmittedTitles()).toEqual([expect.stringMatching(/^Scan \d+ \w{3} \d\d:\d\d$/)]);
   });
 
   test("gives each page's document a title of its own", async () => {
     await enterText("Title", "Receipts");
-    await press("One document per page", "radio");
+    await pressElement("One document per page", "radio");
     await enterText("Title of page 2", "Taxi");
-    await press(/^Convert/);
+    await pressElement(/^Convert/);
 
     expect(getSubmittedTitles()).toEqual(["Receipts – page 1", "Taxi"]);
   });
@@ -147,12 +147,12 @@ describe("quota", () => {
 
   test("blocks four free pages, and converts them after an upgrade", async () => {
     await importPhotos([PHOTO, PHOTO, PHOTO, PHOTO]);
-    await press(/^Convert/);
+    await pressElement(/^Convert/);
     expect(app.api.submissions).toEqual([]);
 
-    await press("Upgrade");
-    await press(/^Buy Premium/);
-    await press(/^Convert/);
+    await pressElement("Upgrade");
+    await pressElement(/^Buy Premium/);
+    await pressElement(/^Convert/);
 
     expect(app.api.submissions[0].pageUris).toHaveLength(4);
   });
@@ -161,9 +161,9 @@ describe("quota", () => {
     app.api.spendQuota();
     await importPhotos([PHOTO]);
 
-    await press(/^Convert/);
+    await pressElement(/^Convert/);
     expect(getRouteName()).toBe("Paywall");
-    await press("Close");
+    await pressElement("Close");
 
     expect(screen.getByText("Page 1")).toBeOnTheScreen();
     expect(app.api.submissions).toEqual([]);
@@ -173,10 +173,10 @@ describe("quota", () => {
     await importPhotos([PHOTO, PHOTO]);
     app.api.spendQuota();
 
-    await press(/^Convert/);
+    await pressElement(/^Convert/);
     expect(getRouteName()).toBe("Paywall");
-    await press("Close");
-    await press("Edit pages");
+    await pressElement("Close");
+    await pressElement("Edit pages");
 
     expect(screen.getByText("2 pages · limit 3")).toBeOnTheScreen();
   });

@@ -4,7 +4,7 @@ import { createTableBlock } from "@quadrille/workbook/testing";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { storeDocument } from "../testing/documentFixtures";
 import { renderApp } from "../testing/renderApp";
-import { enterText, findSheetCell, press } from "../testing/userActions";
+import { enterText, findSheetCell, pressElement } from "../testing/userActions";
 
 const RECEIPT = [
   ["Item", "Price"],
@@ -27,7 +27,7 @@ async function openDetail(rows = RECEIPT) {
 
 async function openReview(rows) {
   const app = await openDetail(rows);
-  await press(/^Check \d+ highlighted/);
+  await pressElement(/^Check \d+ highlighted/);
   return app;
 }
 
@@ -42,37 +42,37 @@ test("starts at the first flagged cell, with its source and its reason", async (
 
 test("Looks right clears the flag and moves on", async () => {
   await openReview();
-  await press("Looks right");
+  await pressElement("Looks right");
   expect(await screen.findByDisplayValue("8.10")).toBeOnTheScreen();
   expect(await screen.findByText("2 to check")).toBeOnTheScreen();
 });
 
 test("a double tap on Looks right confirms one cell", async () => {
   await openReview();
-  await press("Looks right");
+  await pressElement("Looks right");
   await act(async () => fireEvent.press(screen.getByText("Looks right")));
   expect(screen.getByDisplayValue("8.10")).toBeOnTheScreen();
 });
 
 test("Next moves on and leaves the flag", async () => {
   await openReview();
-  await press("Next");
+  await pressElement("Next");
   expect(await screen.findByText("The column adds up to 12.35")).toBeOnTheScreen();
   expect(screen.getByText("3 to check")).toBeOnTheScreen();
 });
 
 test("ends once a correction makes the total add up", async () => {
   await openReview();
-  await press("Looks right");
+  await pressElement("Looks right");
   await enterText("Value", "6.10");
-  await press("Save");
+  await pressElement("Save");
   expect(await screen.findByText("All cells checked")).toBeOnTheScreen();
 });
 
 test("resolves a column of ambiguous dates with one choice", async () => {
   const { queryClient } = await openReview(DATES);
-  await press("4 March 2026", "radio");
-  await press("Save");
+  await pressElement("4 March 2026", "radio");
+  await pressElement("Save");
 
   await screen.findByText("All cells checked");
   const [[, { corrected }]] = queryClient.getQueriesData({ queryKey: ["workbook"] });
@@ -81,9 +81,9 @@ test("resolves a column of ambiguous dates with one choice", async () => {
 
 test("edits an empty cell from the grid, and returns to it", async () => {
   await openDetail();
-  await press("B4, empty");
+  await pressElement("B4, empty");
   await enterText("Value", "1.5");
-  await press("Save");
+  await pressElement("Save");
   expect(await screen.findByRole("button", { name: "B4, 1.50" })).toBeOnTheScreen();
 });
 
@@ -91,7 +91,7 @@ test("keeps the typed value when it cannot be saved", async () => {
   const { files } = await openReview();
   files.isFull = true;
   await enterText("Value", "Tea");
-  await press("Save");
+  await pressElement("Save");
   expect(await screen.findByText(/^Could not save/)).toBeOnTheScreen();
   expect(screen.getByDisplayValue("Tea")).toBeOnTheScreen();
 });
@@ -99,15 +99,15 @@ test("keeps the typed value when it cannot be saved", async () => {
 test.each(["Close", "Next"])("asks before %s discards a typed value", async (name) => {
   await openReview();
   await enterText("Value", "Tea");
-  await press(name);
+  await pressElement(name);
   expect(await screen.findByText("Discard your change?")).toBeOnTheScreen();
 });
 
 test("warns that Reconvert replaces a correction", async () => {
   await openDetail();
-  await press("A3, Cake");
+  await pressElement("A3, Cake");
   await enterText("Value", "Cakes");
-  await press("Save");
-  await press("Reconvert");
+  await pressElement("Save");
+  await pressElement("Reconvert");
   expect(await screen.findByText(/corrections will be lost/)).toBeOnTheScreen();
 });

@@ -3,7 +3,7 @@ import { createFakeServices } from "@quadrille/dev-mobile/testing/fakeServices";
 import { screen } from "@testing-library/react-native";
 import { storeDocument } from "../testing/documentFixtures";
 import { renderApp } from "../testing/renderApp";
-import { enterText, findSheetCell, press } from "../testing/userActions";
+import { enterText, findSheetCell, pressElement } from "../testing/userActions";
 
 let services;
 
@@ -15,17 +15,17 @@ beforeEach(() => {
 async function openDocument(overrides) {
   await storeDocument(services, { title: "Invoice", ...overrides });
   const app = await renderApp(services);
-  await press(/^Invoice/);
+  await pressElement(/^Invoice/);
   return app;
 }
 
 test("shares the file under its new title after Rename", async () => {
   await openDocument();
 
-  await press("Rename");
+  await pressElement("Rename");
   await enterText("Title", "Q1/Q2 costs");
-  await press("Save");
-  await press("Share / Export");
+  await pressElement("Save");
+  await pressElement("Share / Export");
 
   expect(services.sharing.shares).toMatchObject([[{ fileName: "Q1-Q2 costs.xlsx" }]]);
 });
@@ -34,7 +34,7 @@ test("says when sharing fails", async () => {
   jest.spyOn(services.sharing, "shareWorkbooks").mockRejectedValue(new Error("ENOSPC"));
   await openDocument();
 
-  await press("Share / Export");
+  await pressElement("Share / Export");
 
   expect(screen.getByText("Could not share")).toBeOnTheScreen();
 });
@@ -49,8 +49,8 @@ test("still offers Share when the preview cannot be read", async () => {
 test("opens a thumbnail in the Page viewer, which steps through the pages", async () => {
   await openDocument({ pageCount: 3 });
 
-  await press("View page 2");
-  await press("Next page");
+  await pressElement("View page 2");
+  await pressElement("Next page");
 
   expect(screen.getByText("Page 3 of 3")).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: "Next page" })).toBeDisabled();
@@ -61,8 +61,8 @@ test("deletes a running document, cancels its job and returns to Home", async ()
   await openDocument({ status: "queued" });
   expect(services.api.jobs.size).toBe(1);
 
-  await press("Delete");
-  await press("Delete");
+  await pressElement("Delete");
+  await pressElement("Delete");
 
   expect(screen.getByText("Scan your first document")).toBeOnTheScreen();
   expect(services.api.jobs.size).toBe(0);
@@ -73,7 +73,7 @@ describe("a failed document", () => {
     await openDocument({ status: "failed", errorCode: "timeout" });
     expect(screen.getByText("The conversion took too long")).toBeOnTheScreen();
 
-    await press("Retry");
+    await pressElement("Retry");
 
     expect(await findSheetCell("Pencil")).toBeOnTheScreen();
   });
@@ -81,7 +81,7 @@ describe("a failed document", () => {
   test("opens in Batch review to replace a page", async () => {
     await openDocument({ status: "failed", errorCode: "no_content", pageCount: 2 });
 
-    await press("Edit pages");
+    await pressElement("Edit pages");
 
     expect(screen.getByLabelText("Title")).toHaveDisplayValue("Invoice");
     expect(screen.getByRole("button", { name: "Delete page 2" })).toBeOnTheScreen();
@@ -92,9 +92,9 @@ describe("Reconvert", () => {
   test("uses the free conversion after asking", async () => {
     await openDocument();
 
-    await press("Reconvert");
+    await pressElement("Reconvert");
     expect(screen.getByText(/This uses your free conversion/)).toBeOnTheScreen();
-    await press("Reconvert");
+    await pressElement("Reconvert");
 
     expect(services.api.charges.size).toBe(1);
   });
@@ -102,7 +102,7 @@ describe("Reconvert", () => {
   test("warns before it replaces corrections", async () => {
     await openDocument({ correctionsPath: "workbooks/corrections.json" });
 
-    await press("Reconvert");
+    await pressElement("Reconvert");
 
     expect(screen.getByText(/Your corrections will be lost/)).toBeOnTheScreen();
   });
@@ -111,7 +111,7 @@ describe("Reconvert", () => {
     services.api.spendQuota();
     const { navigation } = await openDocument();
 
-    await press("Reconvert");
+    await pressElement("Reconvert");
 
     expect(navigation.getCurrentRoute().name).toBe("Paywall");
   });
@@ -120,8 +120,8 @@ describe("Reconvert", () => {
     services.api.submitError = createResponseError(500, "server_error");
     await openDocument();
 
-    await press("Reconvert");
-    await press("Reconvert");
+    await pressElement("Reconvert");
+    await pressElement("Reconvert");
 
     expect(screen.getByText("Something went wrong on our side")).toBeOnTheScreen();
     expect(await findSheetCell("Pencil")).toBeOnTheScreen();

@@ -2,7 +2,12 @@ import { createFakeServices } from "@quadrille/dev-mobile/testing/fakeServices";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { storeDocument } from "../testing/documentFixtures";
 import { renderApp } from "../testing/renderApp";
-import { advanceScreenTime, enterText, press, pressBackButton } from "../testing/userActions";
+import {
+  advanceScreenTime,
+  enterText,
+  pressElement,
+  pressBackButton,
+} from "../testing/userActions";
 
 let services;
 let invoice;
@@ -57,7 +62,7 @@ test("counts the quota banner down to the next free conversion", async () => {
 test("opens the Paywall from Upgrade", async () => {
   const { navigation } = await renderApp(services);
 
-  await press("Upgrade");
+  await pressElement("Upgrade");
 
   expect(navigation.getCurrentRoute().name).toBe("Paywall");
 });
@@ -75,8 +80,8 @@ test("deletes an unreadable record after asking, and keeps the others", async ()
   await services.storage.setItem("document:damaged", "{");
   await renderApp(services);
 
-  await press(/1 document could not be opened/);
-  await press("Delete");
+  await pressElement(/1 document could not be opened/);
+  await pressElement("Delete");
 
   expect(await services.storage.getItem("document:damaged")).toBeNull();
   expect(await services.storage.getItem(`document:${invoice.id}`)).not.toBeNull();
@@ -118,7 +123,7 @@ describe("row actions", () => {
 
     await runRowAction("Invoice", "rename");
     await enterText("Title", " Paid invoice ");
-    await press("Save");
+    await pressElement("Save");
 
     expect(screen.getByText("Paid invoice")).toBeOnTheScreen();
   });
@@ -128,7 +133,7 @@ describe("row actions", () => {
 
     await runRowAction("Invoice", "rename");
     await enterText("Title", "  ");
-    await press("Save");
+    await pressElement("Save");
 
     expect(screen.getByText("Enter a title.")).toBeOnTheScreen();
   });
@@ -149,7 +154,7 @@ describe("row actions", () => {
     await renderApp(services);
 
     await runRowAction("Invoice", "delete");
-    await press(answer);
+    await pressElement(answer);
 
     expect(screen.queryAllByText("Invoice")).toHaveLength(expected);
   });
@@ -160,9 +165,9 @@ describe("selection", () => {
     await storeDocument(services, { title: "Receipt", status: "failed" });
     await renderApp(services);
 
-    await press("Select documents");
-    await press("Select all");
-    await press(/^Share/);
+    await pressElement("Select documents");
+    await pressElement("Select all");
+    await pressElement(/^Share/);
 
     expect(services.sharing.shares).toMatchObject([
       [{ fileName: "Timetable.xlsx" }, { fileName: "Invoice.xlsx" }],
@@ -174,17 +179,17 @@ describe("selection", () => {
     const { documentStore } = await renderApp(services);
 
     fireEvent(screen.getByText("Invoice"), "longPress");
-    await press(/^Timetable/, "checkbox");
-    await press("Delete");
+    await pressElement(/^Timetable/, "checkbox");
+    await pressElement("Delete");
     expect(screen.getByText("Delete 2 documents?")).toBeOnTheScreen();
-    await press("Delete");
+    await pressElement("Delete");
 
     expect([...documentStore.getState().documents.values()]).toMatchObject([{ title: "Receipt" }]);
   });
 
   test("ends with Android's back button", async () => {
     await renderApp(services);
-    await press("Select documents");
+    await pressElement("Select documents");
 
     await pressBackButton();
 

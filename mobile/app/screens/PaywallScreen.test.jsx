@@ -2,7 +2,7 @@ import { createFakeServices } from "@quadrille/dev-mobile/testing/fakeServices";
 import { screen, waitFor } from "@testing-library/react-native";
 import { Platform } from "react-native";
 import { renderWithBilling } from "../testing/renderWithBilling";
-import { enterText, press } from "../testing/userActions";
+import { enterText, pressElement } from "../testing/userActions";
 
 async function openPaywall(switches, services) {
   const app = await renderWithBilling(switches, services);
@@ -43,10 +43,10 @@ test("says when the next free conversion comes", async () => {
 
 test("buys the selected plan", async () => {
   const app = await openPaywall();
-  await press(/Monthly/, "radio");
+  await pressElement(/Monthly/, "radio");
   const buy = jest.spyOn(app.billing, "buy");
 
-  await press(/Buy Premium/);
+  await pressElement(/Buy Premium/);
 
   await waitForRoute(app, "Home");
   expect(buy.mock.calls).toEqual([["monthly"]]);
@@ -57,12 +57,12 @@ test("returns to the draft as premium after a purchase", async () => {
   services.api.spendQuota();
   services.photoPicker.photos = [{ width: 3000, height: 4000 }];
   await renderWithBilling({}, services);
-  await press("Import photos");
+  await pressElement("Import photos");
   await enterText("Title", "Lab results");
-  await press(/^Convert/);
+  await pressElement(/^Convert/);
   await screen.findByText("Yearly");
 
-  await press(/Buy Premium/);
+  await pressElement(/Buy Premium/);
 
   expect(await screen.findByText("Premium – unlimited")).toBeVisible();
   expect(screen.getByDisplayValue("Lab results")).toBeVisible();
@@ -71,7 +71,7 @@ test("returns to the draft as premium after a purchase", async () => {
 test("stays open without a message after a cancelled purchase", async () => {
   await openPaywall({ behavior: "cancelled" });
 
-  await press(/Buy Premium/);
+  await pressElement(/Buy Premium/);
 
   await screen.findByRole("button", { name: /Buy Premium/, disabled: false });
   expect(screen.queryByRole("button", { name: "OK" })).toBeNull();
@@ -80,7 +80,7 @@ test("stays open without a message after a cancelled purchase", async () => {
 test("explains a failed purchase", async () => {
   await openPaywall({ behavior: "failed" });
 
-  await press(/Buy Premium/);
+  await pressElement(/Buy Premium/);
 
   expect(await screen.findByText("The purchase did not go through")).toBeOnTheScreen();
 });
@@ -88,7 +88,7 @@ test("explains a failed purchase", async () => {
 test("explains a pending purchase, and grants nothing yet", async () => {
   const { entitlementStore } = await openPaywall({ behavior: "pending" });
 
-  await press(/Buy Premium/);
+  await pressElement(/Buy Premium/);
 
   expect(await screen.findByText("Waiting for your payment")).toBeOnTheScreen();
   expect(entitlementStore.getState().isPremium).toBe(false);
@@ -105,7 +105,7 @@ test("closes when a pending purchase is approved", async () => {
 test("closes after a restore", async () => {
   const app = await openPaywall({ subscription: "restorable" });
 
-  await press("Restore purchases");
+  await pressElement("Restore purchases");
 
   await waitForRoute(app, "Home");
 });
@@ -113,7 +113,7 @@ test("closes after a restore", async () => {
 test("closes without a purchase", async () => {
   const app = await openPaywall();
 
-  await press("Close");
+  await pressElement("Close");
 
   await waitForRoute(app, "Home");
 });
@@ -122,7 +122,7 @@ test("gets the prices again after the store was unreachable", async () => {
   const { setSwitches } = await openPaywall({ behavior: "unreachable" });
   await setSwitches({ behavior: "completed" });
 
-  await press("Try again");
+  await pressElement("Try again");
 
   expect(await screen.findByText("$4.99 a month")).toBeVisible();
 });
@@ -140,7 +140,7 @@ test.each([
 ])("opens %s", async (label, expectedHeading) => {
   await openPaywall();
 
-  await press(label);
+  await pressElement(label);
 
   expect(await screen.findByRole("heading", { name: expectedHeading })).toBeVisible();
 });

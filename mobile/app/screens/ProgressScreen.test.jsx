@@ -2,7 +2,7 @@ import { createFakeServices } from "@quadrille/dev-mobile/testing/fakeServices";
 import { screen, waitFor } from "@testing-library/react-native";
 import { storeDocument } from "../testing/documentFixtures";
 import { renderApp } from "../testing/renderApp";
-import { press } from "../testing/userActions";
+import { pressElement } from "../testing/userActions";
 
 let services;
 
@@ -17,19 +17,19 @@ beforeEach(async () => {
     grouping: "perPage",
   });
   await renderApp(services);
-  await press(/^Notes/);
-  await press(/^Convert/);
+  await pressElement(/^Notes/);
+  await pressElement(/^Convert/);
 });
 
 test("cancels one document and leaves the other running", async () => {
-  await press("Cancel Notes – page 2");
+  await pressElement("Cancel Notes – page 2");
 
   expect(screen.getByText("Processing")).toBeOnTheScreen();
   expect(screen.getByText("Cancelled")).toBeOnTheScreen();
 });
 
 test("continues the work after the screen is left", async () => {
-  await press("Back to Home");
+  await pressElement("Back to Home");
   expect(screen.getAllByText("Processing")).toHaveLength(2);
 
   services.api.jobStatus = "done";
@@ -40,7 +40,7 @@ test("continues the work after the screen is left", async () => {
 test("shares a finished batch at once", async () => {
   services.api.jobStatus = "done";
 
-  await press("Share all");
+  await pressElement("Share all");
 
   expect(services.sharing.shares).toMatchObject([
     [{ fileName: "Notes – page 1.xlsx" }, { fileName: "Notes – page 2.xlsx" }],

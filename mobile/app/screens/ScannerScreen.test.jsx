@@ -2,7 +2,7 @@ import { act, screen } from "@testing-library/react-native";
 import { storePage } from "../testing/documentFixtures";
 import { renderApp } from "../testing/renderApp";
 import { createPhoto, createScannerServices } from "../testing/scannerFixtures";
-import { advanceScreenTime, press, setAppState } from "../testing/userActions";
+import { advanceScreenTime, pressElement, setAppState } from "../testing/userActions";
 
 const PHOTO = createPhoto();
 
@@ -20,7 +20,7 @@ afterEach(() => jest.useRealTimers());
 describe("without the camera permission", () => {
   test("the Settings button opens the system's settings", async () => {
     const { camera } = await openScanner({ isGranted: false });
-    await press("Open Settings");
+    await pressElement("Open Settings");
     expect(camera).toMatchObject({ hasOpenedSettings: true, isRunning: false });
   });
 
@@ -53,7 +53,7 @@ describe("a capture", () => {
   test("is deleted by Retake", async () => {
     const { files } = await openScanner();
     await advanceScreenTime(1550);
-    await press("Retake");
+    await pressElement("Retake");
     expect(screen.queryByRole("button", { name: "Page 1" })).toBeNull();
     expect(files.stored.size).toBe(0);
   });
@@ -61,10 +61,10 @@ describe("a capture", () => {
 
 test("the shutter captures while Auto is off", async () => {
   await openScanner();
-  await press("Auto", "switch");
+  await pressElement("Auto", "switch");
   await advanceScreenTime(3000);
   expect(screen.getByText("Ready. Tap the shutter")).toBeOnTheScreen();
-  await press("Shutter");
+  await pressElement("Shutter");
   await advanceScreenTime(1500);
   expect(screen.getByRole("button", { name: "Page 1" })).toBeOnTheScreen();
 });
@@ -72,15 +72,15 @@ test("the shutter captures while Auto is off", async () => {
 test("Scan more does not capture the page that is still on the desk", async () => {
   await openScanner();
   await advanceScreenTime(1550);
-  await press("Done");
-  await press("Scan more");
+  await pressElement("Done");
+  await pressElement("Scan more");
   await advanceScreenTime(3000);
   expect(screen.getByText("Scanned. Show the next page")).toBeOnTheScreen();
 });
 
 test("the torch responds while a picture is in progress", async () => {
   const { camera } = await openScanner();
-  await press("Torch", "switch");
+  await pressElement("Torch", "switch");
   expect(camera).toMatchObject({ isTorchOn: true, pictureCount: 1 });
 });
 
@@ -100,8 +100,8 @@ describe("the camera stops", () => {
 
   test("under another screen", async () => {
     const { camera } = await openScanner({ pageCount: 1 });
-    await press("Page 1");
-    await press("Adjust corners");
+    await pressElement("Page 1");
+    await pressElement("Adjust corners");
     expect(camera.isRunning).toBe(false);
   });
 });
@@ -113,11 +113,11 @@ describe.each([
 ])("a camera that %s", (_, cameraOptions) => {
   test("is reported, and scans after Try again", async () => {
     const { camera } = await openScanner(cameraOptions);
-    await press("Shutter");
+    await pressElement("Shutter");
     await advanceScreenTime(15_000);
     expect(screen.getByText("The camera is not responding")).toBeOnTheScreen();
     Object.assign(camera, { canStart: true, getSource: () => PHOTO });
-    await press("Try again");
+    await pressElement("Try again");
     await advanceScreenTime(1550);
     expect(screen.getByRole("button", { name: "Page 1" })).toBeOnTheScreen();
   });

@@ -2,7 +2,7 @@ import { createFakeServices } from "@quadrille/dev-mobile/testing/fakeServices";
 import { act, screen } from "@testing-library/react-native";
 import { storeDocument } from "../testing/documentFixtures";
 import { renderApp } from "../testing/renderApp";
-import { press } from "../testing/userActions";
+import { pressElement } from "../testing/userActions";
 
 let services;
 let app;
@@ -13,8 +13,8 @@ async function openSettings() {
 }
 
 async function deleteAllData() {
-  await press(/^Delete all data/);
-  await press("Delete all");
+  await pressElement(/^Delete all data/);
+  await pressElement("Delete all");
 }
 
 beforeEach(async () => {
@@ -25,19 +25,19 @@ beforeEach(async () => {
 });
 
 test("stores pages at 2400 px and uploads them as high quality", async () => {
-  await press(/^High \(2400 px\)/, "radio");
+  await pressElement(/^High \(2400 px\)/, "radio");
   await app.navigate("Home");
   app.photoPicker.photos = [{ width: 3000, height: 4000 }];
 
-  await press("Import photos");
-  await press(/^Convert/);
+  await pressElement("Import photos");
+  await pressElement(/^Convert/);
 
   expect(app.draftStore.getState().getPages()).toMatchObject([{ width: 1800, height: 2400 }]);
   expect(app.api.submissions[0].fields.quality).toBe("high");
 });
 
 test("keeps the image quality across a restart", async () => {
-  await press(/^High/, "radio");
+  await pressElement(/^High/, "radio");
 
   screen.unmount();
   await openSettings();
@@ -48,7 +48,7 @@ test("keeps the image quality across a restart", async () => {
 test("says when a setting cannot be saved", async () => {
   services.storage.isFull = true;
 
-  await press(/^High/, "radio");
+  await pressElement(/^High/, "radio");
 
   expect(screen.getByText("Could not save to this phone")).toBeOnTheScreen();
 });

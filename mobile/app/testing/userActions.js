@@ -11,7 +11,7 @@ function acceptsTaps(element) {
  * Presses the topmost element with `role` and `name` once it accepts taps, and lets the resulting
  * promises settle.
  */
-export async function press(name, role = "button") {
+export async function pressElement(name, role = "button") {
   const elements = await screen.findAllByRole(role, { name });
   await waitFor(() => expect(acceptsTaps(elements.at(-1))).toBe(true));
   await act(async () => {

@@ -5,12 +5,12 @@ export function assertNotAborted(signal) {
 /** Resolves after `durationMs`, or as soon as `signal` aborts. */
 export function waitForDuration(durationMs, signal) {
   return new Promise((resolve) => {
-    const timer = setTimeout(finish, signal.aborted ? 0 : durationMs);
-    signal.addEventListener("abort", finish);
+    const timer = setTimeout(endWait, signal.aborted ? 0 : durationMs);
+    signal.addEventListener("abort", endWait);
 
-    function finish() {
+    function endWait() {
       clearTimeout(timer);
-      signal.removeEventListener("abort", finish);
+      signal.removeEventListener("abort", endWait);
       resolve();
     }
   });

@@ -1,5 +1,5 @@
 import { getCenterX, getHeight, getOverlapX, getWidth } from "../image/box.js";
-import { createPhrase, getBounds } from "./lines.js";
+import { createPhrase, getBounds, listWords } from "./lines.js";
 import { groupConsecutive } from "./sequences.js";
 import {
   hasOpenEnding,
@@ -31,7 +31,7 @@ function splitFields(line) {
     const followsMarker = isListMarker(text) || (isCaption(text) && words.length <= 2);
     return gap < (followsMarker ? MAX_MARKER_GAP : MIN_FIELD_GAP);
   });
-  return groups.map((phrases) => createPhrase(phrases.flatMap((phrase) => phrase.words)));
+  return groups.map((phrases) => createPhrase(listWords(phrases)));
 }
 
 /** Puts the value of `Label: value` in a cell of its own. */

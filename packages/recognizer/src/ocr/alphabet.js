@@ -28,7 +28,6 @@ export const ALPHABET = [
 export const CLASS_COUNT = ALPHABET.length;
 /** The CTC blank, which separates characters and has no text. */
 export const BLANK_CLASS = 0;
-export const SPACE_CLASS = 1;
 
 /** Returns the class of each character of `text`, with -1 for one outside the alphabet. */
 export function encodeText(text) {

@@ -37,7 +37,7 @@ export function buildModel({ inputNames, outputNames, nodes, constants = [] }) {
   });
 }
 
-export function createValueInfo(name) {
+function createValueInfo(name) {
   return { name, type: FLOAT_TENSOR_TYPE };
 }
 

@@ -1,6 +1,6 @@
 import { getHeight, getOverlapX, getWidth } from "../image/box.js";
 import { findMaximum } from "../image/statistics.js";
-import { createPhrase, splitPhrase } from "../layout/lines.js";
+import { createPhrase, splitPhrase, listWords } from "../layout/lines.js";
 import { createRange, groupConsecutive } from "../layout/sequences.js";
 import { isValue, startsInLowerCase } from "../layout/tokens.js";
 import { isAlignedWithStrip, listOverlappedStrips } from "./strips.js";
@@ -87,7 +87,7 @@ export function createFragments(line, columns, isCellBoundary = isBodyCellBounda
     (piece, group) =>
       findNearestColumn(piece.box, columns) <= findNearestColumn(group[0].box, columns),
   ).map((group) => ({
-    ...createPhrase(group.flatMap((piece) => piece.words)),
+    ...createPhrase(listWords(group)),
     column: findNearestColumn(group[0].box, columns),
   }));
 

@@ -1,12 +1,12 @@
 import { getCenterY, getOverlapX } from "../image/box.js";
-import { getBounds, getTextHeight } from "../layout/lines.js";
+import { getBounds, getTextHeight, listWords } from "../layout/lines.js";
 import { countMatches, sortBy } from "../layout/sequences.js";
 import { createFragments, sharesColumn } from "./fragments.js";
 import { findSpannedRange, isSeparated } from "./headerSpans.js";
 import { groupRulings, listRulingsBetween } from "./rulingCoverage.js";
 
 function createHeaderFragments(lines, columns, page) {
-  const words = lines.flatMap((line) => line.words);
+  const words = listWords(lines);
   const hasHeaderBelow = ({ box }) =>
     words.some((word) => word.box.top > getCenterY(box) && getOverlapX(word.box, box) > 0);
   const isCellBoundary = ({ phrase, gap, rightColumn }) =>

@@ -52,12 +52,12 @@ export function parseTextPage(drawing) {
   return { width: 1000, height: top, textHeight: TEXT_HEIGHT, words, rulings };
 }
 
-export function analyzeTextPage(drawing) {
+function analyzeTextPage(drawing) {
   return analyzeLayout(parseTextPage(drawing), []);
 }
 
 /** The texts of a table by row and column; null where a merged cell covers the position. */
-export function listRows({ cells, rowEdges, columnEdges }) {
+function listRows({ cells, rowEdges, columnEdges }) {
   const rows = rowEdges.slice(1).map(() => columnEdges.slice(1).fill(null));
   for (const { row, column, fragments } of cells) rows[row][column] = joinLines(fragments);
   return rows;
