@@ -58,7 +58,6 @@ export function createFakeBilling() {
     async restore() {
       const { subscription } = await readSwitches();
       if (subscription === "restorable") switches.setState({ subscription: "active" });
-      return "completed";
     },
 
     async getEntitlement() {

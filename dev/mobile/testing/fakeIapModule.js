@@ -33,46 +33,70 @@ export function createPurchase(changes) {
 }
 
 function createNativeError(code) {
-  return Object.assign(new Error(code), { code });
+  return Object.assign(new Error(`OPENIAP_ERROR_JSON:${JSON.stringify({ code })}`), { code });
+}
+
+/** Only fetchProducts and requestPurchase pass the store's error code on. */
+function createGenericError() {
+  const code = IS_IOS ? "ERR_UNEXPECTED" : "service-error";
+  return Object.assign(new Error("The store's localized message."), { code });
 }
 
 /**
- * Stands in for the native module under expo-iap 5.8's JavaScript, and reports results in the ways
- * that its Swift and Kotlin sources do. A test steers it through `state`.
+ * Stands in for the native module under expo-iap 5.8's JavaScript. It reports results as that
+ * module does with OpenIAP Apple 3.6.0 and OpenIAP Google 3.6.1. A test steers it through `state`.
  */
 export function createFakeIapModule() {
   const listeners = new Set();
   const state = {};
 
   function emitEvent(eventName, payload) {
-    for (const listener of listeners)
+    for (const listener of listeners) {
       if (listener.eventName === eventName) listener.callback(payload);
+    }
   }
 
   function failPurchase(code) {
     emitEvent("purchase-error", { code });
-    if (IS_IOS) throw createNativeError(code);
-    return [];
+    throw createNativeError(code);
   }
 
   function addPurchase(purchase) {
     state.purchases.push(purchase);
     emitEvent("purchase-updated", purchase);
-    return IS_IOS ? purchase : [purchase];
   }
 
-  function assertStoreResponds() {
-    if (state.storeErrorCode) throw createNativeError(state.storeErrorCode);
+  function assertAvailable() {
+    if (!state.isAvailable) throw createGenericError();
   }
 
+  async function requestPurchase({ request, skus, subscriptionOffers }) {
+    const productId = IS_IOS ? request.apple.sku : skus[0];
+    state.requestedOffers = subscriptionOffers;
+    await state.onPaymentSheet();
+
+    const ownedPurchase = state.purchases.find((purchase) => purchase.productId === productId);
+    if (ownedPurchase) return IS_IOS ? ownedPurchase : [ownedPurchase];
+    if (state.result === "empty") return IS_IOS ? null : [];
+    if (state.result === "pending" && IS_IOS) failPurchase("deferred-payment");
+    if (!["purchased", "pending"].includes(state.result)) failPurchase(state.result);
+
+    const purchase = createPurchase({ productId, purchaseState: state.result });
+    addPurchase(purchase);
+    if (IS_IOS) return purchase;
+    return state.isDeviceClockAhead ? new Promise(() => {}) : [purchase];
+  }
+
+  /** Android resolves also when Google Play refuses the acknowledgement. */
   async function finishPurchase(token) {
-    assertStoreResponds();
-    state.purchases.find(({ purchaseToken }) => purchaseToken === token).isFinished = true;
+    const purchase = state.purchases.find(({ purchaseToken }) => purchaseToken === token);
+    if (state.isOnline) purchase.isFinished = true;
   }
 
   return {
     state,
     addPurchase,
+    emitEvent,
     resetState() {
       listeners.clear();
       state.products = [
@@ -80,10 +104,14 @@ export function createFakeIapModule() {
         createProduct(PRODUCT_IDS.monthly, 5),
       ];
       state.purchases = [];
-      /** "purchased", "pending" or an error code. */
+      /** "purchased", "pending", "empty" or an error code. */
       state.result = "purchased";
-      /** Fails the calls that finish and restore purchases. */
-      state.storeErrorCode = null;
+      /** Runs while the payment sheet is open. */
+      state.onPaymentSheet = () => {};
+      /** False if Screen Time forbids purchases, or the phone has no Google Play. */
+      state.isAvailable = true;
+      state.isOnline = true;
+      state.isDeviceClockAhead = false;
     },
 
     addListener(eventName, callback) {
@@ -91,29 +119,31 @@ export function createFakeIapModule() {
       listeners.add(listener);
       return { remove: () => listeners.delete(listener) };
     },
-    initConnection: async () => true,
-    fetchProducts: async () => state.products,
-    async requestPurchase({ request, skus, subscriptionOffers }) {
-      state.requestedOffers = subscriptionOffers;
-      if (state.purchases.length > 0)
-        return IS_IOS ? state.purchases[0] : failPurchase("already-owned");
-      if (state.result === "pending" && IS_IOS) return failPurchase("deferred-payment");
-      if (!["purchased", "pending"].includes(state.result)) return failPurchase(state.result);
-      const productId = IS_IOS ? request.apple.sku : skus[0];
-      return addPurchase(createPurchase({ productId, purchaseState: state.result }));
+    async initConnection() {
+      if (!state.isAvailable && !IS_IOS) throw createNativeError("init-connection");
+      return state.isAvailable;
     },
-    getAvailableItems: async () =>
-      state.purchases.map((purchase) => ({
+    fetchProducts: async () => state.products,
+    requestPurchase,
+    async getAvailableItems() {
+      assertAvailable();
+      return state.purchases.map((purchase) => ({
         ...purchase,
         isAcknowledgedAndroid: purchase.isFinished,
-      })),
-    getActiveSubscriptions: async (productIds) =>
-      state.purchases.filter(({ productId }) => productIds.includes(productId)),
-    getPendingTransactionsIOS: async () => state.purchases.filter(({ isFinished }) => !isFinished),
+      }));
+    },
+    async getActiveSubscriptions(productIds) {
+      assertAvailable();
+      return state.purchases.filter(({ productId }) => productIds.includes(productId));
+    },
+    async getPendingTransactionsIOS() {
+      assertAvailable();
+      return state.purchases.filter(({ isFinished }) => !isFinished);
+    },
     finishTransaction: ({ purchaseToken }) => finishPurchase(purchaseToken),
     acknowledgePurchaseAndroid: finishPurchase,
     async syncIOS() {
-      assertStoreResponds();
+      if (!state.isOnline) throw createGenericError();
       return true;
     },
     deepLinkToSubscriptionsAndroid: async (link) => (state.openedLink = link),

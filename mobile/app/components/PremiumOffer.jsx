@@ -52,7 +52,7 @@ export default function PremiumOffer() {
               <Callout
                 tone="error"
                 title="Could not get the prices"
-                message="The store did not answer. Check your connection and try again."
+                message="Check your connection, and that this phone allows in-app purchases."
               />
             )}
           </View>

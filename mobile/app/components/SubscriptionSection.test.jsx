@@ -34,7 +34,7 @@ test("opens the store to manage the subscription", async () => {
 test.each([
   ["finds a subscription", { subscription: "restorable" }, "Premium restored"],
   ["finds none", {}, "No subscription found"],
-  ["cannot reach the store", { behavior: "unreachable" }, "Could not reach the store"],
+  ["cannot reach the store", { behavior: "unreachable" }, "Restore did not finish"],
 ])("says so when Restore %s", async (_, switches, expectedText) => {
   await openSettings(switches);
 

@@ -21,8 +21,8 @@ export default function useRestorePurchases() {
     },
     onError() {
       showAlert({
-        title: "Could not reach the store",
-        message: "Check your connection and try again.",
+        title: "Restore did not finish",
+        message: `Check your connection, sign in to your ${STORE_NAME} account if asked, and try again.`,
       });
     },
   });

@@ -5,7 +5,6 @@ import {
   fetchProducts,
   finishTransaction,
   initConnection,
-  purchaseErrorListener,
   purchaseUpdatedListener,
   requestPurchase,
   restorePurchases,
@@ -32,8 +31,10 @@ import { APPLE_PLATFORM, GOOGLE_PLATFORM } from "./billingPlatforms";
  *
  * @typedef {object} Billing
  * @property {() => Promise<Plan[]>} getPlans
- * @property {(planId: string) => Promise<"completed" | "pending" | "cancelled">} buy
- * @property {() => Promise<"completed" | "cancelled">} restore
+ * @property {(planId: string) => Promise<"completed" | "pending" | "cancelled">} buy After
+ *   "completed", `getEntitlement` tells whether the plan is active.
+ * @property {() => Promise<void>} restore Also rejects when the user cancels the App Store's
+ *   sign-in, which expo-iap reports with the same error code as a failure.
  * @property {() => Promise<Entitlement>} getEntitlement
  * @property {() => Promise<void>} openManagement Opens the store's page for subscriptions.
  * @property {(listener: () => void) => () => void} subscribe Reports each new transaction, such as
@@ -43,7 +44,6 @@ import { APPLE_PLATFORM, GOOGLE_PLATFORM } from "./billingPlatforms";
 const OUTCOME_BY_ERROR_CODE = {
   [ErrorCode.UserCancelled]: "cancelled",
   [ErrorCode.DeferredPayment]: "pending",
-  [ErrorCode.Pending]: "pending",
   [ErrorCode.AlreadyOwned]: "completed",
 };
 
@@ -58,18 +58,22 @@ function createPurchaseRequest({ id: sku, subscriptionOffers }) {
 }
 
 /**
- * Neither the call nor the events report every result. On Android the call resolves to an empty
- * array after an error event. On iOS a subscription that is already owned emits no event.
+ * Resolves to the purchase, or to undefined if the store returns none.
+ *
+ * The call reports every error, while error events also come from other requests. On Android the
+ * call never resolves if the phone's clock is ahead of the purchase time, and only the event arrives.
  */
 function purchaseProduct(product) {
-  let listeners = [];
+  let subscription;
   return new Promise((resolve, reject) => {
-    listeners = [purchaseUpdatedListener(resolve), purchaseErrorListener(reject)];
-    requestPurchase(createPurchaseRequest(product)).then((result) => {
-      const [purchase] = [result].flat();
-      if (purchase) resolve(purchase);
-    }, reject);
-  }).finally(() => listeners.forEach((listener) => listener.remove()));
+    subscription = purchaseUpdatedListener((purchase) => {
+      if (purchase.productId === product.id) resolve(purchase);
+    });
+    requestPurchase(createPurchaseRequest(product)).then(
+      (result) => resolve(Array.isArray(result) ? result[0] : result),
+      reject,
+    );
+  }).finally(() => subscription?.remove());
 }
 
 /**
@@ -97,7 +101,7 @@ export function createBilling() {
     if (!product) throw new Error(`The store has no product for planId "${planId}".`);
     try {
       const purchase = await purchaseProduct(product);
-      return purchase.purchaseState === "pending" ? "pending" : "completed";
+      return purchase?.purchaseState === "pending" ? "pending" : "completed";
     } catch (error) {
       const outcome = OUTCOME_BY_ERROR_CODE[error.code];
       if (!outcome) throw error;
@@ -107,13 +111,7 @@ export function createBilling() {
 
   async function restore() {
     await initConnection();
-    try {
-      await restorePurchases();
-      return "completed";
-    } catch (error) {
-      if (error.code === ErrorCode.UserCancelled) return "cancelled";
-      throw error;
-    }
+    await restorePurchases();
   }
 
   /** Google refunds a purchase that is not finished within 3 days. */
@@ -136,10 +134,13 @@ export function createBilling() {
   }
 
   async function openManagement() {
-    await initConnection();
-    const subscription = await platform.findSubscription();
+    // The link needs no connection. Without a product, Google Play lists every subscription, also
+    // one that is on hold.
+    const subscription = await initConnection()
+      .then(platform.findSubscription)
+      .catch(() => undefined);
     await deepLinkToSubscriptions({
-      skuAndroid: subscription?.productId ?? PRODUCT_IDS.monthly,
+      skuAndroid: subscription?.productId,
       packageNameAndroid: APPLICATION_ID,
     });
   }

@@ -11,7 +11,10 @@ const { state } = nativeModule;
 globalThis.expo.modules.ExpoIap = nativeModule;
 const billing = createBilling();
 
-beforeEach(nativeModule.resetState);
+beforeEach(() => {
+  nativeModule.resetState();
+  Linking.openURL.mockClear();
+});
 
 test("lists the monthly and the yearly plan at the store's prices", async () => {
   expect(await billing.getPlans()).toEqual([
@@ -41,6 +44,20 @@ test("rejects a failed purchase", async () => {
   state.result = "network-error";
 
   await expect(billing.buy("monthly")).rejects.toMatchObject({ code: "network-error" });
+});
+
+test("ends a purchase for which the store returns no transaction", async () => {
+  state.result = "empty";
+
+  expect(await billing.buy("monthly")).toBe("completed");
+});
+
+test("ignores another product's transaction during a purchase", async () => {
+  const otherPurchase = createPurchase({ id: "other", productId: "other_product" });
+  state.onPaymentSheet = () => nativeModule.addPurchase(otherPurchase);
+  state.result = "user-cancelled";
+
+  expect(await billing.buy("monthly")).toBe("cancelled");
 });
 
 test("neither grants nor finishes a pending purchase", async () => {
@@ -87,9 +104,15 @@ test("finishes a purchase that completed while the app was closed", async () => 
 
 test("grants a paid purchase that cannot be finished yet", async () => {
   state.purchases = [createPurchase()];
-  state.storeErrorCode = "network-error";
+  state.isOnline = false;
 
   expect(await billing.getEntitlement()).toMatchObject({ isPremium: true });
+});
+
+test("rejects, and does not report a free user, while the store is unavailable", async () => {
+  state.isAvailable = false;
+
+  await expect(billing.getEntitlement()).rejects.toThrow();
 });
 
 test("notifies a subscriber of a renewal", () => {
@@ -101,8 +124,8 @@ test("notifies a subscriber of a renewal", () => {
   expect(listener).toHaveBeenCalledTimes(1);
 });
 
-test("restores purchases", async () => {
-  expect(await billing.restore()).toBe("completed");
+test("restores without an error when the store responds", async () => {
+  await expect(billing.restore()).resolves.toBeUndefined();
 });
 
 if (IS_IOS) {
@@ -120,13 +143,22 @@ if (IS_IOS) {
     expect(await billing.getEntitlement()).toMatchObject({ isPremium: true, expiresAt });
   });
 
-  test("reports a restore whose sign-in is cancelled", async () => {
-    state.storeErrorCode = "user-cancelled";
+  test("ignores the error event of another request during a purchase", async () => {
+    state.onPaymentSheet = () =>
+      nativeModule.emitEvent("purchase-error", { code: "query-product" });
 
-    expect(await billing.restore()).toBe("cancelled");
+    expect(await billing.buy("monthly")).toBe("completed");
   });
 
-  test("opens the store's page for subscriptions", async () => {
+  test("rejects a restore that cannot sync with the store", async () => {
+    state.isOnline = false;
+
+    await expect(billing.restore()).rejects.toMatchObject({ code: "ERR_UNEXPECTED" });
+  });
+
+  test("opens the store's page for subscriptions, also while purchases are forbidden", async () => {
+    state.isAvailable = false;
+
     await billing.openManagement();
 
     expect(Linking.openURL).toHaveBeenCalledWith("https://apps.apple.com/account/subscriptions");
@@ -141,6 +173,24 @@ if (IS_IOS) {
       skuAndroid: PRODUCT_IDS.yearly,
       packageNameAndroid: APPLICATION_ID,
     });
+  });
+
+  test("opens the list of subscriptions when none is active", async () => {
+    await billing.openManagement();
+
+    expect(state.openedLink).toEqual({ packageNameAndroid: APPLICATION_ID });
+  });
+
+  test("completes a purchase on a phone whose clock is ahead of the store's", async () => {
+    state.isDeviceClockAhead = true;
+
+    expect(await billing.buy("monthly")).toBe("completed");
+  });
+
+  test("ends the purchase of a plan that is owned but on hold", async () => {
+    state.result = "already-owned";
+
+    expect(await billing.buy("monthly")).toBe("completed");
   });
 
   test("buys the base plan's offer", async () => {

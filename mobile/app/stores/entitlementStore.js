@@ -86,10 +86,9 @@ export function createEntitlementStore({ billing, storage }) {
         return get().isPremium ? "premium" : "inactive";
       },
 
-      /** @returns {Promise<"premium" | "cancelled" | "not_found">} */
+      /** @returns {Promise<"premium" | "not_found">} */
       async restore() {
-        const outcome = await billing.restore();
-        if (outcome !== "completed") return outcome;
+        await billing.restore();
         await checkEntitlement();
         return get().isPremium ? "premium" : "not_found";
       },

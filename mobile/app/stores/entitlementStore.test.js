@@ -16,7 +16,7 @@ beforeEach(() => {
   billing = {
     getEntitlement: jest.fn(),
     buy: async () => "completed",
-    restore: async () => "completed",
+    restore: async () => {},
   };
 });
 afterEach(() => jest.useRealTimers());
