@@ -55,6 +55,10 @@ const MESSAGES = {
     title: "The spreadsheet did not download",
     message: "Check your connection and try again.",
   },
+  [LocalErrorCode.DEVICE_ID_UNAVAILABLE]: {
+    title: "This phone’s storage is not available",
+    message: "Restart the phone, or free up some space, then try again.",
+  },
   [LocalErrorCode.STORAGE_FAILED]: {
     title: "Could not save to this phone",
     message: "Its storage may be full. Free up some space and try again.",

@@ -3,6 +3,7 @@
  * @enum {string}
  */
 export const LocalErrorCode = Object.freeze({
+  DEVICE_ID_UNAVAILABLE: "device_id_unavailable",
   DOWNLOAD_FAILED: "download_failed",
   PAGE_UNREADABLE: "page_unreadable",
   STORAGE_FAILED: "storage_failed",
