@@ -22,7 +22,6 @@ test("Android asks for no microphone, storage or location permission", () => {
   assert.deepEqual(permissions.sort(), [
     "android.permission.CAMERA",
     "android.permission.INTERNET",
-    "android.permission.VIBRATE",
     "com.android.vending.BILLING",
   ]);
 });

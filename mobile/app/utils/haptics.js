@@ -1,20 +1,33 @@
 import * as Haptics from "expo-haptics";
+import { Platform } from "react-native";
 
-// Haptics are optional: a device without a vibrator may reject the call.
-function ignoreError() {}
+const { AndroidHaptics, ImpactFeedbackStyle, NotificationFeedbackType } = Haptics;
+
+// On Android, the library's other functions drive the vibrator directly, which its documentation
+// advises against.
+function playHaptic(androidType, playIosHaptic) {
+  const playback =
+    Platform.OS === "android" ? Haptics.performAndroidHapticsAsync(androidType) : playIosHaptic();
+  // Haptics are optional. Android 10 and earlier reject Confirm and Reject.
+  playback.catch(() => {});
+}
 
 export function playSelectionHaptic() {
-  Haptics.selectionAsync().catch(ignoreError);
+  playHaptic(AndroidHaptics.Clock_Tick, Haptics.selectionAsync);
 }
 
 export function playImpactHaptic() {
-  Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium).catch(ignoreError);
+  playHaptic(AndroidHaptics.Virtual_Key, () => Haptics.impactAsync(ImpactFeedbackStyle.Medium));
 }
 
 export function playSuccessHaptic() {
-  Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success).catch(ignoreError);
+  playHaptic(AndroidHaptics.Confirm, () =>
+    Haptics.notificationAsync(NotificationFeedbackType.Success),
+  );
 }
 
 export function playErrorHaptic() {
-  Haptics.notificationAsync(Haptics.NotificationFeedbackType.Error).catch(ignoreError);
+  playHaptic(AndroidHaptics.Reject, () =>
+    Haptics.notificationAsync(NotificationFeedbackType.Error),
+  );
 }
