@@ -6,6 +6,7 @@ import {
   importPhotos,
   pressButton,
   pressConvert,
+  shareWorkbook,
   waitForText,
 } from "./support/appActions.js";
 import { getSamplePath } from "./support/samples.js";
@@ -52,4 +53,23 @@ test("a POST that the server accepted, but whose response never arrived", async 
     await waitForText(page, "Done");
     assert.equal(await fetchNextFreeAt(app), expected);
   });
+});
+
+test("a workbook that was sent, but not saved, opens after its job is gone", async (context) => {
+  const { page, requestUrls } = await startApp(context);
+  await importPhotos(page, [getSamplePath("invoice")]);
+  const downloadRoute = new Promise((resolve) => page.route("**/workbook.xlsx", resolve));
+  await pressConvert(page);
+  // The server sends the whole file, and the app never receives it. DELETE stands for the expiry.
+  const response = await (await downloadRoute).fetch();
+  await page.request.delete(response.url().replace("/workbook.xlsx", ""), {
+    failOnStatusCode: true,
+  });
+
+  await page.reload();
+  await pressButton(page, /Done/);
+  const [sheet] = (await shareWorkbook(page)).workbook.worksheets;
+
+  assert.deepEqual(sheet.getCell("E8").value, { formula: "SUM(E2:E7)", result: 1179.8 });
+  assert.equal(requestUrls.filter((url) => url.endsWith("/v1/conversions")).length, 1);
 });

@@ -208,6 +208,18 @@ describe("files", () => {
     expect(app.api.jobs.size).toBe(1);
   });
 
+  test("leaves the charge refundable when the disk is full", async () => {
+    app.api.jobStatus = "processing";
+    await app.convertPages();
+
+    app.files.isFull = true;
+    app.api.jobStatus = "done";
+    await advanceTime();
+    app.api.expireJobs();
+
+    expect(app.api.charges.size).toBe(0);
+  });
+
   test("keeps the previous workbook when the disk fills during a Reconvert", async () => {
     await app.entitlementStore.getState().buy("monthly");
     const { id, xlsxPath } = app.getDocument(await app.convertPages());

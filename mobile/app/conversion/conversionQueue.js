@@ -6,8 +6,16 @@ import { splitDraft } from "./draft";
 import { isDeliveryError, LocalErrorCode } from "./errors";
 import { createJobClient } from "./jobClient";
 import { createJobScheduler } from "./jobScheduler";
-import { createJobSteps } from "./jobSteps";
+import { createReceiveStep } from "./receiveStep";
 import { canTransition, getNextStatus, isInProgress } from "./statusTransitions";
+import { createUploadStep } from "./uploadStep";
+
+/**
+ * @callback JobStep
+ * @param {import("../stores/documentRepository").Document} document
+ * @param {{signal: AbortSignal, onProgress: (fraction: number) => void}} options
+ * @returns {Promise<object>} The changes to record on the document, without its status.
+ */
 
 // An upload that breaks off this often, although the API responds in between, will not get through.
 const MAX_UPLOAD_INTERRUPTIONS = 5;
@@ -17,7 +25,8 @@ export function createConversionQueue(dependencies) {
   const { documentStore } = dependencies;
   const { getDocument, saveDocuments, updateDocument } = documentStore.getState();
   const jobClient = createJobClient(dependencies);
-  const { uploadPages, receiveWorkbook } = createJobSteps({ ...dependencies, jobClient });
+  const uploadPages = createUploadStep({ ...dependencies, jobClient });
+  const receiveWorkbook = createReceiveStep({ ...dependencies, jobClient });
   const scheduler = createJobScheduler({
     documentStore,
     refreshQuota: jobClient.refreshQuota,

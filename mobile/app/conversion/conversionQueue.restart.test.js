@@ -1,3 +1,4 @@
+import { FAKE_XLSX_BYTES } from "@quadrille/dev-mobile/testing/fakeApi";
 import * as fc from "fast-check";
 import { getFilePaths } from "../stores/filePaths";
 import { advanceTime, startRuntime } from "../testing/startRuntime";
@@ -105,6 +106,56 @@ test("uploads again when the job expired while the app was closed", async () => 
 
   expect(app.getStatus(id)).toBe("done");
   expect(app.api.charges.size).toBe(1);
+});
+
+describe("killed after the server sent the XLSX", () => {
+  let id;
+
+  beforeEach(async () => {
+    const { downloadXlsx } = app.api;
+    jest
+      .spyOn(app.api, "downloadXlsx")
+      .mockImplementationOnce((xlsxUrl) => downloadXlsx(xlsxUrl).then(() => new Promise(() => {})));
+    id = await app.convertPages();
+  });
+
+  async function restartAfterExpiry() {
+    const restart = app.kill();
+    app.api.expireJobs();
+    app = await restart();
+    await advanceTime(4000);
+  }
+
+  test("finishes without a second upload, although the job has expired", async () => {
+    await restartAfterExpiry();
+
+    expect(app.getStatus(id)).toBe("done");
+    expect(app.api.submissions).toHaveLength(1);
+  });
+
+  test("downloads the XLSX again while the job exists", async () => {
+    const restart = app.kill();
+    app = await restart();
+
+    expect(await app.files.readBytes(app.getDocument(id).xlsxPath)).toEqual(FAKE_XLSX_BYTES);
+  });
+
+  test("leaves no recovery file", async () => {
+    await restartAfterExpiry();
+
+    const { xlsxPath, previewPath } = app.getDocument(id);
+    expect(await app.files.list("workbooks")).toEqual([xlsxPath, previewPath]);
+  });
+
+  test("uploads again when the recovery file is truncated", async () => {
+    const [recoveryPath] = await app.files.list("workbooks");
+    await app.files.write(recoveryPath, '{"sheets":[');
+
+    await restartAfterExpiry();
+
+    expect(app.getStatus(id)).toBe("done");
+    expect(app.api.submissions).toHaveLength(2);
+  });
 });
 
 test("any order of interruptions ends in one workbook and one charge", async () => {

@@ -16,8 +16,14 @@ export function createWorkbookPaths() {
   return { xlsxPath: `${basePath}.xlsx`, previewPath: `${basePath}.json` };
 }
 
-/** Returns the path of every file that `document` references. */
-export function getFilePaths({ xlsxPath, previewPath, correctionsPath, pages }) {
+/** Returns where the preview of a finished job is kept until its document is done. */
+export function getRecoveryPath(requestId) {
+  return `${WORKBOOK_DIRECTORY}/${requestId}.recovery.json`;
+}
+
+/** Returns the path of every file that a document references. The recovery file may not exist. */
+export function getFilePaths({ status, requestId, xlsxPath, previewPath, correctionsPath, pages }) {
+  const recoveryPath = status === "processing" ? getRecoveryPath(requestId) : null;
   const pagePaths = pages.flatMap((page) => [page.imagePath, page.sourcePath]);
-  return [xlsxPath, previewPath, correctionsPath, ...pagePaths].filter(Boolean);
+  return [xlsxPath, previewPath, correctionsPath, recoveryPath, ...pagePaths].filter(Boolean);
 }
