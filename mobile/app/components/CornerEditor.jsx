@@ -1,15 +1,15 @@
-import { Image } from "expo-image";
 import { StyleSheet, View } from "react-native";
 import { useAnimatedProps, useSharedValue } from "react-native-reanimated";
 import Svg from "react-native-svg";
 import { clampPoint, formatOutlinePath } from "../scanning/outlineGeometry";
 import { colors } from "../theme";
-import { getContainedSize } from "../utils/pageSize";
+import { getContainedSize, getRotatedSize } from "../utils/pageSize";
 import AnimatedPath from "./AnimatedPath";
 import styles from "./CornerEditor.styles";
 import CornerHandle from "./CornerHandle";
 import { HANDLE_SIZE } from "./CornerHandle.styles";
 import Magnifier from "./Magnifier";
+import PageImage from "./PageImage";
 
 // Keeps each handle inside the editor, since Android sends no touches outside a parent view, and
 // clear of the system's back gesture at the edge of the screen.
@@ -24,11 +24,11 @@ function centerPhoto(photoSize, bounds) {
 }
 
 /**
- * A photo with four draggable corners, in a view of `bounds`. `corners` is a shared value of
- * fractions of the photo, which the handles change on the UI thread.
+ * The photo of `page` with four draggable corners, in a view of `bounds`. `corners` is a shared value
+ * of fractions of the rotated photo, which the handles change on the UI thread.
  */
-export default function CornerEditor({ uri, photoSize, bounds, corners }) {
-  const photoBox = centerPhoto(photoSize, bounds);
+export default function CornerEditor({ page, bounds, corners }) {
+  const photoBox = centerPhoto(getRotatedSize(page), bounds);
   const { width, height } = photoBox;
   const draggedIndex = useSharedValue(null);
 
@@ -44,12 +44,7 @@ export default function CornerEditor({ uri, photoSize, bounds, corners }) {
   return (
     <>
       <View style={[styles.photo, photoBox]}>
-        <Image
-          source={{ uri }}
-          cachePolicy="memory"
-          accessibilityLabel="Your photo"
-          style={StyleSheet.absoluteFill}
-        />
+        <PageImage page={page} width={width} height={height} accessibilityLabel="Your photo" />
         <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
           <AnimatedPath
             animatedProps={scrimProps}
@@ -75,7 +70,7 @@ export default function CornerEditor({ uri, photoSize, bounds, corners }) {
         />
       ))}
       <Magnifier
-        uri={uri}
+        page={page}
         corners={corners}
         draggedIndex={draggedIndex}
         photoBox={photoBox}

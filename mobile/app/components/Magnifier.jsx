@@ -1,4 +1,3 @@
-import { Image } from "expo-image";
 import { StyleSheet } from "react-native";
 import Animated, {
   clamp,
@@ -11,6 +10,7 @@ import { clampPoint, formatOutlinePath } from "../scanning/outlineGeometry";
 import { colors } from "../theme";
 import AnimatedPath from "./AnimatedPath";
 import styles, { LENS_RADIUS } from "./Magnifier.styles";
+import PageImage from "./PageImage";
 
 const ZOOM = 3;
 
@@ -27,7 +27,7 @@ function positionLens(x, y, boundsWidth) {
 }
 
 /** Shows the photo enlarged around the corner that is under the user's finger. */
-export default function Magnifier({ uri, corners, draggedIndex, photoBox, bounds }) {
+export default function Magnifier({ page, corners, draggedIndex, photoBox, bounds }) {
   const { left, top, width, height } = photoBox;
   const zoomedSize = { width: width * ZOOM, height: height * ZOOM };
   const focus = useDerivedValue(() => clampPoint(corners.get()[draggedIndex.get() ?? 0]));
@@ -61,9 +61,9 @@ export default function Magnifier({ uri, corners, draggedIndex, photoBox, bounds
   });
 
   return (
-    <Animated.View aria-hidden testID="magnifier" style={[styles.lens, lensStyle]}>
+    <Animated.View aria-hidden style={[styles.lens, lensStyle]}>
       <Animated.View style={[styles.photo, photoStyle]}>
-        <Image source={{ uri }} cachePolicy="memory" style={zoomedSize} />
+        <PageImage page={page} {...zoomedSize} />
       </Animated.View>
       <Svg
         viewBox={`${-LENS_RADIUS} ${-LENS_RADIUS} ${2 * LENS_RADIUS} ${2 * LENS_RADIUS}`}

@@ -51,6 +51,20 @@ export function moveCorner(corners, cornerIndex, target) {
   return replaceCorner(allowed);
 }
 
+/**
+ * Returns `corners` in a photo that is turned clockwise by `rotation` degrees, a multiple of 90. They
+ * start again from the top left.
+ */
+export function rotateCorners(corners, rotation) {
+  const quarterTurnCount = ((rotation + 360) % 360) / 90;
+  let rotated = corners;
+  for (let turn = 0; turn < quarterTurnCount; turn += 1) {
+    const [topLeft, topRight, bottomRight, bottomLeft] = rotated;
+    rotated = [bottomLeft, topLeft, topRight, bottomRight].map(([x, y]) => [1 - y, x]);
+  }
+  return rotated;
+}
+
 export function isWholePhoto(corners) {
   return corners.every(([x, y], index) => x === FULL_FRAME[index][0] && y === FULL_FRAME[index][1]);
 }

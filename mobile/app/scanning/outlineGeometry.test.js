@@ -1,6 +1,6 @@
 import { FULL_FRAME, isConvex } from "@quadrille/page-detection";
 import * as fc from "fast-check";
-import { mapToPreview, moveCorner } from "./outlineGeometry";
+import { mapToPreview, moveCorner, rotateCorners } from "./outlineGeometry";
 
 test("a corner follows the finger", () => {
   expect(moveCorner(FULL_FRAME, 0, [0.1, 0.2])).toEqual([[0.1, 0.2], ...FULL_FRAME.slice(1)]);
@@ -31,6 +31,17 @@ test("no sequence of drags makes the corners cross", () => {
     ),
     { seed: 1 },
   );
+});
+
+test.each([
+  [0, "left", ([x, y]) => [x / 2, y]],
+  [90, "top", ([x, y]) => [x, y / 2]],
+  [180, "right", ([x, y]) => [(1 + x) / 2, y]],
+  [270, "bottom", ([x, y]) => [x, (1 + y) / 2]],
+  [-90, "bottom", ([x, y]) => [x, (1 + y) / 2]],
+])("a rotation by %i° turns the left half into the %s half", (rotation, _, mapToExpected) => {
+  const leftHalf = FULL_FRAME.map(([x, y]) => [x / 2, y]);
+  expect(rotateCorners(leftHalf, rotation)).toEqual(FULL_FRAME.map(mapToExpected));
 });
 
 test("a frame that is taller than the preview loses its top and bottom", () => {

@@ -17,18 +17,17 @@ import { encodeSourcePhoto } from "./sourcePhoto";
 const PAGE_JPEG_QUALITY = 0.8;
 
 /**
- * Returns the image in which the corners of `page` are adjusted. A converted document has lost its
+ * Returns `page` with the image in which its corners are adjusted. A converted document has lost its
  * uncropped photos, which leaves the page itself.
  */
-export function getSourceImage(page) {
-  return page.sourcePath
-    ? {
-        path: page.sourcePath,
-        width: page.sourceWidth,
-        height: page.sourceHeight,
-        corners: page.corners,
-      }
-    : { path: page.imagePath, width: page.width, height: page.height, corners: null };
+export function getUncroppedPage(page) {
+  if (!page.sourcePath) return { ...page, corners: null };
+  return {
+    ...page,
+    imagePath: page.sourcePath,
+    width: page.sourceWidth,
+    height: page.sourceHeight,
+  };
 }
 
 function findCorners(photo) {
@@ -96,14 +95,15 @@ export function createPageFactory(services) {
 
     /** Writes a new image of `page`, cropped to `corners`, and returns the changes to its record. */
     async cropPage(page, corners) {
-      const { path, width, height } = getSourceImage(page);
-      const imageFields = await writePageImage(await files.readBytes(path), () => corners);
-      return { sourcePath: path, sourceWidth: width, sourceHeight: height, ...imageFields };
+      const { imagePath, width, height } = getUncroppedPage(page);
+      const imageFields = await writePageImage(await files.readBytes(imagePath), () => corners);
+      return { sourcePath: imagePath, sourceWidth: width, sourceHeight: height, ...imageFields };
     },
 
     /** Returns the corners of the paper in the source image of `page`, or null. */
     async detectCorners(page) {
-      return bitmaps.processImage(await files.readBytes(getSourceImage(page).path), findCorners);
+      const { imagePath } = getUncroppedPage(page);
+      return bitmaps.processImage(await files.readBytes(imagePath), findCorners);
     },
   };
 }

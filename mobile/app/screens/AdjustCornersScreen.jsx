@@ -12,23 +12,25 @@ import ScreenHeader from "../components/ScreenHeader";
 import { useServices } from "../context/ServicesContext";
 import useFeedback from "../hooks/useFeedback";
 import useLayoutSize from "../hooks/useLayoutSize";
-import { isWholePhoto } from "../scanning/outlineGeometry";
-import { getSourceImage } from "../scanning/pageFactory";
+import { isWholePhoto, rotateCorners } from "../scanning/outlineGeometry";
+import { getUncroppedPage } from "../scanning/pageFactory";
 import { MAX_BAR_FONT_SCALE } from "../theme";
 import styles from "./AdjustCornersScreen.styles";
 
 export default function AdjustCornersScreen({ navigation, route }) {
-  const { draftStore, files, pageFactory } = useServices();
+  const { draftStore, pageFactory } = useServices();
   const { getPages, updatePage } = draftStore.getState();
   const { showNotice, showSaveError } = useFeedback();
   const [page] = useState(() => getPages().find(({ id }) => id === route.params.pageId));
-  const photo = getSourceImage(page);
-  const corners = useSharedValue(photo.corners ?? FULL_FRAME);
+  const uncroppedPage = getUncroppedPage(page);
+  // The editor shows the photo rotated, while stored corners refer to its file.
+  const mapToEditor = (storedCorners) => rotateCorners(storedCorners ?? FULL_FRAME, page.rotation);
+  const corners = useSharedValue(mapToEditor(uncroppedPage.corners));
   const [bounds, onLayout] = useLayoutSize();
 
   const { mutate: detectCorners, isPending: isDetecting } = useMutation({
     mutationFn: () => pageFactory.detectCorners(page),
-    onSuccess: (detectedCorners) => corners.set(detectedCorners ?? FULL_FRAME),
+    onSuccess: (detectedCorners) => corners.set(mapToEditor(detectedCorners)),
     onError: () => showNotice("The photo could not be read"),
   });
 
@@ -47,7 +49,9 @@ export default function AdjustCornersScreen({ navigation, route }) {
 
   const save = useMutation({
     async mutationFn() {
-      const newCorners = isWholePhoto(corners.get()) ? null : corners.get();
+      const newCorners = isWholePhoto(corners.get())
+        ? null
+        : rotateCorners(corners.get(), -page.rotation);
       await updatePage(page.id, await pageFactory.cropPage(page, newCorners));
     },
     onError: showSaveError,
@@ -67,14 +71,7 @@ export default function AdjustCornersScreen({ navigation, route }) {
         Drag each circle to a corner of the page.
       </Text>
       <View testID="corner-editor" onLayout={onLayout} style={styles.editor}>
-        {bounds && (
-          <CornerEditor
-            uri={files.getUri(photo.path)}
-            photoSize={photo}
-            bounds={bounds}
-            corners={corners}
-          />
-        )}
+        {bounds && <CornerEditor page={uncroppedPage} bounds={bounds} corners={corners} />}
       </View>
       <ScreenFooter>
         <ButtonRow

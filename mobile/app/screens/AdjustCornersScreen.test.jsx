@@ -7,14 +7,17 @@ import { createPhoto, createScannerServices } from "../testing/scannerFixtures";
 import { pressElement } from "../testing/userActions";
 
 const PHOTO = createPhoto();
-// Shows the photo at 300 × 400 points.
+const EXPECTED_PAGE_CORNERS = TILTED_CORNERS.map((corner) =>
+  corner.map((value) => expect.closeTo(value)),
+);
+// Shows the photo at 300 × 400 points, or at 300 × 225 after a quarter turn.
 const EDITOR_LAYOUT = { width: 364, height: 600 };
 
 /** Opens Adjust corners from Batch review, for a photo of a page on a desk. */
-async function openEditor(source = "camera") {
+async function openEditor({ source = "camera", rotation = 0 } = {}) {
   const app = await renderApp(createScannerServices());
   const { addPages, getPages } = app.draftStore.getState();
-  const original = await app.pageFactory.createPage(PHOTO, { source });
+  const original = { ...(await app.pageFactory.createPage(PHOTO, { source })), rotation };
   await act(() => addPages([original]));
   await app.navigate("BatchReview");
   await pressElement("Adjust corners of page 1");
@@ -54,10 +57,34 @@ test("saves a dragged corner", async () => {
 });
 
 test("proposes the detected corners for an imported photo", async () => {
-  const { getPage } = await openEditor("library");
+  const { getPage } = await openEditor({ source: "library" });
   await saveCorners();
-  const expected = TILTED_CORNERS.map((corner) => corner.map((value) => expect.closeTo(value)));
-  expect(getPage().corners).toEqual(expected);
+  expect(getPage().corners).toEqual(EXPECTED_PAGE_CORNERS);
+});
+
+describe("a page that is rotated by 90°", () => {
+  test("shows its photo rotated", async () => {
+    await openEditor({ rotation: 90 });
+    expect(screen.getByLabelText("Your photo")).toHaveStyle({
+      width: 225,
+      height: 300,
+      transform: [{ rotate: "90deg" }],
+    });
+  });
+
+  test("saves a drag of the top left handle as the photo's bottom left corner", async () => {
+    const { original, getPage } = await openEditor({ rotation: 90 });
+    const [x, y] = original.corners[3];
+    await dragCorner(0, 30, 45);
+    await saveCorners();
+    expect(getPage().corners[3]).toEqual([expect.closeTo(x + 0.2), expect.closeTo(y - 0.1)]);
+  });
+
+  test("saves the detected corners unchanged", async () => {
+    const { getPage } = await openEditor({ source: "library", rotation: 90 });
+    await saveCorners();
+    expect(getPage().corners).toEqual(EXPECTED_PAGE_CORNERS);
+  });
 });
 
 test("a screen reader's action moves a corner", async () => {
