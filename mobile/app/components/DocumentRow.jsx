@@ -23,7 +23,9 @@ function DocumentRow({ id, isSelecting, isSelected, onOpen, onToggle, onRename, 
   // FlashList reuses a row for another document, so the swipe is reset when `id` changes.
   const [isSwiped, setIsSwiped] = useRecyclingState(false, [id, isSelecting]);
   useEffect(() => {
+    // `reset` moves the row at once, but only `close` disables the gesture that takes its taps.
     swipeableRef.current?.reset();
+    swipeableRef.current?.close();
   }, [id, isSelecting]);
 
   if (!document) return null;

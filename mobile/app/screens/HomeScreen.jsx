@@ -1,5 +1,5 @@
 import { FlashList } from "@shopify/flash-list";
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { useWindowDimensions } from "react-native";
 import Button from "../components/Button";
 import ButtonRow from "../components/ButtonRow";
@@ -34,14 +34,22 @@ export default function HomeScreen({ navigation }) {
   const documentIds = useDocumentSearch(query);
   const isEmpty = query === "" && documentIds.length === 0;
   const { height: windowHeight, fontScale } = useWindowDimensions();
+  const listRef = useRef(null);
+
+  /** The new draft will be the first row, which a search or the scroll position could hide. */
+  function startDraft() {
+    draftStore.getState().close();
+    setQuery("");
+    listRef.current?.scrollToTop({ animated: false });
+  }
 
   function startScan() {
-    draftStore.getState().close();
+    startDraft();
     navigation.navigate("Scanner");
   }
 
   async function startImport() {
-    draftStore.getState().close();
+    startDraft();
     if ((await importPhotos()) > 0) navigation.navigate("BatchReview");
   }
 
@@ -107,6 +115,7 @@ export default function HomeScreen({ navigation }) {
         </>
       ) : (
         <FlashList
+          ref={listRef}
           data={documentIds}
           keyExtractor={(id) => id}
           renderItem={renderRow}

@@ -108,6 +108,17 @@ describe("search", () => {
     expect(screen.queryByText("Timetable")).toBeNull();
   });
 
+  test("does not hide a draft that is added during a search", async () => {
+    services.photoPicker.photos = [{ width: 3000, height: 4000 }];
+    await renderApp(services);
+    await enterText("Search by title", "inv");
+
+    await pressElement("Import photos");
+    await pressElement("Back");
+
+    expect(screen.getByText("Draft")).toBeOnTheScreen();
+  });
+
   test("says when nothing matches", async () => {
     await renderApp(services);
 
