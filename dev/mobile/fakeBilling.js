@@ -62,8 +62,9 @@ export function createFakeBilling() {
 
     async getEntitlement() {
       const { subscription, planId } = await readSwitches();
-      if (subscription !== "active")
+      if (subscription !== "active") {
         return { isPremium: false, expiresAt: null, purchaseProof: null };
+      }
       const expiresAt = addMonths(new Date(), MONTH_COUNT_BY_PLAN_ID[planId]).toISOString();
       return { isPremium: true, expiresAt, purchaseProof: FAKE_PURCHASE_PROOF };
     },

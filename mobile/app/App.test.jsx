@@ -1,6 +1,7 @@
 import { createFakeServices } from "@quadrille/dev-mobile/testing/fakeServices";
 import { render, screen, waitFor } from "@testing-library/react-native";
 import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
+import * as SplashScreen from "expo-splash-screen";
 import App from "./App";
 import { storeDocument } from "./testing/documentFixtures";
 import { renderApp } from "./testing/renderApp";
@@ -9,6 +10,11 @@ import { enterText, findSheetCell, pressElement, setAppState } from "./testing/u
 jest.mock("expo-keep-awake", () => ({
   activateKeepAwakeAsync: jest.fn(async () => {}),
   deactivateKeepAwake: jest.fn(async () => {}),
+}));
+
+jest.mock("expo-splash-screen", () => ({
+  preventAutoHideAsync: async () => true,
+  hide: jest.fn(),
 }));
 
 beforeEach(() => {
@@ -40,6 +46,16 @@ test("offers to try again when the records cannot be read", async () => {
   await pressElement("Try again");
 
   expect(await screen.findByText("Invoice")).toBeOnTheScreen();
+});
+
+test("hides the splash screen also when the records cannot be read", async () => {
+  const services = createFakeServices();
+  jest.spyOn(services.storage, "getAllKeys").mockRejectedValue(new Error("disk I/O error"));
+
+  render(<App services={services} />);
+
+  await screen.findByText("Your documents could not be opened");
+  expect(SplashScreen.hide).toHaveBeenCalledTimes(1);
 });
 
 test("starts although the cache cannot be cleared", async () => {

@@ -5,8 +5,9 @@ import { createBrowserFiles } from "./browserFiles";
 const DEVICE_ID_KEY = "deviceId";
 
 function createBrowserDeviceIdentity() {
-  if (!localStorage.getItem(DEVICE_ID_KEY))
+  if (!localStorage.getItem(DEVICE_ID_KEY)) {
     localStorage.setItem(DEVICE_ID_KEY, crypto.randomUUID());
+  }
   return { getDeviceId: async () => localStorage.getItem(DEVICE_ID_KEY) };
 }
 

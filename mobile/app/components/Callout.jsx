@@ -21,12 +21,13 @@ export default function Callout({ tone = "info", icon, title, message, onPress, 
       {children}
     </>
   );
-  if (!onPress)
+  if (!onPress) {
     return (
       <View aria-live="polite" style={calloutStyle}>
         {content}
       </View>
     );
+  }
 
   return (
     <Pressable

@@ -33,7 +33,7 @@ export default function LiveOutline({ frame, size: { width, height } }) {
   });
 
   return (
-    <Animated.View entering={FadeIn} testID="live-outline" style={StyleSheet.absoluteFill}>
+    <Animated.View entering={FadeIn} style={StyleSheet.absoluteFill}>
       <Svg width={width} height={height}>
         <AnimatedPath
           animatedProps={pathProps}

@@ -102,8 +102,8 @@ export function createConversionQueue(dependencies) {
   async function failJob(id, { errorCode, status }) {
     const document = getDocument(id);
     await endWithoutResult(id, "fail", errorCode ?? ErrorCode.SERVER_ERROR);
-    const wasRefused = document.status === "uploading" && status >= 400 && status < 500;
-    if (!wasRefused && !isDeliveryError(errorCode)) deleteServerJob(document);
+    const wasRejected = document.status === "uploading" && status >= 400 && status < 500;
+    if (!wasRejected && !isDeliveryError(errorCode)) deleteServerJob(document);
     notifyJobEnd(id);
   }
 
@@ -120,7 +120,7 @@ export function createConversionQueue(dependencies) {
     } else if (error.status === 429 || error.errorCode === ErrorCode.STORE_UNAVAILABLE) {
       scheduler.backOff("busy", error.retryAfterMs);
     } else if (error.status === 404 && !isUploading) {
-      // The job expired, and was refunded, while the app was closed or offline.
+      // The job expired before its download, so it was refunded.
       scheduler.backOff("busy");
       await applyJobEvent(id, "requeue");
     } else {

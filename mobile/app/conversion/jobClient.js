@@ -77,9 +77,11 @@ export function createJobClient({ api, queryClient, quotaStore }) {
       runQuery({ queryKey: ["quota"], queryFn: () => trackQuota(api.getQuota()) }),
 
     submitJob(request, signal) {
-      const submit = (requestSignal) =>
+      const sendRequest = (requestSignal) =>
         trackQuota(api.submitConversion({ ...request, signal: requestSignal }));
-      return runMutation({ mutationFn: () => runWithTimeout(submit, UPLOAD_TIMEOUT_MS, signal) });
+      return runMutation({
+        mutationFn: () => runWithTimeout(sendRequest, UPLOAD_TIMEOUT_MS, signal),
+      });
     },
 
     /**
@@ -102,8 +104,9 @@ export function createJobClient({ api, queryClient, quotaStore }) {
     async downloadXlsx(xlsxUrl, signal) {
       async function fetchCompleteXlsx(requestSignal) {
         const bytes = await api.downloadXlsx(xlsxUrl, { signal: requestSignal });
-        if (!isCompleteZip(bytes))
+        if (!isCompleteZip(bytes)) {
           throw new Error(`The ${bytes.length} bytes are not a whole XLSX file.`);
+        }
         return bytes;
       }
 

@@ -15,8 +15,9 @@ export function createReceiveStep({ jobClient, files }) {
   /** Leaves none of the files if a write fails or `signal` aborts. */
   async function writeFiles(contentsByPath, signal) {
     try {
-      for (const [path, content] of Object.entries(contentsByPath))
+      for (const [path, content] of Object.entries(contentsByPath)) {
         await files.write(path, content);
+      }
       assertNotAborted(signal);
     } catch (cause) {
       await Promise.allSettled(Object.keys(contentsByPath).map((path) => files.delete(path)));

@@ -19,8 +19,9 @@ export function createUploadStep({ jobClient, files, images, settingsStore, enti
   /** Returns the stored JPEG, or a temporary copy if the page must be rotated or reduced. */
   async function preparePage({ imagePath, width, height, rotation }, maxLongSide) {
     const uri = files.getUri(imagePath);
-    if (rotation === 0 && Math.max(width, height) <= maxLongSide)
+    if (rotation === 0 && Math.max(width, height) <= maxLongSide) {
       return { uri, isTemporary: false };
+    }
     const copy = await images.saveJpeg(uri, { maxLongSide, rotation });
     return { uri: copy.uri, isTemporary: true };
   }

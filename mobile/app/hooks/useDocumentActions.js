@@ -41,8 +41,9 @@ function createDocumentActions(services, navigation) {
     const workbooks = [];
     for (const [index, { id, correctionsPath }] of documents.entries()) {
       // Writing corrections into a large workbook takes about a second.
-      if (correctionsPath)
+      if (correctionsPath) {
         setProgress({ label: "Preparing to share…", fraction: index / documents.length });
+      }
       workbooks.push({
         path: await workbookRepository.prepareXlsx(id),
         fileName: fileNames[index],

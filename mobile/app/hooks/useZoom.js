@@ -49,7 +49,7 @@ export default function useZoom(contentSize, viewportSize) {
     return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
   });
 
-  function zoomBy(factor) {
+  function changeZoom(factor) {
     const center = { x: viewportSize.width / 2, y: viewportSize.height / 2 };
     transform.set(withTiming(getScaledTransform(factor, center)));
   }
@@ -60,7 +60,7 @@ export default function useZoom(contentSize, viewportSize) {
       Gesture.Exclusive(doubleTap, singleTap),
     ),
     zoomStyle,
-    zoomBy,
+    changeZoom,
     resetZoom: () => transform.set(IDENTITY_TRANSFORM),
   };
 }

@@ -53,8 +53,9 @@ export function createFrameLoop({ takePicture, onPicture, onFailure }) {
       handleError(error);
     }
     isBusy = false;
-    if (isStarted)
+    if (isStarted) {
       timer = setTimeout(runIteration, failureCount > 0 ? RETRY_DELAY_MS : FRAME_GAP_MS);
+    }
   }
 
   return {

@@ -40,15 +40,17 @@ export function moveCorner(corners, cornerIndex, target) {
   "worklet";
   const replaceCorner = (point) =>
     corners.map((corner, index) => (index === cornerIndex ? point : corner));
-  let allowed = corners[cornerIndex];
-  let refused = clampPoint(target);
-  if (isValidOutline(replaceCorner(refused))) return replaceCorner(refused);
+  const clampedTarget = clampPoint(target);
+  if (isValidOutline(replaceCorner(clampedTarget))) return replaceCorner(clampedTarget);
+
+  let validPoint = corners[cornerIndex];
+  let invalidPoint = clampedTarget;
   for (let step = 0; step < SEARCH_STEP_COUNT; step++) {
-    const middle = [(allowed[0] + refused[0]) / 2, (allowed[1] + refused[1]) / 2];
-    if (isValidOutline(replaceCorner(middle))) allowed = middle;
-    else refused = middle;
+    const middle = [(validPoint[0] + invalidPoint[0]) / 2, (validPoint[1] + invalidPoint[1]) / 2];
+    if (isValidOutline(replaceCorner(middle))) validPoint = middle;
+    else invalidPoint = middle;
   }
-  return replaceCorner(allowed);
+  return replaceCorner(validPoint);
 }
 
 /**

@@ -12,9 +12,8 @@ import {
 import { randomUUID } from "expo-crypto";
 import { createPagePath } from "../stores/filePaths";
 import { limitLongSide } from "../utils/pageSize";
+import { PAGE_JPEG_QUALITY } from "./jpegQuality";
 import { encodeSourcePhoto } from "./sourcePhoto";
-
-const PAGE_JPEG_QUALITY = 0.8;
 
 /**
  * Returns `page` with the image in which its corners are adjusted. A converted document has lost its

@@ -1,10 +1,10 @@
 import { limitLongSide } from "../utils/pageSize";
+import { SOURCE_JPEG_QUALITY } from "./jpegQuality";
 
 const MIN_SHORT_SIDE = 800;
 
 // Larger gives a small page more pixels; decoded, this size holds 32 MB.
 const MAX_LONG_SIDE = 3264;
-const JPEG_QUALITY = 0.92;
 
 // Android's JPEG encoder turns transparent pixels black, which would hide black text.
 const MIME_TYPES_WITH_ALPHA = ["image/png", "image/webp"];
@@ -29,7 +29,7 @@ function encodeJpegOnWhite(bitmap) {
     ...size,
     sourceWidth: bitmap.width,
     sourceHeight: bitmap.height,
-    jpegBytes: bitmap.resize(size).encodeJpeg(JPEG_QUALITY),
+    jpegBytes: bitmap.resize(size).encodeJpeg(SOURCE_JPEG_QUALITY),
   };
 }
 
@@ -43,7 +43,11 @@ export async function encodeSourcePhoto(photo, mimeType, services) {
   const { bitmaps, files } = services;
   const { sourceWidth, sourceHeight, ...encoded } = MIME_TYPES_WITH_ALPHA.includes(mimeType)
     ? bitmaps.processImage(await files.readCachedBytes(photo), encodeJpegOnWhite)
-    : await encodeJpeg(photo, { maxLongSide: MAX_LONG_SIDE, quality: JPEG_QUALITY }, services);
+    : await encodeJpeg(
+        photo,
+        { maxLongSide: MAX_LONG_SIDE, quality: SOURCE_JPEG_QUALITY },
+        services,
+      );
   const shortSide = Math.min(sourceWidth, sourceHeight);
   if (shortSide < MIN_SHORT_SIDE) {
     throw new ImageTooSmallError(`The short side is ${shortSide} px, under ${MIN_SHORT_SIDE} px.`);

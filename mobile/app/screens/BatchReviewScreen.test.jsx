@@ -136,9 +136,14 @@ describe("titles", () => {
 });
 
 describe("quota", () => {
-  test("shows the cost for a free user and for a subscriber", async () => {
+  test("shows the cost for a free user", async () => {
     await importPhotos([PHOTO]);
+
     expect(screen.getByText("Uses your free conversion")).toBeOnTheScreen();
+  });
+
+  test("shows no cost after a purchase", async () => {
+    await importPhotos([PHOTO]);
 
     await act(() => app.entitlementStore.getState().buy("monthly"));
 

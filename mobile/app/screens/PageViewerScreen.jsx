@@ -23,7 +23,7 @@ export default function PageViewerScreen({ navigation, route }) {
   const viewportSize = measuredSize ?? UNMEASURED_SIZE;
   const page = pages[pageIndex];
   const imageSize = getContainedSize(getRotatedSize(page), viewportSize);
-  const { gesture, zoomStyle, zoomBy, resetZoom } = useZoom(imageSize, viewportSize);
+  const { gesture, zoomStyle, changeZoom, resetZoom } = useZoom(imageSize, viewportSize);
 
   function showPage(index) {
     resetZoom();
@@ -61,9 +61,9 @@ export default function PageViewerScreen({ navigation, route }) {
           <IconButton
             icon="remove"
             label="Zoom out"
-            onPress={() => zoomBy(1 / BUTTON_ZOOM_FACTOR)}
+            onPress={() => changeZoom(1 / BUTTON_ZOOM_FACTOR)}
           />
-          <IconButton icon="add" label="Zoom in" onPress={() => zoomBy(BUTTON_ZOOM_FACTOR)} />
+          <IconButton icon="add" label="Zoom in" onPress={() => changeZoom(BUTTON_ZOOM_FACTOR)} />
         </View>
         <IconButton
           icon="chevron-forward"

@@ -3,14 +3,12 @@ import { useKeepAwake } from "expo-keep-awake";
 import { Accelerometer } from "expo-sensors";
 import { useEffect, useImperativeHandle, useRef, useState } from "react";
 import { Platform } from "react-native";
+import { SOURCE_JPEG_QUALITY } from "../scanning/jpegQuality";
 import { createRotationTracker } from "../scanning/rotationTracker";
 
 // Every live frame is a full picture, so a larger size slows the outline. These sizes leave a page
 // that fills the preview about 2400 px. Each platform takes a smaller one if it lacks the size.
 const PICTURE_SIZE = Platform.select({ ios: "3840x2160", android: "3264x2448" });
-
-// iOS encodes a JPEG at this quality even for a reference.
-const PICTURE_QUALITY = 0.92;
 
 /**
  * The back camera's preview, which runs while it is mounted. After `onReady`, `ref.takePicture()`
@@ -34,7 +32,8 @@ export default function DeviceCamera({ ref, isTorchOn, onReady, onError, style }
       // A reference writes no file.
       const picture = await viewRef.current.takePictureAsync({
         pictureRef: true,
-        quality: PICTURE_QUALITY,
+        // iOS encodes a JPEG even for a reference.
+        quality: SOURCE_JPEG_QUALITY,
         shutterSound: false,
       });
       return {

@@ -17,8 +17,9 @@ function createClient(response) {
   axios.defaults.adapter = async (config) => {
     requests.push(config);
     const result = response && { status: 200, headers: {}, config, ...response };
-    if (!result || result.status >= 400)
+    if (!result || result.status >= 400) {
       throw new axios.AxiosError("Request failed", null, config, null, result);
+    }
     return result;
   };
   return createApi({ apiUrl: "https://api.example.test", files, deviceIdentity });

@@ -20,10 +20,13 @@ test("writes bytes into a directory that does not exist yet", async () => {
   expect([...(await files.readBytes("workbooks/a.xlsx"))]).toEqual([1, 2]);
 });
 
-test("lists relative paths, and none for a missing directory", async () => {
+test("lists relative paths", async () => {
   await files.write("pages/a.jpg", "page");
 
   expect(await files.list("pages")).toEqual(["pages/a.jpg"]);
+});
+
+test("lists no path for a missing directory", async () => {
   expect(await files.list("workbooks")).toEqual([]);
 });
 
@@ -66,8 +69,9 @@ test("deletes shared copies and leaves the camera's files", async () => {
 });
 
 test("clears every cache directory that can hold a page or workbook", async () => {
-  for (const name of ["Camera", "ImageManipulator", "ImagePicker", "Share"])
+  for (const name of ["Camera", "ImageManipulator", "ImagePicker", "Share"]) {
     createCachedFile(`${name}/1`);
+  }
 
   await files.clearCache();
 

@@ -1,8 +1,7 @@
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import { Platform } from "react-native";
+import { PAGE_JPEG_QUALITY } from "../scanning/jpegQuality";
 import { limitLongSide } from "../utils/pageSize";
-
-const JPEG_QUALITY = 0.8;
 
 // Android reads 2 × 2 pixels for each one that it writes, so a larger step would skip thin strokes.
 const MAX_REDUCTION_PER_STEP = Platform.OS === "android" ? 2 : Infinity;
@@ -24,7 +23,7 @@ export function createImages() {
      * @param {string | object} source A URI or a native image reference.
      * @returns {Promise<{uri: string, width: number, height: number, sourceWidth: number, sourceHeight: number}>}
      */
-    async saveJpeg(source, { maxLongSide, rotation = 0, quality = JPEG_QUALITY }) {
+    async saveJpeg(source, { maxLongSide, rotation = 0, quality = PAGE_JPEG_QUALITY }) {
       const context = ImageManipulator.manipulate(source);
       let original;
       let result;

@@ -102,8 +102,9 @@ export function createDocumentStore({ storage, files }) {
         setDocuments(documentsById);
         set({ unreadableIds });
         // An interrupted action may have left files. Those of an unreadable record look the same.
-        if (unreadableIds.length === 0)
+        if (unreadableIds.length === 0) {
           await deleteUnreferencedFiles(await listDataFiles(), documents);
+        }
       },
 
       /** Adds or replaces whole documents. */

@@ -23,8 +23,9 @@ export function createDraftStore({ documentStore }) {
       close: () => set({ documentId: null }),
 
       addPages(pages) {
-        if (getDraft()?.status === "draft")
+        if (getDraft()?.status === "draft") {
           return updateDraft({ pages: [...getPages(), ...pages] });
+        }
 
         const existingTitles = [...documentStore.getState().documents.values()].map(
           ({ title }) => title,

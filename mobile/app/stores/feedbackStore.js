@@ -21,7 +21,12 @@ export function createFeedbackStore() {
     /**
      * Resolves to true if the user confirms.
      *
-     * @param {{title: string, message?: string, confirmLabel: string, isDestructive?: boolean}} dialog
+     * @param {object} dialog
+     * @param {string} dialog.title
+     * @param {string} [dialog.message]
+     * @param {string} [dialog.confirmLabel] Without it, the dialog has only an OK button.
+     * @param {string} [dialog.cancelLabel]
+     * @param {boolean} [dialog.isDestructive]
      */
     requestConfirmation(dialog) {
       get().dialog?.resolve(false);

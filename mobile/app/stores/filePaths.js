@@ -16,6 +16,15 @@ export function createWorkbookPaths() {
   return { xlsxPath: `${basePath}.xlsx`, previewPath: `${basePath}.json` };
 }
 
+export function createCorrectionsPath() {
+  return `${WORKBOOK_DIRECTORY}/${randomUUID()}.json`;
+}
+
+/** The XLSX with a set of corrections is named after their file, so its name shows if it is stale. */
+export function getCorrectedXlsxPath(correctionsPath) {
+  return correctionsPath.replace(/\.json$/, ".xlsx");
+}
+
 /** Returns where the preview of a finished job is kept until its document is done. */
 export function getRecoveryPath(requestId) {
   return `${WORKBOOK_DIRECTORY}/${requestId}.recovery.json`;

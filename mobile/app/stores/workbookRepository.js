@@ -1,10 +1,5 @@
 import { applyPatch, createPatch, writeXlsx } from "@quadrille/workbook";
-import { createWorkbookPaths } from "./filePaths";
-
-/** The XLSX with a set of corrections is named after their file, so its name shows if it is stale. */
-function getCorrectedXlsxPath(correctionsPath) {
-  return correctionsPath.replace(/\.json$/, ".xlsx");
-}
+import { createCorrectionsPath, getCorrectedXlsxPath } from "./filePaths";
 
 /**
  * Reads and corrects the workbooks of done documents. A correction writes only a small patch beside
@@ -65,13 +60,8 @@ export function createWorkbookRepository({ files, documentStore, queryClient }) 
       const options = createQueryOptions(document);
       const { original, corrected: previous } = await queryClient.query(options);
       const corrected = correctWorkbook(previous);
-      const { previewPath: correctionsPath } = createWorkbookPaths();
-      await attachFile(
-        document,
-        "correctionsPath",
-        correctionsPath,
-        JSON.stringify(createPatch(original, corrected)),
-      );
+      const patchJson = JSON.stringify(createPatch(original, corrected));
+      await attachFile(document, "correctionsPath", createCorrectionsPath(), patchJson);
       queryClient.setQueryData(options.queryKey, { original, corrected });
       return corrected;
     },

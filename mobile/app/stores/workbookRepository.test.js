@@ -17,7 +17,7 @@ const WORKBOOK = buildWorkbook([
   },
 ]);
 
-async function startRuntime(services) {
+async function loadRuntime(services) {
   const runtime = createRuntime(services);
   await runtime.loadStores();
   return runtime;
@@ -26,7 +26,7 @@ async function startRuntime(services) {
 async function setUpDocument() {
   const services = createFakeServices();
   const document = await storeDocument(services, { workbook: WORKBOOK });
-  const { workbookRepository, documentStore } = await startRuntime(services);
+  const { workbookRepository, documentStore } = await loadRuntime(services);
   const saveQuantity = (row, text) =>
     workbookRepository.saveCorrection(document.id, (workbook) =>
       correctCell(workbook, { sheetIndex: 0, row, column: 1 }, text),
@@ -35,7 +35,7 @@ async function setUpDocument() {
 }
 
 async function readQuantitiesAfterRestart(services, documentId) {
-  const { workbookRepository, documentStore, queryClient } = await startRuntime(services);
+  const { workbookRepository, documentStore, queryClient } = await loadRuntime(services);
   const document = documentStore.getState().getDocument(documentId);
   const { corrected } = await queryClient.fetchQuery(
     workbookRepository.createQueryOptions(document),

@@ -15,8 +15,9 @@ function createBaseName(title) {
       // A leading dot hides the file.
       .replace(/^[.\s]+|\.xlsx$/gi, ""),
   ];
-  while (new TextEncoder().encode(codePoints.join("")).length > MAX_BASE_NAME_BYTES)
+  while (new TextEncoder().encode(codePoints.join("")).length > MAX_BASE_NAME_BYTES) {
     codePoints.pop();
+  }
   return codePoints.join("").trim() || "Spreadsheet";
 }
 

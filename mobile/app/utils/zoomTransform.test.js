@@ -1,7 +1,7 @@
 import { clampTransform, IDENTITY_TRANSFORM, scaleTransform } from "./zoomTransform";
 
 const VIEWPORT_SIZE = { width: 400, height: 800 };
-const CENTRE = { x: 200, y: 400 };
+const CENTER = { x: 200, y: 400 };
 
 test("keeps the content under the focus in position", () => {
   const transform = scaleTransform(IDENTITY_TRANSFORM, 2, { x: 300, y: 300 }, VIEWPORT_SIZE);
@@ -10,8 +10,8 @@ test("keeps the content under the focus in position", () => {
 });
 
 test("limits the scale to the range from 1 to 6", () => {
-  expect(scaleTransform(IDENTITY_TRANSFORM, 0.1, CENTRE, VIEWPORT_SIZE).scale).toBe(1);
-  expect(scaleTransform(IDENTITY_TRANSFORM, 100, CENTRE, VIEWPORT_SIZE).scale).toBe(6);
+  expect(scaleTransform(IDENTITY_TRANSFORM, 0.1, CENTER, VIEWPORT_SIZE).scale).toBe(1);
+  expect(scaleTransform(IDENTITY_TRANSFORM, 100, CENTER, VIEWPORT_SIZE).scale).toBe(6);
 });
 
 test("stops at the content's edge, and centres an axis that fits", () => {
