@@ -9,6 +9,23 @@ const MIGRATION_DIRECTORY = fileURLToPath(new URL("../migrations", import.meta.u
 /** Bounds each wait on a dead connection, and the time that a frozen server can hold a lock. */
 const DATABASE_TIMEOUT_MS = 20_000;
 
+/** pg's query_timeout only stops waiting, so PostgreSQL must cancel the statement before that. */
+const STATEMENT_TIMEOUT_MS = 15_000;
+
+/**
+ * As options of the pool, these would be startup parameters, which PgBouncer rejects. pg parses a
+ * time in any other DateStyle as null.
+ */
+const SESSION_SETTINGS = `
+  SET statement_timeout = ${STATEMENT_TIMEOUT_MS};
+  SET idle_in_transaction_session_timeout = ${DATABASE_TIMEOUT_MS};
+  SET DateStyle = ISO`;
+
+/** Without a listener on a pool or a client, a dropped connection is an uncaught exception. */
+function logConnectionErrors(emitter, logger) {
+  emitter.on("error", (error) => logger.warn({ err: error }, "database connection lost"));
+}
+
 /** Like psql, falls back to the OS user. pg itself reads only $USER, which a container lacks. */
 function setDefaultUser(connectionString) {
   if (!new pg.Client({ connectionString }).user) pg.defaults.user = userInfo().username;
@@ -16,6 +33,7 @@ function setDefaultUser(connectionString) {
 
 async function migrateDatabase(connectionString, logger) {
   const client = new pg.Client({ connectionString, connectionTimeoutMillis: DATABASE_TIMEOUT_MS });
+  logConnectionErrors(client, logger);
   await client.connect();
   try {
     // One session lock covers both schemas, so that servers can start at the same time.
@@ -48,13 +66,13 @@ export async function openDatabase(connectionString, logger) {
     connectionString,
     connectionTimeoutMillis: DATABASE_TIMEOUT_MS,
     query_timeout: DATABASE_TIMEOUT_MS,
-    idle_in_transaction_session_timeout: DATABASE_TIMEOUT_MS,
     keepAlive: true,
+    // The default is the operating system's: 2 hours on Linux.
+    keepAliveInitialDelayMillis: DATABASE_TIMEOUT_MS,
+    onConnect: (client) => client.query(SESSION_SETTINGS),
   });
-  // Without these listeners, a dropped connection is an uncaught exception.
-  const logConnectionError = (error) => logger.warn({ err: error }, "database connection lost");
-  pool.on("error", logConnectionError);
-  pool.on("connect", (client) => client.on("error", logConnectionError));
+  logConnectionErrors(pool, logger);
+  pool.on("connect", (client) => logConnectionErrors(client, logger));
   return pool;
 }
 

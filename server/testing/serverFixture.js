@@ -37,10 +37,11 @@ export async function createServerFixture() {
   async function startServer({ settings, onRecognize, verifyPurchase } = {}) {
     const logLines = [];
     const logger = createLogger("debug", { write: (line) => logLines.push(line) });
+    const config = readConfig({ DATABASE_URL: databaseUrl, WORKER_COUNT: 1, ...settings });
     const dependencies = {
-      config: readConfig({ DATABASE_URL: databaseUrl, WORKER_COUNT: 1, ...settings }),
+      config,
       logger,
-      database: await openDatabase(databaseUrl, logger),
+      database: await openDatabase(config.DATABASE_URL, logger),
       converter: createStandInConverter(onRecognize),
       verifyPurchase:
         verifyPurchase ?? (async (proof) => proof.purchaseToken === PREMIUM_FIELDS.purchaseToken),
@@ -51,6 +52,7 @@ export async function createServerFixture() {
     const url = await app.listen({ host: "127.0.0.1", port: 0 });
 
     return {
+      app,
       url,
       api: createApiClient(url),
       logLines,

@@ -1,4 +1,4 @@
-import { EventEmitter } from "node:events";
+import { EventEmitter, once } from "node:events";
 import { Logger as QueueLogger, run as startRunner } from "graphile-worker";
 import { DEFAULT_PAGE_DURATION_MS, PAGE_TASK } from "../conversions/backlog.js";
 import { saveHeartbeat } from "./heartbeats.js";
@@ -28,12 +28,16 @@ function addTiming(converter) {
   };
 }
 
-/** Runs page tasks until `signal` aborts, or graphile-worker stops after a database error. */
+/** Runs page tasks until `signal` aborts, or until a task cannot be fetched or released. */
 async function runQueue(dependencies, signal) {
   const { config, converter, database, logger } = dependencies;
   let poolId;
+  const logQueueError = ({ error }) => logger.error({ err: error }, "queue failed");
+  // runner.promise resolves after an error too, so only these events report it.
   const events = new EventEmitter()
     .on("pool:create", ({ workerPool }) => (poolId = workerPool.id))
+    .on("pool:fatalError", logQueueError)
+    .on("worker:getJob:error", logQueueError)
     .on("job:error", ({ error }) => logger.error({ err: error }, "page task failed"));
   const runner = await startRunner({
     pgPool: database,
@@ -59,6 +63,9 @@ async function runQueue(dependencies, signal) {
   const stopRunner = () => runner.stop().catch(() => {});
   if (signal.aborted) stopRunner();
   signal.addEventListener("abort", stopRunner);
+  // The runner would keep polling. But it caches a failure of its first query for ever, and a task
+  // whose row was lost on the way stays locked for as long as its pool lives.
+  once(events, "worker:getJob:error").then(stopRunner);
   try {
     await runner.promise;
   } finally {
