@@ -1,29 +1,40 @@
-import { androidpublisher, auth } from "@googleapis/androidpublisher";
+import { generateKeyPairSync } from "node:crypto";
 import { APPLICATION_ID } from "@quadrille/api-contract";
 import Fastify from "fastify";
 
 const PURCHASES_PATH = `/androidpublisher/v3/applications/${APPLICATION_ID}/purchases`;
 
+export const SERVICE_ACCOUNT = {
+  client_email: "server@example.test",
+  private_key: generateKeyPairSync("rsa", { modulusLength: 2048 }).privateKey.export({
+    type: "pkcs8",
+    format: "pem",
+  }),
+};
+
+/** The OAuth endpoint's handler for a valid key. Each of its tokens is a new one. */
+export function issueAccessToken(request) {
+  return { access_token: request.id, expires_in: 3600 };
+}
+
 /**
- * Serves `purchases.subscriptionsv2.get` on loopback. Its OAuth endpoint rejects every key.
+ * Serves Google's OAuth endpoint and `purchases.subscriptionsv2.get` on loopback.
  *
- * @param {Record<string, {status: number, body: object}>} responses By purchase token.
+ * @param {{onTokenRequest?: Function, onPurchaseRequest: Function}} handlers Fastify handlers.
+ * @returns {Promise<{adapter: Function, close: () => Promise<void>}>} The gaxios `adapter` sends
+ *   every request to the mock. The OAuth endpoint's address has no option of its own.
  */
-export async function startMockPlayStore(responses) {
-  const app = Fastify();
-  app.get(`${PURCHASES_PATH}/subscriptionsv2/tokens/:token`, ({ params }, reply) => {
-    const { status, body } = responses[params.token] ?? { status: 404, body: {} };
-    reply.code(status).send(body);
-  });
+export async function startMockPlayStore({ onTokenRequest = issueAccessToken, onPurchaseRequest }) {
+  const app = Fastify({ forceCloseConnections: true });
   app.addContentTypeParser("*", async () => undefined);
-  app.post("/token", (request, reply) => reply.code(400).send({ error: "invalid_grant" }));
-  const rootUrl = await app.listen({ host: "127.0.0.1", port: 0 });
+  app.post("/token", onTokenRequest);
+  app.get(`${PURCHASES_PATH}/subscriptionsv2/tokens/:token`, onPurchaseRequest);
+  const origin = await app.listen({ host: "127.0.0.1", port: 0 });
 
-  function createClient(credentials) {
-    const authClient = new auth.OAuth2({ endpoints: { oauth2TokenUrl: `${rootUrl}/token` } });
-    authClient.setCredentials(credentials);
-    return androidpublisher({ version: "v3", auth: authClient, rootUrl, retry: false });
-  }
-
-  return { createClient, close: () => app.close() };
+  return {
+    // Without `agent`, the request bypasses any proxy that the environment names.
+    adapter: (options, sendRequest) =>
+      sendRequest({ ...options, url: new URL(options.url.pathname, origin), agent: undefined }),
+    close: () => app.close(),
+  };
 }

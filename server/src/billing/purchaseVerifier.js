@@ -21,8 +21,8 @@ import { ApiError } from "../http/errors.js";
 const CACHE_TTL_MS = 60 * 60 * 1000;
 const MAX_CACHE_SIZE = 100_000;
 
-/** Apple's client has no timeout of its own. */
-const STORE_TIMEOUT_MS = 10_000;
+/** Time limit of a whole verification, with any retries of a store's client. */
+export const STORE_TIMEOUT_MS = 10_000;
 const RETRY_AFTER_SECONDS = 15;
 
 /**

@@ -1,7 +1,6 @@
 import { createPrivateKey } from "node:crypto";
 import { readFile } from "node:fs/promises";
 import { AppStoreServerAPIClient } from "@apple/app-store-server-library";
-import { androidpublisher, auth } from "@googleapis/androidpublisher";
 import { APPLICATION_ID } from "@quadrille/api-contract";
 import { createAppleStore } from "./appleStore.js";
 import { createGoogleStore } from "./googleStore.js";
@@ -32,10 +31,7 @@ async function loadAppleStore(config) {
 async function loadGoogleStore(config) {
   const serviceAccount = JSON.parse(await readFile(config.GOOGLE_SERVICE_ACCOUNT_FILE, "utf8"));
   assertPrivateKey(serviceAccount.private_key, "GOOGLE_SERVICE_ACCOUNT_FILE");
-  // GoogleAuth would also probe the cloud metadata address.
-  const authClient = new auth.JWT({ scopes: "https://www.googleapis.com/auth/androidpublisher" });
-  authClient.fromJSON(serviceAccount);
-  return createGoogleStore(androidpublisher({ version: "v3", auth: authClient }));
+  return createGoogleStore(serviceAccount);
 }
 
 /**
