@@ -21,7 +21,6 @@ const MESSAGE_BY_LIMIT_CODE = {
   FST_FIELDS_LIMIT: `the body has more than ${MULTIPART_LIMITS.fields} text fields`,
   FST_FILES_LIMIT: `pages has more than ${MULTIPART_LIMITS.files} parts`,
   FST_PARTS_LIMIT: `the body has more than ${MULTIPART_LIMITS.parts} parts`,
-  FST_REQ_FILE_TOO_LARGE: `a part of pages exceeds ${MULTIPART_LIMITS.fileSize} bytes`,
 };
 
 const MEMORY_RETRY_AFTER_SECONDS = 5;
@@ -57,15 +56,24 @@ function validatePart({ fieldname, type, valueTruncated }, fields) {
   }
 }
 
+async function readPage(part, name) {
+  const jpeg = await part.toBuffer();
+  if (part.file.truncated) {
+    throw new ApiError(ErrorCode.TOO_LARGE, `${name} exceeds ${MAX_PAGE_BYTES} bytes`);
+  }
+  validateJpeg(jpeg, name);
+  return jpeg;
+}
+
 async function readParts(request) {
   const fields = {};
   const pages = [];
-  for await (const part of request.parts({ limits: MULTIPART_LIMITS })) {
+  // toBuffer's own check misses a page whose excess starts with a new chunk.
+  const parts = request.parts({ limits: MULTIPART_LIMITS, throwFileSizeLimit: false });
+  for await (const part of parts) {
     validatePart(part, fields);
     if (part.type === "file") {
-      const jpeg = await part.toBuffer();
-      validateJpeg(jpeg, `pages[${pages.length}]`);
-      pages.push(jpeg);
+      pages.push(await readPage(part, `pages[${pages.length}]`));
     } else {
       fields[part.fieldname] = part.value;
     }

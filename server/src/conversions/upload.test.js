@@ -4,6 +4,7 @@ import { request as createRequest } from "node:http";
 import { Readable } from "node:stream";
 import { json } from "node:stream/consumers";
 import { test } from "node:test";
+import { setImmediate } from "node:timers/promises";
 import { MAX_FIELD_BYTES, MAX_PAGE_BYTES, MAX_REQUEST_BYTES } from "@quadrille/api-contract";
 import sharp from "sharp";
 import { createForm } from "../../testing/apiClient.js";
@@ -133,6 +134,26 @@ test("rejects an oversized chunked body before its end", async () => {
   Readable.from(chunks).pipe(request, { end: false });
 
   assert.deepEqual(await readError(request), TOO_LARGE);
+});
+
+test("rejects an oversized page whose chunk ends exactly at the limit", async () => {
+  const { app } = await startServer();
+  async function* createChunks() {
+    yield PAGE_PART_START;
+    yield Buffer.concat([BLANK_JPEG.subarray(0, -2)], MAX_PAGE_BYTES);
+    // Lets the server consume those bytes before the excess arrives.
+    await setImmediate();
+    yield "excess\r\n--b--\r\n";
+  }
+
+  const response = await app.inject({
+    method: "POST",
+    url: "/v1/conversions",
+    headers: MULTIPART_HEADERS,
+    payload: Readable.from(createChunks(), { highWaterMark: 0 }),
+  });
+
+  assert.deepEqual([response.statusCode, response.json().errorCode], TOO_LARGE);
 });
 
 test("times out an upload that stalls", async () => {
