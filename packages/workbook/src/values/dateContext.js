@@ -6,9 +6,12 @@ import { CENTURY_PIVOT, convertToDate, convertToSerial, DAY_SECONDS } from "./da
 const MAX_YEAR_GAP = 10;
 /** A date this near is an expected birth rather than that of a centenarian. */
 const MAX_DAYS_TO_BIRTH = 280;
+/** A maturity before this year is as likely one of a long loan, a century later. */
+const MIN_MATURITY_YEAR = 1980;
 
 const BIRTH_LABEL =
   /birth|\bborn\b|\bd\.?o\.?b\b|geburt|\bgeb(?:oren)?\b|naissance|\bnee? le\b|nacimiento|nasci|\bnat[ao] il\b/;
+const MATURITY_LABEL = /matur|expir|\bdue\b|fallig|laufzeit|echeance|vencim|scadenza|valid/;
 const MINUTE_LABEL = /\b(?:mm?|min):s|\(min\.?\)|\bpace\b/;
 
 function hasTwoDigitYear(format = "") {
@@ -59,10 +62,13 @@ export function isMovedToPast({ v, format }) {
   return hasTwoDigitYear(format) && getYear(v) < 1900 + CENTURY_PIVOT;
 }
 
-/** Returns true for years such as 48, 49, 50, 51, which can all be in either century. */
-export function straddlesCenturyPivot(readings) {
+/** Returns true for years such as 48, 49, 50, 51, or for 54 as a maturity: either century fits. */
+export function hasUnknownCentury(label, readings) {
+  const foldedLabel = foldText(label);
+  if (BIRTH_LABEL.test(foldedLabel)) return false;
   const years = readings
     .filter((reading) => hasTwoDigitYear(reading?.format))
     .map(({ value }) => getYear(value));
+  if (MATURITY_LABEL.test(foldedLabel) && Math.min(...years) < MIN_MATURITY_YEAR) return true;
   return Math.max(...years) - Math.min(...years) >= 100 - MAX_YEAR_GAP;
 }

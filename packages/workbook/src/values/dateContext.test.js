@@ -24,7 +24,11 @@ for (const header of [
 
 test("keeps a run of two-digit years as text rather than split it between centuries", () => {
   const texts = ["15/02/45", "15/06/49", "15/11/52"];
-  assert.deepEqual(listValues(buildColumn("Maturity", texts)), texts);
+  assert.deepEqual(listValues(buildColumn("X", texts)), texts);
+});
+
+test("keeps a maturity in the year 54 as text rather than put it in 1954", () => {
+  assert.deepEqual(listValues(buildColumn("Maturity", ["15/02/54"])), ["15/02/54"]);
 });
 
 test("reads 58:12 beside 1:02:03 as minutes and seconds", () => {

@@ -12,6 +12,8 @@ const LOCALE_TAGS = {
   pt: "[$-416]",
 };
 const MIN_MONTH_PREFIX_LENGTH = 3;
+/** Each starts a month's name, but "jui" starts two, and the others are words of their own. */
+const NON_ABBREVIATIONS = ["jui", "marc", "sette", "otto", "nove", "sete"];
 const MIN_WEEKDAY_PREFIX_LENGTH = 2;
 
 /** The languages whose dates are parsed. Weekdays start at Sunday. */
@@ -32,7 +34,7 @@ export const DATE_LANGUAGES = Object.entries(LOCALE_TAGS).map(([language, tag]) 
 /** Returns the month (1 to 12) that `name` spells or abbreviates, and its format code, or null. */
 export function findMonth(name, { printedMonths, months, shortMonths }) {
   const folded = foldText(name);
-  if (folded.length < MIN_MONTH_PREFIX_LENGTH) return null;
+  if (folded.length < MIN_MONTH_PREFIX_LENGTH || NON_ABBREVIATIONS.includes(folded)) return null;
   // Print can omit an accent, but adds none: "Mär" is not English.
   const lowerName = name.toLowerCase();
   const hasSameAccents = (month) => month.toLowerCase().startsWith(lowerName);

@@ -15,11 +15,17 @@ const NAME = "([A-Za-zÀ-ÿ]+)";
 const DAY = "(\\d{1,2})";
 const YEAR = "(\\d{4}|\\d{2})";
 const ORDINAL = "(?:st|nd|rd|th|er|º|°)?";
-const GAP = "(?:\\.? del? |[.,]{0,2} ?|[-/])";
+const GAP = "(?:\\.? del? | of |[.,]{0,2} ?|[-/])";
 const YEAR_FIRST_PATTERN = /^(\d{4})([-/.])(\d{1,2})\2(\d{1,2})$/;
 const YEAR_LAST_PATTERN = /^(\d{1,2})([-/]|\. ?)(\d{1,2})\2(\d{4}|\d{2})$/;
 const WEEKDAY_PATTERN = /^([A-Za-zÀ-ÿ]+(?:-feira)?)(\.?,? )(.+)$/;
-const TIME_PATTERN = /^(\d{1,2}|[1-9]\d\d)([:h])([0-5]\d)(?::([0-5]\d))?(?:( ?)([ap])\.?m\.?)?$/i;
+const HOURS = "(\\d{1,2}|[1-9]\\d\\d)";
+const MINUTES_AND_SECONDS = "([:.h]| h )([0-5]\\d)(?::([0-5]\\d))?";
+const MERIDIEM_OR_UNIT = "( ?)([ap])\\.?m\\.?|( Uhr| ?h)";
+const TIME_PATTERN = new RegExp(
+  `^${HOURS}(?:${MINUTES_AND_SECONDS})?(?:${MERIDIEM_OR_UNIT})?$`,
+  "i",
+);
 const DATE_TIME_PATTERN = /^(.+\d)(,? |T)(\d{1,2}:\d\d.*)$/;
 
 /** In each pattern, the groups alternate between a field and the literal text after it. */
@@ -145,7 +151,10 @@ function readWeekdayDate(text) {
 function readTime(text) {
   const match = TIME_PATTERN.exec(text);
   if (!match) return [];
-  const [, hourDigits, separator, minutes, seconds, gap, meridiem] = match;
+  const [, hourDigits, separator = "", minutes, seconds, gap, meridiem, unit = ""] = match;
+  // "9.30" is a number, and "7.50 h" a number of hours.
+  const isNumeric = separator === "" || separator === ".";
+  if (isNumeric && !meridiem && unit !== " Uhr") return [];
   let hours = Number(hourDigits);
   if (meridiem) {
     if (hours < 1 || hours > 12) return [];
@@ -153,11 +162,12 @@ function readTime(text) {
   }
   const format = [
     hours < 24 ? "h".repeat(hourDigits.length) : "[h]",
-    separator === ":" ? ":mm" : `${quoteLiteral(separator)}mm`,
+    separator === ":" ? separator : quoteLiteral(separator),
+    minutes ? "mm" : "",
     seconds ? ":ss" : "",
-    meridiem ? `${gap}AM/PM` : "",
+    meridiem ? `${gap}AM/PM` : quoteLiteral(unit),
   ].join("");
-  const secondCount = hours * 3600 + Number(minutes) * 60 + Number(seconds ?? 0);
+  const secondCount = hours * 3600 + Number(minutes ?? 0) * 60 + Number(seconds ?? 0);
   return createReadings(secondCount / DAY_SECONDS, format);
 }
 

@@ -22,6 +22,7 @@ const DATES = [
   ["03 SEP 2025", "2025-09-03"],
   ["Sept. 5, 2025", "2025-09-05"],
   ["21st March 2025", "2025-03-21"],
+  ["3rd of March 2025", "2025-03-03"],
   ["Jan 2025", "2025-01-01"],
   ["4. März 2025", "2025-03-04"],
   ["1er février 2025", "2025-02-01"],
@@ -50,6 +51,10 @@ for (const text of [
   "06:03",
   "9:30 PM",
   "14h30",
+  "14 h 30",
+  "14.30 Uhr",
+  "7:45 h",
+  "9 AM",
   "37:30",
   "168:00",
   "1:02:03",
@@ -73,6 +78,10 @@ for (const text of [
   "3:1",
   "13:00 PM",
   "4711-03-12",
+  "7.50 h",
+  "8 h",
+  "Otto 2024",
+  "5 jui 2025",
 ]) {
   test(`does not read ${text} as a date or a time`, () => {
     assert.deepEqual(listDateReadings(text), []);
@@ -90,6 +99,12 @@ test("gives both readings of 03/04/26", () => {
 test("reads 12:00 a.m. as midnight", () => {
   assert.equal(listDateReadings("12:00 a.m.")[0].value, 0);
 });
+
+for (const text of ["9 pm", "9.00 p.m.", "21 Uhr", "21.00 Uhr", "21 h 00"]) {
+  test(`reads ${text} as 21:00`, () => {
+    assert.equal(listDateReadings(text)[0].value, 0.875);
+  });
+}
 
 test("gives the same serial number in every time zone", () => {
   const serials = ["Pacific/Kiritimati", "Pacific/Pago_Pago", "UTC"].map((timeZone) => {

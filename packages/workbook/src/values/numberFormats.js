@@ -4,7 +4,7 @@ import { format as formatNumber, getFormatInfo } from "numfmt";
 // tag. Excel ignores the tag and uses the separators of the user's region.
 const DECIMAL_COMMA_TAG = "[$-407]";
 /** A bracketed tag or condition, or the last integer digit of a section with its fraction. */
-const TAG_OR_FRACTION = /\[.*?\]|[#0]\.0+|0(?:"[.,]--?")?/g;
+const TAG_OR_FRACTION = /\[.*?\]|[#0]\.0+|0(?:"[.,][^"]+")?/g;
 
 /** Returns `text` as a part of a format code that displays it unchanged. */
 export function quoteLiteral(text) {
@@ -17,18 +17,21 @@ function quoteAffix(affix) {
 }
 
 /** Returns a pattern for `digitCount` integer digits with each group separator as a literal. */
-function createLiteralPattern(digitCount, { groupSeparator, isIndian }) {
+function createLiteralPattern(digitCount, { groupSeparator, isIndian, apostrophe }) {
+  const separator = groupSeparator.replace("'", apostrophe);
   const groupBoundary = isIndian ? /#(?=(##)*##0$)/g : /#(?=(###)*##0$)/g;
-  return `${"#".repeat(digitCount - 1)}0`.replace(groupBoundary, `#\\${groupSeparator}`);
+  return `${"#".repeat(digitCount - 1)}0`.replace(groupBoundary, `#\\${separator}`);
 }
 
 function createSection(integerPattern, parts, prefix, suffix) {
   const tag = parts.decimalSeparator === "," ? DECIMAL_COMMA_TAG : "";
+  const restoreDashes = (text) => text.replace(/-/g, parts.dash);
   const fractionPattern =
     parts.fraction === ""
-      ? quoteLiteral(parts.dashFraction)
+      ? quoteLiteral(restoreDashes(parts.dashFraction))
       : `.${"0".repeat(parts.fraction.length)}`;
-  return tag + quoteAffix(prefix) + integerPattern + fractionPattern + quoteAffix(suffix);
+  const [start, end] = [prefix, suffix].map(restoreDashes).map(quoteAffix);
+  return tag + start + integerPattern + fractionPattern + end;
 }
 
 function createSignedFormat(integerPattern, parts) {
@@ -42,7 +45,8 @@ function createSignedFormat(integerPattern, parts) {
   const unsigned = createSection(integerPattern, parts, unsignedPrefix, unsignedSuffix);
   const isNegativeZero = Number(parts.integer + parts.fraction) === 0;
   if (isNegativeZero) return `${unsigned};${printed};${printed}`;
-  return prefix === `-${unsignedPrefix}` ? unsigned : `${unsigned};${printed}`;
+  const hasDefaultSign = parts.dash === "-" && prefix === `-${unsignedPrefix}`;
+  return hasDefaultSign ? unsigned : `${unsigned};${printed}`;
 }
 
 /**

@@ -10,6 +10,7 @@ for (const [text, expected] of [
   ["(1,200.50)", "(1,200.500)"],
   ["1 200,5 €", "1 200,500 €"],
   ["12,-", "12,000"],
+  ["12,–", "12,000"],
   ["0.1234", "0.1234"],
 ]) {
   test(`displays ${text} as ${expected} at a precision of 3 decimals`, () => {

@@ -5,6 +5,8 @@ import { createNumberFormat } from "./numberFormats.js";
  * @property {string} prefix The sign and the currency before the digits.
  * @property {string} suffix The sign, and the currency or percent sign, after the digits.
  * @property {"" | "+" | "-" | "()"} sign
+ * @property {string} dash The printed form of each "-" in the other parts, such as "−".
+ * @property {string} apostrophe The printed form of a `groupSeparator` "'".
  * @property {string} integer The digits before the decimal separator.
  * @property {string} fraction The digits after it.
  * @property {string} dashFraction The ",-" that German and Swiss prices have for "no cents".
@@ -30,6 +32,7 @@ const DIGIT_PATTERNS = {
   ".": /^(0?|[1-9]\d*|[1-9]\d{0,2}([,' ])\d{3}(?:\2\d{3})*|[1-9]\d?(,\d\d)+,\d{3})(?:\.(\d+))?$/,
   ",": /^(0?|[1-9]\d*|[1-9]\d{0,2}([.' ])\d{3}(?:\2\d{3})*)()(?:,(\d+))?$/,
 };
+const DASHES = /[‐‑‒–—−]/g;
 const VALID_SIGNS = ["", "+", "-", "()"];
 const PHONE_NUMBER_PATTERN = /^\+(?: ?\d){8,}$/;
 /** "-,50" is 0,50 in a German price list, and negative in a German statistics table. */
@@ -74,7 +77,7 @@ function createReading(parts) {
  * @returns {import("./readings.js").Reading[]} Two readings for text such as `1.234`.
  */
 export function listNumberReadings(text) {
-  const match = NUMBER_PATTERN.exec(text.replace(/[‐‑‒–—−]/g, "-").replace(/’/g, "'"));
+  const match = NUMBER_PATTERN.exec(text.replace(DASHES, "-").replace(/’/g, "'"));
   if (!match || PHONE_NUMBER_PATTERN.test(text)) return [];
   const [, prefix, digits, dashFraction = "", suffix] = match;
   const sign = (prefix + suffix).replace(/[^-+()]/g, "");
@@ -82,8 +85,11 @@ export function listNumberReadings(text) {
   // A bank statement prints "12,00 +" and "14,00 -", but "50+" and "1990 -" are open ranges.
   if (/\+| -/.test(suffix) && !/[.,]\d\d$/.test(digits)) return [];
 
+  const dash = text.match(DASHES)?.[0] ?? "-";
+  const apostrophe = text.includes("’") ? "’" : "'";
+  const otherParts = { dashFraction, prefix, suffix, sign, dash, apostrophe };
   return listDecimalSeparators(digits, dashFraction)
     .map((decimalSeparator) => splitDigits(digits, decimalSeparator))
     .filter((digitParts) => digitParts && !(dashFraction && digitParts.fraction))
-    .map((digitParts) => createReading({ ...digitParts, dashFraction, prefix, suffix, sign }));
+    .map((digitParts) => createReading({ ...digitParts, ...otherParts }));
 }

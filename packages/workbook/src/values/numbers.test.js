@@ -42,6 +42,9 @@ const NUMBERS = [
   ["16,00- €", -16],
   ["$ - 5.00", -5],
   ["12 345 %", 123.45],
+  ["−3.5", -3.5],
+  ["– 1 234,5", -1234.5],
+  ["CHF 1’250.–", 1250],
 ];
 for (const [text, expected] of NUMBERS) {
   test(`reads ${text} as ${expected}, with a format that displays it as printed`, () => {
@@ -102,10 +105,7 @@ test("reads any amount as Intl prints it", () => {
         .toLocaleString(locale, { minimumFractionDigits: 2 })
         .replace(/\s/g, " ");
       const [{ value, format }] = listNumberReadings(text);
-      assert.deepEqual(
-        [value, formatValue(value, format)],
-        [cents / 100, text.replaceAll("’", "'")],
-      );
+      assert.deepEqual([value, formatValue(value, format)], [cents / 100, text]);
     }),
     PROPERTY_OPTIONS,
   );

@@ -1,5 +1,5 @@
 import { isCodeColumn } from "./codes.js";
-import { findDateContext, straddlesCenturyPivot } from "./dateContext.js";
+import { findDateContext, hasUnknownCentury } from "./dateContext.js";
 import { createIrregularityTest, createStraySeparatorReader } from "./irregularities.js";
 import { findColumnEvidence, mergeEvidence } from "./notation.js";
 import { isAmbiguous, listReadings, NOTATION_KEYS, selectReading } from "./readings.js";
@@ -29,9 +29,8 @@ export function parseColumn(texts, label, page) {
     readings,
     reading: selectReading(readings, notation),
   }));
-  const hasUnknownCentury =
-    !notation.isPast && straddlesCenturyPivot(entries.map(({ reading }) => reading));
-  if (hasUnknownCentury || isCodeColumn(label, texts)) {
+  const selectedReadings = entries.map(({ reading }) => reading);
+  if (hasUnknownCentury(label, selectedReadings) || isCodeColumn(label, texts)) {
     return { notation: { ...notation, isCode: true }, values: texts.map(() => ({})) };
   }
 
