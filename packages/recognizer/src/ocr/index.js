@@ -13,16 +13,15 @@ import {
 
 export { decodeColumn } from "./columnDecoding.js";
 export { isLowConfidence } from "./confidence.js";
-export { LINE_HEIGHT } from "./networks.js";
+export { LINE_HEIGHT } from "./lineViews.js";
 
 /** @typedef {import("../pageContent.js").Raster} Raster */
 
 /**
  * @typedef {object} Ocr
- * @property {(raster: Raster) => Promise<{data: Float32Array, width: number, height: number}>} detectText
- *   Returns the probability of text at each pixel of a raster with 1 or 3 channels.
- * @property {(raster: Raster) => Promise<import("./lineReader.js").Reading>} readLine Reads a crop
- *   of one line: one channel, dark on white, LINE_HEIGHT high, with a font size of about 33 px.
+ * @property {(raster: Raster) => Promise<Raster>} detectText Returns the mask of the text's cores in a
+ *   raster with 1 or 3 channels.
+ * @property {ReturnType<createLineReader>} readLine
  * @property {Ocr["readLine"]} readLineInParallel The same, on several cores.
  */
 
@@ -47,7 +46,8 @@ export async function createOcr({
   };
   return {
     async detectText(raster) {
-      return { data: await detectText(raster), width: raster.width, height: raster.height };
+      const { width, height } = raster;
+      return { data: await detectText(raster), width, height, channels: 1 };
     },
     readLine: createLineReader({ ...decoders, extractFeatures }),
     readLineInParallel: createLineReader({

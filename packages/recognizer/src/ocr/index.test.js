@@ -6,7 +6,7 @@ import { renderLine, renderStrokes } from "./testing/renderLine.js";
 
 const ocr = await createOcr();
 
-const readText = async (text, style) => ocr.readLine(await renderLine(text, style));
+const readText = async (text, style) => ocr.readLine({ raster: await renderLine(text, style) });
 
 const LINES = {
   "word spaces": "Total amount due on delivery",
@@ -53,7 +53,7 @@ test("reads pen strokes as handwriting", async () => {
     "M86 10L74 12L71 23Q87 19 83 32Q77 41 67 35",
   ];
 
-  const reading = await ocr.readLine(await renderStrokes(strokes, 96));
+  const reading = await ocr.readLine({ raster: await renderStrokes(strokes, 96) });
 
   assert.deepEqual([reading.text, reading.isHandwritten], ["27,5", true]);
 });
@@ -88,13 +88,13 @@ test("has low confidence in text that is upside down", async () => {
   const raster = await renderLine("Total amount");
   raster.data.reverse();
 
-  assert.equal(isLowConfidence(await ocr.readLine(raster)), true);
+  assert.equal(isLowConfidence(await ocr.readLine({ raster })), true);
 });
 
 test("detects text, and none on blank paper, in a raster of any size", async () => {
   const { data, width } = await ocr.detectText(await renderLine("Total amount", { width: 500 }));
 
-  assert.deepEqual([data[24 * width + 100], data[24 * width + 400]].map(Math.round), [1, 0]);
+  assert.deepEqual([data[24 * width + 100], data[24 * width + 400]], [1, 0]);
 });
 
 test("names the missing file of a model directory", async () => {

@@ -1,8 +1,17 @@
-import { cropRaster } from "../image/raster.js";
+import { getWidth } from "../image/box.js";
+import { getRasterBox } from "../image/raster.js";
 import { getSum } from "../image/statistics.js";
+import { FULL_FORMAT, renderView } from "./lineViews.js";
 import { createSearchSettings } from "./searchSettings.js";
-import { stretchRaster } from "./stretchRaster.js";
 import { decodeToken, findTokenRanges, joinTokens } from "./tokens.js";
+
+/**
+ * @typedef {object} LineCrop
+ * @property {import("../pageContent.js").Raster} raster One channel, dark on white.
+ * @property {import("../pageContent.js").Box} [box] The part that holds the line, by default all.
+ *   The font size is about 0.7 of its height.
+ * @property {number} [width] That of the box at a height of LINE_HEIGHT, by default the raster's.
+ */
 
 /**
  * @typedef {object} Reading
@@ -17,7 +26,7 @@ import { decodeToken, findTokenRanges, joinTokens } from "./tokens.js";
  * @typedef {object} Character
  * @property {string} text
  * @property {number} probability
- * @property {number} x About its center, in pixels of the crop.
+ * @property {number} x About its center, from 0 to the crop's `width`.
  * @property {{text: string, probability: number}[]} alternatives The possible readings of the word
  *   that it is part of, most probable first. Where a space is uncertain, they span both words.
  */
@@ -61,53 +70,55 @@ function decodeViews(views, lineWidth, searchSettings) {
   return createReading(tokens, views.flat());
 }
 
-/** @returns {(raster: import("../pageContent.js").Raster) => Promise<Reading>} */
+/** @returns {(crop: LineCrop) => Promise<Reading>} */
 export function createLineReader({ extractFeatures, predictSteps, getLanguageProbability }) {
   const printSettings = createSearchSettings("printed", getLanguageProbability);
   const handwritingSettings = createSearchSettings("handwritten", getLanguageProbability);
 
-  /** A view is the steps of some columns of the line, read with their width times `scale`. */
-  async function readView(raster, scale, left = 0, right = raster.width) {
-    const crop = cropRaster(raster, { left, right, top: 0, bottom: raster.height });
-    const width = Math.ceil(crop.width * scale);
-    const steps = await predictSteps(await extractFeatures(stretchRaster(crop, width)));
-    for (const step of steps) step.x = left + Math.min(1, step.x / width) * crop.width;
+  /** The steps of some columns of the line, read with their width times `scale`. */
+  async function readView({ raster, box, width }, format, scale, left = 0, right = width) {
+    const getRasterX = (x) => box.left + (x / width) * getWidth(box);
+    const viewBox = { ...box, left: getRasterX(left), right: getRasterX(right) };
+    const view = renderView(raster, viewBox, scale * (right - left), format);
+    const steps = await predictSteps(await extractFeatures(view));
+    for (const step of steps) step.x = left + Math.min(1, step.x / view.width) * (right - left);
     return steps;
   }
 
-  async function readPrintedToken(raster, firstView, range) {
+  async function readPrintedToken(crop, firstView, range) {
     const token = decodeToken(range, [firstView], printSettings);
     if (token.alternatives[0].probability >= MIN_CERTAIN_PROBABILITY) return token;
 
-    const left = Math.max(0, Math.round(range.left - REREADING_MARGIN));
-    const right = Math.min(raster.width, Math.round(range.right + REREADING_MARGIN));
-    const wideView = await readView(raster, REREADING_SCALE, left, right);
-    // The wide view is the more reliable one, and counts twice.
-    return decodeToken(range, [firstView, wideView, wideView], printSettings);
+    const left = Math.max(0, range.left - REREADING_MARGIN);
+    const right = Math.min(crop.width, range.right + REREADING_MARGIN);
+    const fullView = await readView(crop, FULL_FORMAT, REREADING_SCALE, left, right);
+    // The full view is the more reliable one, and counts twice.
+    return decodeToken(range, [firstView, fullView, fullView], printSettings);
   }
 
-  async function readPrintedLine(raster, firstView) {
+  async function readPrintedLine(crop, firstView) {
     const tokens = [];
-    for (const range of findTokenRanges(firstView, raster.width)) {
-      tokens.push(await readPrintedToken(raster, firstView, range));
+    for (const range of findTokenRanges(firstView, crop.width)) {
+      tokens.push(await readPrintedToken(crop, firstView, range));
     }
     return createReading(tokens, firstView);
   }
 
-  return async function readLine(raster) {
-    const firstView = await readView(raster, FIRST_VIEW_SCALE);
+  return async function readLine({ raster, box = getRasterBox(raster), width = raster.width }) {
+    const crop = { raster, box, width };
+    const firstView = await readView(crop, FULL_FORMAT, FIRST_VIEW_SCALE);
     const unsupportedProbability = getStyleProbability(firstView, "unsupportedProbability");
     if (unsupportedProbability + getStyleProbability(firstView, "handwrittenProbability") < 0.5) {
-      return readPrintedLine(raster, firstView);
+      return readPrintedLine(crop, firstView);
     }
     if (
       unsupportedProbability >= MIN_CERTAIN_UNSUPPORTED_PROBABILITY &&
-      raster.width >= MIN_UNSUPPORTED_LINE_WIDTH
+      width >= MIN_UNSUPPORTED_LINE_WIDTH
     ) {
-      return decodeViews([firstView], raster.width, printSettings);
+      return decodeViews([firstView], width, printSettings);
     }
     const views = [];
-    for (const scale of HANDWRITING_SCALES) views.push(await readView(raster, scale));
-    return decodeViews(views, raster.width, handwritingSettings);
+    for (const scale of HANDWRITING_SCALES) views.push(await readView(crop, FULL_FORMAT, scale));
+    return decodeViews(views, width, handwritingSettings);
   };
 }

@@ -1,8 +1,7 @@
 import onnxProto from "onnx-proto";
 
 const { AttributeProto, ModelProto, TensorProto } = onnxProto.onnx;
-const { FLOAT, INT, INTS } = AttributeProto.AttributeType;
-const FLOAT_TENSOR_TYPE = { tensorType: { elemType: TensorProto.DataType.FLOAT } };
+const { FLOAT, INT, INTS, STRING } = AttributeProto.AttributeType;
 const IR_VERSION = 8;
 const OPSET_VERSION = 17;
 
@@ -29,20 +28,21 @@ export function buildModel({ inputNames, outputNames, nodes, constants = [] }) {
     opsetImport: [{ domain: "", version: OPSET_VERSION }],
     graph: {
       name: "main",
-      input: inputNames.map(createValueInfo),
-      output: outputNames.map(createValueInfo),
+      input: inputNames.map((name) => createValueInfo([name, "FLOAT"])),
+      output: outputNames.map((name) => createValueInfo([name, "FLOAT"])),
       node: nodes,
       initializer: constants,
     },
   });
 }
 
-function createValueInfo(name) {
-  return { name, type: FLOAT_TENSOR_TYPE };
+function createValueInfo([name, typeName]) {
+  return { name, type: { tensorType: { elemType: TensorProto.DataType[typeName] } } };
 }
 
 function createAttribute([name, value]) {
   if (Array.isArray(value)) return { name, type: INTS, ints: value };
+  if (typeof value === "string") return { name, type: STRING, s: Buffer.from(value) };
   return Number.isInteger(value) ? { name, type: INT, i: value } : { name, type: FLOAT, f: value };
 }
 
@@ -53,6 +53,10 @@ export function createNode(opType, inputNames, outputName, attributes = {}) {
     output: [outputName],
     attribute: Object.entries(attributes).map(createAttribute),
   };
+}
+
+export function createCast(inputName, outputName, typeName) {
+  return createNode("Cast", [inputName], outputName, { to: TensorProto.DataType[typeName] });
 }
 
 export function createConstant(name, dims, values) {
@@ -100,16 +104,21 @@ export function replaceChain(graph, chain, nodes) {
   graph.node.splice(graph.node.indexOf(chain[0]), chain.length, ...nodes);
 }
 
-/** Makes `outputNames` the graph's outputs, and removes whatever they do not depend on. */
-export function selectOutputs(graph, outputNames) {
-  const usedNames = new Set(outputNames);
+/** @param {Record<string, string>} typeNames The ONNX data type of each input, such as "UINT8". */
+export function setInputs(graph, typeNames) {
+  graph.input = Object.entries(typeNames).map(createValueInfo);
+}
+
+/** As `setInputs`, for the outputs. Removes whatever they do not depend on. */
+export function selectOutputs(graph, typeNames) {
+  const usedNames = new Set(Object.keys(typeNames));
   const isUsed = (node) => node.output.some((name) => usedNames.has(name));
   for (const node of graph.node.toReversed()) {
     if (isUsed(node)) node.input.forEach((name) => usedNames.add(name));
   }
   graph.node = graph.node.filter(isUsed);
   graph.initializer = graph.initializer.filter(({ name }) => usedNames.has(name));
-  graph.output = outputNames.map(createValueInfo);
+  graph.output = Object.entries(typeNames).map(createValueInfo);
 }
 
 export function createIntegerConstant(name, values) {

@@ -1,5 +1,4 @@
 import { ALPHABET, BLANK_CLASS, CLASS_COUNT } from "./alphabet.js";
-import { FEATURE_COUNT, FRAME_WIDTH } from "./networks.js";
 import { buildModel, createConstant, createNode } from "./onnxGraph.js";
 import {
   createOutputLayerGraph,
@@ -7,6 +6,7 @@ import {
   STEPS_PER_FRAME,
   STYLES,
 } from "./outputLayerGraph.js";
+import { FEATURE_COUNT, FRAME_WIDTH } from "./recognitionGraph.js";
 import { createSession, Tensor } from "./runtime.js";
 import { decodeWeights } from "./weightFile.js";
 

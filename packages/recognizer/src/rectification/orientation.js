@@ -8,7 +8,7 @@ import {
 } from "../image/views.js";
 import { warpMask, warpRaster } from "../image/warp.js";
 import { LINE_HEIGHT } from "../ocr/index.js";
-import { binarizeTextMap, findTextCores, getCoreMargin } from "./textRegions.js";
+import { findTextCores, getCoreMargin } from "./textRegions.js";
 
 // Rounder cores, such as those of lone digits, show no direction.
 const MIN_ELONGATION = 2;
@@ -47,7 +47,7 @@ function measureCore({ runs, area }) {
 async function detectLines(preview, baseAngle, ocr) {
   const turnedPreview =
     baseAngle === 0 ? preview : warpRaster(preview, createRotatedImageView(preview, baseAngle));
-  const turnedMap = binarizeTextMap(await ocr.detectText(turnedPreview));
+  const turnedMap = await ocr.detectText(turnedPreview);
   const textMap =
     baseAngle === 0
       ? turnedMap
@@ -88,7 +88,7 @@ async function scoreProbe({ center, length, thickness }, angle, { luma, previewS
   const width = Math.min(length + 3 * margin, MAX_PROBE_LENGTH * height);
   const view = createRotatedView(center, angle, width, height);
   const probe = warpRaster(luma, scaleView(view, LINE_HEIGHT / height, 1 / previewScale));
-  const { characters } = await ocr.readLine(normalizeProbe(probe));
+  const { characters } = await ocr.readLine({ raster: normalizeProbe(probe) });
   return getSum(
     characters
       .filter(({ text }) => /[\p{L}\p{N}]/u.test(text))

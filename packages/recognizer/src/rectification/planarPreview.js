@@ -1,12 +1,7 @@
 import { sampleEvenly } from "../image/statistics.js";
 import { QUARTER_TURN, scaleView } from "../image/views.js";
 import { warpMask, warpRaster } from "../image/warp.js";
-import {
-  binarizeTextMap,
-  findTextRegions,
-  fitRegionToStrokes,
-  getDominantTextHeight,
-} from "./textRegions.js";
+import { findTextRegions, fitRegionToStrokes, getDominantTextHeight } from "./textRegions.js";
 
 /**
  * A small image of the upright page before dewarping, with its text.
@@ -65,5 +60,5 @@ export async function createPlanarPreview(photo, planarView, { textMap, angle },
     Math.abs(angle - QUARTER_TURN * Math.round(angle / QUARTER_TURN)) > MAX_DETECTABLE_SKEW;
   if (!isSmall && !isSlanted) return preview;
   const luma = warpRaster(photo.luma, scaleView(planarView, scale));
-  return createPreview(luma, binarizeTextMap(await ocr.detectText(luma)), scale);
+  return createPreview(luma, await ocr.detectText(luma), scale);
 }

@@ -1,6 +1,6 @@
 import { expandBox, getHeight, getWidth, scaleBox } from "../image/box.js";
 import { findComponents } from "../image/components.js";
-import { clipBox, createRaster } from "../image/raster.js";
+import { clipBox } from "../image/raster.js";
 import { getMedian, getWeightedMedian } from "../image/statistics.js";
 
 /**
@@ -15,8 +15,6 @@ import { getMedian, getWeightedMedian } from "../image/statistics.js";
  * @property {boolean} [isFlat] It holds only dashes or dots.
  */
 
-// A probability. Lower values fuse neighbouring rows, and higher ones lose lone digits.
-const TEXT_THRESHOLD = 0.4;
 const MIN_CORE_AREA = 4;
 // The detector is trained on boxes that are shrunk by a multiple of area / perimeter.
 const UNCLIP_RATIO = 1.5;
@@ -32,14 +30,6 @@ const MAX_LETTER_GAP = 0.35;
 const MIN_LINE_LENGTH = 4;
 // Text changes at least as much along a row of pixels as down a column.
 const MIN_STEM_RATIO = 0.5;
-
-export function binarizeTextMap({ data, width, height }) {
-  const mask = createRaster(width, height);
-  const output = mask.data;
-  for (let index = 0; index < data.length; index++)
-    if (data[index] >= TEXT_THRESHOLD) output[index] = 1;
-  return mask;
-}
 
 export function findTextCores(textMap) {
   return findComponents(textMap).filter(({ area }) => area >= MIN_CORE_AREA);

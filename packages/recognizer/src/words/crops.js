@@ -5,20 +5,18 @@ import {
   getCenterY,
   getHeight,
   getWidth,
-  scaleBox,
 } from "../image/box.js";
 import { createBoxIndex } from "../image/boxIndex.js";
-import { clipBox, createRaster, halveRaster, WHITE } from "../image/raster.js";
+import { clipBox, createRaster, WHITE } from "../image/raster.js";
 import { clamp, getSum } from "../image/statistics.js";
 import { findStems } from "../image/stems.js";
 import { createRotatedView } from "../image/views.js";
-import { resampleBox, warpRaster } from "../image/warp.js";
+import { warpRaster } from "../image/warp.js";
 import { LINE_HEIGHT } from "../ocr/index.js";
 
 // In pixels of the crop. Reading time is linear in the font size.
 const FONT_SIZE = 33;
 const MARGIN = 6;
-const FRAME_WIDTH = 8;
 // The network drops letters whose stems are closer than those of a regular face at FONT_SIZE, so
 // condensed type and cramped handwriting are stretched to this pitch. Wide type is squeezed toward
 // it, which saves time.
@@ -101,17 +99,9 @@ function straightenPatch(patch, center, angle, slope) {
   return warpRaster(patch, { width, height, mapPoint });
 }
 
-/** Scales a box of the patch to the height that the network reads. */
-function scalePatch(patch, box, width) {
-  // Interpolation alone would skip the thin strokes of large text.
-  return getHeight(box) > 1.7 * LINE_HEIGHT
-    ? scalePatch(halveRaster(patch), scaleBox(box, 0.5), width)
-    : resampleBox(patch, box, width, LINE_HEIGHT);
-}
-
 /**
  * Returns `cropSegment(segment, {angle, stretch})`, which renders a segment whose text runs along
- * `angle` for `ocr.readLine`. Its result has the `raster` and, for upright text, `mapToPage(x)`.
+ * `angle` for `ocr.readLine`. Its result is a LineCrop with, for upright text, `mapToPage(x)`.
  *
  * @param {import("../image/components.js").Component[]} components The ink that a crop omits unless
  *   it is the segment's own.
@@ -132,14 +122,16 @@ export function createCropper(gray, components) {
     const scaleY = FONT_SIZE / fontSize;
     const scaleX = segment.isTurned ? scaleY : scaleY * stretch * measureStretch(segment, gray);
     const length = angle === 0 ? getWidth(segment.box) : getHeight(segment.box);
-    const width = FRAME_WIDTH * Math.round((length * scaleX + 2 * MARGIN) / FRAME_WIDTH);
+    const width = length * scaleX + 2 * MARGIN;
     const cropBox = expandBox(
       getBoundingBox([center]),
       width / scaleX / 2,
       LINE_HEIGHT / scaleY / 2,
     );
     return {
-      raster: scalePatch(patch, cropBox, width),
+      raster: patch,
+      box: cropBox,
+      width,
       mapToPage: (x) => getCenterX(lineBox) + (x - width / 2) / scaleX,
     };
   };

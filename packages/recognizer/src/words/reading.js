@@ -8,11 +8,11 @@ const LEADER_REMNANT_PATTERN = /^(\.{1,2}|\.{4,})$/;
 
 /** The reading of an upright segment, with the x of each character in page coordinates. */
 async function readCharacters(segment, cropSegment, ocr, stretch = 1) {
-  const { raster, mapToPage } = cropSegment(segment, { stretch });
-  const reading = await ocr.readLine(raster);
+  const crop = cropSegment(segment, { stretch });
+  const reading = await ocr.readLine(crop);
   return {
     ...reading,
-    characters: reading.characters.map((item) => ({ ...item, x: mapToPage(item.x) })),
+    characters: reading.characters.map((item) => ({ ...item, x: crop.mapToPage(item.x) })),
   };
 }
 

@@ -1,7 +1,7 @@
 import sharp from "sharp";
 
 import { drawText, renderPage } from "../../testing/renderPage.js";
-import { LINE_HEIGHT } from "../networks.js";
+import { LINE_HEIGHT } from "../lineViews.js";
 
 const FONT_SIZE = 30;
 
