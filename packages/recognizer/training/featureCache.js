@@ -3,7 +3,7 @@ import { mkdir, readFile, rename, writeFile } from "node:fs/promises";
 import path from "node:path";
 import { deserialize, serialize } from "node:v8";
 
-import { FEATURE_COUNT } from "../src/ocr/networks.js";
+import { FEATURE_COUNT } from "../src/ocr/recognitionGraph.js";
 import { computeStatistics, quantizeFeatures } from "./featureQuantization.js";
 import { createRandom } from "./random.js";
 import { createSample } from "./samples/index.js";
@@ -14,7 +14,7 @@ const STATISTICS_SOURCES = ["printed", "pen"];
 /**
  * Generates samples in seeded shards, runs the frozen network on them and keeps their features in
  * `cacheDirectory`. An entry's name holds no version: empty the directory after a change to the
- * samples or the features, and delete "weights-*" after a change to the training.
+ * samples or the features.
  */
 export async function openFeatureCache({ cacheDirectory, networks, handwriting }) {
   await mkdir(cacheDirectory, { recursive: true });
@@ -62,5 +62,5 @@ export async function openFeatureCache({ cacheDirectory, networks, handwriting }
     });
   }
 
-  return { statistics, loadEntry, loadShard };
+  return { statistics, loadShard };
 }

@@ -1,5 +1,4 @@
 import { CLASS_COUNT, encodeText } from "../src/ocr/alphabet.js";
-import { FEATURE_COUNT } from "../src/ocr/networks.js";
 import { buildModel } from "../src/ocr/onnxGraph.js";
 import {
   createOutputLayerGraph,
@@ -7,6 +6,7 @@ import {
   STEPS_PER_FRAME,
   STYLES,
 } from "../src/ocr/outputLayerGraph.js";
+import { FEATURE_COUNT } from "../src/ocr/recognitionGraph.js";
 import { createSession, Tensor } from "../src/ocr/runtime.js";
 import { createBatches, getLineRows } from "./batches.js";
 import { computeCtcLoss } from "./ctcLoss.js";
@@ -134,11 +134,8 @@ export async function fitParameters({
   onStep,
   peakLearningRate,
   dropoutRate,
-  initialTensors,
 }) {
-  const parameters = initializeParameters(random).map(
-    (parameter) => initialTensors.find(({ name }) => name === parameter.name) ?? parameter,
-  );
+  const parameters = initializeParameters(random);
   const parameterNames = parameters.map(({ name }) => name);
   const parameterTensors = Object.fromEntries(
     parameters.map(({ name, dims, values }) => [name, new Tensor(values, dims)]),

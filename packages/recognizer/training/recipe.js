@@ -1,41 +1,15 @@
-/**
- * Each stage continues from the weights of the one before. `shardCounts` has the number of shards,
- * of up to 500 lines each, from each source of samples/index.js.
- */
-export const STAGES = [
-  {
-    seed: "training",
-    epochCount: 5,
-    peakLearningRate: 0.004,
-    dropoutRate: 0.1,
-    shardCounts: {
-      printed: 54,
-      lookalike: 27,
-      quoted: 2,
-      blank: 2,
-      unsupported: 5,
-      upsideDown: 3,
-      scriptFont: 11,
-      pen: 45,
-      scanned: 29,
-    },
-  },
-  {
-    seed: "fine-tuning",
-    epochCount: 2,
-    peakLearningRate: 0.0015,
-    dropoutRate: 0.05,
-    shardCounts: {
-      printed: 54,
-      lookalike: 34,
-      quoted: 2,
-      squeezed: 56,
-      blank: 2,
-      unsupported: 5,
-      upsideDown: 3,
-      scriptFont: 11,
-      pen: 45,
-      scanned: 36,
-    },
-  },
-];
+/** The number of shards, of up to 500 lines each, from each source of samples/index.js. */
+export const SHARD_COUNTS = {
+  printed: 110,
+  lookalike: 50,
+  quoted: 4,
+  narrow: 40,
+  blank: 3,
+  unsupported: 8,
+  upsideDown: 5,
+  scriptFont: 12,
+  pen: 54,
+  scanned: 44,
+};
+
+export const HYPERPARAMETERS = { epochCount: 6, peakLearningRate: 0.004, dropoutRate: 0.08 };

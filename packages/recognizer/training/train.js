@@ -4,25 +4,26 @@ import path from "node:path";
 import { parseArgs } from "node:util";
 
 import { encodeLanguageModel } from "../src/ocr/languageModel.js";
-import { FEATURE_COUNT, loadNetworks } from "../src/ocr/networks.js";
+import { loadNetworks } from "../src/ocr/networks.js";
 import { createOutputLayer } from "../src/ocr/outputLayer.js";
+import { FEATURE_COUNT } from "../src/ocr/recognitionGraph.js";
 import {
   LANGUAGE_MODEL_FILE_NAME,
   TRAINED_MODEL_DIRECTORY,
   WEIGHT_FILE_NAME,
 } from "../src/ocr/trainedFiles.js";
-import { decodeWeights, encodeWeights } from "../src/ocr/weightFile.js";
+import { encodeWeights } from "../src/ocr/weightFile.js";
 import { evaluateSamples } from "./evaluation.js";
 import { openFeatureCache } from "./featureCache.js";
 import { fitParameters } from "./fitParameters.js";
 import { createRandom } from "./random.js";
+import { HYPERPARAMETERS, SHARD_COUNTS } from "./recipe.js";
 import { loadHandwritingData } from "./samples/handwritingData.js";
-import { STAGES } from "./stages.js";
 import { generateWordCounts } from "./wordCounts.js";
 
 const USAGE =
   "Usage: npm run train -- HANDWRITING_DIRECTORY [--output DIRECTORY] [--cache DIRECTORY]";
-const VALIDATION_SOURCES = ["printed", "squeezed", "pen", "scanned"];
+const VALIDATION_SOURCES = ["printed", "narrow", "pen", "scanned"];
 const STEPS_PER_REPORT = 200;
 
 function createProgressReporter() {
@@ -48,43 +49,31 @@ if (positionals.length !== 1) {
 
 const networks = await loadNetworks();
 const handwriting = await loadHandwritingData(positionals[0]);
-const { statistics, loadEntry, loadShard } = await openFeatureCache({
+const { statistics, loadShard } = await openFeatureCache({
   cacheDirectory: options.cache,
   networks,
   handwriting,
 });
 
-async function trainStage({ seed, shardCounts, ...settings }, initialWeightBytes) {
-  const samples = [];
-  for (const [source, shardCount] of Object.entries(shardCounts)) {
-    for (let index = 0; index < shardCount; index++) {
-      samples.push(...(await loadShard("training", source, index)));
-    }
-    console.log(`Loaded source ${source}: ${samples.length} lines in total`);
+const samples = [];
+for (const [source, shardCount] of Object.entries(SHARD_COUNTS)) {
+  for (let index = 0; index < shardCount; index++) {
+    samples.push(...(await loadShard("training", source, index)));
   }
-  const parameters = await fitParameters({
-    ...settings,
-    samples,
-    statistics,
-    stockClassifier: networks.stockClassifier,
-    initialTensors: initialWeightBytes ? decodeWeights(initialWeightBytes) : [],
-    random: createRandom(seed),
-    onStep: createProgressReporter(),
-  });
-  return encodeWeights([
-    ...parameters,
-    ...Object.entries(statistics).map(([name, values]) => ({
-      name,
-      dims: [FEATURE_COUNT],
-      values,
-    })),
-  ]);
+  console.log(`Loaded source ${source}: ${samples.length} lines in total`);
 }
-
-let weightBytes = null;
-for (const stage of STAGES) {
-  weightBytes = await loadEntry(`weights-${stage.seed}`, () => trainStage(stage, weightBytes));
-}
+const parameters = await fitParameters({
+  ...HYPERPARAMETERS,
+  samples,
+  statistics,
+  stockClassifier: networks.stockClassifier,
+  random: createRandom("training"),
+  onStep: createProgressReporter(),
+});
+const weightBytes = encodeWeights([
+  ...parameters,
+  ...Object.entries(statistics).map(([name, values]) => ({ name, dims: [FEATURE_COUNT], values })),
+]);
 
 await mkdir(options.output, { recursive: true });
 await writeFile(path.join(options.output, WEIGHT_FILE_NAME), weightBytes);

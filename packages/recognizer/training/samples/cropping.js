@@ -1,10 +1,11 @@
 // Cuts a line out of an ink image as loosely as text detection does, with the clutter of a page.
 import { BASELINE, findInkBox, FONT_SIZE, sampleInk } from "./inkImage.js";
+import { addPrintDefects } from "./printDefects.js";
 
 /** Returns the share of the crop's height that the text fills. */
 function pickFillRatio(random, { isHandwritten, hasBaseline }) {
   if (!hasBaseline) return random.getFloat(0.66, 1.02);
-  return random.getFloat(0.48, isHandwritten ? 0.88 : 0.8);
+  return isHandwritten ? random.getFloat(0.48, 0.88) : random.getFloat(0.52, 0.8);
 }
 
 function pickWindow(random, inkBox, options) {
@@ -133,6 +134,7 @@ export function cropLine(random, image, options) {
     top: inkBox.top - window.top,
     bottom: inkBox.bottom - window.top,
   };
+  if (!options.isHandwritten) addPrintDefects(random, crop, BASELINE - window.top);
   addRulings(random, crop, textBox, options.isHandwritten || options.isBlank);
   return crop;
 }

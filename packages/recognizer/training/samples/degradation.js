@@ -1,7 +1,6 @@
 import sharp from "sharp";
 
-import { LINE_HEIGHT } from "../../src/ocr/networks.js";
-import { stretchRaster } from "../../src/ocr/stretchRaster.js";
+import { LINE_HEIGHT } from "../../src/ocr/lineViews.js";
 
 const MAX_INK_LEVEL = 105;
 const MAX_CONTRAST_GAIN = 3;
@@ -48,13 +47,12 @@ function darkenPaleInk(raster) {
 }
 
 /**
- * Simulates a photo or scan of a crop, and scales it to the recognition network's input height.
+ * Simulates a photo or scan of a crop, and scales it to LINE_HEIGHT.
  *
  * @param {import("./inkImage.js").InkImage} crop
- * @param {{minHeight: number, widthScale: number}} options `minHeight` is the lowest height of the
- *   crop in the simulated photo, in pixels.
+ * @param {number} minHeight The lowest height of the crop in the simulated photo, in pixels.
  */
-export async function degradeCrop(random, crop, { minHeight, widthScale }) {
+export async function degradeCrop(random, crop, minHeight) {
   const height = Math.round(minHeight * (56 / minHeight) ** random.getFloat());
   const width = Math.max(4, Math.round((crop.width * height) / crop.height));
   const blurSigma = 0.3 + (height / minHeight) * 0.55 * random.getFloat() ** 2;
@@ -76,5 +74,5 @@ export async function degradeCrop(random, crop, { minHeight, widthScale }) {
 
   const lineWidth = Math.ceil((crop.width * LINE_HEIGHT) / crop.height);
   const line = await readRaster(sharp(jpeg).resize(lineWidth, LINE_HEIGHT, { fit: "fill" }));
-  return stretchRaster(darkenPaleInk(line), Math.ceil(widthScale * lineWidth));
+  return darkenPaleInk(line);
 }

@@ -46,15 +46,14 @@ export const UNSUPPORTED_SCRIPTS = [
   { weight: 3, language: "japanese", subset: "japanese", families: ["sawarabi-gothic"] },
 ];
 
-export const MONOSPACE_FAMILIES = [
-  "courier-prime",
-  "roboto-mono",
-  "inconsolata",
-  "share-tech-mono",
-];
+/** Typewriters, receipt printers and terminals. */
+const MONOSPACE_FAMILIES = (
+  "courier-prime courier-prime cutive-mono special-elite roboto-mono inconsolata share-tech-mono " +
+  "ubuntu-mono b612-mono ibm-plex-mono dotgothic16"
+).split(" ");
 const SYMBOL_FAMILIES = ["noto-sans-math", "noto-sans-symbols-2"];
 /** Clones of Arial, Times New Roman, Calibri, Courier New and Cambria, and DejaVu. */
-export const OFFICE_FAMILIES = [
+const OFFICE_FAMILIES = [
   "arimo",
   "arimo",
   "tinos",
@@ -66,7 +65,7 @@ export const OFFICE_FAMILIES = [
 ];
 
 const { dependencies } = JSON.parse(readFileSync(path.join(TRAINING_DIRECTORY, "package.json")));
-export const PRINT_FAMILIES = Object.keys(dependencies)
+const PRINT_FAMILIES = Object.keys(dependencies)
   .filter((name) => name.startsWith("@fontsource/"))
   .map((name) => path.basename(name))
   .filter((family) => ![...HANDWRITING_FAMILIES, ...SYMBOL_FAMILIES].includes(family));
@@ -115,6 +114,16 @@ function pickFacePaths(random, family, subsets) {
     (subset) =>
       findFontPath(family, `${family}-${subset}-${face}.woff2`) ??
       findFontPath(family, `${family}-${subset}-400-normal.woff2`),
+  );
+}
+
+export function pickPrintFamily(random) {
+  return random.pickItem(
+    random.pickWeightedItem([
+      [45, OFFICE_FAMILIES],
+      [46, PRINT_FAMILIES],
+      [9, MONOSPACE_FAMILIES],
+    ]),
   );
 }
 

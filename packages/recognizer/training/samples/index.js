@@ -1,13 +1,13 @@
+import { getRasterBox } from "../../src/image/raster.js";
+import { FULL_FORMAT, LOW_FORMAT, renderView } from "../../src/ocr/lineViews.js";
 import { getWords } from "../wordLists.js";
 import { cropLine } from "./cropping.js";
 import { degradeCrop } from "./degradation.js";
 import { drawFontLine } from "./fontLine.js";
 import {
   HANDWRITING_FAMILIES,
-  MONOSPACE_FAMILIES,
-  OFFICE_FAMILIES,
   pickFontList,
-  PRINT_FAMILIES,
+  pickPrintFamily,
   UNSUPPORTED_SCRIPTS,
 } from "./fonts.js";
 import { readInkImage } from "./handwritingData.js";
@@ -22,38 +22,9 @@ import { createLookalikeText, createNarrowText, createQuotedText } from "./looka
 import { canDrawPenLine, drawPenLine } from "./penLine.js";
 import { createNumber } from "./valueText.js";
 
-function createPrintedLine(random) {
-  const text = createPrintedText(random);
-  const family = random.pickItem(random.getBoolean(0.4) ? OFFICE_FAMILIES : PRINT_FAMILIES);
-  return {
-    style: "printed",
-    text,
-    image: drawFontLine(random, text, pickFontList(random, family)),
-  };
-}
-
-function createOfficeLine(random, text) {
-  const family = random.pickItem(
-    random.pickWeightedItem([
-      [6, OFFICE_FAMILIES],
-      [3, PRINT_FAMILIES],
-      [1, MONOSPACE_FAMILIES],
-    ]),
-  );
-  return {
-    style: "printed",
-    text,
-    image: drawFontLine(random, text, pickFontList(random, family)),
-  };
-}
-
-function createBlankLine(random) {
-  const fontList = pickFontList(random, random.pickItem(OFFICE_FAMILIES));
-  return {
-    style: "printed",
-    text: "",
-    image: drawFontLine(random, createNumber(random), fontList),
-  };
+function createPrintedLine(random, text) {
+  const fontList = pickFontList(random, pickPrintFamily(random));
+  return { style: "printed", text, image: drawFontLine(random, text, fontList) };
 }
 
 function createUnsupportedLine(random) {
@@ -70,7 +41,7 @@ function createUnsupportedLine(random) {
 
 /** Page orientation is decided by confidence, so text that is upside down must have none. */
 function createUpsideDownLine(random) {
-  const line = createPrintedLine(random);
+  const line = createPrintedLine(random, createPrintedText(random));
   const isAsymmetric = line.text.replace(/[^3457acefhikrtvwyA-GJ-LP-RT-VY]/g, "").length >= 2;
   return isAsymmetric ? { ...line, style: "unsupported", text: null, isUpsideDown: true } : null;
 }
@@ -94,11 +65,11 @@ async function createScannedLine(random, { lines }, index) {
 }
 
 const LINE_FACTORIES = {
-  printed: createPrintedLine,
-  lookalike: (random) => createOfficeLine(random, createLookalikeText(random)),
-  quoted: (random) => createOfficeLine(random, createQuotedText(random)),
-  squeezed: (random) => createOfficeLine(random, createNarrowText(random)),
-  blank: createBlankLine,
+  printed: (random) => createPrintedLine(random, createPrintedText(random)),
+  lookalike: (random) => createPrintedLine(random, createLookalikeText(random)),
+  quoted: (random) => createPrintedLine(random, createQuotedText(random)),
+  narrow: (random) => createPrintedLine(random, createNarrowText(random)),
+  blank: (random) => ({ ...createPrintedLine(random, createNumber(random)), text: "" }),
   unsupported: createUnsupportedLine,
   upsideDown: createUpsideDownLine,
   scriptFont: createScriptFontLine,
@@ -106,11 +77,13 @@ const LINE_FACTORIES = {
   scanned: createScannedLine,
 };
 
-/** The reader squeezes print to save time, and reads doubtful words and handwriting wider. */
-function pickWidthScale(random, source, isHandwritten) {
-  if (source === "squeezed") return random.getFloat(0.46, 0.62);
-  if (isHandwritten && random.getBoolean(0.9)) return random.getFloat(0.8, 1.3);
-  return 0.5 + 0.6 * random.getFloat() ** 1.7;
+// The reader sees every line low and squeezed, and doubtful print and handwriting in full too.
+const LOW_VIEW_PROBABILITIES = { printed: 0.66, unsupported: 0.66, handwritten: 0.11 };
+
+function renderRandomView(random, raster, style) {
+  const isLow = random.getBoolean(LOW_VIEW_PROBABILITIES[style]);
+  const width = raster.width * (isLow ? random.getFloat(0.47, 0.78) : random.getFloat(0.8, 1.3));
+  return renderView(raster, getRasterBox(raster), width, isLow ? LOW_FORMAT : FULL_FORMAT);
 }
 
 /**
@@ -131,10 +104,8 @@ export async function createSample(random, source, handwriting, index) {
   });
   if (!crop) return null;
 
-  const raster = await degradeCrop(random, crop, {
-    minHeight: isHandwritten ? 28 : 15,
-    widthScale: pickWidthScale(random, source, isHandwritten),
-  });
+  const photo = await degradeCrop(random, crop, isHandwritten ? 28 : 15);
+  const raster = renderRandomView(random, photo, line.style);
   if (line.isUpsideDown) raster.data.reverse();
   return { raster, text: line.text && createLabel(line.text), style: line.style };
 }

@@ -6,9 +6,11 @@ import {
   GREEK_LETTERS,
   MARKS,
   RARE_LETTERS,
+  SUPERSCRIPTS,
   SYMBOLS,
 } from "../../src/ocr/alphabet.js";
 import { getWords } from "../wordLists.js";
+import { createTechnicalText } from "./technicalText.js";
 import {
   createCode,
   createDate,
@@ -27,22 +29,24 @@ const LANGUAGES = [
   [8, "portuguese"],
   ...["polish", "czech", "turkish", "danish"].map((language) => [1, language]),
 ];
-export const FOOTNOTE_MARKS = [
-  ..."¹¹²²³³⁴⁵⁶⁷⁸⁹ªªᵇᵇᶜᵈᵉ",
-  "¹⁰",
-  "¹²",
-  "²⁰",
-  "¹⁾",
-  "²⁾",
-  "⁽¹⁾",
-  "⁽³⁾",
-];
 const SHORT_TOKENS = (
   "I II III IV VI XI (i) (ii) (a) (b) (1) n/a N/A n.a. No. Nº nº n° 1º 2ª e.g. i.e. U.S. 1st 2nd " +
   "10th Q1 (%) ($) (€) (£) & & - – — / = + % # Qty VAT"
 ).split(" ");
 
 export const capitalizeWord = (word) => word[0].toUpperCase() + word.slice(1);
+
+export function createFootnoteMark(random) {
+  const digit = random.pickItem("111222334456789");
+  const mark = random.pickWeightedItem([
+    [12, digit],
+    [6, random.pickItem("aabbcde")],
+    [4, digit + createDigits(random, 1)],
+    [2, `${digit})`],
+    [2, `(${random.pickItem([digit, digit, "a", "b"])})`],
+  ]);
+  return [...mark].map((character) => SUPERSCRIPTS[character]).join("");
+}
 
 function createWord(random, language) {
   const words = getWords(language);
@@ -135,13 +139,17 @@ export function createPrintedText(random) {
     [8, createSymbolText],
     [1.5, createLeaderText],
     [1.5, () => random.pickItem(SHORT_TOKENS)],
-    [3, () => createPlainNumber(random) + random.pickItem(FOOTNOTE_MARKS)],
     [
-      2,
+      3,
+      () => random.pickItem([createPlainNumber, createNumber])(random) + createFootnoteMark(random),
+    ],
+    [7, createTechnicalText],
+    [
+      3,
       () =>
-        createPhrase(random, random.getInteger(1, 2)).replace(
+        createPhrase(random, random.getInteger(1, 3)).replace(
           / |$/,
-          `${random.pickItem(FOOTNOTE_MARKS)}$&`,
+          `${random.pickItem(["", "", ".", ","])}${createFootnoteMark(random)}$&`,
         ),
     ],
   ])(random);
@@ -168,12 +176,16 @@ export function createHandwrittenText(random) {
   ])(random);
 }
 
-/** Returns the text that the layer should output: one dash, straight quotes and single spaces. */
+/**
+ * Returns the text that the layer should output: one dash, straight quotes, single spaces, and
+ * subscripts and ordinal suffixes as ordinary characters.
+ */
 export function createLabel(text) {
   return text
     .replace(/[–—−]/g, "-")
     .replace(/[‘’]/g, "'")
     .replace(/[“”]/g, '"')
+    .replace(/[₀-₉]|ˢᵗ|ⁿᵈ|ʳᵈ|ᵗʰ|ᵉʳ/g, (characters) => characters.normalize("NFKC"))
     .replace(/ +/g, " ")
     .trim();
 }

@@ -2,7 +2,7 @@
 // O and 0, points and commas, and footnote marks.
 import { ACCENTED_LETTERS } from "../../src/ocr/alphabet.js";
 import { getWords } from "../wordLists.js";
-import { capitalizeWord, createPhrase, FOOTNOTE_MARKS } from "./lineText.js";
+import { capitalizeWord, createFootnoteMark, createPhrase } from "./lineText.js";
 import {
   createCode,
   createDate,
@@ -16,6 +16,7 @@ const WORDS = ["german", "french", "spanish", "italian", "portuguese"].flatMap(g
 const WORDS_BY_ACCENT = [...`${ACCENTED_LETTERS}ßéèêäöüíó`]
   .map((letter) => WORDS.filter((word) => word.includes(letter)))
   .filter((words) => words.length > 0);
+const WORDS_WITH_I = [...getWords("english"), ...WORDS].filter((word) => /^i./i.test(word));
 const NARROW_WORDS = getWords("english").filter((word) => /(.)\1|[fijlrt]{2}/.test(word));
 
 function createAccentedWord(random) {
@@ -46,6 +47,7 @@ export function createLookalikeText(random) {
       () => `${digits} ${random.pickItem(["l", "l", "ml", "g", "lb", "oz", "t", "s", "x", "€"])}`,
     ],
     [2, () => createAbbreviation(random)],
+    [1, () => capitalizeWord(random.pickItem(WORDS_WITH_I))],
     [
       2,
       () => `${createPhrase(random, 1)} ${random.pickItem([digits, createAbbreviation(random)])}`,
@@ -53,12 +55,11 @@ export function createLookalikeText(random) {
     [3, () => createPlainNumber(random)],
     [2, () => random.pickItem([createDate, createDate, createTime, createCode])(random)],
     [0.5, () => random.pickItem(["RM", "CHF ", "EUR ", "R$", "US$"]) + createPlainNumber(random)],
-    [2, () => createPlainNumber(random) + random.pickItem(FOOTNOTE_MARKS)],
-    [1, () => createPhrase(random, 1) + random.pickItem(FOOTNOTE_MARKS)],
+    [2, () => createPlainNumber(random) + createFootnoteMark(random)],
+    [1, () => createPhrase(random, 1) + createFootnoteMark(random)],
     [
       0.7,
-      () =>
-        random.pickItem(FOOTNOTE_MARKS) + random.pickItem([` ${createPhrase(random, 1)}`, digits]),
+      () => createFootnoteMark(random) + random.pickItem([` ${createPhrase(random, 1)}`, digits]),
     ],
     [1.5, () => `${random.pickItem("••••-–○■✓✗☐☐☑☒")} ${createPhrase(random, 1)}`],
   ])();

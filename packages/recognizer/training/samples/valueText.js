@@ -6,10 +6,11 @@ const CAPITALS = "ABCDEFGHIJKLMNOPQRSTUVWXYZ";
 const UNITS = "kg g mg µg km m cm mm m² m³ ml l L h min kWh °C °F ° lb oz pcs x k M bn ‰".split(
   " ",
 );
-// In a pattern, 9 is a digit, A a capital and X either.
+// In a pattern, 9 is a digit, A a capital, X either, and a a small letter.
 const CODE_PATTERNS = (
   "AA-9999,AAA-999,A999,A9,AA9 9AA,99999,9999 9999 9999,XXXXXX,XXXX-XXXX,AA99 9999 99,#99999,AA," +
-  "AAA,AAAA,+99 999 999999,(999) 999-9999,0999 999999,999999999999,9.9.9,99/9999,AA99,00999,A.A."
+  "AAA,AAAA,+99 999 999999,(999) 999-9999,0999 999999,999999999999,9.9.9,99/9999,AA99,00999,A.A.," +
+  "9a,99A,A9a,9A,A99"
 ).split(",");
 const MONTH_FORMATS = ["en", "en", "en", "de", "fr", "es", "it", "pt"].flatMap((locale) =>
   ["short", "long"].map((month) => new Intl.DateTimeFormat(locale, { month })),
@@ -97,6 +98,6 @@ export function createTime(random) {
 }
 
 export function createCode(random) {
-  const choices = { 9: DIGITS, A: CAPITALS, X: DIGITS + DIGITS + CAPITALS };
-  return random.pickItem(CODE_PATTERNS).replace(/[9AX]/g, (key) => random.pickItem(choices[key]));
+  const choices = { 9: DIGITS, A: CAPITALS, a: "abcdef", X: DIGITS + DIGITS + CAPITALS };
+  return random.pickItem(CODE_PATTERNS).replace(/[9AXa]/g, (key) => random.pickItem(choices[key]));
 }
