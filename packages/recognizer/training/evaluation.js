@@ -1,20 +1,23 @@
 import { distance } from "fastest-levenshtein";
 
+import { createSteps } from "../src/ocr/steps.js";
 import { decodeToken } from "../src/ocr/tokens.js";
 import { restoreFeatures } from "./featureQuantization.js";
 
+const LINE_RANGE = { left: 0, right: 1 };
 const SEARCH_SETTINGS = { getPrior: () => 1, minRelativeScore: 1e-5 };
 
 const formatPercentage = (fraction) => `${(100 * fraction).toFixed(1)}%`;
 
 /** Scores the output layer alone: one view of each labelled sample, and no language model. */
-export async function evaluateSamples(samples, statistics, predictSteps) {
+export async function evaluateSamples(samples, statistics, classifyFeatures) {
   let errorCount = 0;
   let characterCount = 0;
   let exactCount = 0;
   for (const { text, features } of samples) {
-    const steps = await predictSteps(restoreFeatures(features, statistics));
-    const [best] = decodeToken({ left: 0, right: Infinity }, [steps], SEARCH_SETTINGS).alternatives;
+    const probabilities = await classifyFeatures(restoreFeatures(features, statistics));
+    const steps = createSteps(probabilities, LINE_RANGE);
+    const [best] = decodeToken(LINE_RANGE, [steps], SEARCH_SETTINGS).alternatives;
     errorCount += distance(best.text, text);
     characterCount += text.length;
     if (best.text === text) exactCount += 1;

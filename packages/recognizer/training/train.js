@@ -4,9 +4,9 @@ import path from "node:path";
 import { parseArgs } from "node:util";
 
 import { encodeLanguageModel } from "../src/ocr/languageModel.js";
-import { loadNetworks } from "../src/ocr/networks.js";
 import { createOutputLayer } from "../src/ocr/outputLayer.js";
 import { FEATURE_COUNT } from "../src/ocr/recognitionGraph.js";
+import { loadStockNetworks } from "../src/ocr/stockNetworks.js";
 import {
   LANGUAGE_MODEL_FILE_NAME,
   TRAINED_MODEL_DIRECTORY,
@@ -47,7 +47,7 @@ if (positionals.length !== 1) {
   process.exit(2);
 }
 
-const networks = await loadNetworks();
+const networks = await loadStockNetworks();
 const handwriting = await loadHandwritingData(positionals[0]);
 const { statistics, loadShard } = await openFeatureCache({
   cacheDirectory: options.cache,
@@ -82,13 +82,13 @@ await writeFile(
   encodeLanguageModel(generateWordCounts(handwriting.training.lines)),
 );
 
-const predictSteps = await createOutputLayer(weightBytes, networks.stockClassifier);
+const classifyFeatures = await createOutputLayer(weightBytes, networks.stockClassifier);
 const scores = {};
 for (const source of VALIDATION_SOURCES) {
   scores[source] = await evaluateSamples(
     await loadShard("validation", source, 0),
     statistics,
-    predictSteps,
+    classifyFeatures,
   );
 }
 console.table(scores);

@@ -75,7 +75,7 @@ function listPositions(prefix) {
 }
 
 /**
- * @param {import("./outputLayer.js").Step[]} steps
+ * @param {import("./steps.js").Step[]} steps
  * @param {SearchSettings} settings
  * @returns {{text: string, score: number, positions: number[]}[]} `positions` has each character's x.
  */

@@ -1,15 +1,7 @@
-import { readFile } from "node:fs/promises";
-import path from "node:path";
-
 import { decodeLanguageModel } from "./languageModel.js";
 import { createLineReader } from "./lineReader.js";
 import { loadNetworks } from "./networks.js";
-import { createOutputLayer } from "./outputLayer.js";
-import {
-  LANGUAGE_MODEL_FILE_NAME,
-  TRAINED_MODEL_DIRECTORY,
-  WEIGHT_FILE_NAME,
-} from "./trainedFiles.js";
+import { LANGUAGE_MODEL_FILE_NAME, readTrainedFile } from "./trainedFiles.js";
 
 export { decodeColumn } from "./columnDecoding.js";
 export { isLowConfidence } from "./confidence.js";
@@ -28,20 +20,14 @@ export { LINE_HEIGHT } from "./lineViews.js";
 /**
  * @param {object} [options]
  * @param {string} [options.modelDirectory] Replaces the packaged PP-OCR files.
- * @param {import("./networks.js").Networks} [options.networks] Replaces the loaded networks.
- * @param {string} [options.trainedModelDirectory] Replaces the committed output of the trainer.
+ * @param {object} [options.networks] Replaces the result of `loadNetworks`.
  * @returns {Promise<Ocr>}
  */
-export async function createOcr({
-  modelDirectory,
-  networks,
-  trainedModelDirectory = TRAINED_MODEL_DIRECTORY,
-} = {}) {
-  const { detectText, extractFeatures, extractFeaturesInParallel, stockClassifier } =
+export async function createOcr({ modelDirectory, networks } = {}) {
+  const { detectText, extractFeatures, extractFeaturesInParallel, classifyFeatures } =
     networks ?? (await loadNetworks(modelDirectory));
-  const readTrainedFile = (fileName) => readFile(path.join(trainedModelDirectory, fileName));
   const decoders = {
-    predictSteps: await createOutputLayer(await readTrainedFile(WEIGHT_FILE_NAME), stockClassifier),
+    classifyFeatures,
     getLanguageProbability: decodeLanguageModel(await readTrainedFile(LANGUAGE_MODEL_FILE_NAME)),
   };
   return {

@@ -3,6 +3,7 @@ import { getRasterBox } from "../image/raster.js";
 import { getSum } from "../image/statistics.js";
 import { FULL_FORMAT, renderView } from "./lineViews.js";
 import { createSearchSettings } from "./searchSettings.js";
+import { createSteps } from "./steps.js";
 import { decodeToken, findTokenRanges, joinTokens } from "./tokens.js";
 
 /**
@@ -71,7 +72,7 @@ function decodeViews(views, lineWidth, searchSettings) {
 }
 
 /** @returns {(crop: LineCrop) => Promise<Reading>} */
-export function createLineReader({ extractFeatures, predictSteps, getLanguageProbability }) {
+export function createLineReader({ extractFeatures, classifyFeatures, getLanguageProbability }) {
   const printSettings = createSearchSettings("printed", getLanguageProbability);
   const handwritingSettings = createSearchSettings("handwritten", getLanguageProbability);
 
@@ -80,9 +81,7 @@ export function createLineReader({ extractFeatures, predictSteps, getLanguagePro
     const getRasterX = (x) => box.left + (x / width) * getWidth(box);
     const viewBox = { ...box, left: getRasterX(left), right: getRasterX(right) };
     const view = renderView(raster, viewBox, scale * (right - left), format);
-    const steps = await predictSteps(await extractFeatures(view));
-    for (const step of steps) step.x = left + Math.min(1, step.x / view.width) * (right - left);
-    return steps;
+    return createSteps(await classifyFeatures(await extractFeatures(view)), { left, right });
   }
 
   async function readPrintedToken(crop, firstView, range) {

@@ -70,7 +70,7 @@ function mergeAlternatives(alternatives, combineProbabilities) {
  * Decodes a range of a line from one or more views of it, whose probabilities are combined by their
  * geometric mean.
  *
- * @param {import("./outputLayer.js").Step[][]} views With `x` in pixels of the line.
+ * @param {import("./steps.js").Step[][]} views With `x` in pixels of the line.
  * @param {import("./beamSearch.js").SearchSettings} searchSettings
  * @returns {Token}
  */
