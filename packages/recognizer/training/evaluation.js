@@ -17,7 +17,7 @@ export async function evaluateSamples(samples, statistics, classifyFeatures) {
   for (const { text, features } of samples) {
     const probabilities = await classifyFeatures(restoreFeatures(features, statistics));
     const steps = createSteps(probabilities, LINE_RANGE);
-    const [best] = decodeToken(LINE_RANGE, [steps], SEARCH_SETTINGS).alternatives;
+    const [best] = decodeToken(LINE_RANGE, steps, SEARCH_SETTINGS).alternatives;
     errorCount += distance(best.text, text);
     characterCount += text.length;
     if (best.text === text) exactCount += 1;

@@ -66,6 +66,12 @@ export function uniteBoxes(boxes) {
   return { left, top, right, bottom };
 }
 
+const getBox = (item) => item.box;
+
+export function uniteItemBoxes(items) {
+  return uniteBoxes(items.map(getBox));
+}
+
 export function getBoundingBox(points) {
   return uniteBoxes(points.map(([x, y]) => ({ left: x, top: y, right: x, bottom: y })));
 }

@@ -1,3 +1,5 @@
+export const compareNumbers = (first, second) => first - second;
+
 export function getSum(values) {
   let sum = 0;
   for (let index = 0; index < values.length; index++) sum += values[index];
@@ -72,14 +74,17 @@ export function findRanges(values, predicate) {
   return ranges;
 }
 
+/** Appends `item` to the list that the Map `groups` has for `key`. */
+export function addToGroup(groups, key, item) {
+  const group = groups.get(key);
+  if (group) group.push(item);
+  else groups.set(key, [item]);
+}
+
 /** A Map from each key to its items, in their order. */
 export function groupBy(items, getKey) {
   const groups = new Map();
-  for (const item of items) {
-    const key = getKey(item);
-    if (groups.has(key)) groups.get(key).push(item);
-    else groups.set(key, [item]);
-  }
+  for (const item of items) addToGroup(groups, getKey(item), item);
   return groups;
 }
 

@@ -1,5 +1,6 @@
 // CTC prefix beam search. A prefix is a node of a trie, and its score is the sum over all alignments
 // of the steps so far, kept apart for those that end in a blank and in the last character.
+import { compareNumbers } from "../image/statistics.js";
 
 // Wider finds more alternatives, in proportionally more time.
 const BEAM_WIDTH = 16;
@@ -11,37 +12,49 @@ const BEAM_WIDTH = 16;
  * @property {number} minRelativeScore Prefixes under this fraction of the best score are dropped.
  */
 
+const getScore = (entry) => entry.blankScore + entry.characterScore;
+const compareEntries = (first, second) => getScore(second) - getScore(first);
+
+/** `nextEntry` is the prefix's entry in the beam that is being built. */
 function createPrefix(parent, character, prior) {
   const text = parent ? parent.text + character : "";
-  return { parent, character, text, prior, x: 0, peakScore: 0, children: new Map() };
+  return { parent, character, text, prior, x: 0, peakScore: 0, children: [], nextEntry: null };
 }
 
 function extendPrefix(prefix, character, getPrior) {
-  if (!prefix.children.has(character)) {
-    prefix.children.set(
-      character,
-      createPrefix(prefix, character, getPrior(prefix.text, character)),
-    );
-  }
-  return prefix.children.get(character);
+  for (const child of prefix.children) if (child.character === character) return child;
+  prefix.children.push(createPrefix(prefix, character, getPrior(prefix.text, character)));
+  return prefix.children.at(-1);
 }
 
-const getScore = ({ blankScore, characterScore }) => blankScore + characterScore;
+function getNextEntry(prefix, nextBeam) {
+  if (!prefix.nextEntry) {
+    prefix.nextEntry = { prefix, blankScore: 0, characterScore: 0 };
+    nextBeam.push(prefix.nextEntry);
+  }
+  return prefix.nextEntry;
+}
+
+function pruneBeam(beam, minRelativeScore) {
+  let bestScore = 0;
+  for (const entry of beam) bestScore = Math.max(bestScore, getScore(entry));
+  const prunedBeam = [];
+  for (const entry of beam) {
+    entry.prefix.nextEntry = null;
+    if (getScore(entry) >= minRelativeScore * bestScore) prunedBeam.push(entry);
+  }
+  return prunedBeam.length > 1 ? prunedBeam.sort(compareEntries).slice(0, BEAM_WIDTH) : prunedBeam;
+}
 
 function advanceBeam(beam, step, { getPrior, minRelativeScore }) {
-  const entries = new Map();
-  function getEntry(prefix) {
-    if (!entries.has(prefix)) entries.set(prefix, { prefix, blankScore: 0, characterScore: 0 });
-    return entries.get(prefix);
-  }
-
+  const nextBeam = [];
   // Scores are relative to the best one, so that a long line cannot underflow.
   const scale = 1 / getScore(beam[0]);
   for (const entry of beam) {
     const { prefix } = entry;
     const blankScore = entry.blankScore * scale;
     const score = getScore(entry) * scale;
-    const unchangedEntry = getEntry(prefix);
+    const unchangedEntry = getNextEntry(prefix, nextBeam);
     unchangedEntry.blankScore += score * step.blankProbability;
 
     for (const { character, probability } of step.candidates) {
@@ -53,25 +66,20 @@ function advanceBeam(beam, step, { getPrior, minRelativeScore }) {
       if (extensionScore < minRelativeScore) continue;
 
       const child = extendPrefix(prefix, character, getPrior);
-      getEntry(child).characterScore += extensionScore * child.prior;
+      getNextEntry(child, nextBeam).characterScore += extensionScore * child.prior;
       if (extensionScore > child.peakScore) {
         child.peakScore = extensionScore;
         child.x = step.x;
       }
     }
   }
-  return [...entries.values()]
-    .sort((first, second) => getScore(second) - getScore(first))
-    .filter(
-      (entry, rank, [best]) =>
-        rank < BEAM_WIDTH && getScore(entry) >= minRelativeScore * getScore(best),
-    );
+  return pruneBeam(nextBeam, minRelativeScore);
 }
 
 function listPositions(prefix) {
   const positions = [];
   for (let node = prefix; node.parent; node = node.parent) positions.push(node.x);
-  return positions.sort((first, second) => first - second);
+  return positions.sort(compareNumbers);
 }
 
 /**
@@ -82,15 +90,23 @@ function listPositions(prefix) {
 export function searchBeam(steps, settings) {
   // The root counts as a space, which absorbs leading ones.
   let beam = [{ prefix: createPrefix(null, " ", 1), blankScore: 1, characterScore: 0 }];
-  for (const step of steps) beam = advanceBeam(beam, step, settings);
+  let followsBlank = true;
+  for (const step of steps) {
+    const isBlank = step.candidates.length === 0;
+    // A second blank scales all scores alike.
+    if (!isBlank || !followsBlank) beam = advanceBeam(beam, step, settings);
+    followsBlank = isBlank;
+  }
 
-  return beam.map((entry) => {
+  const results = [];
+  for (const entry of beam) {
     const { prefix } = entry;
     const text = prefix.text.trimEnd();
-    return {
+    results.push({
       text,
       score: getScore(entry) * (prefix.character === " " ? 1 : settings.getPrior(text, " ")),
       positions: listPositions(prefix).slice(0, text.length),
-    };
-  });
+    });
+  }
+  return results;
 }

@@ -79,9 +79,9 @@ export function decodeLanguageModel(bytes) {
   const firstChildren = new Uint32Array(counts.length + 1).fill(ROOT_NODE + 1);
   childCounts.forEach((count, node) => (firstChildren[node + 1] = firstChildren[node] + count));
 
-  function findChild(node, symbol) {
+  function findChild(node, symbolCode) {
     for (let child = firstChildren[node]; child < firstChildren[node + 1]; child++) {
-      if (symbols[child] === symbol) return child;
+      if (symbols.charCodeAt(child) === symbolCode) return child;
     }
     return null;
   }
@@ -89,7 +89,7 @@ export function decodeLanguageModel(bytes) {
   function findContext(history, start) {
     let node = ROOT_NODE;
     for (let index = start; index < history.length && node !== null; index++) {
-      node = findChild(node, history[index]);
+      node = findChild(node, history.charCodeAt(index));
     }
     return node;
   }
@@ -97,12 +97,12 @@ export function decodeLanguageModel(bytes) {
   return function getProbability(prefix, character) {
     const word = prefix.slice(prefix.lastIndexOf(WORD_BOUNDARY) + 1);
     const history = foldText((WORD_BOUNDARY + word).slice(-MAX_CONTEXT_LENGTH));
-    const symbol = foldText(character);
+    const symbolCode = foldText(character).charCodeAt(0);
     let probability = 1 / CLASS_COUNT;
     for (let start = history.length; start >= 0; start--) {
       const context = findContext(history, start);
       if (context === null || counts[context] < MIN_CONTEXT_COUNT) break;
-      const child = findChild(context, symbol);
+      const child = findChild(context, symbolCode);
       const count = child === null ? 0 : counts[child];
       probability = (count + SMOOTHING_COUNT * probability) / (counts[context] + SMOOTHING_COUNT);
     }

@@ -1,10 +1,10 @@
 import { getWidth } from "../image/box.js";
 import { getRasterBox } from "../image/raster.js";
-import { getSum } from "../image/statistics.js";
+import { joinTokens } from "./characters.js";
 import { FULL_FORMAT, renderView } from "./lineViews.js";
 import { createSearchSettings } from "./searchSettings.js";
-import { createSteps } from "./steps.js";
-import { decodeToken, findTokenRanges, joinTokens } from "./tokens.js";
+import { createSteps, getStyleProbabilities } from "./steps.js";
+import { combineTokens, decodeToken, findTokenRanges } from "./tokens.js";
 
 /**
  * @typedef {object} LineCrop
@@ -44,31 +44,34 @@ const HANDWRITING_SCALES = [1, 1.25];
 const MIN_UNSUPPORTED_LINE_WIDTH = 150;
 const MIN_CERTAIN_UNSUPPORTED_PROBABILITY = 0.9;
 
-/** The mean of a property over the steps, weighted to those that hold a character. */
-function getStyleProbability(steps, propertyName) {
-  const weights = steps.map(({ blankProbability }) => 1.01 - blankProbability);
-  return getSum(steps.map((step, index) => step[propertyName] * weights[index])) / getSum(weights);
-}
-
-function createReading(tokens, steps) {
-  const unsupportedProbability = getStyleProbability(steps, "unsupportedProbability");
+/** @param {import("./steps.js").StyleProbabilities} style */
+function createReading(tokens, style) {
   const characters = joinTokens(tokens);
-  // Squared, since a few percent are normal for a short, symmetric text such as "0" or "11".
-  for (const character of characters) character.probability *= 1 - unsupportedProbability ** 2;
+  let text = "";
+  let confidence = 1;
+  for (const character of characters) {
+    // Squared, since a few percent are normal for a short, symmetric text such as "0" or "11".
+    character.probability *= 1 - style.unsupported ** 2;
+    text += character.text;
+    confidence = Math.min(confidence, character.probability);
+  }
   return {
-    text: characters.map(({ text }) => text).join(""),
-    confidence: Math.min(1, ...characters.map(({ probability }) => probability)),
-    isHandwritten: getStyleProbability(steps, "handwrittenProbability") > 0.5,
-    isUnsupportedScript: unsupportedProbability > 0.5,
+    text,
+    confidence,
+    isHandwritten: style.handwritten > 0.5,
+    isUnsupportedScript: style.unsupported > 0.5,
     characters,
   };
 }
 
 function decodeViews(views, lineWidth, searchSettings) {
   const tokens = findTokenRanges(views[0], lineWidth).map((range) =>
-    decodeToken(range, views, searchSettings),
+    combineTokens(
+      views.map((steps) => decodeToken(range, steps, searchSettings)),
+      searchSettings,
+    ),
   );
-  return createReading(tokens, views.flat());
+  return createReading(tokens, getStyleProbabilities(views.flat()));
 }
 
 /** @returns {(crop: LineCrop) => Promise<Reading>} */
@@ -84,34 +87,34 @@ export function createLineReader({ extractFeatures, classifyFeatures, getLanguag
     return createSteps(await classifyFeatures(await extractFeatures(view)), { left, right });
   }
 
-  async function readPrintedToken(crop, firstView, range) {
-    const token = decodeToken(range, [firstView], printSettings);
-    if (token.alternatives[0].probability >= MIN_CERTAIN_PROBABILITY) return token;
-
-    const left = Math.max(0, range.left - REREADING_MARGIN);
-    const right = Math.min(crop.width, range.right + REREADING_MARGIN);
+  async function rereadToken(crop, token) {
+    const left = Math.max(0, token.left - REREADING_MARGIN);
+    const right = Math.min(crop.width, token.right + REREADING_MARGIN);
     const fullView = await readView(crop, FULL_FORMAT, REREADING_SCALE, left, right);
+    const fullToken = decodeToken(token, fullView, printSettings);
     // The full view is the more reliable one, and counts twice.
-    return decodeToken(range, [firstView, fullView, fullView], printSettings);
+    return combineTokens([token, fullToken, fullToken], printSettings);
   }
 
-  async function readPrintedLine(crop, firstView) {
+  async function readPrintedTokens(crop, firstView) {
     const tokens = [];
     for (const range of findTokenRanges(firstView, crop.width)) {
-      tokens.push(await readPrintedToken(crop, firstView, range));
+      const token = decodeToken(range, firstView, printSettings);
+      const isCertain = token.alternatives[0].probability >= MIN_CERTAIN_PROBABILITY;
+      tokens.push(isCertain ? token : await rereadToken(crop, token));
     }
-    return createReading(tokens, firstView);
+    return tokens;
   }
 
   return async function readLine({ raster, box = getRasterBox(raster), width = raster.width }) {
     const crop = { raster, box, width };
     const firstView = await readView(crop, FULL_FORMAT, FIRST_VIEW_SCALE);
-    const unsupportedProbability = getStyleProbability(firstView, "unsupportedProbability");
-    if (unsupportedProbability + getStyleProbability(firstView, "handwrittenProbability") < 0.5) {
-      return readPrintedLine(crop, firstView);
+    const style = getStyleProbabilities(firstView);
+    if (style.unsupported + style.handwritten < 0.5) {
+      return createReading(await readPrintedTokens(crop, firstView), style);
     }
     if (
-      unsupportedProbability >= MIN_CERTAIN_UNSUPPORTED_PROBABILITY &&
+      style.unsupported >= MIN_CERTAIN_UNSUPPORTED_PROBABILITY &&
       width >= MIN_UNSUPPORTED_LINE_WIDTH
     ) {
       return decodeViews([firstView], width, printSettings);

@@ -51,3 +51,19 @@ export function createSteps({ classProbabilities, styleProbabilities }, { left, 
   }
   return steps;
 }
+
+/** @typedef {{handwritten: number, unsupported: number}} StyleProbabilities */
+
+/** @returns {StyleProbabilities} Means over the steps, weighted to those that hold a character. */
+export function getStyleProbabilities(steps) {
+  let totalWeight = 0;
+  let handwritten = 0;
+  let unsupported = 0;
+  for (const step of steps) {
+    const weight = 1.01 - step.blankProbability;
+    totalWeight += weight;
+    handwritten += weight * step.handwrittenProbability;
+    unsupported += weight * step.unsupportedProbability;
+  }
+  return { handwritten: handwritten / totalWeight, unsupported: unsupported / totalWeight };
+}

@@ -15,25 +15,27 @@ const MIN_CERTAIN_SPACE_PROBABILITY = 0.95;
 // A step is between characters if the blank and the space together are this probable.
 const MIN_GAP_PROBABILITY = 0.9;
 
+const getNeutralPrior = () => 1;
+
 function getSpaceProbability({ candidates }) {
-  return candidates.find(({ character }) => character === " ")?.probability ?? 0;
+  for (const { character, probability } of candidates) if (character === " ") return probability;
+  return 0;
 }
+
+const isGap = (step) => getSpaceProbability(step) + step.blankProbability > MIN_GAP_PROBABILITY;
 
 /** Returns the `{left, right}` of each token of a line. */
 export function findTokenRanges(steps, lineWidth) {
-  const boundaries = findRanges(
-    steps,
-    (step) => getSpaceProbability(step) + step.blankProbability > MIN_GAP_PROBABILITY,
-  )
-    .map(({ start, end }) => steps.slice(start, end))
-    .filter((gapSteps) => {
-      const noSpaceProbability = gapSteps.reduce(
-        (product, step) => product * (1 - getSpaceProbability(step)),
-        1,
-      );
-      return 1 - noSpaceProbability >= MIN_CERTAIN_SPACE_PROBABILITY;
-    })
-    .map((gapSteps) => getMean(gapSteps.map(({ x }) => x)));
+  const boundaries = [];
+  for (const { start, end } of findRanges(steps, isGap)) {
+    let noSpaceProbability = 1;
+    for (let index = start; index < end; index++) {
+      noSpaceProbability *= 1 - getSpaceProbability(steps[index]);
+    }
+    if (1 - noSpaceProbability >= MIN_CERTAIN_SPACE_PROBABILITY) {
+      boundaries.push((steps[start].x + steps[end - 1].x) / 2);
+    }
+  }
   return [0, ...boundaries].map((left, index) => ({ left, right: boundaries[index] ?? lineWidth }));
 }
 
@@ -67,83 +69,39 @@ function mergeAlternatives(alternatives, combineProbabilities) {
 }
 
 /**
- * Decodes a range of a line from one or more views of it, whose probabilities are combined by their
- * geometric mean.
+ * Decodes a range of a line from one view of it.
  *
- * @param {import("./steps.js").Step[][]} views With `x` in pixels of the line.
+ * @param {import("./steps.js").Step[]} steps With `x` in pixels of the line.
  * @param {import("./beamSearch.js").SearchSettings} searchSettings
  * @returns {Token}
  */
-export function decodeToken({ left, right }, views, searchSettings) {
-  const alternatives = views.flatMap((steps) => {
-    const tokenSteps = steps.filter(({ x }) => x > left && x <= right);
-    return mergeAlternatives(normalizeScores(searchBeam(tokenSteps, searchSettings)), getSum);
-  });
-  // A text that one view did not propose was under that search's limit.
-  const absentProbability = searchSettings.minRelativeScore / 2;
-  const getGeometricMean = (probabilities) =>
-    Math.exp(getMean(views.map((_, index) => Math.log(probabilities[index] ?? absentProbability))));
-  return { left, right, alternatives: mergeAlternatives(alternatives, getGeometricMean) };
-}
+export function decodeToken({ left, right }, steps, searchSettings) {
+  const tokenSteps = [];
+  for (const step of steps) if (step.x > left && step.x <= right) tokenSteps.push(step);
 
-/** Returns the characters of `text` that `otherText` changes or, for an insertion, adjoins. */
-function findDifference(text, otherText) {
-  const commonLength = Math.min(text.length, otherText.length);
-  let start = 0;
-  while (start < commonLength && text[start] === otherText[start]) start++;
-  let suffixLength = 0;
-  while (
-    start + suffixLength < commonLength &&
-    text.at(-1 - suffixLength) === otherText.at(-1 - suffixLength)
-  ) {
-    suffixLength++;
-  }
-  const end = text.length - suffixLength;
-  return text.slice(start, end).trim() === "" ? { start: start - 1, end: end + 1 } : { start, end };
-}
-
-/** Returns the characters of a token's best text. Each loses the alternatives that dispute it. */
-function listCharacters(token) {
-  const [{ text, positions }, ...others] = token.alternatives;
-  const differences = others.map((other) => ({
-    ...findDifference(text, other.text),
-    probability: other.probability,
-  }));
-  const alternatives = token.alternatives.map((item) => ({
-    text: item.text,
-    probability: item.probability,
-  }));
-  return [...text].map((character, index) => {
-    const disputes = differences.filter(({ start, end }) => index >= start && index < end);
-    return {
-      text: character,
-      probability: 1 - getSum(disputes.map(({ probability }) => probability)),
-      x: positions[index],
-      alternatives,
-    };
-  });
+  // Most tokens have one possible text, which needs no language model.
+  const { minRelativeScore } = searchSettings;
+  const results = searchBeam(tokenSteps, { getPrior: getNeutralPrior, minRelativeScore });
+  const { text, positions } = results[0];
+  const alternatives = results.every((result) => result.text === text)
+    ? [{ text, positions, probability: 1 }]
+    : mergeAlternatives(normalizeScores(searchBeam(tokenSteps, searchSettings)), getSum);
+  return { left, right, alternatives };
 }
 
 /**
- * Returns the characters of a line, with spaces between its tokens. A token that is most probably
- * empty passes its doubt to the nearest character, so that a dropped dash or digit is flagged.
+ * Combines the tokens that several views give for one range, by the geometric mean of each text's
+ * probabilities.
  *
- * @param {Token[]} tokens
- * @returns {import("./lineReader.js").Character[]}
+ * @returns {Token}
  */
-export function joinTokens(tokens) {
-  const isEmpty = ({ alternatives }) => alternatives[0].text === "";
-  const characters = tokens
-    .filter((token) => !isEmpty(token))
-    .flatMap((token) => [
-      { text: " ", probability: 1, x: token.left, alternatives: [] },
-      ...listCharacters(token),
-    ])
-    .slice(1);
-  const visibleCharacters = characters.filter(({ text }) => text !== " ");
-  for (const { left, alternatives } of tokens.filter(isEmpty)) {
-    const nearest = findMaximum(visibleCharacters, ({ x }) => -Math.abs(x - left));
-    if (nearest) nearest.probability *= alternatives[0].probability;
-  }
-  return characters;
+export function combineTokens(tokens, { minRelativeScore }) {
+  // A text that one view did not propose was under that search's limit.
+  const absentProbability = minRelativeScore / 2;
+  const getGeometricMean = (probabilities) =>
+    Math.exp(
+      getMean(tokens.map((_, index) => Math.log(probabilities[index] ?? absentProbability))),
+    );
+  const alternatives = tokens.flatMap((token) => token.alternatives);
+  return { ...tokens[0], alternatives: mergeAlternatives(alternatives, getGeometricMean) };
 }

@@ -3,13 +3,18 @@ import { test } from "node:test";
 
 import fc from "fast-check";
 
+import { joinTokens } from "./characters.js";
 import { createSteps } from "./testing/steps.js";
-import { decodeToken, findTokenRanges, joinTokens } from "./tokens.js";
+import { combineTokens, decodeToken, findTokenRanges } from "./tokens.js";
 
 const WHOLE_LINE = { left: 0, right: Infinity };
 
-const decodeViews = (views, getPrior = () => 1) =>
-  decodeToken(WHOLE_LINE, views.map(createSteps), { getPrior, minRelativeScore: 1e-5 });
+function decodeViews(views, getPrior = () => 1) {
+  const settings = { getPrior, minRelativeScore: 1e-5 };
+  const tokens = views.map((view) => decodeToken(WHOLE_LINE, createSteps(view), settings));
+  return combineTokens(tokens, settings);
+}
+
 const roundItems = (items) =>
   items.map(({ text, probability }) => [text, Number(probability.toFixed(2))]);
 

@@ -1,16 +1,7 @@
-import {
-  containsPoint,
-  expandBox,
-  getCenterX,
-  getHeight,
-  getOverlapX,
-  getOverlapY,
-  getWidth,
-} from "../image/box.js";
-import { createBoxIndex } from "../image/boxIndex.js";
+import { containsPoint, getCenterX, uniteItemBoxes } from "../image/box.js";
 import { paintComponent } from "../image/components.js";
 import { WHITE } from "../image/raster.js";
-import { findMaximum, getMedian, groupBy } from "../image/statistics.js";
+import { addToGroup, findMaximum, getMedian } from "../image/statistics.js";
 import { getCenterlineY } from "../rectification/textRegions.js";
 import { findInkComponents, measureDarkness } from "./ink.js";
 import { createGroup, cutComponent } from "./inkGroups.js";
@@ -19,36 +10,48 @@ import { createGroup, cutComponent } from "./inkGroups.js";
 const MAX_OVERHANG = 1.5;
 // A component belongs to a second line too if that core holds this fraction of the first's share.
 const MIN_SHARED_FRACTION = 0.2;
-// How far accents, dots and punctuation lie from the rest of their line, in text heights.
-const ATTACHMENT_REACH_X = 0.45;
-const ATTACHMENT_REACH_Y = 0.3;
 // The smallest decimal point in text heights, and the palest as a fraction of the text's darkness.
 const MIN_POINT_SIZE = 0.055;
 const MIN_RELATIVE_DARKNESS = 0.35;
 
-/** Returns a function that counts a component's pixels in each region's core. */
-function createCoreCounter({ regions, coreScale, gray }) {
+/** A raster at the scale of the cores, with each region's index plus one. */
+function labelCores({ regions, coreScale, gray }) {
   const width = Math.ceil(gray.width * coreScale) + 1;
   const labels = { width, data: new Int32Array(width * (Math.ceil(gray.height * coreScale) + 1)) };
   regions.forEach(({ core }, index) => paintComponent(labels, core, index + 1));
-  return ({ runs }) => {
-    const counts = new Map();
-    for (const { y, left, right } of runs) {
-      const offset = Math.floor((y + 0.5) * coreScale) * width;
-      for (let x = left; x < right; x++) {
-        const label = labels.data[offset + Math.floor((x + 0.5) * coreScale)];
-        if (label > 0) counts.set(label, (counts.get(label) ?? 0) + 1);
-      }
-    }
-    return Array.from(counts, ([label, count]) => ({ region: regions[label - 1], count }));
-  };
+  return labels;
 }
 
-/** `[region, component]` pairs. Letters that touch across lines are cut; null means no region. */
-function assignComponent(component, overlaps) {
+/** Counts a component's pixels in each region's core, as `{region, count}` items. */
+function countCorePixels({ runs }, { data, width }, { regions, coreScale }) {
+  const overlaps = [];
+  for (const { y, left, right } of runs) {
+    const offset = Math.floor((y + 0.5) * coreScale) * width;
+    for (let x = left; x < right; x++) {
+      const label = data[offset + Math.floor((x + 0.5) * coreScale)];
+      if (label === 0) continue;
+      const region = regions[label - 1];
+      let index = 0;
+      while (index < overlaps.length && overlaps[index].region !== region) index++;
+      if (index === overlaps.length) overlaps.push({ region, count: 0 });
+      overlaps[index].count++;
+    }
+  }
+  return overlaps;
+}
+
+function getOverhang(box, regionBox) {
+  return Math.max(regionBox.top - box.top, box.bottom - regionBox.bottom);
+}
+
+function fitsRegion({ box }, region) {
+  return getOverhang(box, region.box) <= MAX_OVERHANG * region.textHeight;
+}
+
+/** `[region, part]` pairs of ink that touches several lines or a drawing; null means no region. */
+function cutSharedComponent(component, overlaps) {
   const { box } = component;
   const best = findMaximum(overlaps, ({ count }) => count);
-  if (!best) return [[null, component]];
   const getY = (region) => getCenterlineY(region, getCenterX(box));
   const regions = overlaps
     .filter(({ count }) => count >= MIN_SHARED_FRACTION * best.count)
@@ -58,10 +61,7 @@ function assignComponent(component, overlaps) {
         region === best.region ||
         Math.abs(getY(region) - getY(best.region)) > 0.6 * region.textHeight,
     );
-  const overhang = Math.max(
-    Math.min(...regions.map((region) => region.box.top)) - box.top,
-    box.bottom - Math.max(...regions.map((region) => region.box.bottom)),
-  );
+  const overhang = getOverhang(box, uniteItemBoxes(regions));
   if (overhang > MAX_OVERHANG * best.region.textHeight) {
     const findRegion = ({ y, left, right }) =>
       overlaps.find(({ region }) => containsPoint(region.box, [(left + right) / 2, y]))?.region;
@@ -73,6 +73,15 @@ function assignComponent(component, overlaps) {
   );
 }
 
+function assignComponent(component, labels, page) {
+  const overlaps = countCorePixels(component, labels, page);
+  if (overlaps.length === 0) return [[null, component]];
+  const { region } = overlaps[0];
+  return overlaps.length === 1 && fitsRegion(component, region)
+    ? [[region, component]]
+    : cutSharedComponent(component, overlaps);
+}
+
 /**
  * @typedef {object} AssignedInk
  * @property {import("./inkGroups.js").InkGroup[]} groups One per detected region with ink.
@@ -82,16 +91,16 @@ function assignComponent(component, overlaps) {
 
 /** @returns {AssignedInk} */
 export function assignInkToRegions(textGray, page) {
-  const components = findInkComponents(textGray);
-  const countCorePixels = createCoreCounter(page);
-  const pairs = components.flatMap((item) => assignComponent(item, countCorePixels(item)));
-  const pairsByRegion = groupBy(pairs, ([region]) => region);
-  const getComponents = (regionPairs = []) => regionPairs.map(([, component]) => component);
-  const remainingComponents = getComponents(pairsByRegion.get(null));
-  pairsByRegion.delete(null);
-  const groups = Array.from(pairsByRegion.values(), (list) =>
-    createGroup(getComponents(list), true),
-  );
+  const labels = labelCores(page);
+  const componentsByRegion = new Map([[null, []]]);
+  for (const component of findInkComponents(textGray)) {
+    for (const [region, part] of assignComponent(component, labels, page)) {
+      addToGroup(componentsByRegion, region, part);
+    }
+  }
+  const remainingComponents = componentsByRegion.get(null);
+  componentsByRegion.delete(null);
+  const groups = Array.from(componentsByRegion.values(), (list) => createGroup(list, true));
   const textDarkness = getMedian(
     groups.map((group) => measureDarkness(group.components[0], textGray)),
   );
@@ -99,47 +108,4 @@ export function assignInkToRegions(textGray, page) {
     component.area >= (MIN_POINT_SIZE * page.textHeight) ** 2 &&
     measureDarkness(component, textGray) >= MIN_RELATIVE_DARKNESS * (textDarkness ?? WHITE);
   return { groups, undetectedComponents: remainingComponents.filter(isInk) };
-}
-
-/**
- * Adds to each group the small components around it that no core touches.
- *
- * @param {(first: object, second: object) => boolean} isSeparated Whether a ruling lies between boxes.
- * @returns The extended `groups`, and the `remainingComponents`.
- */
-export function attachMarks(groups, components, textHeight, isSeparated) {
-  const findGroups = createBoxIndex(
-    groups.map((group) => ({
-      group,
-      box: expandBox(group.box, Math.max(textHeight, getHeight(group.box)) / 2),
-    })),
-  );
-  const marksByGroup = groupBy(components, ({ box }) => {
-    const candidates = findGroups(box)
-      .map(({ group }) => group)
-      .filter((group) => {
-        const height = Math.max(getHeight(group.box), 0.7 * textHeight);
-        const isBeside = getOverlapY(group.box, box) > 0;
-        return (
-          getHeight(box) - Math.max(0, getOverlapY(group.box, box)) <= 0.4 * height &&
-          getWidth(box) <= (isBeside ? 1.2 : 0.95) * height &&
-          getOverlapX(group.box, box) >= (isBeside ? -ATTACHMENT_REACH_X * height : 0) &&
-          getOverlapY(group.box, box) >= -ATTACHMENT_REACH_Y * height &&
-          !isSeparated(group.box, box)
-        );
-      });
-    if (candidates.length < 2) return candidates[0];
-    const getGap = (other) =>
-      Math.hypot(
-        Math.min(0, getOverlapX(other.box, box)),
-        2 * Math.min(0, getOverlapY(other.box, box)),
-      );
-    return findMaximum(candidates, (group) => -Math.min(...group.components.map(getGap)));
-  });
-  return {
-    groups: groups.map((group) =>
-      createGroup([...group.components, ...(marksByGroup.get(group) ?? [])], group.isDetected),
-    ),
-    remainingComponents: marksByGroup.get(undefined) ?? [],
-  };
 }

@@ -8,7 +8,7 @@ import {
 } from "../image/box.js";
 import { createBoxIndex } from "../image/boxIndex.js";
 import { clipBox, createRaster, WHITE } from "../image/raster.js";
-import { clamp, getSum } from "../image/statistics.js";
+import { clamp } from "../image/statistics.js";
 import { findStems } from "../image/stems.js";
 import { createRotatedView } from "../image/views.js";
 import { warpRaster } from "../image/warp.js";
@@ -30,14 +30,21 @@ const FRINGE = 2;
 // Paler ink, such as pencil, is darkened to this distance from white.
 const MIN_DARKNESS = 150;
 
-/** Calls `visit(pageIndex, patchIndex, length)` for the rows of a component and its fringe. */
-function visitPixels({ runs }, fringe, box, pageWidth, visit) {
+/** Copies pixels of row `y` from `gray` to `patch`, which shows `box` of it. */
+function copyRun(gray, patch, box, { y, left, right }) {
+  const pageOffset = y * gray.width;
+  const patchOffset = (y - box.top) * patch.width - box.left;
+  for (let x = left; x < right; x++) patch.data[patchOffset + x] = gray.data[pageOffset + x];
+}
+
+/** Whitens a component and the pixels around it in `patch`, which shows `box` of the page. */
+function eraseComponent(patch, box, { runs }) {
   for (const run of runs) {
-    const left = Math.max(box.left, run.left - fringe);
-    const length = Math.min(box.right, run.right + fringe) - left;
-    const bottom = Math.min(box.bottom, run.y + fringe + 1);
-    for (let y = Math.max(box.top, run.y - fringe); y < bottom; y++) {
-      visit(y * pageWidth + left, (y - box.top) * getWidth(box) + left - box.left, length);
+    const left = Math.max(box.left, run.left - 1);
+    const right = Math.min(box.right, run.right + 1);
+    for (let y = Math.max(box.top, run.y - 1); y < Math.min(box.bottom, run.y + 2); y++) {
+      const offset = (y - box.top) * patch.width - box.left;
+      for (let x = left; x < right; x++) patch.data[offset + x] = WHITE;
     }
   }
 }
@@ -45,48 +52,44 @@ function visitPixels({ runs }, fringe, box, pageWidth, visit) {
 /** The pixels of `box` without the ink of other segments. */
 function isolateSegment(segment, box, gray, findComponents) {
   const patch = createRaster(getWidth(box), getHeight(box));
-  const { data } = patch;
-  function copyPixels(pageIndex, patchIndex, length) {
-    for (let offset = 0; offset < length; offset++) {
-      data[patchIndex + offset] = gray.data[pageIndex + offset];
-    }
-  }
-  data.fill(WHITE);
+  patch.data.fill(WHITE);
   const inner = clipBox(expandBox(segment.box, FRINGE), gray);
-  const rows = Array.from({ length: getHeight(inner) }, (_, row) => ({
-    ...inner,
-    y: inner.top + row,
-  }));
-  visitPixels({ runs: rows }, 0, box, gray.width, copyPixels);
+  for (let y = inner.top; y < inner.bottom; y++) {
+    copyRun(gray, patch, box, { y, left: inner.left, right: inner.right });
+  }
 
+  const components = findComponents(expandBox(inner, 1));
   const ownComponents = new Set(segment.components);
-  const others = findComponents(expandBox(inner, 1)).filter((item) => !ownComponents.has(item));
-  for (const component of others) {
-    visitPixels(component, 1, box, gray.width, (_, index, length) => {
-      for (let offset = 0; offset < length; offset++) data[index + offset] = WHITE;
-    });
-  }
-  if (others.length > 0) {
-    for (const component of ownComponents) visitPixels(component, 0, box, gray.width, copyPixels);
-  }
+  const others = components.filter((item) => !ownComponents.has(item));
+  if (others.length === 0) return patch;
+  for (const component of others) eraseComponent(patch, box, component);
+  for (const { runs } of ownComponents) for (const run of runs) copyRun(gray, patch, box, run);
   return patch;
 }
 
 function measureStretch({ lineBox, fontSize }, gray) {
-  const pitches = findStems(gray, lineBox)
-    .flatMap((stems) => stems.slice(1).map(({ x }, index) => x - stems[index].x))
-    .map((pitch) => (pitch * FONT_SIZE) / fontSize / STEM_PITCH)
-    // Longer distances span a space.
-    .filter((relativePitch) => relativePitch < 1.9);
-  const stretch = (pitches.length + PRIOR_PITCH_COUNT) / (getSum(pitches) + PRIOR_PITCH_COUNT);
-  return clamp(stretch, MIN_STRETCH, MAX_STRETCH);
+  let pitchCount = PRIOR_PITCH_COUNT;
+  let pitchSum = PRIOR_PITCH_COUNT;
+  for (const stems of findStems(gray, lineBox)) {
+    for (let index = 1; index < stems.length; index++) {
+      const pitch = ((stems[index].x - stems[index - 1].x) * FONT_SIZE) / fontSize / STEM_PITCH;
+      // Longer distances span a space.
+      if (pitch >= 1.9) continue;
+      pitchCount++;
+      pitchSum += pitch;
+    }
+  }
+  return clamp(pitchCount / pitchSum, MIN_STRETCH, MAX_STRETCH);
 }
 
 function darkenPaleInk({ data }) {
   let minimum = WHITE - 1;
-  for (let index = 0; index < data.length; index++) minimum = Math.min(minimum, data[index]);
+  for (let index = 0; index < data.length; index++) {
+    minimum = Math.min(minimum, data[index]);
+    if (WHITE - minimum >= MIN_DARKNESS) return;
+  }
   const gain = MIN_DARKNESS / (WHITE - minimum);
-  for (let index = 0; gain > 1 && index < data.length; index++) {
+  for (let index = 0; index < data.length; index++) {
     data[index] = WHITE - gain * (WHITE - data[index]);
   }
 }

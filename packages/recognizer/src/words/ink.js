@@ -64,16 +64,3 @@ export function findInkComponents(gray) {
   );
   return findComponents(applyThresholds(gray, minima, thresholds));
 }
-
-/** The number of ink pixels in each column and each row of `box`, which contains the components. */
-export function getInkProfiles({ components, box }) {
-  const columns = new Array(box.right - box.left).fill(0);
-  const rows = new Array(box.bottom - box.top).fill(0);
-  for (const { runs } of components) {
-    for (const { y, left, right } of runs) {
-      rows[y - box.top] += right - left;
-      for (let x = left; x < right; x++) columns[x - box.left]++;
-    }
-  }
-  return { columns, rows };
-}

@@ -1,4 +1,4 @@
-import { uniteBoxes } from "../image/box.js";
+import { uniteItemBoxes } from "../image/box.js";
 import { createComponent } from "../image/components.js";
 import { groupBy } from "../image/statistics.js";
 
@@ -13,11 +13,12 @@ import { groupBy } from "../image/statistics.js";
 
 /** @returns {InkGroup} */
 export function createGroup(components, isDetected) {
-  return { components, box: uniteBoxes(components.map(({ box }) => box)), isDetected };
+  return { components, box: uniteItemBoxes(components), isDetected };
 }
 
 /** @returns {InkGroup} */
 export function mergeGroups(groups) {
+  if (groups.length === 1) return groups[0];
   return createGroup(
     groups.flatMap(({ components }) => components),
     groups.some(({ isDetected }) => isDetected),
@@ -32,4 +33,11 @@ export function cutComponent({ runs }, getKey) {
 /** Divides a group into one per key of its components. */
 export function divideGroup({ components, isDetected }, getKey) {
   return Array.from(groupBy(components, getKey).values(), (part) => createGroup(part, isDetected));
+}
+
+/** The group without a Set of components, in a list that is empty if nothing else remains. */
+export function removeComponents(group, removedComponents) {
+  if (removedComponents.size === 0) return [group];
+  const components = group.components.filter((component) => !removedComponents.has(component));
+  return components.length > 0 ? [createGroup(components, group.isDetected)] : [];
 }

@@ -79,7 +79,9 @@ function findSuperscriptStart({ left, right }, { components, fontSize }) {
 }
 
 export function joinCharacters(characters) {
-  return characters.map(({ text }) => text).join("");
+  let text = "";
+  for (const character of characters) text += character.text;
+  return text;
 }
 
 /**

@@ -10,10 +10,8 @@ const LEADER_REMNANT_PATTERN = /^(\.{1,2}|\.{4,})$/;
 async function readCharacters(segment, cropSegment, ocr, stretch = 1) {
   const crop = cropSegment(segment, { stretch });
   const reading = await ocr.readLine(crop);
-  return {
-    ...reading,
-    characters: reading.characters.map((item) => ({ ...item, x: crop.mapToPage(item.x) })),
-  };
+  for (const character of reading.characters) character.x = crop.mapToPage(character.x);
+  return reading;
 }
 
 async function readAllCharacters(segment, cropSegment, ocr) {
@@ -22,6 +20,19 @@ async function readAllCharacters(segment, cropSegment, ocr) {
   const widerReading = await readCharacters(segment, cropSegment, ocr, REREADING_STRETCH);
   const isComplete = isNumber(widerReading.text) && !isIncompleteNumber(widerReading.text, segment);
   return isComplete ? widerReading : { ...reading, isIncomplete: true };
+}
+
+function createWord(word, { isHandwritten, isUnsupportedScript, isIncomplete }, segment) {
+  const { characters, left, right } = word;
+  let confidence = isIncomplete ? MAX_INCOMPLETE_CONFIDENCE : 1;
+  for (const { probability } of characters) confidence = Math.min(confidence, probability);
+  return {
+    text: isHandwritten ? joinCharacters(characters) : spellWord(word, segment),
+    confidence: characters.length === 0 || isUnsupportedScript ? 0 : confidence,
+    isHandwritten,
+    alternatives: characters[0]?.alternatives,
+    box: { left, top: segment.lineBox.top, right, bottom: segment.lineBox.bottom },
+  };
 }
 
 /**
@@ -35,20 +46,9 @@ export async function readSegment(segment, cropSegment, ocr) {
 
   const reading = await readAllCharacters(segment, cropSegment, ocr);
   const { characters, isHandwritten, isUnsupportedScript } = reading;
-  const maxConfidence = reading.isIncomplete ? MAX_INCOMPLETE_CONFIDENCE : 1;
-  const words = splitIntoWords(segment, characters, isHandwritten).map((word) => {
-    const probabilities = word.characters.map(({ probability }) => probability);
-    return {
-      text: isHandwritten ? joinCharacters(word.characters) : spellWord(word, segment),
-      confidence:
-        probabilities.length === 0 || isUnsupportedScript
-          ? 0
-          : Math.min(maxConfidence, ...probabilities),
-      isHandwritten,
-      alternatives: word.characters[0]?.alternatives,
-      box: { ...segment.lineBox, left: word.left, right: word.right },
-    };
-  });
+  const words = splitIntoWords(segment, characters, isHandwritten).map((word) =>
+    createWord(word, reading, segment),
+  );
   const remainingWords = words.filter(({ text }) => !LEADER_REMNANT_PATTERN.test(text));
   return { words: remainingWords.length > 0 ? remainingWords : words, isUnsupportedScript };
 }

@@ -8,8 +8,8 @@ import {
   getWidth,
 } from "../image/box.js";
 import { groupNeighbors } from "../image/boxIndex.js";
-import { attachMarks } from "./assignment.js";
-import { createGroup, divideGroup, mergeGroups } from "./inkGroups.js";
+import { attachMarks } from "./attachment.js";
+import { createGroup, mergeGroups, removeComponents } from "./inkGroups.js";
 import { addLineMetrics } from "./lineMetrics.js";
 import { removeLeaders, splitAtGaps, splitRows } from "./splitting.js";
 
@@ -71,15 +71,13 @@ function isCharacterSized({ box, components }, textHeight) {
 export function findSegments(ink, turnedComponents, page, rulingTests) {
   const { textHeight, isOnPaper } = page;
   const { isRemnant, isSeparated, splitAtRulings } = rulingTests;
-  const isUpright = (component) => !turnedComponents.has(component);
   const detectedGroups = ink.groups
-    .flatMap((group) => divideGroup(group, isUpright))
-    .filter((group) => isUpright(group.components[0]))
+    .flatMap((group) => removeComponents(group, turnedComponents))
     .flatMap(splitAtRulings)
     .flatMap((group) => splitRows(group, textHeight))
     .filter((group) => !group.components.every(isRemnant));
   const marks = ink.undetectedComponents.filter(
-    (component) => isUpright(component) && !isRemnant(component),
+    (component) => !turnedComponents.has(component) && !isRemnant(component),
   );
   const inner = attachMarks(detectedGroups, marks, textHeight, isSeparated);
   // A core can end two characters early, before the last letter and its full stop.

@@ -1,7 +1,6 @@
 import { getCenterX, getCenterY, getHeight, getWidth } from "../image/box.js";
 import { findMaximum, findRanges } from "../image/statistics.js";
-import { getInkProfiles } from "./ink.js";
-import { createGroup, cutComponent, divideGroup } from "./inkGroups.js";
+import { cutComponent, divideGroup, removeComponents } from "./inkGroups.js";
 
 // Between two rows, the ink per pixel row falls below this fraction of that of both rows.
 const MAX_VALLEY_RATIO = 0.12;
@@ -14,11 +13,22 @@ const MAX_GAP = 1.1;
 // An ellipsis has three dots.
 const MIN_LEADER_DOT_COUNT = 4;
 
+const compareLeftEdges = (first, second) => first.box.left - second.box.left;
+
+/** The number of ink pixels in each row of a group's box. */
+function countInkByRow({ components, box }) {
+  const counts = new Array(getHeight(box)).fill(0);
+  for (const { runs } of components) {
+    for (const { y, left, right } of runs) counts[y - box.top] += right - left;
+  }
+  return counts;
+}
+
 /** Separates rows that the detector fused. */
 export function splitRows(group, textHeight) {
   const minHeight = Math.ceil(MIN_ROW_HEIGHT * textHeight);
   if (getHeight(group.box) < 2.8 * minHeight) return [group];
-  const { rows } = getInkProfiles(group);
+  const rows = countInkByRow(group);
   const getValleyRatio = (index) =>
     rows[index] / Math.min(Math.max(...rows.slice(0, index)), Math.max(...rows.slice(index)));
   const candidates = Array.from(rows.keys()).slice(minHeight, -minHeight);
@@ -56,10 +66,13 @@ export function splitAt(group, positions) {
 
 /** The blank column ranges of a group, in page coordinates. */
 export function findGaps(group) {
-  return findRanges(getInkProfiles(group).columns, (count) => count === 0).map((range) => ({
-    left: group.box.left + range.start,
-    right: group.box.left + range.end,
-  }));
+  const gaps = [];
+  let inkEnd = group.box.left;
+  for (const { box } of group.components.toSorted(compareLeftEdges)) {
+    if (box.left > inkEnd) gaps.push({ left: inkEnd, right: box.left });
+    inkEnd = Math.max(inkEnd, box.right);
+  }
+  return gaps;
 }
 
 export function splitAtGaps(group, textHeight) {
@@ -70,7 +83,7 @@ export function splitAtGaps(group, textHeight) {
 
 /** The group without its rows of dots, in a list that is empty if nothing else remains. */
 export function removeLeaders(group, textHeight) {
-  const components = group.components.toSorted((first, second) => first.box.left - second.box.left);
+  const components = group.components.toSorted(compareLeftEdges);
   // Unlike a small letter, a dot has one run in each row.
   const isDot = ({ box, runs }) =>
     Math.max(getWidth(box), getHeight(box)) <= MAX_DOT_SIZE * textHeight &&
@@ -88,8 +101,6 @@ export function removeLeaders(group, textHeight) {
   const leaders = findRanges(components, continuesLeader).filter(
     ({ start, end }) => end - start + 1 >= MIN_LEADER_DOT_COUNT,
   );
-  const remaining = components.filter(
-    (_, index) => !leaders.some(({ start, end }) => index >= start - 1 && index < end),
-  );
-  return remaining.length > 0 ? [createGroup(remaining, group.isDetected)] : [];
+  const dots = leaders.flatMap(({ start, end }) => components.slice(start - 1, end));
+  return removeComponents(group, new Set(dots));
 }

@@ -1,5 +1,6 @@
 import { getCenterX, getWidth } from "../image/box.js";
 import { clamp, findMaximum, getMedian, getQuantile } from "../image/statistics.js";
+import { joinCharacters } from "./marks.js";
 import { findGaps } from "./splitting.js";
 
 /**
@@ -31,24 +32,36 @@ const UNSPACED_PATTERNS = [
 ];
 
 function removeSpacesInValues(characters) {
-  const text = characters.map((character) => character.text[0]).join("");
+  const text = joinCharacters(characters);
+  if (!text.includes(" ") || !/\d/.test(text)) return characters;
   const matches = UNSPACED_PATTERNS.flatMap((pattern) => [...text.matchAll(pattern)]);
   const isInValue = (index) =>
     matches.some((match) => index > match.index && index < match.index + match[0].length);
   return characters.filter((character, index) => character.text !== " " || !isInValue(index));
 }
 
+/** Of two similar gaps around a narrow character, the one nearer the range's middle is preferred. */
+function findWidestGap(gaps, left, right) {
+  let best;
+  let bestScore = -Infinity;
+  for (const gap of gaps) {
+    const x = (gap.left + gap.right) / 2;
+    if (x <= left) continue;
+    if (x > right) break;
+    const score = gap.right - gap.left - Math.abs(x - (left + right) / 2) / 4;
+    if (score > bestScore) {
+      best = gap;
+      bestScore = score;
+    }
+  }
+  return best;
+}
+
 /** @returns {Pair} */
 function createPair(previous, next, hasSpace, gaps, fontSize) {
   const tolerance = hasSpace ? POSITION_TOLERANCE * fontSize : 0;
-  const isBetween = (gap) =>
-    getCenterX(gap) > previous.x - tolerance && getCenterX(gap) <= next.x + tolerance;
   const x = (previous.x + next.x) / 2;
-  // Of two similar gaps around a narrow character, the nearer one belongs to this pair.
-  const gap = findMaximum(
-    gaps.filter(isBetween),
-    (item) => getWidth(item) - Math.abs(getCenterX(item) - x) / 4,
-  );
+  const gap = findWidestGap(gaps, previous.x - tolerance, next.x + tolerance);
   return {
     text: previous.text + next.text,
     x,
@@ -61,6 +74,7 @@ function createPair(previous, next, hasSpace, gaps, fontSize) {
 /** Whether the ink agrees with a space in a pair of printed characters. */
 function isPrintedSpace(pairs, index, { typicalGap, typicalSpace }) {
   const { text, hasSpace, gap, width } = pairs[index];
+  if (!hasSpace && width <= MIN_SPACE_WIDTH) return false;
   // The dash of a range has equal room on both sides, and so a space on both or on neither.
   const opposite = (/\d-/.test(text) && pairs[index + 1]) || (/-\d/.test(text) && pairs[index - 1]);
   const mirrorsSpace =
@@ -87,32 +101,35 @@ export function splitIntoWords(segment, readCharacters, isHandwritten) {
   const { box, fontSize } = segment;
   const gaps = findGaps(segment);
   const typicalGap = (getQuantile(gaps.map(getWidth), 0.3) ?? 0) / fontSize;
-  const entries = removeSpacesInValues(readCharacters)
-    .map((character, index, items) => ({ character, followsSpace: items[index - 1]?.text === " " }))
-    .filter(({ character }) => character.text !== " ");
-  const pairs = entries
-    .slice(1)
-    .map(({ character, followsSpace }, index) =>
-      createPair(entries[index].character, character, followsSpace, gaps, fontSize),
-    );
+  const characters = [];
+  const pairs = [];
+  let followsSpace = false;
+  for (const character of removeSpacesInValues(readCharacters)) {
+    if (character.text !== " ") {
+      const previous = characters.at(-1);
+      if (previous) pairs.push(createPair(previous, character, followsSpace, gaps, fontSize));
+      characters.push(character);
+    }
+    followsSpace = character.text === " ";
+  }
 
   const spaceWidths = pairs.filter(({ hasSpace }) => hasSpace).map(({ width }) => width);
   const typicalSpace =
     spaceWidths.length >= 3 ? Math.max(getMedian(spaceWidths), MIN_TYPICAL_SPACE) : Infinity;
   const words = [{ characters: [], left: box.left, right: box.right }];
-  entries.forEach(({ character }, index) => {
+  for (let index = 0; index < characters.length; index++) {
     const word = words.at(-1);
-    word.characters.push(character);
+    word.characters.push(characters[index]);
+    if (index === pairs.length) break;
     const pair = pairs[index];
-    if (
-      !pair ||
-      !(isHandwritten ? pair.hasSpace : isPrintedSpace(pairs, index, { typicalGap, typicalSpace }))
-    )
-      return;
+    const isSpace = isHandwritten
+      ? pair.hasSpace
+      : isPrintedSpace(pairs, index, { typicalGap, typicalSpace });
+    if (!isSpace) continue;
     const x = clamp(pair.x, word.left + 1, box.right - 1);
     const gap = pair.gap?.left > word.left ? pair.gap : { left: x, right: x };
     word.right = gap.left;
     words.push({ characters: [], left: gap.right, right: box.right });
-  });
+  }
   return words;
 }
