@@ -1,19 +1,18 @@
-import { getDistance } from "./box.js";
-
 // In pixels: about two lines of text.
 const BAND_HEIGHT = 32;
 
 const getBandIndex = (y) => Math.max(0, Math.floor(y / BAND_HEIGHT));
 
-function findInBands(bands, box) {
+function findInBands(bands, { left, top, right, bottom }) {
   const matches = [];
-  const firstIndex = getBandIndex(box.top);
-  const lastIndex = Math.min(bands.length - 1, getBandIndex(box.bottom));
+  const firstIndex = getBandIndex(top);
+  const lastIndex = Math.min(bands.length - 1, getBandIndex(bottom));
   for (let index = firstIndex; index <= lastIndex; index++) {
-    for (const item of bands[index] ?? []) {
-      if (item.box.right < box.left || item.box.left > box.right) continue;
-      const isFirstVisit = index === Math.max(firstIndex, getBandIndex(item.box.top));
-      if (isFirstVisit && getDistance(item.box, box) <= 0) matches.push(item);
+    for (const entry of bands[index]) {
+      if (entry.right < left || entry.left > right || entry.bottom < top || entry.top > bottom)
+        continue;
+      const isFirstVisit = index === Math.max(firstIndex, getBandIndex(entry.top));
+      if (isFirstVisit) matches.push(entry.item);
     }
   }
   return matches;
@@ -27,9 +26,12 @@ function findInBands(bands, box) {
 export function createBoxIndex(items) {
   const bands = [];
   for (const item of items) {
-    for (let index = getBandIndex(item.box.top); index <= getBandIndex(item.box.bottom); index++) {
-      (bands[index] ??= []).push(item);
-    }
+    // Items have many shapes, and the search is several times faster on entries of one.
+    const { left, top, right, bottom } = item.box;
+    const entry = { left, top, right, bottom, item };
+    const lastIndex = getBandIndex(bottom);
+    while (bands.length <= lastIndex) bands.push([]);
+    for (let index = getBandIndex(top); index <= lastIndex; index++) bands[index].push(entry);
   }
   // Unlike a closure, a bound function is not compiled again for each page.
   return findInBands.bind(null, bands);
@@ -44,7 +46,9 @@ export function groupNeighbors(items, getSearchBox, isLinked = () => true) {
   const groups = new Map(items.map((item) => [item, [item]]));
   for (const item of items) {
     for (const neighbor of findItems(getSearchBox(item))) {
-      const [first, second] = [groups.get(item), groups.get(neighbor)];
+      if (neighbor === item) continue;
+      const first = groups.get(item);
+      const second = groups.get(neighbor);
       if (first === second || !isLinked(item, neighbor)) continue;
       const [larger, smaller] = first.length >= second.length ? [first, second] : [second, first];
       for (const member of smaller) {

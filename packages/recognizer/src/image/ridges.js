@@ -20,11 +20,11 @@ export function orientPoint(axis, along, across) {
   return axis === "horizontal" ? [along, across] : [across, along];
 }
 
-/** The sizes of a 1-channel raster and the distances between its pixels, seen along `axis`. */
-export function getAxisLayout({ width, height }, axis) {
-  const [alongSize, acrossSize] = orientPoint(axis, width, height);
-  const [alongStride, acrossStride] = orientPoint(axis, 1, width);
-  return { alongSize, acrossSize, alongStride, acrossStride };
+/** A 1-channel raster with its sizes and the distances between its pixels, seen along `axis`. */
+export function getAxisLayout({ data, width, height }, axis) {
+  return axis === "horizontal"
+    ? { data, alongSize: width, acrossSize: height, alongStride: 1, acrossStride: width }
+    : { data, alongSize: height, acrossSize: width, alongStride: width, acrossStride: 1 };
 }
 
 /** The highest value within `radius` of `index` toward `step`, before the next valley begins. */
@@ -67,6 +67,36 @@ function findValleys(profile, radius, minDepth) {
   return positions;
 }
 
+/** Sets `profile` to the sum of each `across` position's pixels in the strip from `start`. */
+function sumStrip({ data, alongStride, acrossStride }, start, profile) {
+  for (let across = 0, index = start * alongStride; across < profile.length; across++) {
+    profile[across] =
+      data[index] +
+      data[index + alongStride] +
+      data[index + 2 * alongStride] +
+      data[index + 3 * alongStride];
+    index += acrossStride;
+  }
+}
+
+/** The longest of the ridges near a point that the point continues, or null. */
+function findPredecessor({ along, across }, latestRidges, { maxGap, isSlanted }) {
+  let best = null;
+  for (let index = Math.max(0, Math.floor(across) - 1); index <= across + 1; index++) {
+    const ridge = latestRidges[index];
+    if (!ridge) continue;
+    const end = ridge[ridge.length - 1];
+    // Comparing with an earlier point too keeps a ridge from drifting into touching text.
+    const earlier = isSlanted ? end : ridge[Math.max(0, ridge.length - 3)];
+    const isContinued =
+      end.along < along &&
+      along - end.along <= maxGap + STRIP_WIDTH &&
+      Math.abs((end.across + earlier.across) / 2 - across) <= MAX_STEP;
+    if (isContinued && (!best || ridge.length > best.length)) best = ridge;
+  }
+  return best;
+}
+
 /**
  * @param {import("../pageContent.js").Raster} raster
  * @param {Axis} axis
@@ -75,45 +105,19 @@ function findValleys(profile, radius, minDepth) {
  * @returns {RidgePoint[][]} For each line, one point per strip in which it shows.
  */
 export function traceRidges(raster, axis, limits) {
-  const { minContrast, maxThickness, maxGap, minLength, isSlanted = false } = limits;
-  const { data } = raster;
-  const { alongSize, acrossSize, alongStride, acrossStride } = getAxisLayout(raster, axis);
-  const profile = new Int16Array(acrossSize);
+  const { minContrast, maxThickness, minLength } = limits;
+  const layout = getAxisLayout(raster, axis);
+  const profile = new Int16Array(layout.acrossSize);
   const ridges = [];
   // The ridge that most recently passed through each `across` pixel.
-  const latestRidges = new Array(acrossSize + 2).fill(null);
-
-  function findPredecessor(along, across) {
-    let best = null;
-    for (let index = Math.max(0, Math.floor(across) - 1); index <= across + 1; index++) {
-      const ridge = latestRidges[index];
-      if (!ridge) continue;
-      const end = ridge[ridge.length - 1];
-      // Comparing with an earlier point too keeps a ridge from drifting into touching text.
-      const earlier = isSlanted ? end : ridge[Math.max(0, ridge.length - 3)];
-      const isContinued =
-        end.along < along &&
-        along - end.along <= maxGap + STRIP_WIDTH &&
-        Math.abs((end.across + earlier.across) / 2 - across) <= MAX_STEP;
-      if (isContinued && (!best || ridge.length > best.length)) best = ridge;
-    }
-    return best;
-  }
-
-  for (let start = 0; start + STRIP_WIDTH <= alongSize; start += STRIP_WIDTH) {
-    for (let across = 0, index = start * alongStride; across < acrossSize; across++) {
-      profile[across] =
-        data[index] +
-        data[index + alongStride] +
-        data[index + 2 * alongStride] +
-        data[index + 3 * alongStride];
-      index += acrossStride;
-    }
-    const along = start + STRIP_WIDTH / 2;
+  const latestRidges = new Array(layout.acrossSize + 2).fill(null);
+  for (let start = 0; start + STRIP_WIDTH <= layout.alongSize; start += STRIP_WIDTH) {
+    sumStrip(layout, start, profile);
     for (const across of findValleys(profile, maxThickness, minContrast * STRIP_WIDTH)) {
-      let ridge = findPredecessor(along, across);
-      if (!ridge) ridges.push((ridge = []));
-      ridge.push({ along, across });
+      const point = { along: start + STRIP_WIDTH / 2, across };
+      let ridge = findPredecessor(point, latestRidges, limits);
+      if (ridge) ridge.push(point);
+      else ridges.push((ridge = [point]));
       latestRidges[Math.floor(across)] = ridge;
     }
   }

@@ -28,7 +28,11 @@ export function scaleView({ width, height, mapPoint }, viewScale, sourceScale = 
 
 /** The view that `outer` has of the source of `inner`. */
 export function chainViews(outer, inner) {
-  return { ...outer, mapPoint: (x, y) => inner.mapPoint(...outer.mapPoint(x, y)) };
+  function mapPoint(x, y) {
+    const point = outer.mapPoint(x, y);
+    return inner.mapPoint(point[0], point[1]);
+  }
+  return { ...outer, mapPoint };
 }
 
 function interpolateTable({ nodes, columnCount, rowCount }, x, y) {

@@ -21,6 +21,7 @@ const WEIGHTS = Int16Array.from(
   }).flat(),
 );
 
+const convertToFixed = (position) => Math.round(position * ONE) | 0;
 const getWeightIndex = (position) => ((position >> 11) & (PHASE_COUNT - 1)) << 2;
 
 /** Copies the nearest pixels along a span `{index, count, x, y, stepX, stepY}` of one channel. */
@@ -83,37 +84,42 @@ function sampleCubic(source, channel, output, span) {
   }
 }
 
-/** The fixed-point source position of the center of a pixel. */
-function mapPixel({ mapPoint }, column, row) {
-  const point = mapPoint(column + 0.5, row + 0.5);
-  return { x: Math.round((point[0] - 0.5) * ONE) | 0, y: Math.round((point[1] - 0.5) * ONE) | 0 };
+/** The fixed-point source positions of the pixels of `row` at which tiles begin and end. */
+function mapTileCorners({ width, mapPoint }, row) {
+  const corners = [];
+  for (let column = 0; column < width + TILE_SIZE; column += TILE_SIZE) {
+    const point = mapPoint(column + 0.5, row + 0.5);
+    corners.push({ x: convertToFixed(point[0] - 0.5), y: convertToFixed(point[1] - 0.5) });
+  }
+  return corners;
 }
 
 const blend = (upper, lower, row) => (upper + ((lower - upper) * row) / TILE_SIZE) | 0;
 
-function renderTile(source, view, output, left, top, sampleSpan) {
-  const { channels } = source;
-  const topLeft = mapPixel(view, left, top);
-  const topRight = mapPixel(view, left + TILE_SIZE, top);
-  const bottomLeft = mapPixel(view, left, top + TILE_SIZE);
-  const bottomRight = mapPixel(view, left + TILE_SIZE, top + TILE_SIZE);
-  const count = Math.min(TILE_SIZE, view.width - left);
-  for (let row = 0; row < Math.min(TILE_SIZE, view.height - top); row++) {
-    const x = blend(topLeft.x, bottomLeft.x, row);
-    const y = blend(topLeft.y, bottomLeft.y, row);
-    const stepX = ((blend(topRight.x, bottomRight.x, row) - x) / TILE_SIZE) | 0;
-    const stepY = ((blend(topRight.y, bottomRight.y, row) - y) / TILE_SIZE) | 0;
-    const span = { index: ((top + row) * view.width + left) * channels, count, x, y, stepX, stepY };
-    for (let channel = 0; channel < channels; channel++) sampleSpan(source, channel, output, span);
+/** Renders the rows of `output` from `top` that lie between two rows of tile corners. */
+function renderTileRow(source, output, top, [upper, lower], sampleSpan) {
+  const { data, width, height, channels } = output;
+  for (let tile = 0, left = 0; left < width; tile++, left += TILE_SIZE) {
+    const count = Math.min(TILE_SIZE, width - left);
+    for (let row = 0; row < Math.min(TILE_SIZE, height - top); row++) {
+      const x = blend(upper[tile].x, lower[tile].x, row);
+      const y = blend(upper[tile].y, lower[tile].y, row);
+      const stepX = ((blend(upper[tile + 1].x, lower[tile + 1].x, row) - x) / TILE_SIZE) | 0;
+      const stepY = ((blend(upper[tile + 1].y, lower[tile + 1].y, row) - y) / TILE_SIZE) | 0;
+      const span = { index: ((top + row) * width + left) * channels, count, x, y, stepX, stepY };
+      for (let channel = 0; channel < channels; channel++) sampleSpan(source, channel, data, span);
+    }
   }
 }
 
 function renderView(source, view, outsideValue, sampleSpan) {
   const warped = createRaster(view.width, view.height, source.channels);
-  const output = new Uint8ClampedArray(warped.data.buffer).fill(outsideValue);
+  const output = { ...warped, data: new Uint8ClampedArray(warped.data.buffer).fill(outsideValue) };
+  let upper = mapTileCorners(view, 0);
   for (let top = 0; top < view.height; top += TILE_SIZE) {
-    for (let left = 0; left < view.width; left += TILE_SIZE)
-      renderTile(source, view, output, left, top, sampleSpan);
+    const lower = mapTileCorners(view, top + TILE_SIZE);
+    renderTileRow(source, output, top, [upper, lower], sampleSpan);
+    upper = lower;
   }
   return warped;
 }
@@ -137,7 +143,7 @@ function resampleRowsAndTranspose({ data, width, height }, start, end, size) {
   const resampled = createRaster(height, size);
   const output = new Uint8ClampedArray(resampled.data.buffer).fill(WHITE);
   for (let index = 0; index < size; index++) {
-    const x = Math.round((start + ((index + 0.5) * (end - start)) / size - 0.5) * ONE);
+    const x = convertToFixed(start + ((index + 0.5) * (end - start)) / size - 0.5);
     const column = x >> 16;
     if (column < 1 || column >= width - 2) continue;
     const weightIndex = getWeightIndex(x);

@@ -41,8 +41,8 @@ function getSplineWeight(index, fraction) {
 
 /** The `indices` of the 16 coefficients that affect a point, and their weights as `values`. */
 function getBasis(along, across, { alongSize, acrossSize }) {
-  const indices = [];
-  const values = [];
+  const indices = new Array(16);
+  const values = new Array(16);
   const x = clamp(along / alongSize, 0, 0.999999) * ALONG_INTERVAL_COUNT;
   const y = clamp(across / acrossSize, 0, 0.999999) * ACROSS_INTERVAL_COUNT;
   const firstColumn = Math.floor(x);
@@ -50,8 +50,8 @@ function getBasis(along, across, { alongSize, acrossSize }) {
   for (let row = 0; row < 4; row++) {
     const rowWeight = getSplineWeight(row, y - firstRow);
     for (let column = 0; column < 4; column++) {
-      indices.push((firstRow + row) * ROW_LENGTH + firstColumn + column);
-      values.push(rowWeight * getSplineWeight(column, x - firstColumn));
+      indices[4 * row + column] = (firstRow + row) * ROW_LENGTH + firstColumn + column;
+      values[4 * row + column] = rowWeight * getSplineWeight(column, x - firstColumn);
     }
   }
   return { indices, values };

@@ -1,7 +1,7 @@
 /** A dash is an uninterrupted stretch of ink along a Line: a range of its path's indices. */
 import { expandBox, createPointBox, getBoundingBox, getHeight, getOverlapY } from "../image/box.js";
 import { findRanges, getFraction, getMedian, getQuantile } from "../image/statistics.js";
-import { getLength, getLinePoint, sampleIndices, sliceLine } from "./lines.js";
+import { getLength, getLinePoint, readDarkness, sampleIndices, sliceLine } from "./lines.js";
 
 /** In gray levels. Lower values find fainter lines, and more noise. */
 export const MIN_CONTRAST = 9;
@@ -27,14 +27,14 @@ export function sampleClearIndices(line, { findRegions, textHeight }) {
 
 export function findDashes(line, context) {
   const { start, path } = line;
-  const { readDarkness } = context;
+  const { layout } = context;
   const darkness = new Uint8Array(path.length);
   for (let index = 0; index < path.length; index++) {
     const along = start + index;
     darkness[index] = Math.max(
-      readDarkness(along, path[index] - 1),
-      readDarkness(along, path[index]),
-      readDarkness(along, path[index] + 1),
+      readDarkness(layout, along, path[index] - 1),
+      readDarkness(layout, along, path[index]),
+      readDarkness(layout, along, path[index] + 1),
     );
   }
   const typicalDarkness = getQuantile(
@@ -63,8 +63,8 @@ export function joinDashes(dashes, maxGap) {
 }
 
 /** Digits that touch the rulings of tight rows form a line too, but an uneven one with ink beside it. */
-function isRagged({ start, path }, readDarkness) {
-  const readAt = (index, offset) => readDarkness(start + index, path[index] + offset);
+function isRagged({ start, path }, layout) {
+  const readAt = (index, offset) => readDarkness(layout, start + index, path[index] + offset);
   const indices = sampleIndices({ path }, SAMPLE_COUNT);
   const masses = indices.map((index) => readAt(index, -1) + readAt(index, 0) + readAt(index, 1));
   const hasInkBeside = (index) =>
@@ -81,7 +81,7 @@ function isOuterStem(line, findRegions) {
   );
 }
 
-export function isLetterStroke(line, dash, { findRegions, readDarkness, textHeight }) {
+export function isLetterStroke(line, dash, { findRegions, layout, textHeight }) {
   const part = sliceLine(line, dash);
   if (line.axis === "vertical" && getLength(dash) > textHeight && isOuterStem(part, findRegions))
     return true;
@@ -95,29 +95,29 @@ export function isLetterStroke(line, dash, { findRegions, readDarkness, textHeig
       line.axis === "vertical" &&
       getLength(dash) > textHeight &&
       getLength(dash) < MAX_UNDETECTED_LENGTH * textHeight;
-    return isShortVertical && isRagged(part, readDarkness);
+    return isShortVertical && isRagged(part, layout);
   }
   const length =
     getLength(dash) / Math.max(...regionLists.flat().map((region) => region.textHeight));
-  if (line.axis === "vertical") return length < MAX_STEM_LENGTH || isRagged(part, readDarkness);
+  if (line.axis === "vertical") return length < MAX_STEM_LENGTH || isRagged(part, layout);
   return length < MAX_FUSED_LENGTH && (1 - textFraction) * length < 1.5;
 }
 
 /** Whether a dash is only the place where a perpendicular line crosses the path. */
-export function isCrossing({ start, path }, dash, { readDarkness }) {
+export function isCrossing({ start, path }, dash, { layout }) {
   const index = (dash.start + dash.end) >> 1;
-  const minDarkness = readDarkness(start + index, path[index]) / 2;
+  const minDarkness = readDarkness(layout, start + index, path[index]) / 2;
   return [-1, 1].some((side) =>
     [4, 7].every(
-      (offset) => readDarkness(start + index, path[index] + side * offset) > minDarkness,
+      (offset) => readDarkness(layout, start + index, path[index] + side * offset) > minDarkness,
     ),
   );
 }
 
 /** Whether a dash has blank paper on both sides, unlike a part of a letter. */
-export function isIsolated({ start, path }, dash, { readDarkness, textHeight }) {
+export function isIsolated({ start, path }, dash, { layout, textHeight }) {
   const index = (dash.start + dash.end) >> 1;
-  const readAt = (offset) => readDarkness(start + index, path[index] + offset);
+  const readAt = (offset) => readDarkness(layout, start + index, path[index] + offset);
   const maxDarkness = Math.max(readAt(-1), readAt(0), readAt(1)) / 3;
   const firstOffset = Math.max(3, Math.round(0.12 * textHeight));
   for (

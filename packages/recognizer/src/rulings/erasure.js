@@ -1,6 +1,6 @@
 import { WHITE } from "../image/raster.js";
 import { getAxisLayout } from "../image/ridges.js";
-import { createDarknessReader } from "./lines.js";
+import { readDarkness } from "./lines.js";
 
 // In gray levels.
 const MIN_INK_DARKNESS = 50;
@@ -16,17 +16,17 @@ export function getMaxLineDarkness({ darkness = MIN_INK_DARKNESS }) {
 function eraseLine(line, gray, output) {
   const { axis, start, path, extent } = line;
   const maxDarkness = line.pattern === "leader" ? WHITE : getMaxLineDarkness(line);
-  const { acrossSize, alongStride, acrossStride } = getAxisLayout(gray, axis);
-  const readDarkness = createDarknessReader(gray, axis);
+  const layout = getAxisLayout(gray, axis);
+  const { acrossSize, alongStride, acrossStride } = layout;
   for (let index = 0; index < path.length; index++) {
     const along = start + index;
     let first = path[index] + extent.start;
     let last = path[index] + extent.end - 1;
     // The path is rounded to pixels, so the line's fringe can lie one pixel farther out.
-    if (readDarkness(along, first - 2) < MIN_INK_DARKNESS) first--;
-    if (readDarkness(along, last + 2) < MIN_INK_DARKNESS) last++;
+    if (readDarkness(layout, along, first - 2) < MIN_INK_DARKNESS) first--;
+    if (readDarkness(layout, along, last + 2) < MIN_INK_DARKNESS) last++;
     for (let across = Math.max(0, first); across <= Math.min(acrossSize - 1, last); across++) {
-      if (readDarkness(along, across) > maxDarkness) continue;
+      if (readDarkness(layout, along, across) > maxDarkness) continue;
       output.data[along * alongStride + across * acrossStride] = WHITE;
     }
   }
@@ -34,24 +34,25 @@ function eraseLine(line, gray, output) {
 
 /**
  * Puts back the near half of a line wherever the remaining ink touches it: the line hides the tail
- * of a comma there, or the bottom of a digit.
+ * of a comma there, or the bottom of a digit. `step` is 1 for the upper half and -1 for the lower.
  */
-function restoreContacts({ axis, start, path, extent }, gray, output) {
-  const { alongStride, acrossStride } = getAxisLayout(gray, axis);
-  const readDarkness = createDarknessReader(output, axis);
-  function restoreHalf(along, outside, step) {
-    const contact = readDarkness(along, outside);
+function restoreContacts({ axis, start, path, extent }, step, gray, output) {
+  const layout = getAxisLayout(output, axis);
+  const restoredDepth = Math.ceil(RESTORED_DEPTH * (extent.end - extent.start));
+  for (let along = start; along < start + path.length; along++) {
+    const outside = path[along - start] + (step > 0 ? extent.start - 1 : extent.end);
+    const contact = readDarkness(layout, along, outside);
+    if (contact < MIN_INK_DARKNESS) continue;
     // The fringe of the line itself is only one pixel deep.
-    const hasInkBeyond = (shift) => readDarkness(along + shift, outside - step) >= MIN_INK_DARKNESS;
-    if (contact < MIN_INK_DARKNESS || !(hasInkBeyond(0) || hasInkBeyond(step))) return;
-    for (let depth = 1; depth <= Math.ceil(RESTORED_DEPTH * (extent.end - extent.start)); depth++) {
-      const index = along * alongStride + (outside + step * depth) * acrossStride;
+    const darknessBeyond = Math.max(
+      readDarkness(layout, along, outside - step),
+      readDarkness(layout, along + step, outside - step),
+    );
+    if (darknessBeyond < MIN_INK_DARKNESS) continue;
+    for (let depth = 1; depth <= restoredDepth; depth++) {
+      const index = along * layout.alongStride + (outside + step * depth) * layout.acrossStride;
       output.data[index] = Math.max(gray.data[index], WHITE - contact);
     }
-  }
-  for (let index = 0; index < path.length; index++) {
-    restoreHalf(start + index, path[index] + extent.start - 1, 1);
-    restoreHalf(start + index, path[index] + extent.end, -1);
   }
 }
 
@@ -59,6 +60,8 @@ function restoreContacts({ axis, start, path, extent }, gray, output) {
 export function eraseStrokes(gray, { horizontal, vertical }) {
   const output = { ...gray, data: gray.data.slice() };
   for (const line of [...horizontal, ...vertical]) eraseLine(line, gray, output);
-  for (const line of horizontal) restoreContacts(line, gray, output);
+  for (const line of horizontal) {
+    for (const step of [1, -1]) restoreContacts(line, step, gray, output);
+  }
   return output;
 }

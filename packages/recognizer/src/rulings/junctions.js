@@ -1,10 +1,10 @@
 import { expandBox, createPointBox, uniteBoxes } from "../image/box.js";
 import { createBoxIndex } from "../image/boxIndex.js";
+import { getAxisLayout } from "../image/ridges.js";
 import { getFraction } from "../image/statistics.js";
 import { isIsolated } from "./dashes.js";
 import {
   convertToRuling,
-  createDarknessReader,
   createRulingIndex,
   getLinePoint,
   sampleIndices,
@@ -38,7 +38,7 @@ export function fitVerticalStrokes(vertical, horizontal, { gray, regions, textHe
 
   /** The detector can mark a whole row, across its rulings, as one line of text. */
   function standsFree(line) {
-    const context = { readDarkness: createDarknessReader(gray, "vertical"), textHeight };
+    const context = { layout: getAxisLayout(gray, "vertical"), textHeight };
     const isFreeAt = (index) => isIsolated(line, { start: index, end: index + 1 }, context);
     return getFraction(sampleIndices(line, 20), isFreeAt) >= MIN_FREE_FRACTION;
   }

@@ -1,6 +1,6 @@
 import { expandBox, createPointBox, getHeight, getWidth } from "../image/box.js";
 import { getMedian } from "../image/statistics.js";
-import { getLength, getLinePoint } from "./lines.js";
+import { getLength, getLinePoint, readDarkness } from "./lines.js";
 
 // All in text heights.
 const MAX_DOT_LENGTH = 0.3;
@@ -24,13 +24,16 @@ export function isLeader(line, range, { findRegions, textHeight }) {
 }
 
 /** The range of a leader with its outer dots, which the text regions beside it cover. */
-export function extendLeader(line, range, dashes, { readDarkness, textHeight }) {
+export function extendLeader(line, range, dashes, { layout, textHeight }) {
   function isDot(dash, innerDash) {
     if (!dash || Math.abs(dash.start - innerDash.start) > MAX_DOT_PITCH * textHeight) return false;
     const middle = (dash.start + dash.end) >> 1;
     const hasInkAt = (height) =>
-      readDarkness(line.start + middle, line.path[middle] - Math.round(height * textHeight)) >
-      MIN_LETTER_DARKNESS;
+      readDarkness(
+        layout,
+        line.start + middle,
+        line.path[middle] - Math.round(height * textHeight),
+      ) > MIN_LETTER_DARKNESS;
     return getLength(dash) <= MAX_DOT_LENGTH * textHeight && !LETTER_HEIGHTS.some(hasInkAt);
   }
   let first = dashes.indexOf(range.dashes[0]);

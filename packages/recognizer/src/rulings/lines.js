@@ -18,14 +18,11 @@ const GOLDEN_RATIO = 1.618;
 
 export const getLength = ({ start, end }) => end - start;
 
-/** Reads `WHITE - value` at (along, across); 0 outside the raster. */
-export function createDarknessReader(raster, axis) {
-  const { acrossSize, alongStride, acrossStride } = getAxisLayout(raster, axis);
-  const { data } = raster;
-  return (along, across) =>
-    across < 0 || across >= acrossSize
-      ? 0
-      : WHITE - data[along * alongStride + across * acrossStride];
+/** `WHITE - value` at (along, across) of the result of `getAxisLayout`; 0 outside it. */
+export function readDarkness(layout, along, across) {
+  return across < 0 || across >= layout.acrossSize
+    ? 0
+    : WHITE - layout.data[along * layout.alongStride + across * layout.acrossStride];
 }
 
 /** @returns {Line} The ridge, extended by a strip at both ends so that it contains its ink. */

@@ -1,6 +1,6 @@
 import { expandBox, createPointBox } from "../image/box.js";
 import { createBoxIndex } from "../image/boxIndex.js";
-import { orientPoint, traceRidges } from "../image/ridges.js";
+import { getAxisLayout, orientPoint, traceRidges } from "../image/ridges.js";
 import {
   findRanges,
   getFraction,
@@ -22,10 +22,10 @@ import {
 import { fitVerticalStrokes } from "./junctions.js";
 import { extendLeader, isLeader } from "./leaders.js";
 import {
-  createDarknessReader,
   createLine,
   getLength,
   getLinePoint,
+  readDarkness,
   sampleIndices,
   sliceLine,
 } from "./lines.js";
@@ -131,23 +131,33 @@ function runsAlongText(line, { findRegions, textHeight }) {
   return getFraction(sampleIndices(line, 12), isNearText) > 0.9;
 }
 
-/** Measures the typical cross-section of a line; null if it is too faint for a Stroke. */
+/** The darkness at `offset` from the path, at each of the `indices`. */
+function readBesidePath({ start, path }, indices, offset, layout) {
+  const values = [];
+  for (const index of indices)
+    values.push(readDarkness(layout, start + index, path[index] + offset));
+  return values;
+}
+
+/** The median darkness at each offset within `radius` of the path, without the gaps of a pattern. */
+function measureCrossSection(line, radius, context) {
+  const samples = sampleClearIndices(line, context);
+  const darknesses = readBesidePath(line, samples, 0, context.layout);
+  const minDarkness = line.pattern === "solid" ? 0 : getQuantile(darknesses, 0.85) / 2;
+  const indices = samples.filter((_, sampleIndex) => darknesses[sampleIndex] >= minDarkness);
+  const profile = [];
+  for (let offset = -radius; offset <= radius; offset++) {
+    profile.push(getMedian(readBesidePath(line, indices, offset, context.layout)));
+  }
+  return profile;
+}
+
+/** Adds the measurements of a Stroke to a line; null if it is too faint for one. */
 function measureStroke(line, context) {
-  const { readDarkness, textHeight } = context;
+  const { textHeight } = context;
   const isSolid = line.pattern === "solid";
   const radius = Math.max(4, Math.round((MAX_THICKNESS * textHeight) / 2) + 1);
-  const readAt = (index, offset) => readDarkness(line.start + index, line.path[index] + offset);
-  const samples = sampleClearIndices(line, context);
-  const minDarkness = isSolid
-    ? 0
-    : getQuantile(
-        samples.map((index) => readAt(index, 0)),
-        0.85,
-      ) / 2;
-  const indices = samples.filter((index) => readAt(index, 0) >= minDarkness);
-  const profile = Array.from({ length: 2 * radius + 1 }, (_, offset) =>
-    getMedian(indices.map((index) => readAt(index, offset - radius))),
-  );
+  const profile = measureCrossSection(line, radius, context);
   const darkness = Math.max(...profile.slice(radius - 1, radius + 2));
   const floor = Math.min(...profile);
   const getExtent = (fraction) =>
@@ -165,11 +175,17 @@ function measureStroke(line, context) {
   return { ...line, darkness, thickness, extent: { start: start - radius, end: end - radius } };
 }
 
+function leavesText(ridge, axis, findRegions) {
+  const points = [ridge[0], ridge.at(-1), ...sampleEvenly(ridge, Math.min(8, ridge.length / 6))];
+  for (const { along, across } of points) {
+    if (findRegions(createPointBox(orientPoint(axis, along, across))).length === 0) return true;
+  }
+  return false;
+}
+
 function traceStrokes({ gray, regions, textHeight }, axis) {
   const findRegions = createBoxIndex(regions);
-  const context = { readDarkness: createDarknessReader(gray, axis), findRegions, textHeight };
-  const isClear = ({ along, across }) =>
-    findRegions(createPointBox(orientPoint(axis, along, across))).length === 0;
+  const context = { layout: getAxisLayout(gray, axis), findRegions, textHeight };
   const ridges = traceRidges(gray, axis, {
     minContrast: MIN_CONTRAST,
     maxThickness: Math.max(4, Math.round(MAX_THICKNESS * textHeight)),
@@ -177,9 +193,7 @@ function traceStrokes({ gray, regions, textHeight }, axis) {
     minLength: 0.8 * (axis === "vertical" ? MIN_CONNECTOR_LENGTH : MIN_LENGTH[axis]) * textHeight,
   });
   return ridges
-    .filter((ridge) =>
-      [ridge[0], ridge.at(-1), ...sampleEvenly(ridge, Math.min(8, ridge.length / 6))].some(isClear),
-    )
+    .filter((ridge) => leavesText(ridge, axis, findRegions))
     .flatMap((ridge) => classifyParts(createLine(ridge, axis, gray), context))
     .flatMap((line) => measureStroke(line, context) ?? []);
 }

@@ -1,5 +1,5 @@
-import { getCenterX, getWidth } from "../image/box.js";
-import { clamp, findMaximum, getMedian, getQuantile } from "../image/statistics.js";
+import { getWidth } from "../image/box.js";
+import { clamp, getMedian, getQuantile } from "../image/statistics.js";
 import { joinCharacters } from "./marks.js";
 import { findGaps } from "./splitting.js";
 
