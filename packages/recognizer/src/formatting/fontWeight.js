@@ -60,7 +60,7 @@ export function addFontWeights(words, gray, textHeight) {
     const ownShare = weight ? 0.75 * Math.min(1, word.text.length / MIN_RELIABLE_LENGTH) : 0;
     return ownShare * (weight ?? 0) + (1 - ownShare) * neighborWeight > threshold;
   }
-  return measurements.map((measurement) => ({ ...measurement.word, isBold: isBold(measurement) }));
+  return measurements.map((measurement) => ({ isBold: isBold(measurement), ...measurement.word }));
 }
 
 /** Whether most of the letters and digits of the words are bold. */

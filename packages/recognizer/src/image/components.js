@@ -1,7 +1,16 @@
+/** @typedef {{runs: Run[], box: import("../pageContent.js").Box, area: number}} Component */
+
 /**
- * @typedef {{y: number, left: number, right: number}} Run Pixels of one row; `right` is exclusive.
- * @typedef {{runs: Run[], box: import("../pageContent.js").Box, area: number}} Component
+ * Pixels of one row; `right` is exclusive. An object literal would share its hidden class with
+ * others that hold fractions, and V8 would then convert each of a page's 50,000 runs.
  */
+class Run {
+  constructor(y, left, right) {
+    this.y = y;
+    this.left = left;
+    this.right = right;
+  }
+}
 
 /** @returns {Component} */
 export function createComponent(runs) {
@@ -24,7 +33,7 @@ function findRuns({ data, width }) {
     const left = index - y * width;
     let right = left;
     for (; right < width && data[index] === 1; right++) index++;
-    runs.push({ y, left, right });
+    runs.push(new Run(y, left, right));
   }
   return runs;
 }

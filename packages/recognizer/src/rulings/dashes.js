@@ -57,7 +57,7 @@ export function joinDashes(dashes, maxGap) {
     if (last && dash.start - last.end <= maxGap) {
       last.end = dash.end;
       last.dashes.push(dash);
-    } else ranges.push({ ...dash, dashes: [dash] });
+    } else ranges.push({ start: dash.start, end: dash.end, dashes: [dash] });
   }
   return ranges;
 }

@@ -117,9 +117,10 @@ function classifyParts(line, context) {
     }
   }
   // The pixel beyond each end holds the stroke's blurred fringe.
-  return parts.map(({ range, ...part }) => ({
+  return parts.map(({ range, pattern, isShort = false }) => ({
+    pattern,
+    isShort,
     ...sliceLine(line, { start: Math.max(0, range.start - 1), end: range.end + 1 }),
-    ...part,
   }));
 }
 
@@ -172,7 +173,7 @@ function measureStroke(line, context) {
   // Undetected letters in a row resemble a dashed line, but are thicker.
   if (!isSolid && thickness > radius) return null;
   const { start, end } = getExtent(0.2);
-  return { ...line, darkness, thickness, extent: { start: start - radius, end: end - radius } };
+  return { darkness, thickness, extent: { start: start - radius, end: end - radius }, ...line };
 }
 
 function leavesText(ridge, axis, findRegions) {

@@ -57,7 +57,7 @@ async function readUndetectedSegments(segments, detectedSegments, cropSegment, o
     const { words } = await readSegment(segment, cropSegment, ocr);
     if (words.every(({ confidence }) => confidence < MIN_SUCCESS_CONFIDENCE)) failureSurplus++;
     else if (/\d/.test(words[0].text)) failureSurplus--;
-    results.push({ ...segment, words });
+    results.push({ words, ...segment });
   }
   return results;
 }
@@ -90,7 +90,8 @@ export async function readWords(page, extraction, ocr) {
   ]);
   const readSegments = [...turnedSegments];
   for (const segment of segments.filter(({ isDetected }) => isDetected)) {
-    readSegments.push({ ...segment, ...(await readSegment(segment, cropSegment, ocr)) });
+    const { words, isUnsupportedScript } = await readSegment(segment, cropSegment, ocr);
+    readSegments.push({ words, isUnsupportedScript, ...segment });
   }
   assertSupportedScript(readSegments);
   const undetectedSegments = segments.filter(({ isDetected }) => !isDetected);
@@ -104,7 +105,7 @@ export async function readWords(page, extraction, ocr) {
     .map((drawing) => createUnreadableSegment(createGroup([drawing], false)));
   const words = removeNoise([...readSegments, ...scrawls], page, extraction).flatMap(
     (segment, segmentIndex) =>
-      segment.words.map((word) => ({ ...word, segmentIndex, isDetected: segment.isDetected })),
+      segment.words.map((word) => ({ segmentIndex, isDetected: segment.isDetected, ...word })),
   );
   return { words, drawings: drawings.map(({ box }) => box) };
 }

@@ -44,8 +44,8 @@ function fitSlope(runs) {
   return covariance / (variance || 1);
 }
 
-/** The baseline, slope and font size that a group's own ink suggests. */
-function measureGroup({ components, box }) {
+/** Adds the baseline, slope and font size that a group's own ink suggests. */
+function measureGroup({ components, box, isDetected }) {
   const tallest = Math.max(...components.map((component) => getHeight(component.box)));
   const letters = components.filter(
     (component) => getHeight(component.box) >= MIN_LETTER_HEIGHT * tallest,
@@ -69,7 +69,7 @@ function measureGroup({ components, box }) {
     MIN_SIZE_PER_INK_HEIGHT * counts.length,
     slope ? 0 : MIN_SIZE_PER_BOX_HEIGHT * getHeight(box),
   );
-  return { baseline: top + end, fontSize, slope };
+  return { components, box, isDetected, baseline: top + end, fontSize, slope };
 }
 
 /** The bottom of the line of text, which contains the ink whatever the baseline's error. */
@@ -86,7 +86,7 @@ function getLineBottom({ box, baseline, slope }, fontSize) {
  * so it takes that of the text around it.
  */
 export function addLineMetrics(groups, textHeight) {
-  const measuredGroups = groups.map((group) => ({ ...group, ...measureGroup(group) }));
+  const measuredGroups = groups.map(measureGroup);
   const references = measuredGroups.filter(
     ({ isDetected, box }) => isDetected && getHeight(box) > 0.4 * textHeight,
   );
@@ -101,7 +101,7 @@ export function addLineMetrics(groups, textHeight) {
   const findReferences = createBoxIndex(references);
 
   return measuredGroups.map((group) => {
-    const { box } = group;
+    const { components, box, isDetected, slope } = group;
     const findOthers = (marginY) =>
       findReferences(expandBox(box, 30 * pageSize, marginY)).filter((other) => other !== group);
     const nearbySize =
@@ -114,6 +114,7 @@ export function addLineMetrics(groups, textHeight) {
     const fitsNearbySize = isFlat || (isShort && relativeHeight > 0.45 && relativeHeight <= 1.05);
     const fontSize = fitsNearbySize ? nearbySize : group.fontSize;
     const bottom = isFlat ? getCenterY(box) + fontSize / 2 : getLineBottom(group, fontSize);
-    return { ...group, fontSize, lineBox: { ...box, top: bottom - fontSize, bottom } };
+    const lineBox = { left: box.left, top: bottom - fontSize, right: box.right, bottom };
+    return { components, box, isDetected, slope, fontSize, lineBox };
   });
 }
