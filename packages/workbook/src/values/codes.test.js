@@ -24,6 +24,7 @@ const CODE_COLUMNS = [
   ["versions under their header", "Versione", ["1.10", "2.4.10"]],
   ["versions that look like dates", "Installed", ["1.2.10", "2.4.1", "10.1.12"]],
   ["item numbers that look like dates", "Pos.", ["01.01.10", "01.01.20", "01.02.10"]],
+  ["item numbers in steps of ten", "Nº", ["1.10", "1.20", "2.10"]],
   ["open age classes", "Age", ["5-", "15-", "65+"]],
   ["open periods", "Term", ["2019–"]],
   ["IP addresses", "Host", ["192.168.100.200", "192.168.1.1"]],
@@ -33,6 +34,14 @@ const CODE_COLUMNS = [
   ["dates without a year", "Datum", ["12.03", "10.10"]],
   ["months with a year", "Monat", ["10.2025", "11.2025"]],
   ["times with a full stop", "Abfahrt", ["8.05", "12.45"]],
+  ["times beside one with a leading zero", "Bus 12", ["09.40", "10.15", "11.05"]],
+  ["article numbers that look like thousands", "Artikel", ["100.200", "100.210"]],
+  ["account numbers that look like dates", "X", ["1.1.01", "1.1.02", "1.2.01"]],
+  ["footnote marks", "X", ["(2)", "(1)", "(2)"]],
+  ["years in parentheses", "Source", ["(2019)", "(2021)"]],
+  ["classes that are open at the start", "Age", ["-5", "5-14", "15-"]],
+  ["numbers with a decimal apostrophe", "Peso", ["1'250", "0'750"]],
+  ["dilutions", "Titer", ["1:20", "1:40"]],
 ];
 for (const [kind, header, texts] of CODE_COLUMNS) {
   test(`keeps ${kind} as text`, () => {
@@ -51,9 +60,18 @@ const NUMBER_COLUMNS = [
   ["the revenue from mobile phones", "Mobile revenue", ["1.200.000"], [1200000]],
   ["a stock of caps", "Cap", ["15", "120"], [15, 120]],
   ["measurements", "Data", ["12.03", "10.45"], [12.03, 10.45]],
+  ["line numbers", "Item No.", ["1", "2"], [1, 2]],
+  ["ascending forces", "N", ["1", "1.5", "2.5"], [1, 1.5, 2.5]],
+  ["decimal hours", "Time", ["1.25", "7.50"], [1.25, 7.5]],
+  ["balances of different lengths", "Konto", ["1.200", "950"], [1200, 950]],
+  ["equal payments that look like years", "Rent", ["(2000)", "(2000)"], [-2000, -2000]],
 ];
 for (const [kind, header, texts, expected] of NUMBER_COLUMNS) {
   test(`reads ${kind} as numbers`, () => {
     assert.deepEqual(listValues(buildColumn(header, texts)), expected);
   });
 }
+
+test("does not take the first days of years for account numbers", () => {
+  assert.deepEqual(listValues(buildColumn("Gültig ab", ["1.1.24", "1.1.25"])), [45292, 45658]);
+});

@@ -4,6 +4,8 @@ import { test } from "node:test";
 import { buildColumn, listValues } from "../testing/workbooks.js";
 import { formatValue } from "./numberFormats.js";
 
+const TODAY = new Date("2026-03-04");
+
 function formatColumn(header, texts, format) {
   return buildColumn(header, texts).map((cell) => formatValue(cell.v, format ?? cell.format));
 }
@@ -16,11 +18,17 @@ for (const header of [
   "Data di nascita",
   "Nascimento",
 ]) {
-  test(`puts two-digit years under ${header} in the past`, () => {
+  test(`puts two-digit years under ${header} in the past`, (t) => {
+    t.mock.timers.enable({ apis: ["Date"], now: TODAY });
     const years = formatColumn(header, ["13/02/49", "14/06/51", "15/01/09"], "yyyy");
     assert.deepEqual(years, ["1949", "1951", "2009"]);
   });
 }
+
+test("leaves an expected date of birth in the future", (t) => {
+  t.mock.timers.enable({ apis: ["Date"], now: TODAY });
+  assert.deepEqual(formatColumn("Date of birth", ["15/09/26"], "yyyy"), ["2026"]);
+});
 
 test("keeps a run of two-digit years as text rather than split it between centuries", () => {
   const texts = ["15/02/45", "15/06/49", "15/11/52"];

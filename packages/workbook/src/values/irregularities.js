@@ -1,4 +1,5 @@
 import { countMatches } from "../arrays.js";
+import { FOOTNOTE_MARK } from "./codes.js";
 import { hasDateShape } from "./dates.js";
 import { findIntegerReading } from "./notation.js";
 
@@ -42,13 +43,25 @@ function createDecimalTest(entries, notation) {
   };
 }
 
+/** Returns a predicate for "(1)" in a column without negative numbers, and for 20211 among years. */
+function createFootnoteTest(entries) {
+  const hasNegatives = entries.some(
+    ({ text, reading }) => reading?.value < 0 && !FOOTNOTE_MARK.test(text),
+  );
+  const hasYears = isRegular(entries, ({ text }) => /^(?:19|20)\d\d$/.test(text));
+  return (text) =>
+    (!hasNegatives && FOOTNOTE_MARK.test(text)) || (hasYears && /^(?:19|20)\d{3}$/.test(text));
+}
+
 /** Returns a predicate for the entries that look like a misread value of their column. */
 export function createIrregularityTest(entries, notation) {
   const digitEntries = entries.filter(({ text }) => /\d/.test(text));
   const hasValues = isRegular(digitEntries, ({ text, reading }) => reading ?? hasDateShape(text));
   const hasIrregularDecimals = createDecimalTest(digitEntries, notation);
+  const hasFootnoteMark = createFootnoteTest(digitEntries);
   return ({ text, reading }) => {
     if (!reading) return hasValues && isMalformedValue(text);
+    if (hasFootnoteMark(text)) return true;
     if (reading.kind === "number") return hasIrregularDecimals({ text, reading });
     return reading.dateOrder !== undefined && reading.dateOrder !== notation.dateOrder;
   };

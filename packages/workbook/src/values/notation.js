@@ -46,12 +46,17 @@ function hasSmallIntegers(readingLists, minValue) {
   );
 }
 
-/** Among many numbers like "45,611", one "45,61" or "0,611" is misread. Two like "0,611" are proof. */
+/**
+ * Among many numbers like "45,611", one "45,61" or "0,611" is misread, and among a few, one
+ * "45,6112" can end with a footnote mark. Two like "0,611" are proof.
+ */
 function isOutnumbered(decimalSeparator, votes, readingLists) {
   const contradictedCount = countMatches(
     readingLists.map(findIntegerReading),
     (reading) => reading && reading.decimalSeparator !== decimalSeparator,
   );
+  const canEndWithMark = ({ value, decimalCount }) => decimalCount === 4 && Math.abs(value) >= 1;
+  if (votes.length === 1 && canEndWithMark(votes[0])) return contradictedCount > 1;
   const proofCount = countMatches(
     votes,
     ({ value, decimalCount }) => decimalCount === 3 && Math.abs(value) < 1,

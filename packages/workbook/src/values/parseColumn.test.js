@@ -80,6 +80,31 @@ test("does not let one misread zero turn a column of thousands into decimals", (
   assert.deepEqual(cells.slice(0, 2).map(summarizeCell), [[0.946, "irregular"], [8103]]);
 });
 
+test("does not let one footnote mark turn a column of thousands into decimals", () => {
+  const cells = buildColumn("Number of cases", ["45,6112", "46,127", "46,539", "46,857"]);
+  assert.deepEqual(cells.slice(0, 2).map(summarizeCell), [[45.6112, "irregular"], [46127]]);
+});
+
+test("takes the decimal separator from one rate below 1 with four decimals", () => {
+  const cells = buildColumn("X", ["0,9876", "1,234", "1,456"]);
+  assert.deepEqual(cells.map(summarizeCell), [[0.9876], [1.234], [1.456]]);
+});
+
+test("flags a year that ends with a footnote mark", () => {
+  const sheet = buildSheet([["Year"], ["2018"], ["2019"], ["2020"], ["20211"]]);
+  assert.deepEqual(collectFlags(sheet), { A5: "irregular" });
+});
+
+test("flags (1) in a column without negative numbers", () => {
+  assert.deepEqual(collectFlags(buildSheet([["X"], ["120"], ["(1)"], ["45"]])), {
+    A3: "irregular",
+  });
+});
+
+test("reads (1) beside other negative numbers as one", () => {
+  assert.deepEqual(summarizeCell(buildColumn("X", ["(1)", "120", "(45)"])[0]), [-1]);
+});
+
 test("reads a weight among counts as a decimal where the prices have decimal points", () => {
   const sheet = buildSheet([
     ["Qty", "Price"],
