@@ -10,6 +10,17 @@ const FONT_FAMILY = "Arial";
 const TEXT_FORMAT = "@";
 /** Text that a spreadsheet program would turn into a formula, a number or a date when edited. */
 const CONVERTIBLE_TEXT = /^(?:[-=+@].|0\d|\d{16}|\d+[-/]\d+$)/;
+/**
+ * write-excel-file stores each key as the id of a built-in format, which displays by region:
+ * "(1.50)" as "-1.50" and "9:30" as "09:30" in the UK. The value is an equivalent custom format.
+ */
+const CUSTOM_FORMATS = {
+  "#,##0.00;(#,##0.00)": "#,##0.00;\\(#,##0.00\\)",
+  "h:mm": "h:mm;@",
+  "h:mm:ss": "h:mm:ss;@",
+  "h:mm AM/PM": "[$-409]h:mm AM/PM",
+  "h:mm:ss AM/PM": "[$-409]h:mm:ss AM/PM",
+};
 /** Marks ink that could not be read, which would otherwise look like an empty cell. */
 const UNREADABLE_STYLE = { backgroundColor: "#ffe9b8" };
 /** At 72 dots per inch, the size of an image is given in points. */
@@ -43,7 +54,7 @@ function convertRows(sheet) {
         ...(v === null && lowConf && UNREADABLE_STYLE),
         value: v,
         type: typeof v === "number" ? Number : String,
-        format: mustStayText ? TEXT_FORMAT : format,
+        format: mustStayText ? TEXT_FORMAT : (CUSTOM_FORMATS[format] ?? format),
         formula,
         height: sheet.rowHeights[row],
       };

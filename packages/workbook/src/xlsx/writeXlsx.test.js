@@ -30,6 +30,19 @@ test("writes the number format", async () => {
   assert.equal(sheet.getCell("A2").numFmt, '"£"#,##0.00');
 });
 
+for (const [text, expected] of [
+  ["(1,234.50)", "#,##0.00;\\(#,##0.00\\)"],
+  ["9:30", "h:mm;@"],
+  ["9:30:05", "h:mm:ss;@"],
+  ["9:30 PM", "[$-409]h:mm AM/PM"],
+  ["9:30:05 PM", "[$-409]h:mm:ss AM/PM"],
+]) {
+  test(`writes ${text} with a custom format instead of the region's built-in one`, async () => {
+    const parts = unzipSync(await writeXlsx(buildTableWorkbook([["A"], [text]])));
+    assert.equal(/formatCode="(.*?)"/.exec(strFromU8(parts["xl/styles.xml"]))?.[1], expected);
+  });
+}
+
 for (const text of ["=1+1", "+cmd|' /C calc'!A0", "-2+3", "@SUM(A1)"]) {
   test(`writes ${text} as text that stays text when it is edited`, async () => {
     const { value, numFmt } = (await readBackTable([["A"], [text]])).getCell("A2");
