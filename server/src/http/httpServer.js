@@ -52,6 +52,8 @@ export async function createHttpServer({ config, logger }) {
     connectionTimeout: SOCKET_INACTIVITY_TIMEOUT_MS,
     requestTimeout: config.UPLOAD_TIMEOUT_MS,
     http: {
+      // Node rejects a headersTimeout above this, and Fastify applies its own option only later.
+      requestTimeout: config.UPLOAD_TIMEOUT_MS,
       headersTimeout: config.UPLOAD_TIMEOUT_MS,
       connectionsCheckingInterval: CONNECTION_CHECK_INTERVAL_MS,
     },

@@ -50,6 +50,12 @@ test("ignores the addresses that a client puts before a trusted proxy's entry", 
   assert.deepEqual(await getStatuses(addresses, { TRUSTED_PROXIES: "loopback" }), [200, 429]);
 });
 
+test("starts with an upload time limit above Node's default of 5 minutes", async () => {
+  const { api } = await startServer({ settings: { UPLOAD_TIMEOUT_MS: 600_000 } });
+
+  assert.equal((await api.sendRequest("/healthz")).status, 200);
+});
+
 const UNROUTABLE_REQUESTS = [
   ["an unknown path", "/v2/quota", {}, "not_found"],
   ["a malformed path", "/v1/conversions/%E0%A4%A", {}, "invalid_request"],
