@@ -7,7 +7,9 @@ import { pino } from "pino";
 function serializeError(error) {
   return {
     name: error.name,
-    code: error.code,
+    // `apiError` and `httpStatusCode` are the only details in an error of Apple's client.
+    code: error.code ?? error.apiError,
+    status: error.status ?? error.httpStatusCode,
     stack: error.stack?.match(/(?<=^ {4}at ).+:\d+:\d+\)?$/gm),
     cause: error.cause && serializeError(error.cause),
   };

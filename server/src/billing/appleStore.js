@@ -38,7 +38,9 @@ async function decodeToken(verifier, purchaseToken) {
 
 async function fetchSubscriptions(client, transactionId) {
   try {
-    const { data = [] } = await client.getAllSubscriptionStatuses(transactionId);
+    const { data } = await client.getAllSubscriptionStatuses(transactionId);
+    // The client accepts any JSON object in a 2xx response, since each of its fields is optional.
+    if (!data) throw new Error("the response has no data");
     return data.flatMap((group) => group.lastTransactions ?? []);
   } catch (error) {
     if (UNKNOWN_TRANSACTION_ERRORS.includes(error.apiError)) return [];

@@ -115,6 +115,7 @@ const STORE_FAILURES = {
   "has an internal error": { status: 500, body: { errorCode: APIError.GENERAL_INTERNAL } },
   "limits the rate": { status: 429, body: { errorCode: APIError.RATE_LIMIT_EXCEEDED } },
   "rejects the operator's key": { status: 401, body: {} },
+  "responds with an empty object": { body: {} },
   "asks for a retry": { status: 404, body: { errorCode: APIError.ACCOUNT_NOT_FOUND_RETRYABLE } },
 };
 
