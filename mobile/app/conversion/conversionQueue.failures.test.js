@@ -186,14 +186,14 @@ describe("connection", () => {
 });
 
 describe("files", () => {
-  test("rejects a truncated download and saves nothing", async () => {
+  test("builds the XLSX from the preview when each download is truncated", async () => {
     app.api.xlsxBytes = FAKE_XLSX_BYTES.slice(0, 10);
 
     const id = await app.convertPages();
     await advanceTime(5000);
 
-    expectFailure(id, "download_failed");
-    expect(await app.files.list("workbooks")).toEqual([]);
+    const xlsxBytes = await app.files.readBytes(app.getDocument(id).xlsxPath);
+    expect(String.fromCharCode(...xlsxBytes)).toContain("xl/worksheets/sheet1.xml");
   });
 
   test("leaves the result on the server for Retry when the disk is full", async () => {

@@ -51,10 +51,6 @@ const MESSAGES = {
     title: "The upload kept breaking off",
     message: "Move to a better connection and try again.",
   },
-  [LocalErrorCode.DOWNLOAD_FAILED]: {
-    title: "The spreadsheet did not download",
-    message: "Check your connection and try again.",
-  },
   [LocalErrorCode.DEVICE_ID_UNAVAILABLE]: {
     title: "This phone’s storage is not available",
     message: "Restart the phone, or free up some space, then try again.",

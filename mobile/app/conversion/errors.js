@@ -4,7 +4,6 @@
  */
 export const LocalErrorCode = Object.freeze({
   DEVICE_ID_UNAVAILABLE: "device_id_unavailable",
-  DOWNLOAD_FAILED: "download_failed",
   PAGE_UNREADABLE: "page_unreadable",
   STORAGE_FAILED: "storage_failed",
   UPLOAD_FAILED: "upload_failed",
@@ -12,7 +11,7 @@ export const LocalErrorCode = Object.freeze({
 
 /** True if the result may still be on the server, where the same requestId gets it at no charge. */
 export function isDeliveryError(errorCode) {
-  return [LocalErrorCode.DOWNLOAD_FAILED, LocalErrorCode.STORAGE_FAILED].includes(errorCode);
+  return errorCode === LocalErrorCode.STORAGE_FAILED;
 }
 
 /** A failed step of a conversion, with the `errorCode` to record on its document. */

@@ -1,7 +1,7 @@
 import { ErrorCode, PROCESSING_TIMEOUT_MS, UPLOAD_TIMEOUT_MS } from "@quadrille/api-contract";
 import { MutationObserver } from "@tanstack/react-query";
 import { assertNotAborted, waitForDuration } from "../utils/abortSignals";
-import { ConversionError, LocalErrorCode } from "./errors";
+import { ConversionError } from "./errors";
 
 // Shorter shows a finished job sooner; longer sends fewer requests.
 const POLL_INTERVAL_MS = 200;
@@ -101,7 +101,7 @@ export function createJobClient({ api, queryClient, quotaStore }) {
       }
     },
 
-    async downloadXlsx(xlsxUrl, signal) {
+    downloadXlsx(xlsxUrl, signal) {
       async function fetchCompleteXlsx(requestSignal) {
         const bytes = await api.downloadXlsx(xlsxUrl, { signal: requestSignal });
         if (!isCompleteZip(bytes)) {
@@ -110,15 +110,11 @@ export function createJobClient({ api, queryClient, quotaStore }) {
         return bytes;
       }
 
-      try {
-        return await runQuery({
-          queryKey: ["xlsx", xlsxUrl],
-          queryFn: () => runWithTimeout(fetchCompleteXlsx, DOWNLOAD_TIMEOUT_MS, signal),
-          retry: (retryCount) => !signal.aborted && retryCount < READ_RETRY_COUNT,
-        });
-      } catch (cause) {
-        throw new ConversionError(LocalErrorCode.DOWNLOAD_FAILED, { cause });
-      }
+      return runQuery({
+        queryKey: ["xlsx", xlsxUrl],
+        queryFn: () => runWithTimeout(fetchCompleteXlsx, DOWNLOAD_TIMEOUT_MS, signal),
+        retry: (retryCount) => !signal.aborted && retryCount < READ_RETRY_COUNT,
+      });
     },
 
     /**

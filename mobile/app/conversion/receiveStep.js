@@ -6,8 +6,9 @@ import { ConversionError, LocalErrorCode } from "./errors";
 /**
  * The second step of a job: waits for the workbook and saves it.
  *
- * The download makes the charge final, so the preview is first written to a recovery file. If the
- * app is then killed and the job expires, the XLSX is built from that file.
+ * The charge is final once the server has sent the XLSX, even if it never arrives. So the XLSX is
+ * built from the preview if the download fails. The preview is first written to a recovery file,
+ * in case the app is killed and the job expires.
  *
  * @returns {import("./conversionQueue").JobStep}
  */
@@ -33,6 +34,7 @@ export function createReceiveStep({ jobClient, files }) {
       .catch(() => null);
   }
 
+  /** Resolves to `{preview, xlsxBytes}`. `xlsxBytes` is null if it cannot be downloaded. */
   async function fetchWorkbook({ requestId, acceptedAt, pageCount }, { signal, onProgress }) {
     const recoveryPath = getRecoveryPath(requestId);
     const recoveredPreview = await readRecoveryFile(recoveryPath);
@@ -46,18 +48,24 @@ export function createReceiveStep({ jobClient, files }) {
         signal,
       );
       if (!recoveredPreview) await writeFiles({ [recoveryPath]: JSON.stringify(preview) }, signal);
-      return { preview, xlsxBytes: await jobClient.downloadXlsx(xlsxUrl, signal) };
+      const xlsxBytes = await jobClient.downloadXlsx(xlsxUrl, signal).catch(() => null);
+      return { preview, xlsxBytes };
     } catch (error) {
       const hasExpired = error.status === 404;
       if (!hasExpired || !recoveredPreview) throw error;
-      return { preview: recoveredPreview, xlsxBytes: await writeXlsx(recoveredPreview) };
+      return { preview: recoveredPreview, xlsxBytes: null };
     }
   }
 
   return async function receiveWorkbook(document, { signal, onProgress }) {
     const { preview, xlsxBytes } = await fetchWorkbook(document, { signal, onProgress });
+    assertNotAborted(signal);
     const { xlsxPath, previewPath } = createWorkbookPaths();
-    await writeFiles({ [xlsxPath]: xlsxBytes, [previewPath]: JSON.stringify(preview) }, signal);
+    const contentsByPath = {
+      [xlsxPath]: xlsxBytes ?? (await writeXlsx(preview)),
+      [previewPath]: JSON.stringify(preview),
+    };
+    await writeFiles(contentsByPath, signal);
     return {
       xlsxPath,
       previewPath,
