@@ -1,6 +1,5 @@
+import { XLSX_MEDIA_TYPE } from "@quadrille/api-contract";
 import Share from "react-native-share";
-
-const XLSX_MEDIA_TYPE = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet";
 
 export function createSharing({ files }) {
   return {

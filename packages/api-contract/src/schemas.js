@@ -33,6 +33,9 @@ import { LONG_SIDE_BY_QUALITY, MAX_TITLE_LENGTH, PREMIUM_PAGE_LIMIT } from "./li
  * @property {object} [preview] The workbook model, when `status` is done.
  */
 
+/** The media type of the response to `GET` of `xlsxUrl`. */
+export const XLSX_MEDIA_TYPE = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet";
+
 /** JSON Schema of an id. The `uuid` format would also accept a `urn:uuid:` prefix. */
 export const UUID_SCHEMA = {
   type: "string",

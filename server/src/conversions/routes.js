@@ -1,6 +1,6 @@
 import { Readable } from "node:stream";
 import multipart from "@fastify/multipart";
-import { ErrorCode } from "@quadrille/api-contract";
+import { ErrorCode, XLSX_MEDIA_TYPE } from "@quadrille/api-contract";
 import { ApiError } from "../http/errors.js";
 import { getNextFreeAt } from "../quota/freeSlots.js";
 import { createJobSubmitter } from "./admission.js";
@@ -10,7 +10,6 @@ import {
   DELETE_CONVERSION_SCHEMA,
   GET_CONVERSION_SCHEMA,
   GET_WORKBOOK_SCHEMA,
-  XLSX_MEDIA_TYPE,
 } from "./schemas.js";
 import { createUploadReader } from "./upload.js";
 

@@ -4,10 +4,9 @@ import {
   JOB_STATUS_SCHEMA,
   QUOTA_SCHEMA,
   UUID_SCHEMA,
+  XLSX_MEDIA_TYPE,
 } from "@quadrille/api-contract";
 import { describeErrors } from "../http/errors.js";
-
-export const XLSX_MEDIA_TYPE = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet";
 
 const JOB_PARAMS = { type: "object", required: ["jobId"], properties: { jobId: UUID_SCHEMA } };
 const JOB_ERRORS = describeErrors({ 404: "The job is unknown or expired.", 429: "Rate limited." });
