@@ -87,9 +87,10 @@ export function listNumberReadings(text) {
 
   const dash = text.match(DASHES)?.[0] ?? "-";
   const apostrophe = text.includes("’") ? "’" : "'";
-  const otherParts = { dashFraction, prefix, suffix, sign, dash, apostrophe };
   return listDecimalSeparators(digits, dashFraction)
     .map((decimalSeparator) => splitDigits(digits, decimalSeparator))
     .filter((digitParts) => digitParts && !(dashFraction && digitParts.fraction))
-    .map((digitParts) => createReading({ ...digitParts, ...otherParts }));
+    .map((digitParts) =>
+      createReading({ dashFraction, prefix, suffix, sign, dash, apostrophe, ...digitParts }),
+    );
 }
