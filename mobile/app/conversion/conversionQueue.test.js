@@ -41,6 +41,12 @@ describe("convert", () => {
     expect(JSON.parse(await app.files.readText(previewPath))).toEqual(FAKE_WORKBOOK);
   });
 
+  test("records the counts and the cost of a done document", async () => {
+    const document = app.getDocument(await app.convertPages([{}, {}]));
+
+    expect(document).toMatchObject({ pageCount: 2, sheetCount: 1, usedFreeQuota: true });
+  });
+
   test("deletes the result from the server once it is saved", async () => {
     await app.convertPages();
 

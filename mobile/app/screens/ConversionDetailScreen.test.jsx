@@ -68,6 +68,24 @@ test("deletes a running document, cancels its job and returns to Home", async ()
   expect(services.api.jobs.size).toBe(0);
 });
 
+describe("offline", () => {
+  beforeEach(() => {
+    services.network.setOnline(false);
+    services.api.isReachable = false;
+    return openDocument();
+  });
+
+  test("shows the cells", async () => {
+    expect(await findSheetCell("Pencil")).toBeOnTheScreen();
+  });
+
+  test("shares the file", async () => {
+    await pressElement("Share / Export");
+
+    expect(services.sharing.shares).toMatchObject([[{ fileName: "Invoice.xlsx" }]]);
+  });
+});
+
 describe("a failed document", () => {
   test("shows its error, and its cells after Retry", async () => {
     await openDocument({ status: "failed", errorCode: "timeout" });

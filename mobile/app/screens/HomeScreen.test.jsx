@@ -1,5 +1,6 @@
 import { createFakeServices } from "@quadrille/dev-mobile/testing/fakeServices";
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen, within } from "@testing-library/react-native";
+import { Image } from "expo-image";
 import { storeDocument } from "../testing/documentFixtures";
 import { renderApp } from "../testing/renderApp";
 import {
@@ -37,6 +38,15 @@ test("lists title, page count, date and status, newest first", async () => {
   const [first, second] = screen.getAllByRole("button", { name: /2024/ });
   expect(first).toHaveTextContent(/^Timetable1 page · 1 Apr 2024.*Done/);
   expect(second).toHaveTextContent(/^Invoice2 pages · 12 Mar 2024.*Done/);
+});
+
+test("shows page 1 as a row's thumbnail", async () => {
+  await renderApp(services);
+
+  const row = screen.getByRole("button", { name: /^Invoice/ });
+  expect(within(row).UNSAFE_getByType(Image).props.source).toEqual({
+    uri: `file:///documents/${invoice.pages[0].imagePath}`,
+  });
 });
 
 test("renders only the row whose status changes", async () => {

@@ -50,6 +50,16 @@ describe("a capture", () => {
     expect(screen.getByText("Scanned. Show the next page")).toBeOnTheScreen();
   });
 
+  test.each([
+    ["Adjust corners", "AdjustCorners"],
+    ["Done", "BatchReview"],
+  ])("has a button %s that opens the route %s", async (buttonName, routeName) => {
+    const { navigation } = await openScanner();
+    await advanceScreenTime(1550);
+    await pressElement(buttonName);
+    expect(navigation.getCurrentRoute().name).toBe(routeName);
+  });
+
   test("is deleted by Retake", async () => {
     const { files } = await openScanner();
     await advanceScreenTime(1550);
@@ -57,6 +67,14 @@ describe("a capture", () => {
     expect(screen.queryByRole("button", { name: "Page 1" })).toBeNull();
     expect(files.stored.size).toBe(0);
   });
+});
+
+test("captures while offline", async () => {
+  const { api, network } = await openScanner();
+  api.isReachable = false;
+  await act(async () => network.setOnline(false));
+  await advanceScreenTime(3000);
+  expect(screen.getByRole("button", { name: "Page 1" })).toBeOnTheScreen();
 });
 
 test("the shutter captures while Auto is off", async () => {

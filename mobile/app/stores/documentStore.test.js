@@ -10,6 +10,8 @@ beforeEach(() => {
   services = createFakeServices();
 });
 
+afterEach(() => jest.useRealTimers());
+
 /** Returns the state of a store that has just been loaded from `services`. */
 async function loadLibrary() {
   const store = createDocumentStore(services);
@@ -32,6 +34,19 @@ test("loads more documents than one read holds", async () => {
   await Promise.all(Array.from({ length: 300 }, () => storeDocument(services)));
 
   expect((await loadLibrary()).documents.size).toBe(300);
+});
+
+test("sets updatedAt on a change, and keeps createdAt", async () => {
+  const { id } = await storeDocument(services, { createdAt: "2026-03-01T00:00:00.000Z" });
+  const { getDocument, updateDocument } = await loadLibrary();
+  jest.useFakeTimers({ now: new Date("2026-03-02T00:00:00.000Z") });
+
+  await updateDocument(id, { title: "Receipts" });
+
+  expect(getDocument(id)).toMatchObject({
+    createdAt: "2026-03-01T00:00:00.000Z",
+    updatedAt: "2026-03-02T00:00:00.000Z",
+  });
 });
 
 test("opens a record of version 1 whole", async () => {
