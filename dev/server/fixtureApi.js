@@ -1,12 +1,16 @@
 import { randomUUID } from "node:crypto";
 import cors from "@fastify/cors";
 import multipart from "@fastify/multipart";
-import { ErrorCode, FREE_INTERVAL_MS } from "@quadrille/api-contract";
+import {
+  ErrorCode,
+  FREE_INTERVAL_MS,
+  MAX_PAGE_BYTES,
+  XLSX_MEDIA_TYPE,
+} from "@quadrille/api-contract";
 import { buildWorkbook, writeXlsx } from "@quadrille/workbook";
 import { createTableBlock, createTextBlock } from "@quadrille/workbook/testing";
 import Fastify from "fastify";
 
-const MAX_PAGE_BYTES = 20 * 1024 * 1024;
 // Longer than the app's processing timeout.
 const SLOW_JOB_DURATION_MS = 150_000;
 
@@ -71,9 +75,9 @@ export async function createFixtureApi() {
     };
   }
 
-  function getXlsx({ params: { jobId } }) {
+  function getXlsx({ params: { jobId } }, reply) {
     jobs.get(jobId).isRefundable = false;
-    return xlsx;
+    return reply.type(XLSX_MEDIA_TYPE).send(xlsx);
   }
 
   function deleteJob({ params: { jobId } }) {

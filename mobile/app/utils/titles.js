@@ -1,4 +1,5 @@
 import { MAX_TITLE_LENGTH } from "@quadrille/api-contract";
+import { foldText } from "@quadrille/workbook";
 import { format } from "date-fns/format";
 
 function truncateText(text, codePointCount) {
@@ -30,18 +31,11 @@ export function createUniqueName(name, existingNames) {
   return candidate;
 }
 
-function normalizeSearchText(text) {
-  return text
-    .normalize("NFD")
-    .replace(/[\u0300-\u036f]/g, "")
-    .toLowerCase();
-}
-
 /** Returns a predicate for titles that contain every word of `query`, ignoring case and accents. */
 export function createTitleMatcher(query) {
-  const words = normalizeSearchText(query).split(/\s+/);
+  const words = foldText(query).split(/\s+/);
   return (title) => {
-    const searchText = normalizeSearchText(title);
+    const searchText = foldText(title);
     return words.every((word) => searchText.includes(word));
   };
 }

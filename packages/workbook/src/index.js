@@ -4,7 +4,6 @@
 export { buildWorkbook } from "./buildWorkbook.js";
 export { formatCellAddress, formatColumnName, getCellStyle, getCellText } from "./cells.js";
 export {
-  confirmCell,
   correctCell,
   listFlaggedPositions,
   listInterpretations,
@@ -14,4 +13,5 @@ export {
 export { applyPatch, createPatch } from "./corrections/patches.js";
 export { DEFAULT_FONT_SIZE, WORKBOOK_VERSION } from "./model.js";
 export { fitSheetToWidth } from "./sheets/dimensions.js";
+export { foldText } from "./text.js";
 export { writeXlsx } from "./xlsx/writeXlsx.js";

@@ -11,7 +11,10 @@ export function sanitizeText(text) {
   return text.replace(/\s/g, " ").replace(UNSAFE_CHARACTERS, "").replace(/ {2,}/g, " ").trim();
 }
 
-/** Returns `text` in lower case and without accents, for comparison with keywords. */
+/**
+ * @param {string} text
+ * @returns {string} `text` in lower case and without accents, for comparison with keywords.
+ */
 export function foldText(text) {
   return text
     .normalize("NFD")

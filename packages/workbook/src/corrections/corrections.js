@@ -45,14 +45,8 @@ export function listFlaggedPositions(workbook) {
   return positions;
 }
 
-/**
- * Marks a cell as matching the page. It loses its flags and is never flagged again.
- *
- * @param {Workbook} workbook
- * @param {CellPosition} position
- * @returns {Workbook}
- */
-export function confirmCell(workbook, { sheetIndex, row, column }) {
+/** Marks a cell as matching the page. It loses its flags and is never flagged again. */
+function confirmCell(workbook, { sheetIndex, row, column }) {
   const sheet = workbook.sheets[sheetIndex];
   const cell = replaceFlags({ ...sheet.rows[row][column], isReviewed: true }, []);
   return replaceSheet(workbook, sheetIndex, replaceCells(sheet, [{ row, column, cell }]));
@@ -60,7 +54,8 @@ export function confirmCell(workbook, { sheetIndex, row, column }) {
 
 /**
  * Sets a cell to what the user entered, and keeps its style. Formulas over the cell get new values,
- * and the sheet's arithmetic is checked again. The text is never treated as a formula.
+ * and the sheet's arithmetic is checked again. The text is never treated as a formula. Entering
+ * the cell's own text only removes its flags.
  *
  * @param {Workbook} workbook
  * @param {CellPosition} position

@@ -6,7 +6,6 @@ import fc from "fast-check";
 import { parseCellAddress } from "../cells.js";
 import {
   applyPatch,
-  confirmCell,
   correctCell,
   createPatch,
   getCellStyle,
@@ -154,7 +153,7 @@ test("rejects text over the length limit", () => {
 });
 
 test("does not flag a confirmed cell again", () => {
-  const confirmed = confirmCell(buildReceipt("£8.00"), parsePosition("C4"));
+  const confirmed = enterText(buildReceipt("£8.00"), "C4", "£10.00");
   assert.equal(getCell(enterText(confirmed, "C3", "9"), "C4").lowConf, false);
 });
 
