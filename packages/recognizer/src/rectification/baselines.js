@@ -34,7 +34,8 @@ export function traceBaseline(region, luma) {
   const length = getWidth(region.box) / textHeight - 0.3;
   const count = Math.max(length >= 2 * MIN_WINDOW_WIDTH ? 2 : 1, Math.round(length / WINDOW_WIDTH));
   const step = (length * textHeight) / count;
-  return Array.from({ length: count }, (_, index) => {
+  const points = [];
+  for (let index = 0; index < count; index++) {
     const along = left + (index + 0.5) * step;
     const y = getCenterlineY(region, along);
     const box = {
@@ -43,6 +44,8 @@ export function traceBaseline(region, luma) {
       right: along + step / 2,
       bottom: y + textHeight / 2,
     };
-    return { along, across: findBaselineY(luma, clipBox(box, luma)) };
-  }).filter(({ across }) => across !== null);
+    const across = findBaselineY(luma, clipBox(box, luma));
+    if (across !== null) points.push({ along, across });
+  }
+  return points;
 }

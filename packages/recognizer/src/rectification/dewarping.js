@@ -85,6 +85,7 @@ export function findDewarpingView(preview, isOnPaper) {
   const extent = getBoundingBox(
     contentPoints.map((point) => point.map((value) => Math.round(value / scale))),
   );
+  if (getShiftX === ZERO_FIELD && getShiftY === ZERO_FIELD) return createBoxView(extent);
   return createBoxView(extent, (flatX, flatY) => {
     // The fields map the preview to the flat page; fixed-point iteration inverts them.
     let x = flatX * scale;

@@ -10,6 +10,7 @@ const RIDGE_LIMITS = { minContrast: 7, maxThickness: 3, maxGap: 8, minLength: 48
 const RULING_DEVIATION = 0.25;
 const STRIPS_PER_POINT = 8;
 const MIN_RULING_COVERAGE = 0.55;
+const MIN_CLEAR_FRACTION = 0.6;
 // Measurement errors, in text heights.
 const BASELINE_DEVIATION = 0.025;
 const ROW_DEVIATION = 0.05;
@@ -20,36 +21,52 @@ const MAX_COLUMN_GAP = 7;
 // Fewer edges than this line up by chance.
 const MIN_COLUMN_LENGTH = 4;
 
+/** Whether a point is clear of text. A horizontal ruling may run along the edge of a region. */
+function isClearOfText(point, axis, findRegions) {
+  for (const { box, textHeight } of findRegions(createPointBox(point))) {
+    if (axis === "vertical" || Math.abs(getCenterY(box) - point[1]) <= 0.45 * textHeight)
+      return false;
+  }
+  return true;
+}
+
+function isRuling(ridge, axis, findRegions, isOnPaper) {
+  const coverage = (STRIP_WIDTH * ridge.length) / (ridge.at(-1).along - ridge[0].along);
+  if (coverage < MIN_RULING_COVERAGE) return false;
+  const samples = sampleEvenly(ridge, 8);
+  let clearCount = 0;
+  for (const { along, across } of samples) {
+    const point = orientPoint(axis, along, across);
+    if (isClearOfText(point, axis, findRegions) && isOnPaper(...point)) clearCount++;
+  }
+  return clearCount / samples.length >= MIN_CLEAR_FRACTION;
+}
+
+function getMeanPoint(points) {
+  let along = 0;
+  let across = 0;
+  for (const point of points) {
+    along += point.along;
+    across += point.across;
+  }
+  return { along: along / points.length, across: across / points.length };
+}
+
+function createRulingGuide(ridge) {
+  const pointCount = Math.max(2, Math.round(ridge.length / STRIPS_PER_POINT));
+  const getStart = (index) => (index * ridge.length) / pointCount;
+  const points = Array.from({ length: pointCount }, (_, index) =>
+    getMeanPoint(ridge.slice(getStart(index), getStart(index + 1))),
+  );
+  return { points, deviation: RULING_DEVIATION };
+}
+
 /** @returns {Guide[]} The long lines on the paper that are not part of the text. */
 export function findRulingGuides(luma, axis, regions, isOnPaper) {
   const findRegions = createBoxIndex(regions);
-  function isRulingPoint({ along, across }) {
-    const point = orientPoint(axis, along, across);
-    return (
-      isOnPaper(...point) &&
-      findRegions(createPointBox(point)).every(
-        ({ box, textHeight }) =>
-          axis === "horizontal" && Math.abs(getCenterY(box) - across) > 0.45 * textHeight,
-      )
-    );
-  }
-  const guides = [];
-  for (const ridge of traceRidges(luma, axis, RIDGE_LIMITS)) {
-    const coverage = (STRIP_WIDTH * ridge.length) / (ridge.at(-1).along - ridge[0].along);
-    if (coverage < MIN_RULING_COVERAGE || getFraction(sampleEvenly(ridge, 8), isRulingPoint) < 0.6)
-      continue;
-    const pointCount = Math.max(2, Math.round(ridge.length / STRIPS_PER_POINT));
-    const points = Array.from({ length: pointCount }, (_, index) => {
-      const [start, end] = [index, index + 1].map((value) => (value * ridge.length) / pointCount);
-      const part = ridge.slice(start, end);
-      return {
-        along: getMean(part.map(({ along }) => along)),
-        across: getMean(part.map(({ across }) => across)),
-      };
-    });
-    guides.push({ points, deviation: RULING_DEVIATION });
-  }
-  return guides;
+  return traceRidges(luma, axis, RIDGE_LIMITS)
+    .filter((ridge) => isRuling(ridge, axis, findRegions, isOnPaper))
+    .map(createRulingGuide);
 }
 
 /** @returns {Guide[]} */

@@ -193,10 +193,15 @@ function traceStrokes({ gray, regions, textHeight }, axis) {
     maxGap: MAX_DASH_GAP * textHeight,
     minLength: 0.8 * (axis === "vertical" ? MIN_CONNECTOR_LENGTH : MIN_LENGTH[axis]) * textHeight,
   });
-  return ridges
-    .filter((ridge) => leavesText(ridge, axis, findRegions))
-    .flatMap((ridge) => classifyParts(createLine(ridge, axis, gray), context))
-    .flatMap((line) => measureStroke(line, context) ?? []);
+  const strokes = [];
+  for (const ridge of ridges) {
+    if (!leavesText(ridge, axis, findRegions)) continue;
+    for (const line of classifyParts(createLine(ridge, axis, gray), context)) {
+      const stroke = measureStroke(line, context);
+      if (stroke) strokes.push(stroke);
+    }
+  }
+  return strokes;
 }
 
 /**

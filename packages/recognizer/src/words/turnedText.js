@@ -12,6 +12,8 @@ const MAX_THICKNESS = 1.8;
 
 const getTotalHeight = (items) => getSum(items.map(({ box }) => getHeight(box)));
 
+const createStack = (letters) => createGroup(letters, true);
+
 function isStacked({ box: first }, { box: second }) {
   return getOverlapX(first, second) >= 0.6 * Math.min(getWidth(first), getWidth(second));
 }
@@ -81,8 +83,9 @@ export function findTurnedSegments({ groups, undetectedComponents }, textHeight,
   const letters = listComponents(groups.filter((group) => !isLevelLine(group, textHeight))).filter(
     (letter) => getWidth(letter.box) <= MAX_THICKNESS * textHeight && !isRemnant(letter),
   );
-  const stacks = stackItems(letters, MAX_LETTER_GAP).map((stack) => createGroup(stack, true));
+  const stacks = stackItems(letters, MAX_LETTER_GAP).map(createStack);
   const words = stacks.filter(isTurnedWord);
+  if (words.length === 0) return [];
   // Words that are too short to show their direction continue those that do.
   const continuations = stacks.filter(({ box }) =>
     words.some((word) => getOverlapX(expandBox(word.box, 0.3 * textHeight), box) >= getWidth(box)),
