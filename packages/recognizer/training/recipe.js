@@ -4,6 +4,7 @@ export const SHARD_COUNTS = {
   lookalike: 50,
   quoted: 4,
   narrow: 40,
+  compound: 16,
   blank: 3,
   unsupported: 8,
   upsideDown: 5,

@@ -117,12 +117,13 @@ function pickFacePaths(random, family, subsets) {
   );
 }
 
-export function pickPrintFamily(random) {
+/** The weights of the proportional families add up to 91. */
+export function pickPrintFamily(random, { monospaceWeight = 9 } = {}) {
   return random.pickItem(
     random.pickWeightedItem([
       [45, OFFICE_FAMILIES],
       [46, PRINT_FAMILIES],
-      [9, MONOSPACE_FAMILIES],
+      [monospaceWeight, MONOSPACE_FAMILIES],
     ]),
   );
 }

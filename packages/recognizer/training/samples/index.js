@@ -1,6 +1,7 @@
 import { getRasterBox } from "../../src/image/raster.js";
 import { FULL_FORMAT, LOW_FORMAT, renderView } from "../../src/ocr/lineViews.js";
 import { getWords } from "../wordLists.js";
+import { createCompoundText } from "./compoundText.js";
 import { cropLine } from "./cropping.js";
 import { degradeCrop } from "./degradation.js";
 import { drawFontLine } from "./fontLine.js";
@@ -22,8 +23,8 @@ import { createLookalikeText, createNarrowText, createQuotedText } from "./looka
 import { canDrawPenLine, drawPenLine } from "./penLine.js";
 import { createNumber } from "./valueText.js";
 
-function createPrintedLine(random, text) {
-  const fontList = pickFontList(random, pickPrintFamily(random));
+function createPrintedLine(random, text, fontOptions) {
+  const fontList = pickFontList(random, pickPrintFamily(random, fontOptions));
   return { style: "printed", text, image: drawFontLine(random, text, fontList) };
 }
 
@@ -69,6 +70,8 @@ const LINE_FACTORIES = {
   lookalike: (random) => createPrintedLine(random, createLookalikeText(random)),
   quoted: (random) => createPrintedLine(random, createQuotedText(random)),
   narrow: (random) => createPrintedLine(random, createNarrowText(random)),
+  compound: (random) =>
+    createPrintedLine(random, createCompoundText(random), { monospaceWeight: 130 }),
   blank: (random) => ({ ...createPrintedLine(random, createNumber(random)), text: "" }),
   unsupported: createUnsupportedLine,
   upsideDown: createUpsideDownLine,
