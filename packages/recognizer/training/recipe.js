@@ -5,6 +5,7 @@ export const SHARD_COUNTS = {
   quoted: 4,
   narrow: 40,
   compound: 16,
+  underlined: 16,
   blank: 3,
   unsupported: 8,
   upsideDown: 5,

@@ -81,6 +81,11 @@ function isOuterStem(line, findRegions) {
   );
 }
 
+/** The fused serifs of bold capitals can lie just above their region. */
+function findRegionsAt([x, y], findRegions) {
+  return findRegions({ left: x - 1, top: y, right: x + 1, bottom: y + 1 });
+}
+
 export function isLetterStroke(line, dash, { findRegions, layout, textHeight }) {
   const part = sliceLine(line, dash);
   if (line.axis === "vertical" && getLength(dash) > textHeight && isOuterStem(part, findRegions))
@@ -88,7 +93,7 @@ export function isLetterStroke(line, dash, { findRegions, layout, textHeight }) 
   const regionLists = sampleIndices(
     part,
     Math.min(SAMPLE_COUNT, Math.ceil(getLength(dash) / 6)),
-  ).map((index) => findRegions(expandBox(createPointBox(getLinePoint(part, index)), 1, 0)));
+  ).map((index) => findRegionsAt(getLinePoint(part, index), findRegions));
   const textFraction = getFraction(regionLists, (regions) => regions.length > 0);
   if (textFraction <= 0.4) {
     const isShortVertical =

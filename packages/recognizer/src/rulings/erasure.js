@@ -13,6 +13,18 @@ export function getMaxLineDarkness({ darkness = MIN_INK_DARKNESS }) {
   return darkness > MAX_PALE_DARKNESS ? WHITE : 1.3 * darkness + 40;
 }
 
+/**
+ * The path is rounded to pixels, so a line can reach one pixel beyond its `edge`. Unlike the bottom
+ * bar of a letter, that pixel is no darker than the edge, and has paper beyond it.
+ */
+function hasFringe(layout, along, edge, step) {
+  const maxDarkness = Math.max(readDarkness(layout, along, edge), MIN_INK_DARKNESS);
+  return (
+    readDarkness(layout, along, edge + step) <= maxDarkness &&
+    readDarkness(layout, along, edge + 2 * step) < MIN_INK_DARKNESS
+  );
+}
+
 function eraseLine(line, gray, output) {
   const { axis, start, path, extent } = line;
   const maxDarkness = line.pattern === "leader" ? WHITE : getMaxLineDarkness(line);
@@ -22,9 +34,8 @@ function eraseLine(line, gray, output) {
     const along = start + index;
     let first = path[index] + extent.start;
     let last = path[index] + extent.end - 1;
-    // The path is rounded to pixels, so the line's fringe can lie one pixel farther out.
-    if (readDarkness(layout, along, first - 2) < MIN_INK_DARKNESS) first--;
-    if (readDarkness(layout, along, last + 2) < MIN_INK_DARKNESS) last++;
+    if (hasFringe(layout, along, first, -1)) first--;
+    if (hasFringe(layout, along, last, 1)) last++;
     for (let across = Math.max(0, first); across <= Math.min(acrossSize - 1, last); across++) {
       if (readDarkness(layout, along, across) > maxDarkness) continue;
       output.data[along * alongStride + across * acrossStride] = WHITE;

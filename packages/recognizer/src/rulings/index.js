@@ -140,8 +140,8 @@ function findAxisRulings(lines, axis, page) {
  * Finds the rulings of a page, and separates them from its text.
  *
  * @param {import("../rectification/index.js").RectifiedPage} page
- * @returns `rulings` as in PageContent, and `textGray`, the page's `gray` without rulings and
- *   dot leaders.
+ * @returns `rulings` and `gray` as in PageContent, the traced `horizontalStrokes`, and `textGray`,
+ *   which is `gray` without rulings and dot leaders.
  */
 export function extractRulings(page) {
   const strokes = findStrokes(page);
@@ -149,6 +149,8 @@ export function extractRulings(page) {
   const horizontal = findAxisRulings(strokes.horizontal, "horizontal", page);
   return {
     rulings: { horizontal: markUnderlines(horizontal, vertical, page), vertical },
+    horizontalStrokes: strokes.horizontal,
+    gray: page.gray,
     textGray: eraseStrokes(page.gray, strokes),
   };
 }

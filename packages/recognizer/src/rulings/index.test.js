@@ -104,6 +104,14 @@ test("keeps a comma whose tail touches a ruling", async () => {
   assert.deepEqual(getRows(await readElements([BORDERLESS_TABLE, ...total])).at(-1), ["80,000"]);
 });
 
+test("keeps the points and descenders of blurred, underlined text", async () => {
+  const total = [drawText("Shipping 284.50", 70, 320), drawLine(70, 323, 235, 323, { width: 1 })];
+
+  const content = await readContent(await blurPage(await renderPage([BORDERLESS_TABLE, ...total])));
+
+  assert.deepEqual(getRows(content).at(-1), ["Shipping", "284.50"]);
+});
+
 test("does not take a column of percent signs for a dashed ruling", async () => {
   const rows = Array.from({ length: 10 }, (_, index) => ["Region", `3${index}.3%`, `5${index}.2%`]);
 

@@ -153,6 +153,19 @@ function measureCrossSection(line, radius, context) {
   return profile;
 }
 
+/**
+ * The range of offsets at which a cross-section exceeds `threshold`. A line is symmetric to within a
+ * pixel, so the rest of a wider side is the text that it underlines.
+ */
+function findExtent(profile, threshold) {
+  const radius = profile.length >> 1;
+  const { start, end } = findRanges(profile, (value) => value > threshold).find(
+    (range) => range.start <= radius + 1 && range.end >= radius,
+  );
+  const [before, after] = [radius - start, end - radius - 1];
+  return { start: -Math.min(before, after + 1), end: Math.min(after, before + 1) + 1 };
+}
+
 /** Adds the measurements of a Stroke to a line; null if it is too faint for one. */
 function measureStroke(line, context) {
   const { textHeight } = context;
@@ -161,10 +174,7 @@ function measureStroke(line, context) {
   const profile = measureCrossSection(line, radius, context);
   const darkness = Math.max(...profile.slice(radius - 1, radius + 2));
   const floor = Math.min(...profile);
-  const getExtent = (fraction) =>
-    findRanges(profile, (value) => value > floor + fraction * (darkness - floor)).find(
-      ({ start, end }) => start <= radius + 1 && end >= radius,
-    );
+  const getExtent = (fraction) => findExtent(profile, floor + fraction * (darkness - floor));
   const isLong = line.path.length > MAX_RINGING_LENGTH[line.pattern] * textHeight;
   if (darkness - floor < MIN_CONTRAST * (isLong ? 1 : 2.5) * (isSolid ? 1 : 1.5)) return null;
   const mayBeHalo = darkness < MAX_HALO_DARKNESS && (line.axis === "horizontal" || !isLong);
@@ -172,8 +182,7 @@ function measureStroke(line, context) {
   const thickness = getLength(getExtent(0.5));
   // Undetected letters in a row resemble a dashed line, but are thicker.
   if (!isSolid && thickness > radius) return null;
-  const { start, end } = getExtent(0.2);
-  return { darkness, thickness, extent: { start: start - radius, end: end - radius }, ...line };
+  return { darkness, thickness, extent: getExtent(0.2), ...line };
 }
 
 function leavesText(ridge, axis, findRegions) {

@@ -5,6 +5,7 @@ import {
   getCenterY,
   getHeight,
   getWidth,
+  uniteBoxes,
 } from "../image/box.js";
 import { createBoxIndex } from "../image/boxIndex.js";
 import { clipBox, createRaster, WHITE } from "../image/raster.js";
@@ -13,6 +14,7 @@ import { findStems } from "../image/stems.js";
 import { createRotatedView } from "../image/views.js";
 import { warpRaster } from "../image/warp.js";
 import { LINE_HEIGHT } from "../ocr/index.js";
+import { createUnderlineFinder } from "./underlines.js";
 
 // In pixels of the crop. Reading time is linear in the font size.
 const FONT_SIZE = 33;
@@ -37,6 +39,10 @@ function copyRun(gray, patch, box, { y, left, right }) {
   for (let x = left; x < right; x++) patch.data[patchOffset + x] = gray.data[pageOffset + x];
 }
 
+function copyBox(gray, patch, box, { left, top, right, bottom }) {
+  for (let y = top; y < bottom; y++) copyRun(gray, patch, box, { y, left, right });
+}
+
 /** Whitens a component and the pixels around it in `patch`, which shows `box` of the page. */
 function eraseComponent(patch, box, { runs }) {
   for (const run of runs) {
@@ -50,20 +56,21 @@ function eraseComponent(patch, box, { runs }) {
 }
 
 /** The pixels of `box` without the ink of other segments. */
-function isolateSegment(segment, box, gray, findComponents) {
+function isolateSegment(segment, box, underlines, { gray, textGray, findComponents }) {
   const patch = createRaster(getWidth(box), getHeight(box));
   patch.data.fill(WHITE);
-  const inner = clipBox(expandBox(segment.box, FRINGE), gray);
-  for (let y = inner.top; y < inner.bottom; y++) {
-    copyRun(gray, patch, box, { y, left: inner.left, right: inner.right });
-  }
+  const inner = clipBox(expandBox(uniteBoxes([segment.box, ...underlines]), FRINGE), gray);
+  copyBox(textGray, patch, box, inner);
 
   const components = findComponents(expandBox(inner, 1));
   const ownComponents = new Set(segment.components);
   const others = components.filter((item) => !ownComponents.has(item));
-  if (others.length === 0) return patch;
   for (const component of others) eraseComponent(patch, box, component);
-  for (const { runs } of ownComponents) for (const run of runs) copyRun(gray, patch, box, run);
+  if (others.length > 0) {
+    for (const { runs } of ownComponents)
+      for (const run of runs) copyRun(textGray, patch, box, run);
+  }
+  for (const line of underlines) copyBox(gray, patch, box, clipBox(expandBox(line, 1), gray));
   return patch;
 }
 
@@ -109,12 +116,17 @@ function straightenPatch(patch, center, angle, slope) {
  * @param {import("../image/components.js").Component[]} components The ink that a crop omits unless
  *   it is the segment's own.
  */
-export function createCropper(gray, components) {
-  const findComponents = createBoxIndex(components);
+export function createCropper({ gray, textGray, horizontalStrokes }, components) {
+  const ink = { gray, textGray, findComponents: createBoxIndex(components) };
+  const findUnderlines = createUnderlineFinder(horizontalStrokes);
   return (segment, { angle = 0, stretch = 1 }) => {
     const { fontSize, slope, lineBox } = segment;
-    const box = expandBox(segment.box, Math.ceil(2 * FRINGE + fontSize / 8));
-    let patch = isolateSegment(segment, box, gray, findComponents);
+    const underlines = segment.isTurned ? [] : findUnderlines(segment);
+    const box = expandBox(
+      uniteBoxes([segment.box, ...underlines]),
+      Math.ceil(2 * FRINGE + fontSize / 8),
+    );
+    let patch = isolateSegment(segment, box, underlines, ink);
     let center = [getCenterX(lineBox) - box.left, getCenterY(lineBox) - box.top];
     darkenPaleInk(patch);
     if (angle !== 0 || slope !== 0) {
@@ -123,7 +135,7 @@ export function createCropper(gray, components) {
     }
 
     const scaleY = FONT_SIZE / fontSize;
-    const scaleX = segment.isTurned ? scaleY : scaleY * stretch * measureStretch(segment, gray);
+    const scaleX = segment.isTurned ? scaleY : scaleY * stretch * measureStretch(segment, textGray);
     const length = angle === 0 ? getWidth(segment.box) : getHeight(segment.box);
     const width = length * scaleX + 2 * MARGIN;
     const cropBox = expandBox(

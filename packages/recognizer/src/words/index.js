@@ -72,18 +72,17 @@ async function readUndetectedSegments(segments, detectedSegments, cropSegment, o
  * @throws {Error} With `code` "unsupported_script".
  */
 export async function readWords(page, extraction, ocr) {
-  const { textGray } = extraction;
-  const ink = assignInkToRegions(textGray, page);
+  const ink = assignInkToRegions(extraction.textGray, page);
   const rulingTests = createRulingTests(extraction, page.textHeight);
   const turnedSegments = await readTurnedSegments(
     findTurnedSegments(ink, page.textHeight, rulingTests),
-    { textGray, textHeight: page.textHeight, isSeparated: rulingTests.isSeparated },
+    { extraction, textHeight: page.textHeight, isSeparated: rulingTests.isSeparated },
     ocr,
   );
   const turnedComponents = new Set(listComponents(turnedSegments));
   const { segments, drawings } = findSegments(ink, turnedComponents, page, rulingTests);
 
-  const cropSegment = createCropper(textGray, [
+  const cropSegment = createCropper(extraction, [
     ...listComponents(segments),
     ...turnedComponents,
     ...drawings,

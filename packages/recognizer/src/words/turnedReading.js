@@ -52,9 +52,9 @@ function joinLines(lines, textHeight) {
  * Reads the candidates of `findTurnedSegments`, and omits those that are no text. The lines of one
  * header become one segment with one word.
  */
-export async function readTurnedSegments(candidates, { textGray, textHeight, isSeparated }, ocr) {
+export async function readTurnedSegments(candidates, { extraction, textHeight, isSeparated }, ocr) {
   const cropSegment = createCropper(
-    textGray,
+    extraction,
     candidates.flatMap(({ components }) => components),
   );
   const lines = [];

@@ -79,6 +79,19 @@ function drawRuling({ data, width, height }, box, coverage, dashLength = Infinit
   }
 }
 
+/** An underline or a cell's border so close that the reader gets it with the text. */
+function addTouchingRuling(random, crop, textBox, baseline) {
+  const top = baseline + FONT_SIZE * random.getFloat(0.02, 0.24);
+  const overhang = FONT_SIZE * random.getFloat(0, 0.15);
+  const box = {
+    left: textBox.left - overhang,
+    right: textBox.right + overhang,
+    top,
+    bottom: top + FONT_SIZE * random.getFloat(0.04, 0.13),
+  };
+  drawRuling(crop, box, Math.min(255, random.getFloat(130, 400)));
+}
+
 function addRulings(random, crop, textBox, isHandwritten) {
   const { width, height } = crop;
   const thickness = random.getFloat(1, 3.5);
@@ -119,8 +132,9 @@ function addRulings(random, crop, textBox, isHandwritten) {
 
 /**
  * @param {import("./inkImage.js").InkImage} image
- * @param {{isHandwritten: boolean, hasBaseline: boolean, isBlank: boolean}} options `hasBaseline`
- *   is true for an image from `drawInkImage`. With `isBlank`, only the clutter is drawn.
+ * @param {{isHandwritten: boolean, isUnderlined: boolean, hasBaseline: boolean, isBlank: boolean}}
+ *   options `hasBaseline` is true for an image from `drawInkImage`. With `isBlank`, only the clutter
+ *   is drawn.
  * @returns {import("./inkImage.js").InkImage | null} Null if `image` has no ink.
  */
 export function cropLine(random, image, options) {
@@ -134,7 +148,8 @@ export function cropLine(random, image, options) {
     top: inkBox.top - window.top,
     bottom: inkBox.bottom - window.top,
   };
-  if (!options.isHandwritten) addPrintDefects(random, crop, BASELINE - window.top);
+  if (options.isUnderlined) addTouchingRuling(random, crop, textBox, BASELINE - window.top);
+  else if (!options.isHandwritten) addPrintDefects(random, crop, BASELINE - window.top);
   addRulings(random, crop, textBox, options.isHandwritten || options.isBlank);
   return crop;
 }

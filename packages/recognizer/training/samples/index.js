@@ -72,6 +72,8 @@ const LINE_FACTORIES = {
   narrow: (random) => createPrintedLine(random, createNarrowText(random)),
   compound: (random) =>
     createPrintedLine(random, createCompoundText(random), { monospaceWeight: 130 }),
+  underlined: (random) =>
+    createPrintedLine(random, random.pickItem([createPrintedText, createNumber])(random)),
   blank: (random) => ({ ...createPrintedLine(random, createNumber(random)), text: "" }),
   unsupported: createUnsupportedLine,
   upsideDown: createUpsideDownLine,
@@ -102,6 +104,7 @@ export async function createSample(random, source, handwriting, index) {
   const isHandwritten = line.style === "handwritten";
   const crop = cropLine(random, line.image, {
     isHandwritten,
+    isUnderlined: source === "underlined",
     isBlank: source === "blank",
     hasBaseline: source !== "scanned",
   });
