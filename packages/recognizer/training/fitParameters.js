@@ -14,6 +14,7 @@ import { QUANTIZATION_STEP } from "./featureQuantization.js";
 import { createGradientGraph, getGradientName } from "./gradientGraph.js";
 import { createAdamOptimizer, createMuonOptimizer } from "./optimizer.js";
 
+const THREAD_COUNT = 3;
 const HIDDEN_SIZE = 192;
 const BATCH_FRAME_COUNT = 3000;
 // The learning rate rises over this share of the steps, then falls to zero.
@@ -60,9 +61,11 @@ async function createSessions(stockClassifier, statistics, parameterNames) {
         inputNames: ["input", ...MASK_NAMES, ...parameterNames],
         outputNames: ["classProbabilities", "styleProbabilities", ...activationNames],
       }),
+      THREAD_COUNT,
     ),
     backward: await createSession(
       buildModel({ ...gradientGraph, outputNames: parameterNames.map(getGradientName) }),
+      THREAD_COUNT,
     ),
   };
 }

@@ -14,4 +14,4 @@ export const SHARD_COUNTS = {
   scanned: 44,
 };
 
-export const HYPERPARAMETERS = { epochCount: 6, peakLearningRate: 0.004, dropoutRate: 0.08 };
+export const HYPERPARAMETERS = { epochCount: 8, peakLearningRate: 0.004, dropoutRate: 0.08 };
