@@ -46,7 +46,10 @@ export function getBounds(items) {
 }
 
 export function listWords(items) {
-  return items.flatMap((item) => item.words);
+  // Several times as fast as flatMap.
+  const words = [];
+  for (const item of items) words.push(...item.words);
+  return words;
 }
 
 export function selectWords(words, box) {
@@ -59,10 +62,12 @@ export function getTextHeight(items) {
 
 /** @returns {Phrase} */
 export function createPhrase(words) {
+  if (words.length === 1) return { words, text: words[0].text, box: words[0].box };
+  const { left, right } = getBounds(words);
   const top = -getMedian(words.map((word) => -word.box.top));
   const bottom = getMedian(words.map((word) => word.box.bottom));
   const texts = words.map((word) => word.text).filter(Boolean);
-  return { words, text: texts.join(" "), box: { ...getBounds(words), top, bottom } };
+  return { words, text: texts.join(" "), box: { left, top, right, bottom } };
 }
 
 /** The parts of a phrase to the left and to the right of `x`; null for a part without words. */
@@ -86,7 +91,6 @@ function hasRulingBetween(first, second, page) {
 
 function continuesPhrase(word, phraseWords, page) {
   const previous = phraseWords.at(-1);
-  if (hasRulingBetween(previous, word, page)) return false;
   const height = Math.max(getHeight(previous.box), getHeight(word.box));
   const gap = (word.box.left - previous.box.right) / height;
   if (phraseWords.length === 1) {
@@ -94,17 +98,22 @@ function continuesPhrase(word, phraseWords, page) {
     if (isCurrencySign(previous.text) && /^[-(]?\d/.test(word.text)) return gap < 8;
     if (isBullet(previous.text) && /\p{L}/u.test(word.text)) return gap < 3;
   }
-  if (isAmount(previous.text) && isAmount(word.text) && !/^[([±]/.test(word.text)) return false;
+  const maxGap =
+    (page.spaceWidth + SPACE_MARGIN) * (word.isHandwritten && previous.isHandwritten ? 1.3 : 1);
   return (
-    gap <
-    (page.spaceWidth + SPACE_MARGIN) * (word.isHandwritten && previous.isHandwritten ? 1.3 : 1)
+    gap < maxGap && !(isAmount(previous.text) && isAmount(word.text) && !/^[([±]/.test(word.text))
   );
 }
 
 /** @returns {Line} */
 export function createLine(words, page) {
-  const groups = groupConsecutive(words, (word, group) => continuesPhrase(word, group, page));
-  return { ...createPhrase(words), phrases: groups.map(createPhrase) };
+  const phrases = groupConsecutive(
+    words,
+    (word, group) =>
+      continuesPhrase(word, group, page) && !hasRulingBetween(group.at(-1), word, page),
+  ).map(createPhrase);
+  const { text, box } = phrases.length === 1 ? phrases[0] : createPhrase(words);
+  return { words, text, box, phrases };
 }
 
 function getLineAffinity(lineWords, { box }) {
@@ -117,19 +126,34 @@ function getLineAffinity(lineWords, { box }) {
   return overlap < minOverlap ? -Infinity : overlap / Math.max(...heights);
 }
 
-/**
- * Chains each word to its left neighbour, so that a line may drift on a curved page.
- *
- * @returns {Line[]} From top to bottom.
- */
-export function groupLines(words, page) {
+/** Chains each word to its left neighbour, so that a line may drift on a curved page. */
+function chainWords(words) {
   const chains = [];
   for (const word of sortBy(words, ({ box }) => box.left)) {
     const chain = findMaximum(chains, (lineWords) => getLineAffinity(lineWords, word));
     if (chain) chain.push(word);
     else chains.push([word]);
   }
-  const lines = chains.map((lineWords) => createLine(lineWords, page));
+  return chains;
+}
+
+/** Splits items, from top to bottom, at each blank horizontal band of at least `minGap` pixels. */
+export function splitAtBlankBands(items, minGap) {
+  let bottom = -Infinity;
+  return groupConsecutive(
+    sortBy(items, ({ box }) => box.top),
+    (item, band) => {
+      bottom = Math.max(bottom, band.at(-1).box.bottom);
+      return item.box.top - bottom < minGap;
+    },
+  );
+}
+
+/** @returns {Line[]} From top to bottom. */
+export function groupLines(words, page) {
+  const lines = splitAtBlankBands(words, 0)
+    .flatMap(chainWords)
+    .map((lineWords) => createLine(lineWords, page));
   return sortBy(lines, ({ box }) => getCenterY(box));
 }
 

@@ -1,6 +1,8 @@
 /** The integers from `start` up to, but excluding, `end`. */
 export function createRange(start, end) {
-  return Array.from({ length: Math.max(0, end - start) }, (_, index) => start + index);
+  const range = [];
+  for (let value = start; value < end; value++) range.push(value);
+  return range;
 }
 
 /** Each pair of consecutive items. */
@@ -21,6 +23,7 @@ export function groupConsecutive(items, isInGroup) {
 
 /** A copy of `items` in ascending order of `getKey`. */
 export function sortBy(items, getKey) {
+  if (items.length < 2) return [...items];
   return items.toSorted((first, second) => getKey(first) - getKey(second));
 }
 

@@ -1,6 +1,6 @@
 import { getCenterY, getOverlapY, getWidth } from "../image/box.js";
 import { findMaximum, getFraction, getMedian, getQuantile } from "../image/statistics.js";
-import { getBounds, groupLines } from "./lines.js";
+import { getBounds, groupLines, splitAtBlankBands } from "./lines.js";
 import { countMatches, excludeItems, groupConsecutive, sortBy } from "./sequences.js";
 import { countAlphabeticWords, isListMarker, startsInLowerCase } from "./tokens.js";
 
@@ -86,14 +86,7 @@ function separatesTextColumns({ items, leftItems, rightItems }, page) {
 
 /** Drops a running header or footer that a blank band separates from the columns. */
 function trimMargins(items, page) {
-  let bottom = -Infinity;
-  const bands = groupConsecutive(
-    sortBy(items, ({ box }) => box.top),
-    (item, band) => {
-      bottom = Math.max(bottom, band.at(-1).box.bottom);
-      return item.box.top - bottom < page.textHeight;
-    },
-  );
+  const bands = splitAtBlankBands(items, page.textHeight);
   const isTall = (band) => getBounds(band).bottom - getBounds(band).top > 2.5 * page.textHeight;
   if (!bands.some(isTall)) return items;
   return bands.slice(bands.findIndex(isTall), bands.findLastIndex(isTall) + 1).flat();

@@ -1,6 +1,6 @@
 import { expandBox, getCenterY, uniteBoxes } from "../image/box.js";
 import { getBounds, getTextHeight, groupLines, listWords } from "../layout/lines.js";
-import { createRange, excludeItems } from "../layout/sequences.js";
+import { excludeItems } from "../layout/sequences.js";
 import { buildBody } from "./bodyCells.js";
 import { findColumns } from "./columns.js";
 import { createGrid } from "./grid.js";
@@ -46,15 +46,16 @@ function findHeaderBottom(headerLines, bodyLines, box, page) {
 }
 
 function listAllCells(grid) {
-  for (const row of createRange(0, grid.rowCount)) {
-    for (const column of createRange(0, grid.columnCount)) {
-      grid.addCell({ row, column, rowSpan: 1, columnSpan: 1, fragments: [] });
-    }
-  }
+  grid.addEmptyCells();
   return grid.listCells().map((cell) => {
     const fractions = grid.getRuledFractions(cell, ({ kind }) => kind === "stroke");
+    const { row, rowSpan, column, columnSpan, fragments } = cell;
     return {
-      ...cell,
+      row,
+      rowSpan,
+      column,
+      columnSpan,
+      fragments,
       box: grid.getBox(cell),
       borders: BORDER_SIDES.filter((side) => fractions[side] > 0.6),
     };

@@ -1,6 +1,6 @@
 import { getHeight, getOverlapX, getWidth } from "../image/box.js";
 import { findMaximum } from "../image/statistics.js";
-import { createPhrase, splitPhrase, listWords } from "../layout/lines.js";
+import { createPhrase, listWords, splitPhrase } from "../layout/lines.js";
 import { createRange, groupConsecutive } from "../layout/sequences.js";
 import { isValue, startsInLowerCase } from "../layout/tokens.js";
 import { isAlignedWithStrip, listOverlappedStrips } from "./strips.js";
@@ -81,29 +81,25 @@ function isBodyCellBoundary({ right, rightColumn, alignedCount }) {
  * @returns {Fragment[]} From left to right; no two share a column.
  */
 export function createFragments(line, columns, isCellBoundary = isBodyCellBoundary) {
-  const pieces = line.phrases.flatMap((phrase) => cutPhrase(phrase, columns, isCellBoundary));
-  const phrases = groupConsecutive(
-    pieces,
-    (piece, group) =>
-      findNearestColumn(piece.box, columns) <= findNearestColumn(group[0].box, columns),
-  ).map((group) => ({
-    ...createPhrase(listWords(group)),
-    column: findNearestColumn(group[0].box, columns),
-  }));
+  const pieces = line.phrases
+    .flatMap((phrase) => cutPhrase(phrase, columns, isCellBoundary))
+    .map(({ words, box }) => ({ words, column: findNearestColumn(box, columns) }));
+  const groups = groupConsecutive(pieces, (piece, group) => piece.column <= group[0].column);
 
   let firstFreeColumn = 0;
-  return phrases.map((phrase, index) => {
+  return groups.map((group, index) => {
+    const { words, text, box } = createPhrase(listWords(group));
     const isCovered = (column) => {
       const extent = getColumnExtent(columns, column);
-      const minOverlap = Math.min(0.7 * getHeight(phrase.box), 0.5 * getWidth(extent));
-      return column === phrase.column || getOverlapX(extent, phrase.box) > minOverlap;
+      const minOverlap = Math.min(0.7 * getHeight(box), 0.5 * getWidth(extent));
+      return column === group[0].column || getOverlapX(extent, box) > minOverlap;
     };
     const covered = createRange(
       firstFreeColumn,
-      phrases[index + 1]?.column ?? columns.length,
+      groups[index + 1]?.[0].column ?? columns.length,
     ).filter(isCovered);
     firstFreeColumn = covered.at(-1) + 1;
-    return { ...phrase, column: covered[0], columnSpan: firstFreeColumn - covered[0] };
+    return { words, text, box, column: covered[0], columnSpan: firstFreeColumn - covered[0] };
   });
 }
 

@@ -49,15 +49,19 @@ export function createGrid(columnEdges, rowEdges, textHeight, page) {
       columnSpan: columnCount,
     },
   ) {
-    const occupants = slots
-      .slice(row, row + rowSpan)
-      .flatMap((line) => line.slice(column, column + columnSpan));
-    return [...new Set(occupants)].filter(Boolean);
+    const occupants = new Set();
+    for (let y = row; y < row + rowSpan; y++) {
+      for (let x = column; x < column + columnSpan; x++) {
+        if (slots[y][x]) occupants.add(slots[y][x]);
+      }
+    }
+    return [...occupants];
   }
 
   /** Adds a cell. It absorbs the cells that it overlaps, so that no text is lost. */
   function addCell(cell) {
     const overlapped = listCells(cell);
+    if (overlapped.length === 0) return fillSlots(cell, cell);
     const parts = [...overlapped, cell];
     const row = Math.min(...parts.map((part) => part.row));
     const column = Math.min(...parts.map((part) => part.column));
@@ -69,8 +73,14 @@ export function createGrid(columnEdges, rowEdges, textHeight, page) {
       fragments: parts.flatMap((part) => part.fragments),
     };
     for (const part of overlapped) fillSlots(part, null);
-    if (listCells(merged).length > 0) addCell(merged);
-    else fillSlots(merged, merged);
+    return addCell(merged);
+  }
+
+  function addEmptyCells() {
+    slots.forEach((line, row) => {
+      for (let column = 0; column < columnCount; column++)
+        line[column] ??= { row, rowSpan: 1, column, columnSpan: 1, fragments: [] };
+    });
   }
 
   function fillSlots({ row, rowSpan, column, columnSpan }, occupant) {
@@ -78,5 +88,5 @@ export function createGrid(columnEdges, rowEdges, textHeight, page) {
       line.fill(occupant, column, column + columnSpan);
   }
 
-  return { rowCount, columnCount, getBox, getRuledFractions, listCells, addCell };
+  return { rowCount, columnCount, getBox, getRuledFractions, listCells, addCell, addEmptyCells };
 }

@@ -1,5 +1,5 @@
 import { getCenterY, getWidth } from "../image/box.js";
-import { getSum, getWeightedMedian } from "../image/statistics.js";
+import { getWeightedMedian } from "../image/statistics.js";
 import { groupConsecutive, sortBy } from "../layout/sequences.js";
 
 /**
@@ -31,13 +31,14 @@ export function groupRulings(rulings, textHeight) {
 
 /** The fraction of the interval from `start` to `end` along which one of `rulings` runs. */
 export function getCoverage(rulings, start, end) {
+  if (rulings.length === 0) return 0;
   let coveredEnd = start;
-  const lengths = sortBy(rulings, (ruling) => ruling.start).map((ruling) => {
-    const length = Math.min(ruling.end, end) - Math.max(ruling.start, coveredEnd);
+  let coveredLength = 0;
+  for (const ruling of sortBy(rulings, (other) => other.start)) {
+    coveredLength += Math.max(0, Math.min(ruling.end, end) - Math.max(ruling.start, coveredEnd));
     coveredEnd = Math.max(coveredEnd, ruling.end);
-    return Math.max(0, length);
-  });
-  return getSum(lengths) / (end - start);
+  }
+  return coveredLength / (end - start);
 }
 
 /** The horizontal rulings between the middles of two boxes, in either order. */
