@@ -2,6 +2,7 @@ import { containsPoint, getCenter, getCenterY, getOverlapX, getOverlapY } from "
 import { findAlignedTables } from "../tables/alignedTables.js";
 import { joinContinuedTables } from "../tables/continuation.js";
 import { findRuledTables } from "../tables/ruledTables.js";
+import { findMisreadDividers } from "./dividers.js";
 import { groupLines, listWords, measureSpaceWidth } from "./lines.js";
 import { groupTextRows } from "./paragraphs.js";
 import { excludeItems, groupConsecutive, sortBy } from "./sequences.js";
@@ -61,7 +62,7 @@ function analyzeZone(zone, page) {
 export function analyzeLayout(content, figureBoxes) {
   const page = createPage(content);
   const figures = figureBoxes.map((box) => ({ type: "figure", box }));
-  const words = page.words.filter(
+  const words = excludeItems(page.words, findMisreadDividers(page)).filter(
     (word) => !figureBoxes.some((box) => containsPoint(box, getCenter(word.box))),
   );
   const ruledTables = findRuledTables(words, page);
