@@ -28,6 +28,8 @@ import { isAmount, isBullet, isCurrencySign } from "./tokens.js";
 
 // Of the smaller height. A cell centred beside a two-line cell overlaps each line by up to 0.5.
 const MIN_LINE_OVERLAP = 0.55;
+// In text heights. Lines that overlap more are a wrapped cell and a cell that is centred beside it.
+export const MIN_LINE_GAP = -0.2;
 // In text heights. A wider margin keeps justified text together, and fuses close columns.
 const SPACE_MARGIN = 0.45;
 const DEFAULT_SPACE_WIDTH = 0.35;
@@ -58,6 +60,11 @@ export function selectWords(words, box) {
 
 export function getTextHeight(items) {
   return getMedian(items.map((item) => getHeight(item.box)));
+}
+
+/** In pixels; negative if the lines overlap. */
+export function getLineGap(first, second) {
+  return -getOverlapY(first.box, second.box);
 }
 
 /** @returns {Phrase} */

@@ -32,6 +32,10 @@ export function isNamedDate(text) {
   return DATE_PATTERN.test(text);
 }
 
+export function isDate(text) {
+  return /^\d{1,4}([./-])\d\d?\1\d{2,4}$/.test(text) || isNamedDate(text);
+}
+
 /** A number that is complete by itself, as it has a decimal or thousands separator. */
 export function isAmount(text) {
   return (

@@ -57,7 +57,7 @@ function findCut(phrase, leftColumn, rightColumn) {
 function cutPhrase(phrase, columns, isCellBoundary) {
   const [leftColumn, rightColumn] = listOverlappedStrips(phrase, columns);
   const cut = rightColumn && findCut(phrase, leftColumn, rightColumn);
-  if (!cut || !isCellBoundary({ ...cut, phrase, rightColumn })) return [phrase];
+  if (!cut || !isCellBoundary({ ...cut, phrase, leftColumn, rightColumn })) return [phrase];
   return [
     cut.left,
     ...cutPhrase(cut.right, columns.slice(columns.indexOf(rightColumn)), isCellBoundary),

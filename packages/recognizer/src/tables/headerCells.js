@@ -7,10 +7,15 @@ import { groupRulings, listRulingsBetween } from "./rulingCoverage.js";
 
 function createHeaderFragments(lines, columns, page) {
   const words = listWords(lines);
-  const hasHeaderBelow = ({ box }) =>
-    words.some((word) => word.box.top > getCenterY(box) && getOverlapX(word.box, box) > 0);
-  const isCellBoundary = ({ phrase, gap, rightColumn }) =>
-    gap > page.spaceWidth + 0.25 || (rightColumn.rulings.length === 0 && !hasHeaderBelow(phrase));
+  function isCellBoundary({ phrase, gap, alignedCount, leftColumn, rightColumn }) {
+    if (gap > page.spaceWidth + 0.25) return true;
+    const hasHeaderBelow = ({ box }) =>
+      words.some((word) => word.box.top > getCenterY(phrase.box) && getOverlapX(word.box, box) > 0);
+    const isSpanner =
+      [leftColumn, rightColumn].every(hasHeaderBelow) ||
+      (hasHeaderBelow(phrase) && alignedCount < 2);
+    return rightColumn.rulings.length === 0 && !isSpanner;
+  }
   const fragments = lines.flatMap((line) => createFragments(line, columns, isCellBoundary));
   // In place and from left to right, so that each span limits the next one.
   for (const fragment of fragments) {

@@ -79,3 +79,80 @@ test("spans a header over the columns on which it is centred", () => {
   ];
   assert.deepEqual(tables, expected);
 });
+
+test("spans a header that lies between the short headers below it", () => {
+  const tables = readTables(`
+                  Mean pay
+    Factor      A          B
+    Age      120.515    130.250
+    Union    101.125    111.875
+  `);
+
+  const expected = [
+    [
+      ["Factor", "Mean pay", null],
+      [null, "A", "B"],
+      ["Age", "120.515", "130.250"],
+      ["Union", "101.125", "111.875"],
+    ],
+  ];
+  assert.deepEqual(tables, expected);
+});
+
+test("centres a header on wide headers over short numbers", () => {
+  const tables = readTables(`
+                       Private
+    State    Pupils enrolled    Change
+    Ohio                  41        12
+    Utah                  17        25
+  `);
+
+  const expected = [
+    [
+      ["State", "Private", null],
+      [null, "Pupils enrolled", "Change"],
+      ["Ohio", "41", "12"],
+      ["Utah", "17", "25"],
+    ],
+  ];
+  assert.deepEqual(tables, expected);
+});
+
+test("takes dates and units of thousands for a header", () => {
+  const tables = readTables(`
+              31/12/2024    31/12/2023
+    Asset           £000          £000
+    Land          24,865        21,897
+    Stock          7,907         7,684
+  `);
+
+  const expected = [
+    [
+      ["Asset", "31/12/2024 £000", "31/12/2023 £000"],
+      ["Land", "24,865", "21,897"],
+      ["Stock", "7,907", "7,684"],
+    ],
+  ];
+  assert.deepEqual(tables, expected);
+});
+
+test("keeps spanning headers whose rulings meet", () => {
+  const tables = readTables(`
+             Output                 Trade
+         -----------------------------------------
+    Id   Coal      Lignite     Imports     Exports
+    ----------------------------------------------
+    A    4,262     6,595       3,810       1,264
+    B    6,423     1,443       4,707       5,434
+  `);
+
+  const expected = [
+    [
+      ["Id", "Output", null, "Trade", null],
+      [null, "Coal", "Lignite", "Imports", "Exports"],
+      ["A", "4,262", "6,595", "3,810", "1,264"],
+      ["B", "6,423", "1,443", "4,707", "5,434"],
+    ],
+  ];
+  assert.deepEqual(tables, expected);
+});

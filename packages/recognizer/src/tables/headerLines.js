@@ -1,14 +1,15 @@
 import { isBoldText } from "../formatting/fontWeight.js";
-import { getCenterY, getHeight, getOverlapY } from "../image/box.js";
+import { getCenterY, getHeight } from "../image/box.js";
 import { getFraction, getMedian } from "../image/statistics.js";
-import { getBounds } from "../layout/lines.js";
+import { getBounds, getLineGap } from "../layout/lines.js";
 import { createRange, listPairs } from "../layout/sequences.js";
-import { isAmount, isValue, startsInLowerCase } from "../layout/tokens.js";
+import { isAmount, isDate, isValue, startsInLowerCase } from "../layout/tokens.js";
 import { hasFullRulingBetween } from "./rulingCoverage.js";
 import { createStrip, findStrips, listOverlappedStrips } from "./strips.js";
 
 export const MAX_HEADER_LINE_COUNT = 9;
 const PERIOD_PATTERN = /^(?:19|20)\d\d(?:[-–/]\d{2,4})?(?!\d|[.,]\d)|^\d{1,3}(?:[-–]\d{1,3}|\+)$/;
+const THOUSANDS_PATTERN = /^\D+000\D*$/;
 
 /** Years, ranges and 1, 2, 3 label columns more often than they are data. */
 export function isLabelSequence(texts) {
@@ -19,20 +20,32 @@ export function isLabelSequence(texts) {
   return isCounting || getFraction(texts, (text) => PERIOD_PATTERN.test(text)) > 0.7;
 }
 
-function isDataLine(line, strips) {
+function selectValueStrips(strips) {
   // The upper half of a short table's column may still be header.
-  const valueStrips = strips.filter(
+  return strips.filter(
     ({ phrases, box }) =>
       createStrip(phrases.filter((phrase) => phrase.box.bottom >= getCenterY(box))).hasValues,
   );
-  const entries = line.phrases.filter(
-    (phrase) => listOverlappedStrips(phrase, valueStrips).length > 0,
+}
+
+function listEntries(line, strips) {
+  return line.phrases.filter((phrase) => listOverlappedStrips(phrase, strips).length > 0);
+}
+
+function canBeLabels(phrases) {
+  const texts = phrases.map(({ text }) => text);
+  return (
+    isLabelSequence(texts) ||
+    getFraction(texts, (text) => isDate(text) || THOUSANDS_PATTERN.test(text)) > 0.7
   );
+}
+
+function isDataLine(line, valueStrips) {
+  const entries = listEntries(line, valueStrips);
   const values = entries.filter(({ text }) => isValue(text));
   if (values.length === 0 || values.length < entries.length / 2) return false;
-  const isTypical = (phrase) =>
-    isLabelSequence(listOverlappedStrips(phrase, valueStrips)[0].phrases.map(({ text }) => text));
-  return !isLabelSequence(values.map(({ text }) => text)) || values.every(isTypical);
+  const isTypical = (phrase) => canBeLabels(listOverlappedStrips(phrase, valueStrips)[0].phrases);
+  return !canBeLabels(values) || values.every(isTypical);
 }
 
 /** Whether each column after the first has a header that it shares with no other column. */
@@ -46,13 +59,14 @@ function isCompleteHeader(lines, strips) {
 }
 
 function continuesHeader(line, previous, lines) {
-  const gaps = listPairs(lines).map(([upper, lower]) => -getOverlapY(upper.box, lower.box));
-  const gap = -getOverlapY(previous.box, line.box);
+  const gaps = listPairs(lines).map(([upper, lower]) => getLineGap(upper, lower));
+  const gap = getLineGap(previous, line);
+  const height = getHeight(line.box);
   const isWrapped = line.phrases.every(
     ({ text }) => startsInLowerCase(text) || text.startsWith("("),
   );
   return (
-    gap < getMedian(gaps) - 0.25 * getHeight(line.box) ||
+    gap < Math.min(height, getMedian(gaps) - 0.25 * height) ||
     (isWrapped && line.phrases.length < previous.phrases.length)
   );
 }
@@ -75,11 +89,24 @@ function countRuledHeaderLines(lines, strips, dataIndex, page) {
   return count <= lines.length / 2 && (hasFewValues || isOnlyRuling) ? count : null;
 }
 
+/** The first line of the row whose values are in `lines[dataIndex]`, as its text may start higher. */
+function findRowStart(lines, dataIndex, valueStrips) {
+  const startsRow = (index) => {
+    const maxGap = getLineGap(lines[index - 1], lines[index]) - 0.2 * getHeight(lines[index].box);
+    return listPairs(lines.slice(index, dataIndex + 1)).every(
+      ([upper, lower]) =>
+        listEntries(upper, valueStrips).length === 0 && getLineGap(upper, lower) < maxGap,
+    );
+  };
+  return createRange(1, dataIndex).find(startsRow) ?? dataIndex;
+}
+
 /** Counts the lines at the top of a table that label its columns. */
 export function countHeaderLines(lines, page) {
   const strips = findStrips(lines.slice(Math.max(1, Math.floor(lines.length / 3))));
   if (strips.length === 0) return 0;
-  const dataIndex = lines.findIndex((line) => isDataLine(line, strips));
+  const valueStrips = selectValueStrips(strips);
+  const dataIndex = lines.findIndex((line) => isDataLine(line, valueStrips));
   const ruledCount = countRuledHeaderLines(lines, strips, dataIndex, page);
   if (ruledCount !== null) return ruledCount;
 
@@ -93,7 +120,7 @@ export function countHeaderLines(lines, page) {
       (words.length > 3 && isBoldText(lines[0].words) && !isBoldText(words)));
   return (
     lines
-      .slice(0, dataIndex)
+      .slice(0, findRowStart(lines, dataIndex, valueStrips))
       .findLastIndex((line, index) => !isBodyText(line) || isWrapped(index)) + 1
   );
 }

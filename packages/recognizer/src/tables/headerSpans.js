@@ -1,6 +1,6 @@
 import { getCenterX, getCenterY, getHeight, getOverlapX, getWidth } from "../image/box.js";
 import { findMaximum } from "../image/statistics.js";
-import { joinLines } from "../layout/lines.js";
+import { getBounds, joinLines } from "../layout/lines.js";
 import { createRange } from "../layout/sequences.js";
 import { startsInLowerCase } from "../layout/tokens.js";
 import { sharesColumn } from "./fragments.js";
@@ -40,11 +40,13 @@ function findUnderlinedRange(fragment, nextBox, columns, page) {
   return isPartial ? { start: covered[0], end: covered.at(-1) + 1 } : null;
 }
 
+function selectOwnHeaders(fragments, columnIndex) {
+  return fragments.filter(({ column, columnSpan }) => column === columnIndex && columnSpan === 1);
+}
+
 /** Where the headers below repeat, as in `No. % No. %`, the repetition that `fragment` heads. */
 function findRepeatedRange(fragment, lowerFragments, columns) {
-  const labels = columns.map((_, column) =>
-    joinLines(lowerFragments.filter((other) => other.column === column && other.columnSpan === 1)),
-  );
+  const labels = columns.map((_, column) => joinLines(selectOwnHeaders(lowerFragments, column)));
   const first = labels.findIndex(
     (label, index) => label !== "" && labels.includes(label, index + 2),
   );
@@ -55,7 +57,11 @@ function findRepeatedRange(fragment, lowerFragments, columns) {
 }
 
 /** The widest range of columns within `free` on which `fragment` is centred. */
-function findCenteredRange(fragment, free, columns) {
+function findCenteredRange(fragment, free, lowerFragments, columns) {
+  // The header of a column of short numbers shows its width better than the numbers do.
+  const boxes = columns.map((column, index) =>
+    getBounds([column, ...selectOwnHeaders(lowerFragments, index)]),
+  );
   const starts = createRange(
     Math.min(Math.max(1, free.start), fragment.column),
     fragment.column + 1,
@@ -63,7 +69,7 @@ function findCenteredRange(fragment, free, columns) {
   const ends = createRange(fragment.column + fragment.columnSpan, free.end + 1);
   const ranges = starts.flatMap((start) => ends.map((end) => ({ start, end })));
   return findMaximum(ranges, ({ start, end }) => {
-    const extent = { left: columns[start].box.left, right: columns[end - 1].box.right };
+    const extent = { left: boxes[start].left, right: boxes[end - 1].right };
     const tolerance = getHeight(fragment.box) + 0.05 * getWidth(extent);
     const offset = Math.abs(getCenterX(extent) - getCenterX(fragment.box)) / tolerance;
     return (offset < 1 ? end - start : 0) - offset;
@@ -105,7 +111,7 @@ export function findSpannedRange(fragment, fragments, columns, page) {
     [(box) => box.left, getCenterX, (box) => box.right].some(
       (getEdge) => Math.abs(getEdge(fragment.box) - getEdge(below.box)) < tolerance,
     );
-  return isStacked ? own : findCenteredRange(fragment, free, columns);
+  return isStacked ? own : findCenteredRange(fragment, free, lower, columns);
 }
 
 export function isSeparated(upper, lower, page) {

@@ -1,5 +1,6 @@
 import { isBoldText } from "../formatting/fontWeight.js";
 import { getCenterX, getHeight, getOverlapX } from "../image/box.js";
+import { getLineGap } from "../layout/lines.js";
 import { countAlphabeticWords, isCaption, isReference, isValue } from "../layout/tokens.js";
 import { isLabelSequence, MAX_HEADER_LINE_COUNT } from "./headerLines.js";
 import {
@@ -7,10 +8,9 @@ import {
   compareLine,
   createRowModel,
   getExcessGap,
-  getLineGap,
   MAX_SECTION_GAP,
 } from "./rowModel.js";
-import { hasFullRulingBetween, listRulingsBetween } from "./rulingCoverage.js";
+import { getCoverage, hasFullRulingBetween, listRulingsBetween } from "./rulingCoverage.js";
 import { listOverlappedStrips } from "./strips.js";
 
 /** A title starts in the first column or is centred on the table; a spanning header is neither. */
@@ -51,11 +51,15 @@ function isRowOfOtherTable(line, model) {
 function describeLine(line, lineBelow, lineAbove, model, page) {
   const reach = { top: line.box.top - 4 * model.textHeight, bottom: line.box.top };
   const boxAbove = lineAbove?.box.bottom > reach.top ? lineAbove.box : reach;
-  const hasRulingBelow = hasFullRulingBetween(line.box, lineBelow.box, model.box, page);
+  const rulingsBelow = listRulingsBetween(line.box, lineBelow.box, page);
+  const isRuledBelow = ({ box }) => getCoverage(rulingsBelow, box.left, box.right) > 0;
+  // The rulings under spanning headers may meet, but leave out the first column.
+  const hasRulingBelow =
+    isRuledBelow(model.strips[0]) && hasFullRulingBetween(line.box, lineBelow.box, model.box, page);
   return {
     hasRulingBelow,
     hasRulingAbove: hasFullRulingBetween(boxAbove, line.box, model.box, page),
-    isUnderlined: !hasRulingBelow && listRulingsBetween(line.box, lineBelow.box, page).length > 0,
+    isUnderlined: !hasRulingBelow && line.phrases.some(isRuledBelow),
     isClose:
       getLineGap(line, lineBelow) < 0.8 * model.textHeight ||
       getExcessGap(line, lineBelow, model) < 0.3,

@@ -1,4 +1,5 @@
 import { isBoldText } from "../formatting/fontWeight.js";
+import { getLineGap, MIN_LINE_GAP } from "../layout/lines.js";
 import { countMatches, listPairs } from "../layout/sequences.js";
 import { startsInLowerCase } from "../layout/tokens.js";
 import { countLeadingLines } from "./leadingLines.js";
@@ -7,7 +8,6 @@ import {
   compareLine,
   createRowModel,
   getExcessGap,
-  getLineGap,
   hasAmount,
   MAX_SECTION_GAP,
 } from "./rowModel.js";
@@ -21,7 +21,7 @@ const MAX_ROW_GAP = 0.5;
 /** Cells that are centred vertically share no line with the wrapped cells beside them. */
 function isBesideLine(line, neighbour, model) {
   return (
-    getLineGap(line, neighbour) < -0.2 * model.textHeight &&
+    getLineGap(line, neighbour) < MIN_LINE_GAP * model.textHeight &&
     classifyLine(line, model) === "partial" &&
     compareLine(line, model).alignedCount > 0
   );

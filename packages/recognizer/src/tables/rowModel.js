@@ -1,6 +1,6 @@
-import { getOverlapY, getWidth } from "../image/box.js";
+import { getWidth } from "../image/box.js";
 import { getFraction, getMedian } from "../image/statistics.js";
-import { getBounds, getTextHeight } from "../layout/lines.js";
+import { getBounds, getLineGap, getTextHeight, MIN_LINE_GAP } from "../layout/lines.js";
 import { countMatches, listPairs, sortBy } from "../layout/sequences.js";
 import {
   countAlphabeticWords,
@@ -19,9 +19,9 @@ export const MAX_SECTION_GAP = 3;
 export function createRowModel(lines) {
   const textHeight = getTextHeight(lines);
   const strips = findStrips(lines);
-  const gaps = listPairs(sortBy(lines, ({ box }) => box.top)).map(([upper, lower]) =>
-    getLineGap(upper, lower),
-  );
+  const gaps = listPairs(sortBy(lines, ({ box }) => box.top))
+    .map(([upper, lower]) => getLineGap(upper, lower))
+    .filter((gap) => gap >= MIN_LINE_GAP * textHeight);
   const hasAmounts =
     getFraction(
       lines.filter((line) => line.phrases.length > 1),
@@ -39,10 +39,6 @@ export function createRowModel(lines) {
 
 export function hasAmount(line) {
   return [...line.phrases, ...line.words].some(({ text }) => isAmount(text));
-}
-
-export function getLineGap(first, second) {
-  return -getOverlapY(first.box, second.box);
 }
 
 export function getExcessGap(first, second, model) {

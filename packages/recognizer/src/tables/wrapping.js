@@ -1,6 +1,7 @@
 import { isBoldText } from "../formatting/fontWeight.js";
 import { getCenterY, getHeight, getWidth } from "../image/box.js";
 import { getFraction, getMean, getQuantile } from "../image/statistics.js";
+import { MIN_LINE_GAP } from "../layout/lines.js";
 import { createRange, listPairs, sortBy } from "../layout/sequences.js";
 import { hasOpenEnding, isAmount, isValue, startsInLowerCase } from "../layout/tokens.js";
 import { sharesColumn } from "./fragments.js";
@@ -30,6 +31,10 @@ const WEIGHTS = {
   sectionLabel: -3,
 };
 
+// In text heights: the error of a measured gap, and a difference that is well beyond it.
+const GAP_ERROR = 0.12;
+const CERTAIN_GAP_DIFFERENCE = 0.25;
+
 /** The fragments that cannot wrap, so that a row has at most one of them in each column. */
 export function listValues(line, columns) {
   return line.fragments.filter(({ column, text }) =>
@@ -58,13 +63,15 @@ export function measureRowGap(lines, columns, textHeight) {
   const listGaps = (pairs) => pairs.map((pair) => getGap(...pair, textHeight));
   const pairs = listPairs(lines);
   const rowPairs = pairs.filter(([upper, lower]) => hasValueConflict([upper], [lower], columns));
-  const rowGap = getQuantile(listGaps(rowPairs), 0.3) ?? getQuantile(listGaps(pairs), 0.85) ?? 0;
+  const lineGaps = listGaps(pairs).filter((gap) => gap >= MIN_LINE_GAP);
+  const rowGap = getQuantile(listGaps(rowPairs), 0.3) ?? getQuantile(lineGaps, 0.85) ?? 0;
   return { rowGap, isRowGapCertain: rowPairs.length > 0 };
 }
 
 function scoreSpacing(gap, rowGap) {
-  if (gap < Math.min(-0.2, rowGap - 0.3)) return WEIGHTS.overlappingLines;
-  if (gap < rowGap - 0.25 && gap < 0.9) return WEIGHTS.tighterThanRows;
+  if (gap < Math.min(MIN_LINE_GAP, rowGap - 0.3)) return WEIGHTS.overlappingLines;
+  if (gap < rowGap - GAP_ERROR && gap < 0.9)
+    return WEIGHTS.tighterThanRows * Math.min(1, (rowGap - gap) / CERTAIN_GAP_DIFFERENCE);
   if (gap > rowGap + 0.35 || gap > 1.2) return WEIGHTS.widerThanRows;
   return rowGap > 0.7 ? WEIGHTS.asWideAsRows : Math.max(0, rowGap - gap);
 }

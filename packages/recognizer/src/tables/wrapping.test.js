@@ -80,3 +80,27 @@ test("keeps the rows of a table without numbers apart", () => {
   ];
   assert.deepEqual(tables, expected);
 });
+
+test("keeps the upper line of a centred first row out of the header", () => {
+  const tables = readTables(`
+    Qty   Description    Total
+
+          Cable ties
+    14                   26.05 ^
+          Black nylon          ^
+
+    10    Copper pipe    61.12
+
+    3     Masking tape   18.81
+  `);
+
+  const expected = [
+    [
+      ["Qty", "Description", "Total"],
+      ["14", "Cable ties Black nylon", "26.05"],
+      ["10", "Copper pipe", "61.12"],
+      ["3", "Masking tape", "18.81"],
+    ],
+  ];
+  assert.deepEqual(tables, expected);
+});

@@ -17,13 +17,15 @@ function extendVerticalRuling(rulings, position, start, end) {
 
 /**
  * The words and rulings of a page that is drawn in characters. `|` is a vertical ruling, and a line
- * of `-` and `+` holds horizontal rulings.
+ * of `-` and `+` holds horizontal rulings. A line that ends with `^` is raised by half a line.
  */
 export function parseTextPage(drawing) {
   const words = [];
   const rulings = { horizontal: [], vertical: [] };
   let top = 0;
-  for (const [lineIndex, line] of drawing.split("\n").entries()) {
+  for (const [lineIndex, markedLine] of drawing.split("\n").entries()) {
+    const line = markedLine.replace(/\^$/, "");
+    if (line !== markedLine) top -= LINE_PITCH / 2;
     const bottom = top + (isRulingLine(line) ? RULING_PITCH : LINE_PITCH);
     const y = (top + bottom) / 2;
     for (const { 0: text, index } of line.matchAll(/\||[^ |]+/g)) {
