@@ -11,7 +11,7 @@ import {
 } from "../image/box.js";
 import { findMaximum, getMedian } from "../image/statistics.js";
 import { groupConsecutive, listPairs, sortBy } from "./sequences.js";
-import { isAmount, isBullet, isCurrencySign } from "./tokens.js";
+import { isAmount, isBullet, isCurrencySign, isValue } from "./tokens.js";
 
 /**
  * Words that follow each other at the distance of a space.
@@ -33,6 +33,8 @@ export const MIN_LINE_GAP = -0.2;
 // In text heights. A wider margin keeps justified text together, and fuses close columns.
 const SPACE_MARGIN = 0.45;
 const DEFAULT_SPACE_WIDTH = 0.35;
+// The lines above and below that show where a column of amounts is.
+const AMOUNT_REACH = 3;
 
 /** The usual gap between words, in text heights. It depends on the typeface. */
 export function measureSpaceWidth(words) {
@@ -77,11 +79,14 @@ export function createPhrase(words) {
   return { words, text: texts.join(" "), box: { left, top, right, bottom } };
 }
 
+/** The words that start to the left of `x`, and the others. */
+export function splitWords(words, x) {
+  return [words.filter(({ box }) => box.left < x), words.filter(({ box }) => box.left >= x)];
+}
+
 /** The parts of a phrase to the left and to the right of `x`; null for a part without words. */
 export function splitPhrase({ words }, x) {
-  return [words.filter(({ box }) => box.left < x), words.filter(({ box }) => box.left >= x)].map(
-    (part) => (part.length > 0 ? createPhrase(part) : null),
-  );
+  return splitWords(words, x).map((part) => (part.length > 0 ? createPhrase(part) : null));
 }
 
 export function hasWordAt({ words }, x) {
@@ -156,12 +161,31 @@ export function splitAtBlankBands(items, minGap) {
   );
 }
 
+/** Separates a long label from its amount, if the lines around it end with an amount there too. */
+function detachAmount(line, index, lines) {
+  const { words, box, text } = line.phrases.at(-1);
+  if (words.length === 1) return line;
+  const amounts = lines
+    .slice(Math.max(0, index - AMOUNT_REACH), index + AMOUNT_REACH + 1)
+    .map(({ phrases }) => phrases.at(-1))
+    .filter(
+      (other) =>
+        Math.abs(other.box.right - box.right) < 0.3 * getHeight(box) && isAmount(other.text),
+    );
+  if (amounts.length < 2 || isValue(text)) return line;
+
+  const labelLength = words.length - getMedian(amounts.map((amount) => amount.words.length));
+  if (labelLength < 1 || !isAmount(words[labelLength].text)) return line;
+  const parts = [words.slice(0, labelLength), words.slice(labelLength)].map(createPhrase);
+  return { ...line, phrases: [...line.phrases.slice(0, -1), ...parts] };
+}
+
 /** @returns {Line[]} From top to bottom. */
 export function groupLines(words, page) {
   const lines = splitAtBlankBands(words, 0)
     .flatMap(chainWords)
     .map((lineWords) => createLine(lineWords, page));
-  return sortBy(lines, ({ box }) => getCenterY(box));
+  return sortBy(lines, ({ box }) => getCenterY(box)).map(detachAmount);
 }
 
 /** Joins wrapped lines. A hyphen at the end of a line stays, as it may belong to the word. */

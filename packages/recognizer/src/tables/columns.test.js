@@ -108,3 +108,20 @@ test("keeps a currency sign at the left of a cell with its amount", () => {
   ];
   assert.deepEqual(tables, expected);
 });
+
+test("separates a long label from the amount that it touches", () => {
+  const tables = readTables(`
+    GREEN TEA           70.41
+    PAINT ROLLER        85.30
+    SILICONE SEALANT XL 25.28
+  `);
+
+  const expected = [
+    [
+      ["GREEN TEA", "70.41"],
+      ["PAINT ROLLER", "85.30"],
+      ["SILICONE SEALANT XL", "25.28"],
+    ],
+  ];
+  assert.deepEqual(tables, expected);
+});
