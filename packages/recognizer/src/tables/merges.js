@@ -1,9 +1,13 @@
-import { getHeight, getOverlapY } from "../image/box.js";
+import { getCenterX, getHeight } from "../image/box.js";
+import { findMaximum } from "../image/statistics.js";
+import { getLineGap } from "../layout/lines.js";
 import { createRange, listPairs } from "../layout/sequences.js";
 import { isValue, startsInLowerCase } from "../layout/tokens.js";
 
 // A side is open below this ruled fraction. It is low, as a faint ruling is found only in parts.
 const MAX_OPEN_COVERAGE = 0.35;
+// In text heights. The edges of an unruled column are known only roughly.
+const MAX_CENTER_OFFSET = 2;
 
 const isOpen = (grid, range, side) => grid.getRuledFractions(range)[side] < MAX_OPEN_COVERAGE;
 
@@ -43,11 +47,26 @@ function isOneText(cells) {
     return (
       upper.column === lower.column &&
       upper.columnSpan === lower.columnSpan &&
-      -getOverlapY(last.box, next.box) <
-        (startsInLowerCase(next.text) ? 1.2 : 0.7) * getHeight(last.box) &&
+      getLineGap(last, next) < (startsInLowerCase(next.text) ? 1.2 : 0.7) * getHeight(last.box) &&
       !(isValue(last.text) && isValue(next.text))
     );
   });
+}
+
+/** The columns that a section label heads, if it is centred on all of them or on the values. */
+function findSectionRange(grid, cell, headerRowCount) {
+  if (cell.row < headerRowCount || cell.row + cell.rowSpan === grid.rowCount || cell.column === 0)
+    return cell;
+  const createRowRange = (column) => ({ ...cell, column, columnSpan: grid.columnCount - column });
+  if (isValue(cell.fragments[0].text) || grid.listCells(createRowRange(0)).length > 1) return cell;
+
+  const { box } = cell.fragments[0];
+  const getOffset = (range) => Math.abs(getCenterX(grid.getBox(range)) - getCenterX(box));
+  const range = findMaximum([0, 1].map(createRowRange), (candidate) => -getOffset(candidate));
+  const isAboveValues = grid
+    .listCells({ ...cell, row: cell.row + cell.rowSpan, rowSpan: 1 })
+    .some(({ fragments }) => isValue(fragments[0].text));
+  return isAboveValues && getOffset(range) < MAX_CENTER_OFFSET * getHeight(box) ? range : cell;
 }
 
 function mergeRanges(grid, findRange, canMerge) {
@@ -58,7 +77,7 @@ function mergeRanges(grid, findRange, canMerge) {
   }
 }
 
-/** Merges cells across the gaps in rulings, and extends headers over the blank rows around them. */
+/** Merges cells across the gaps in rulings, and extends headers and section labels over blank cells. */
 export function mergeCells(grid, headerRowCount) {
   const { rowCount, columnCount } = grid;
   const ruledColumnEdges = createRange(1, columnCount).filter(
@@ -83,6 +102,7 @@ export function mergeCells(grid, headerRowCount) {
     (cell) => findOpenRange(grid, cell, ["top", "bottom"], ruledRowEdges),
     isOneText,
   );
+  mergeRanges(grid, (cell) => findSectionRange(grid, cell, headerRowCount), isSingle);
   mergeRanges(
     grid,
     (cell) =>

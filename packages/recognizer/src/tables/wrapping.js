@@ -3,7 +3,13 @@ import { getCenterY, getHeight, getWidth } from "../image/box.js";
 import { getFraction, getMean, getQuantile } from "../image/statistics.js";
 import { MIN_LINE_GAP } from "../layout/lines.js";
 import { createRange, listPairs, sortBy } from "../layout/sequences.js";
-import { hasOpenEnding, isAmount, isValue, startsInLowerCase } from "../layout/tokens.js";
+import {
+  countAlphabeticWords,
+  hasOpenEnding,
+  isAmount,
+  isValue,
+  startsInLowerCase,
+} from "../layout/tokens.js";
 import { sharesColumn } from "./fragments.js";
 
 /**
@@ -24,6 +30,7 @@ const WEIGHTS = {
   wordWouldFit: -1.5,
   completeLines: -1.75,
   missingKeyBelow: 4.75,
+  onlyDescriptionBelow: 2.75,
   missingLabelBelow: 1.5,
   missingLabelAbove: 1.25,
   hangingIndent: 1.25,
@@ -40,6 +47,11 @@ export function listValues(line, columns) {
   return line.fragments.filter(({ column, text }) =>
     columns[column].hasValues ? isValue(text) : column > 0 && isAmount(text),
   );
+}
+
+/** A value in the first column is the key of its row, such as a date, and does not count. */
+function hasValues(line, columns) {
+  return listValues(line, columns).some(({ column }) => column > 0);
 }
 
 function hasValueConflict(upperLines, lowerLines, columns) {
@@ -83,6 +95,10 @@ function scoreText(upper, lower, column) {
     (upper.text.endsWith(":") ||
       (column.hasValues && isValue(lower.text)) ||
       (isBoldText(upper.words) && !isBoldText(lower.words)));
+  const isLabelAmongValues =
+    column.hasValues &&
+    isValue(upper.text) !== isValue(lower.text) &&
+    [upper, lower].some(({ text }) => /^\p{Lu}/u.test(text) && countAlphabeticWords(text) > 1);
   const wordWouldFit =
     getWidth(upper.box) + getWidth(lower.words[0].box) + getHeight(upper.box) <
     getWidth(column.box);
@@ -90,7 +106,7 @@ function scoreText(upper, lower, column) {
     (startsInLowerCase(lower.text) && isCapitalized ? WEIGHTS.lowerCaseStart : 0) +
     (hasOpenEnding(upper.text) ? WEIGHTS.openEnding : 0) +
     (wordWouldFit ? WEIGHTS.wordWouldFit : 0) +
-    (isSectionLabel ? WEIGHTS.sectionLabel : 0)
+    (isSectionLabel || isLabelAmongValues ? WEIGHTS.sectionLabel : 0)
   );
 }
 
@@ -98,16 +114,17 @@ function scoreLink(upper, lower, { columns, rowGap, isRowGapCertain, textHeight 
   const stackedPairs = lower.fragments.flatMap((second) =>
     upper.fragments.filter((first) => sharesColumn(first, second)).map((first) => [first, second]),
   );
-  const hasValues = (line) => listValues(line, columns).some(({ column }) => column > 0);
-  const lacksLabel = (line) => line.fragments[0].column > 0 && !hasValues(line);
+  const [hasValuesAbove, hasValuesBelow] = [upper, lower].map((line) => hasValues(line, columns));
+  const lacksLabel = (line) => line.fragments[0].column > 0 && !hasValues(line, columns);
   const areComplete =
     stackedPairs.length >= Math.min(4, columns.length) &&
     !lower.fragments.every(({ text }) => startsInLowerCase(text));
 
-  let score = WEIGHTS.prior + scoreSpacing(getGap(upper, lower, textHeight), rowGap);
+  const gap = getGap(upper, lower, textHeight);
+  let score = WEIGHTS.prior + scoreSpacing(gap, rowGap);
   if (stackedPairs.length === 0) {
     const followsLabel =
-      !hasValues(upper) && hasValues(lower) && lower.fragments.every(({ text }) => isValue(text));
+      !hasValuesAbove && hasValuesBelow && lower.fragments.every(({ text }) => isValue(text));
     return score + (followsLabel ? WEIGHTS.labelAboveValues : 0);
   }
   score += getMean(
@@ -116,14 +133,17 @@ function scoreLink(upper, lower, { columns, rowGap, isRowGapCertain, textHeight 
   const [first, second] = stackedPairs[0];
   const isIndented = second.box.left - first.box.left > 0.25 * textHeight;
   if (areComplete) return score + WEIGHTS.completeLines;
-  const hasOnlyKeyAbove = listValues(upper, columns)[0]?.column === 0 && !hasValues(upper);
-  if (hasOnlyKeyAbove && hasValues(lower) && lower.fragments[0].column > 0)
+  const hasOnlyKeyAbove = listValues(upper, columns)[0]?.column === 0 && !hasValuesAbove;
+  if (hasOnlyKeyAbove && hasValuesBelow && lower.fragments[0].column > 0)
     return score + WEIGHTS.labelAboveValues;
-  if (lacksLabel(lower) && columns[0].hasValues && !isRowGapCertain)
-    return score + WEIGHTS.missingKeyBelow;
+  if (lacksLabel(lower) && columns[0].hasValues) {
+    if (!isRowGapCertain) return score + WEIGHTS.missingKeyBelow;
+    if (gap < rowGap && !lower.fragments.some(({ column }) => columns[column].hasValues))
+      return score + WEIGHTS.onlyDescriptionBelow;
+  }
   if (lacksLabel(lower)) return score + WEIGHTS.missingLabelBelow;
-  if (lacksLabel(upper) && hasValues(lower)) return score + WEIGHTS.missingLabelAbove;
-  return score + (hasValues(upper) && !hasValues(lower) && isIndented ? WEIGHTS.hangingIndent : 0);
+  if (lacksLabel(upper) && hasValuesBelow) return score + WEIGHTS.missingLabelAbove;
+  return score + (hasValuesAbove && !hasValuesBelow && isIndented ? WEIGHTS.hangingIndent : 0);
 }
 
 /**
@@ -139,7 +159,12 @@ export function groupWrappedLines(lines, table) {
   const linkIndexes = createRange(0, scores.length).filter((index) => scores[index] > 0);
   for (const index of sortBy(linkIndexes, (linkIndex) => -scores[linkIndex])) {
     const [upperRow, lowerRow] = rowByLine.slice(index, index + 2);
-    if (hasValueConflict(upperRow, lowerRow, table.columns)) continue;
+    const gap = getGap(lines[index], lines[index + 1], table.textHeight);
+    // A debit and the credit below it share no column of values, but are two rows.
+    const areRecords =
+      gap > table.rowGap - GAP_ERROR &&
+      [upperRow, lowerRow].every((row) => row.some((line) => hasValues(line, table.columns)));
+    if (areRecords || hasValueConflict(upperRow, lowerRow, table.columns)) continue;
     upperRow.push(...lowerRow);
     rowByLine.fill(upperRow, index + 1, index + 1 + lowerRow.length);
   }

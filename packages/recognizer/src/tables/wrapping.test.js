@@ -104,3 +104,47 @@ test("keeps the upper line of a centred first row out of the header", () => {
   ];
   assert.deepEqual(tables, expected);
 });
+
+test("keeps a debit apart from the credit below its second line", () => {
+  const tables = readTables(`
+    Date     Details               Debit     Credit
+    03/09    CARD PAYMENT TO       145.84
+             city water services
+             Transfer from savings           951.33
+    04/09    RENT                  700.00
+    05/09    GROCER                 63.18
+    06/09    REFUND                           24.99
+  `);
+
+  const expected = [
+    [
+      ["Date", "Details", "Debit", "Credit"],
+      ["03/09", "CARD PAYMENT TO city water services", "145.84", ""],
+      ["", "Transfer from savings", "", "951.33"],
+      ["04/09", "RENT", "700.00", ""],
+      ["05/09", "GROCER", "63.18", ""],
+      ["06/09", "REFUND", "", "24.99"],
+    ],
+  ];
+  assert.deepEqual(tables, expected);
+});
+
+test("spans a centred section label over its own row", () => {
+  const tables = readTables(`
+    Region    Coal      Gas      Oil     Wind
+    -----------------------------------------
+                  Annual sum
+    North    4,594    8,853    1,727    3,985
+    South    5,675    4,137    2,028    4,884
+  `);
+
+  const expected = [
+    [
+      ["Region", "Coal", "Gas", "Oil", "Wind"],
+      ["Annual sum", null, null, null, null],
+      ["North", "4,594", "8,853", "1,727", "3,985"],
+      ["South", "5,675", "4,137", "2,028", "4,884"],
+    ],
+  ];
+  assert.deepEqual(tables, expected);
+});
