@@ -1,6 +1,6 @@
 import { isBoldText } from "../formatting/fontWeight.js";
 import { getCenterY, getOverlapX } from "../image/box.js";
-import { getTextHeight, joinLines, listWords } from "../layout/lines.js";
+import { getBounds, getTextHeight, joinLines, listWords } from "../layout/lines.js";
 import { sortBy } from "../layout/sequences.js";
 import { countAlphabeticWords, isCaption } from "../layout/tokens.js";
 
@@ -35,7 +35,11 @@ export function findCaption(table, elements, textHeight) {
     ({ box }) => -box.bottom,
   );
   const floatIndex = above.findIndex(({ type }) => type !== "text");
-  const rows = floatIndex < 0 ? above : above.slice(0, floatIndex);
+  // The captions of tables that stand side by side share a row.
+  const isAboveTable = (lines) => getOverlapX(getBounds(lines), table.box) > 0;
+  const rows = (floatIndex < 0 ? above : above.slice(0, floatIndex))
+    .map((row) => ({ ...row, cells: row.cells.filter(isAboveTable) }))
+    .filter(({ cells }) => cells.length > 0);
   const nearRows = rows.filter(
     ({ box }) => table.box.top - box.bottom < MAX_CAPTION_GAP * textHeight,
   );

@@ -1,6 +1,7 @@
+import { isBoldText } from "../formatting/fontWeight.js";
 import { getHeight, getOverlapX } from "../image/box.js";
 import { getSum } from "../image/statistics.js";
-import { groupLines, listWords } from "../layout/lines.js";
+import { getLineGap, groupLines, listWords } from "../layout/lines.js";
 import { countMatches, excludeItems, groupConsecutive, sortBy } from "../layout/sequences.js";
 import { isAmount, isCaption, isReference, isValue } from "../layout/tokens.js";
 import { buildTable } from "./buildTable.js";
@@ -16,6 +17,21 @@ function isSameKind(first, second) {
   return isValue(first) === isValue(second) && !mixesAmountAndReference;
 }
 
+/** In a list of properties, measures and words share the second column, and are aligned left. */
+function areProperties(upper, lower) {
+  const height = getHeight(upper.box);
+  const isProperty = ({ phrases }) =>
+    phrases.length === 2 && !isValue(phrases[0].text) && /\p{L}/u.test(phrases[1].text);
+  const isAligned = ({ box }, index) =>
+    Math.abs(box.left - lower.phrases[index].box.left) < 0.2 * height;
+  return (
+    [upper, lower].every(isProperty) &&
+    upper.phrases.every(isAligned) &&
+    isBoldText(upper.phrases[1].words) === isBoldText(lower.phrases[1].words) &&
+    getLineGap(upper, lower) < 1.4 * height
+  );
+}
+
 /** Whether two lines have phrases of the same kinds above each other, one to one. */
 function isSimilarRow(upper, lower) {
   const listPartners = (phrase, line) =>
@@ -26,12 +42,9 @@ function isSimilarRow(upper, lower) {
   const matchCount = countMatches(upper.phrases, (phrase) =>
     listPartners(phrase, lower).some(({ text }) => isSameKind(text, phrase.text)),
   );
-  const isNear = lower.box.top - upper.box.bottom < 4.5 * getHeight(upper.box);
-  return (
-    isOneToOne &&
-    isNear &&
-    matchCount >= Math.max(2, 0.6 * Math.min(upper.phrases.length, lower.phrases.length))
-  );
+  const minMatchCount = Math.max(2, 0.6 * Math.min(upper.phrases.length, lower.phrases.length));
+  const isNear = getLineGap(upper, lower) < 4.5 * getHeight(upper.box);
+  return isOneToOne && isNear && (matchCount >= minMatchCount || areProperties(upper, lower));
 }
 
 /** Runs of similar lines, the most table-like first. */
@@ -51,9 +64,10 @@ function findTablesInLines(lines, page) {
     const run = growTable(seed, lines, page);
     const table = run.length > 1 && buildTable({ words: listWords(run) }, page);
     if (table && isPlausibleAlignedTable(table)) {
-      const sides = splitSideBySide(table, page);
+      const linesAbove = lines.slice(0, lines.indexOf(run[0]));
+      const sides = splitSideBySide(table, page, linesAbove.at(-1));
       return [
-        ...findTablesInLines(lines.slice(0, lines.indexOf(run[0])), page),
+        ...findTablesInLines(linesAbove, page),
         ...(sides ? sides.flatMap((words) => findAlignedTables(words, page)) : [table]),
         ...findTablesInLines(lines.slice(lines.indexOf(run.at(-1)) + 1), page),
       ];

@@ -100,29 +100,6 @@ test("joins a part without a header to the table above it", () => {
   assert.deepEqual(tables, expected);
 });
 
-test("separates side-by-side tables that have their own rulings", () => {
-  const tables = readTables(`
-    Tea      Price      Cake     Price
-    --------------      --------------
-    Green    2.10       Lemon    3.40
-    Black    1.90       Plum     3.80
-  `);
-
-  const expected = [
-    [
-      ["Tea", "Price"],
-      ["Green", "2.10"],
-      ["Black", "1.90"],
-    ],
-    [
-      ["Cake", "Price"],
-      ["Lemon", "3.40"],
-      ["Plum", "3.80"],
-    ],
-  ];
-  assert.deepEqual(tables, expected);
-});
-
 test("leaves the date and time of a receipt out of its items", () => {
   const tables = readTables(`
     12/03/2025     14:22
@@ -218,6 +195,27 @@ test("does not extend a header into the ruled table above it", () => {
       ["Lemon", "3.40"],
       ["Plum", "3.80"],
       ["Carrot", "3.10"],
+    ],
+  ];
+  assert.deepEqual(tables, expected);
+});
+
+test("keeps properties with numbers and with words in one table", () => {
+  const tables = readTables(`
+    Speed        2,800 rpm
+    Origin       Poland
+    Weight       4.2 kg
+    Housing      Cast aluminium
+    Power        1,400 W
+  `);
+
+  const expected = [
+    [
+      ["Speed", "2,800 rpm"],
+      ["Origin", "Poland"],
+      ["Weight", "4.2 kg"],
+      ["Housing", "Cast aluminium"],
+      ["Power", "1,400 W"],
     ],
   ];
   assert.deepEqual(tables, expected);

@@ -1,10 +1,10 @@
-import { getCenterY, getOverlapY } from "../image/box.js";
+import { expandBox, getCenterY, getOverlapY } from "../image/box.js";
 import { getMedian, getSum } from "../image/statistics.js";
 import { createPhrase, getBounds, getTextHeight, listWords } from "../layout/lines.js";
 import { countMatches, groupConnected, listPairs, sortBy } from "../layout/sequences.js";
 import { isAmount, startsInLowerCase } from "../layout/tokens.js";
 import { createFragments, sharesColumn } from "./fragments.js";
-import { getCoverage, groupRulings } from "./rulingCoverage.js";
+import { getCoverage, groupRulings, listRulingsInBox } from "./rulingCoverage.js";
 import { groupWrappedLines, listValues, measureRowGap } from "./wrapping.js";
 
 // In text heights: the largest distance between the lines of a wrapped cell in a ruled table.
@@ -16,14 +16,7 @@ function hasColumnRulings(columns) {
 
 /** The positions of the rulings that separate rows, as opposed to underlines. */
 function findRowRulings(box, columns, textHeight, page) {
-  const margin = 0.6 * textHeight;
-  const inner = page.rulings.horizontal.filter(
-    ({ position, start, end }) =>
-      position > box.top + margin &&
-      position < box.bottom - margin &&
-      start < box.right &&
-      end > box.left,
-  );
+  const inner = listRulingsInBox(expandBox(box, 0, -0.6 * textHeight), page);
   const ruledColumns = columns.filter((column, index) =>
     hasColumnRulings(columns.slice(index, index + 2)),
   );

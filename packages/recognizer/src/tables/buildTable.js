@@ -7,17 +7,14 @@ import { createGrid } from "./grid.js";
 import { buildHeader } from "./headerCells.js";
 import { countHeaderLines } from "./headerLines.js";
 import { mergeCells } from "./merges.js";
-import { getCoverage, groupRulings } from "./rulingCoverage.js";
+import { getCoverage, groupRulings, listRulingsInBox } from "./rulingCoverage.js";
 
 const MAX_LABEL_WORD_COUNT = 7;
 const BORDER_SIDES = ["top", "right", "bottom", "left"];
 
 /** The positions of the rulings between `top` and `bottom` that run along most of `box`. */
 function listRulingPositions(top, bottom, box, page) {
-  const rulings = page.rulings.horizontal.filter(
-    ({ position, start, end }) =>
-      position > top && position < bottom && start < box.right && end > box.left,
-  );
+  const rulings = listRulingsInBox({ ...box, top, bottom }, page);
   return groupRulings(rulings, page.textHeight)
     .filter((group) => getCoverage(group.rulings, box.left, box.right) > 0.5)
     .map(({ position }) => position);

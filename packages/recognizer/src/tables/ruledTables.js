@@ -8,6 +8,7 @@ import { countLeadingLines } from "./leadingLines.js";
 import { isPlausibleRuledTable } from "./plausibility.js";
 import { growDownward } from "./regionGrowth.js";
 import { findRuledRegions } from "./ruledRegions.js";
+import { splitSideBySide } from "./sideBySide.js";
 
 /** The words in `box` if they are a column of the table: one short text for each of its rows. */
 function findOuterColumn(box, rowLines, freeWords, page) {
@@ -49,6 +50,13 @@ function extendRuledRegion({ words, frame }, freeWords, page) {
   return { words: listWords([...leadingLines, ...bodyLines]), frame };
 }
 
+/** The facing edges of two filled tables look like the rulings of a blank column. */
+function isTwoTables(table, page) {
+  const filledCells = table.cells.filter(({ fragments }) => fragments.length > 0);
+  const filledColumnCount = new Set(filledCells.map(({ column }) => column)).size;
+  return filledColumnCount < table.columnEdges.length - 1 && Boolean(splitSideBySide(table, page));
+}
+
 /**
  * Finds the tables whose columns are separated by rulings.
  *
@@ -66,7 +74,7 @@ export function findRuledTables(words, page) {
       extendRuledRegion(widened, excludeItems(freeWords, widened.words), page),
       page,
     );
-    if (table && isPlausibleRuledTable(table)) {
+    if (table && isPlausibleRuledTable(table) && !isTwoTables(table, page)) {
       tables.push(table);
       freeWords = excludeItems(freeWords, table.words);
     } else {

@@ -41,6 +41,14 @@ export function getCoverage(rulings, start, end) {
   return coveredLength / (end - start);
 }
 
+/** The horizontal rulings that run through at least a part of `box`. */
+export function listRulingsInBox({ left, top, right, bottom }, page) {
+  return page.rulings.horizontal.filter(
+    ({ position, start, end }) =>
+      position > top && position < bottom && start < right && end > left,
+  );
+}
+
 /** The horizontal rulings between the middles of two boxes, in either order. */
 export function listRulingsBetween(first, second, page) {
   const [top, bottom] = sortBy([first, second].map(getCenterY), Number);

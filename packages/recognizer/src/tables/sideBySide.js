@@ -1,76 +1,155 @@
-import { expandBox } from "../image/box.js";
-import { getFraction } from "../image/statistics.js";
-import { getBounds, joinLines, listWords } from "../layout/lines.js";
-import { createRange } from "../layout/sequences.js";
-import { isValue } from "../layout/tokens.js";
+import { expandBox, getCenterX, getCenterY, getOverlapX, getOverlapY } from "../image/box.js";
+import { getFraction, getMedian } from "../image/statistics.js";
+import {
+  getBounds,
+  getLineGap,
+  groupLines,
+  hasWordAt,
+  joinLines,
+  splitWords,
+} from "../layout/lines.js";
+import { countMatches, createRange, groupConsecutive } from "../layout/sequences.js";
+import { isListMarker, isValue, startsInLowerCase } from "../layout/tokens.js";
+import { listRulingsInBox } from "./rulingCoverage.js";
+import { findStrips } from "./strips.js";
 
-const MIN_COLUMN_COUNT = 2;
+/**
+ * The part of a region to the left or to the right of a column edge.
+ *
+ * @typedef {object} Side
+ * @property {import("../layout/lines.js").Line[]} lines
+ * @property {import("../layout/lines.js").Line[]} records The lines of several cells that end with a value.
+ * @property {import("./strips.js").Strip[]} strips
+ * @property {import("../pageContent.js").Box} box
+ */
+
 // Totals fill only the right columns of the last rows of one table.
 const MAX_TOTAL_ROW_COUNT = 4;
+// In characters: a list marker, however it was read.
+const MAX_MARKER_LENGTH = 3;
+// In text heights.
+const MAX_TITLE_GAP = 3;
+const LEVEL_TOLERANCE = 0.2;
 
-/** Whether each side has a ruling along its whole width, and none crosses the gap between them. */
-function hasSeparateRulings(table, leftBox, rightBox, page) {
-  const { top, bottom } = expandBox(table.box, page.textHeight);
-  const rulings = page.rulings.horizontal.filter(
-    ({ position }) => position > top && position < bottom,
-  );
-  const isSpanned = (left, right) =>
-    rulings.some(
-      ({ start, end }) => start < left + page.textHeight && end > right - page.textHeight,
+/** @returns {Side} */
+function describeSide(words, page) {
+  const lines = groupLines(words, page);
+  const records = lines.filter(({ phrases }) => phrases.length > 1 && isValue(phrases.at(-1).text));
+  return { lines, records, strips: findStrips(lines), box: getBounds(words) };
+}
+
+function isCompleteTable({ lines, records, strips }) {
+  return records.length > Math.max(1, lines.length / 2) && strips.some((strip) => !strip.hasValues);
+}
+
+function isTextColumn({ lines }) {
+  const isOnePhrase = ({ phrases }) =>
+    countMatches(phrases, ({ text }) => text.length > MAX_MARKER_LENGTH) <= 1;
+  return lines.every(isOnePhrase) && getMedian(lines.map(({ words }) => words.length)) >= 3;
+}
+
+function countRulingsAlong({ left, right }, rulings) {
+  return countMatches(rulings, ({ start, end }) => start < left && end > right);
+}
+
+function hasOwnTitle(side, lineAbove, page) {
+  const isTitle = ({ box, text }) =>
+    !isValue(text) &&
+    [box.left - side.box.left, getCenterX(box) - getCenterX(side.box)].some(
+      (offset) => Math.abs(offset) < page.textHeight,
     );
+  const [firstLine] = side.lines;
+  const isNear = lineAbove && getLineGap(lineAbove, firstLine) < MAX_TITLE_GAP * page.textHeight;
+  return (isNear ? [firstLine, lineAbove] : [firstLine])
+    .map(({ phrases }) => phrases.filter(({ box }) => getOverlapX(box, side.box) > 0))
+    .some((phrases) => phrases.length === 1 && isTitle(phrases[0]));
+}
+
+/** Whether one side has more rows, and the other one has no blank rows among its own. */
+function haveDifferentRows(left, right) {
+  const [shorter, longer] =
+    left.records.length < right.records.length ? [left, right] : [right, left];
+  const { top, bottom } = getBounds(shorter.records);
+  const isBesideShorter = ({ box }) => getCenterY(box) > top && getCenterY(box) < bottom;
+  if (countMatches(longer.records, isBesideShorter) > shorter.records.length) return false;
+
+  const extraRowCount = longer.records.length - shorter.records.length;
+  const getLastHeader = ({ lines }) => lines[0].phrases.at(-1).text;
+  if (getLastHeader(left) === getLastHeader(right)) return extraRowCount > 0;
+  return extraRowCount > (longer === right ? MAX_TOTAL_ROW_COUNT : 1);
+}
+
+/** Whether `text` ignores the rows of `table`, so that few of them have a paragraph of their own. */
+function flowsPastRows(text, table, page) {
+  const tolerance = LEVEL_TOLERANCE * page.textHeight;
+  const listRecordsBeside = (box) =>
+    table.records.filter((record) => getOverlapY(record.box, box) > tolerance);
+  const isCell = (lines) => {
+    const records = listRecordsBeside(getBounds(lines));
+    const isLevel = (box) => Math.abs(getCenterY(box) - getCenterY(records[0].box)) < tolerance;
+    return records.length === 1 && [lines[0].box, getBounds(lines), lines.at(-1).box].some(isLevel);
+  };
+  const paragraphs = groupConsecutive(
+    text.lines,
+    (line) => startsInLowerCase(line.text) && !isListMarker(line.words[0].text),
+  );
+  const recordCount = new Set(text.lines.flatMap(({ box }) => listRecordsBeside(box))).size;
   return (
-    isSpanned(leftBox.left, leftBox.right) &&
-    isSpanned(rightBox.left, rightBox.right) &&
-    !isSpanned(leftBox.right - 2 * page.textHeight, rightBox.left + 2 * page.textHeight)
+    paragraphs.length > 2 && recordCount > 3 && countMatches(paragraphs, isCell) < recordCount / 2
   );
 }
 
-/** Whether labels follow values across the gap, and the two sides have different rows. */
-function hasSeparateRows(leftCells, rightCells, column) {
-  const getValueFraction = (cells, index) =>
-    getFraction(
-      cells.filter((cell) => cell.column === index),
-      (cell) => isValue(joinLines(cell.fragments)),
-    );
-  const [leftRows, rightRows] = [leftCells, rightCells].map((cells) => [
-    ...new Set(cells.map(({ row }) => row)),
-  ]);
-  const isContiguous = (rows) => rows.at(-1) - rows[0] === rows.length - 1;
+function areIndependent(sides, rulings, lineAbove, page) {
+  const [left, right] = sides;
+  const gap = { ...left.box, left: left.box.right, right: right.box.left };
+  const sharedCount = countRulingsAlong(expandBox(gap, page.textHeight), rulings);
+  // The ruling stage bridges a narrow gap now and then.
+  const hasOwnRulings = ({ box, strips }) =>
+    strips.length > 1 &&
+    countRulingsAlong(expandBox(box, -page.textHeight), rulings) > 2 * sharedCount;
+  if (sides.every(hasOwnRulings)) return true;
+  if (sharedCount > 0) return false;
+
+  const [other, table] = isTextColumn(right) ? [right, left] : [left, right];
+  if (!isCompleteTable(table) || table.strips[0].hasValues) return false;
+  if (isTextColumn(other)) return hasOwnRulings(table) || flowsPastRows(other, table, page);
   return (
-    createRange(0, column).some((index) => getValueFraction(leftCells, index) < 0.4) &&
-    getValueFraction(leftCells, column - 1) > 0.6 &&
-    getValueFraction(rightCells, column) < 0.4 &&
-    getValueFraction(rightCells, rightCells.at(-1).column) > 0.6 &&
-    [leftRows, rightRows].every(isContiguous) &&
-    (leftRows.length > rightRows.length + 1 ||
-      rightRows.length > leftRows.length + MAX_TOTAL_ROW_COUNT)
+    isCompleteTable(other) &&
+    (haveDifferentRows(left, right) || sides.every((side) => hasOwnTitle(side, lineAbove, page)))
   );
+}
+
+/** The left edges of the columns that have labels or text, or that most rulings do not reach. */
+function listCandidateEdges({ cells, columnEdges }, rulings) {
+  return createRange(1, columnEdges.length - 1)
+    .filter((column) => {
+      const x = columnEdges[column];
+      const crossingCount = countRulingsAlong({ left: x, right: x }, rulings);
+      if (crossingCount < rulings.length / 4) return true;
+      const entries = cells.filter((cell) => cell.column === column && cell.fragments.length > 0);
+      return getFraction(entries, ({ fragments }) => isValue(joinLines(fragments))) < 0.4;
+    })
+    .map((column) => columnEdges[column]);
 }
 
 /**
- * Detects that an aligned region is two tables that stand side by side.
+ * Detects that a region is a table beside another table, a list or a paragraph.
  *
- * @returns {import("../pageContent.js").Word[][] | null} The words of the left and the right table.
+ * @param {import("../layout/lines.js").Line} [lineAbove] It may hold a title for each side.
+ * @returns {import("../pageContent.js").Word[][] | undefined} The words of the left and the right part.
  */
-export function splitSideBySide(table, page) {
-  const cells = table.cells.filter((cell) => cell.fragments.length > 0);
-  for (const column of createRange(MIN_COLUMN_COUNT, table.columnEdges.length - MIN_COLUMN_COUNT)) {
-    const leftCells = cells.filter((cell) => cell.column + cell.columnSpan <= column);
-    const rightCells = cells.filter((cell) => cell.column >= column);
-    const sides = [leftCells, rightCells].map((side) =>
-      listWords(side.flatMap((cell) => cell.fragments)),
+export function splitSideBySide(table, page, lineAbove) {
+  const rulings = listRulingsInBox(expandBox(table.box, 0, page.textHeight), page);
+  return listCandidateEdges(table, rulings)
+    .filter((x) => !hasWordAt(table, x))
+    .map((x) => splitWords(table.words, x))
+    .filter((parts) => parts.every((words) => words.length > 0))
+    .find((parts) =>
+      areIndependent(
+        parts.map((words) => describeSide(words, page)),
+        rulings,
+        lineAbove,
+        page,
+      ),
     );
-    if (
-      leftCells.length + rightCells.length < cells.length ||
-      sides.some((words) => words.length === 0)
-    )
-      continue;
-    if (
-      hasSeparateRulings(table, ...sides.map(getBounds), page) ||
-      hasSeparateRows(leftCells, rightCells, column)
-    ) {
-      return sides;
-    }
-  }
-  return null;
 }
