@@ -22,6 +22,7 @@ import {
   getLabels,
   includeLabels,
 } from "./labels.js";
+import { findLogos } from "./logos.js";
 
 /** @typedef {import("../pageContent.js").Box} Box */
 
@@ -84,10 +85,12 @@ export function detectFigures(content) {
     getSum(legibleLabels.map((label) => getOverlapArea(label.box, box))) <=
     MAX_TEXT_COVERAGE * getArea(box);
 
+  const graphics = [...rulingBoxes, ...drawings];
   const parts = [
     ...drawings,
     ...findHatching(rulings, textHeight),
     ...findScatteredInk(freeLabels, rulingBoxes, textHeight),
+    ...findLogos(labels, graphics, textHeight),
     ...drawnLabels.map(({ box }) => box),
   ];
   const pictures = clusterBoxes(parts.filter(hasLittleText), MAX_PART_GAP * textHeight)
@@ -95,8 +98,8 @@ export function detectFigures(content) {
     .filter((box) => getShortSide(box) >= MIN_FIGURE_SIZE * textHeight)
     .filter((box) => hasLittleText(box) && !containsTable(box, legibleLabels));
   const plots = [
-    ...findPlotAreas(labels, [...rulingBoxes, ...drawings], textHeight),
-    ...findBars(rulings, legibleLabels, textHeight).filter(hasLittleText),
+    ...findPlotAreas(labels, graphics, textHeight),
+    ...findBars(content, legibleLabels).filter(hasLittleText),
   ];
 
   function completeFigure(box) {

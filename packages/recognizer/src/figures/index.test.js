@@ -78,3 +78,21 @@ test("crops a logo in its colour", async () => {
   );
   assert.ok(red > 190 && green < 20, `red is ${red} and green is ${green}`);
 });
+
+test("a logo of separate strokes is a figure", async () => {
+  const waves = `<path d="M540 70q22 -22 44 0t44 0M540 90q22 -22 44 0t44 0M540 110q22 -22 44 0t44 0"
+    fill="none" stroke="#135" stroke-width="5"/>`;
+  const sentence = drawText("We will deliver the goods within ten days of your payment", 60, 200);
+
+  assert.equal(detectFigures(await readElements([LETTER, sentence, waves])).length, 1);
+});
+
+test("a chart of thin bars without an axis is a figure", async () => {
+  const bars = [180, 310, 240, 120].flatMap((length, index) => [
+    drawText(PRICE_ROWS[index + 1][0], 150, 98 + 40 * index, { anchor: "end" }),
+    drawRectangle(165, 80 + 40 * index, length, 22, "#47c"),
+    drawText(length / 10, 180 + length, 98 + 40 * index),
+  ]);
+
+  assert.equal(detectFigures(await readElements(bars)).length, 1);
+});

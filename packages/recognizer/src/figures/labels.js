@@ -31,6 +31,8 @@ const MIN_SCATTERED_COUNT = 4;
 const MIN_CERTAIN_CONFIDENCE = 0.9;
 // A page with more handwriting is a filled-in form, whose entries must stay editable.
 const MAX_SIGNATURE_COUNT = 4;
+// In characters. A longer doubtful reading is two lines of text that were read as one.
+const MAX_SIGNATURE_LENGTH = 24;
 const MIN_CELL_COUNT = 4;
 const CAPTION_PATTERN = /^(fig|chart|graph|gr[aá]fico|abb|tab|source|quelle|fuente|fonte|note)/i;
 const TICK_PATTERN = /^\W*\d[\d\s.,%]*$/;
@@ -69,6 +71,7 @@ export function findDrawnLabels(labels, textHeight) {
   const isSignature = (label) =>
     handwriting.length <= MAX_SIGNATURE_COUNT &&
     isLarge(label, MIN_SIGNATURE_HEIGHT) &&
+    label.text.length <= MAX_SIGNATURE_LENGTH &&
     !/\d\W?\d/.test(label.text);
   return labels.filter(
     (label) =>

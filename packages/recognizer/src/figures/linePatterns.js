@@ -1,3 +1,4 @@
+import { getColorLuma } from "../formatting/colors.js";
 import { expandBox, getHeight, getWidth, uniteBoxes } from "../image/box.js";
 import { createBoxIndex, groupNeighbors } from "../image/boxIndex.js";
 import { orientPoint } from "../image/ridges.js";
@@ -12,6 +13,8 @@ const MAX_END_ERROR = 0.6;
 // In bar thicknesses.
 const MAX_BAR_SPACING = 4;
 const MIN_BAR_COUNT = 3;
+// In gray levels.
+const MIN_BAR_CONTRAST = 15;
 
 /** The boxes of crowded parallel lines: hatching, thin bars and barcodes. */
 export function findHatching(rulings, textHeight) {
@@ -32,18 +35,23 @@ export function findHatching(rulings, textHeight) {
 }
 
 /** The boxes of bar charts: empty fills of one thickness and various lengths on a common base. */
-export function findBars(rulings, labels, textHeight) {
+export function findBars({ rulings, textHeight, getColor }, labels) {
   const findLabels = createBoxIndex(labels);
   const isClose = (first, second) => Math.abs(first - second) <= MAX_END_ERROR * textHeight;
   return Object.entries(rulings).flatMap(([axis, items]) => {
-    const edges = items.filter(({ kind }) => kind === "fill_edge");
-    const bars = edges.slice(1).flatMap((edge, index) => {
-      const { position, start, end } = edges[index];
-      const thickness = edge.position - position;
+    // The edges of a thin bar are found as strokes.
+    const edges = items.filter(({ kind }) => kind === "fill_edge" || kind === "stroke");
+    const bars = edges.flatMap(({ position, start, end }) => {
+      const opposite = edges.find(
+        (edge) => edge.position > position && isClose(start, edge.start) && isClose(end, edge.end),
+      );
+      if (!opposite) return [];
+      const thickness = opposite.position - position;
       const box = getRulingBox({ start, end, thickness, position: position + thickness / 2 }, axis);
+      const getLuma = (offset) =>
+        getColorLuma(getColor(...orientPoint(axis, (start + end) / 2, position + offset)));
       const isBar =
-        isClose(start, edge.start) &&
-        isClose(end, edge.end) &&
+        getLuma(-textHeight / 3) - getLuma(thickness / 2) > MIN_BAR_CONTRAST &&
         findLabels(expandBox(box, -2)).length === 0;
       return isBar
         ? [{ box, thickness, length: end - start, base: axis === "horizontal" ? start : end }]
