@@ -1,23 +1,38 @@
-import { containsPoint, getCenter, getCenterY, getOverlapX, getOverlapY } from "../image/box.js";
-import { findAlignedTables } from "../tables/alignedTables.js";
-import { joinContinuedTables } from "../tables/continuation.js";
-import { findRuledTables } from "../tables/ruledTables.js";
+import {
+  containsPoint,
+  getCenter,
+  getCenterY,
+  getCorners,
+  getOverlapX,
+  getOverlapY,
+} from "../image/box.js";
+import { getRulingBox } from "../rulings/lines.js";
+import { findAlignedTables, findRuledTables, joinContinuedTables } from "../tables/index.js";
+import { findAddressBlocks } from "./addresses.js";
 import { findMisreadDividers } from "./dividers.js";
 import { groupLines, listWords, measureSpaceWidth } from "./lines.js";
 import { groupTextRows } from "./paragraphs.js";
 import { excludeItems, groupConsecutive, sortBy } from "./sequences.js";
 import { splitZones } from "./zones.js";
 
-/** @returns {import("./lines.js").Page} */
-function createPage(content) {
-  const isStructural = ({ kind }) => kind === "stroke" || kind === "fill_edge";
-  const { horizontal, vertical } = content.rulings;
+/**
+ * Keeps the words and the rulings that can be part of a table or of the text.
+ *
+ * @returns {import("./lines.js").Page}
+ */
+function createPage(content, figureBoxes) {
+  const isInFigure = (...points) =>
+    figureBoxes.some((box) => points.every((point) => containsPoint(box, point)));
+  const selectRulings = (axis) =>
+    content.rulings[axis]
+      .filter(({ kind }) => kind === "stroke" || kind === "fill_edge")
+      .filter((ruling) => !isInFigure(...getCorners(getRulingBox(ruling, axis))));
   return {
     ...content,
-    rulings: {
-      horizontal: horizontal.filter(isStructural),
-      vertical: vertical.filter(isStructural),
-    },
+    words: excludeItems(content.words, findMisreadDividers(content)).filter(
+      ({ box }) => !isInFigure(getCenter(box)),
+    ),
+    rulings: { horizontal: selectRulings("horizontal"), vertical: selectRulings("vertical") },
     spaceWidth: measureSpaceWidth(content.words),
   };
 }
@@ -32,6 +47,23 @@ function sortElements(elements) {
   ).flatMap((group) => sortBy(group, ({ box }) => box.left));
 }
 
+/** Groups words into rows of text, and orders them among the tables and figures. */
+function arrangeText(words, floats, page) {
+  const lines = groupLines(words, page);
+  const addressBlocks = findAddressBlocks(lines, page);
+  const addressWords = new Set(listWords(addressBlocks));
+  const blocks = [...floats, ...addressBlocks];
+  const hasBlockBetween = (upper, lower) =>
+    blocks.some(({ box }) => box.top > getCenterY(upper.box) && box.bottom < getCenterY(lower.box));
+  const runs = groupConsecutive(
+    lines.filter((line) => !addressWords.has(line.words[0])),
+    (line, run) => !hasBlockBetween(run.at(-1), line),
+  );
+  return sortElements([...blocks, ...runs.flatMap(groupTextRows)]).flatMap((element) =>
+    addressBlocks.includes(element) ? element.rows : element,
+  );
+}
+
 function analyzeZone(zone, page) {
   const figures = zone.floats.filter(({ type }) => type === "figure");
   const tableParts = [
@@ -43,12 +75,7 @@ function analyzeZone(zone, page) {
     excludeItems(zone.words, listWords(tableParts)),
     page,
   );
-  const floats = [...figures, ...tables];
-  const lines = groupLines(excludeItems(zone.words, listWords(tables)), page);
-  const hasFloatBetween = (upper, lower) =>
-    floats.some(({ box }) => box.top > getCenterY(upper.box) && box.bottom < getCenterY(lower.box));
-  const runs = groupConsecutive(lines, (line, run) => !hasFloatBetween(run.at(-1), line));
-  return sortElements([...floats, ...runs.flatMap(groupTextRows)]);
+  return arrangeText(excludeItems(zone.words, listWords(tables)), [...figures, ...tables], page);
 }
 
 /**
@@ -60,13 +87,10 @@ function analyzeZone(zone, page) {
  *   {type: "figure", box: import("../pageContent.js").Box}>} In reading order.
  */
 export function analyzeLayout(content, figureBoxes) {
-  const page = createPage(content);
+  const page = createPage(content, figureBoxes);
   const figures = figureBoxes.map((box) => ({ type: "figure", box }));
-  const words = excludeItems(page.words, findMisreadDividers(page)).filter(
-    (word) => !figureBoxes.some((box) => containsPoint(box, getCenter(word.box))),
-  );
-  const ruledTables = findRuledTables(words, page);
-  const otherWords = excludeItems(words, listWords(ruledTables));
+  const ruledTables = findRuledTables(page.words, page);
+  const otherWords = excludeItems(page.words, listWords(ruledTables));
   return splitZones(otherWords, [...ruledTables, ...figures], page).flatMap((zone) =>
     analyzeZone(zone, page),
   );

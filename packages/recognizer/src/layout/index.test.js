@@ -1,7 +1,8 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
-import { readElements } from "./testing/textPage.js";
+import { analyzeLayout } from "./index.js";
+import { parseTextPage, readElements } from "./testing/textPage.js";
 
 test("joins the lines of a paragraph", () => {
   const elements = readElements(`
@@ -81,4 +82,60 @@ test("has no element on a blank page", () => {
 
   const expected = [];
   assert.deepEqual(elements, expected);
+});
+
+test("reads side-by-side addresses one after the other", () => {
+  const elements = readElements(`
+    Ship from           Ship to
+    Elena Rossi         Farid Haddad
+    53 Queen Street     Nordwerk GmbH
+    Auckland 1010       96 Foundry Lane
+    New Zealand         Leeds
+                        LS4 4AB
+  `);
+
+  const expected = [
+    ["Ship from"],
+    ["Elena Rossi"],
+    ["53 Queen Street"],
+    ["Auckland 1010"],
+    ["New Zealand"],
+    ["Ship to"],
+    ["Farid Haddad"],
+    ["Nordwerk GmbH"],
+    ["96 Foundry Lane"],
+    ["Leeds"],
+    ["LS4 4AB"],
+  ];
+  assert.deepEqual(elements, expected);
+});
+
+test("keeps the lines of an address beside their labels", () => {
+  const elements = readElements(`
+    Name:      Farid Haddad
+    Street:    96 Foundry Lane
+    Town:      Leeds
+  `);
+
+  const expected = [
+    ["Name:", "Farid Haddad"],
+    ["Street:", "96 Foundry Lane"],
+    ["Town:", "Leeds"],
+  ];
+  assert.deepEqual(elements, expected);
+});
+
+test("keeps a large title out of the table below it", () => {
+  const content = parseTextPage(`
+    Northgate              Programme
+
+    Session     Speaker    Room
+    Welcome     Ada        Hall
+    Budget      Boris      Library
+  `);
+  for (const { box } of content.words.slice(0, 2)) box.top -= 12;
+
+  const types = analyzeLayout(content, []).map(({ type }) => type);
+
+  assert.deepEqual(types, ["text", "table"]);
 });

@@ -18,8 +18,6 @@ const ENUMERATOR_PATTERN =
 const CAPTION_PATTERN =
   /^(?:table|tabelle|tableau|tabla|tabella|tabela|cuadro|quadro|exhibit|schedule|tab\.):? ?(?:[A-Z]?[-–.]?\d|[IVX]+\b)/i;
 const NOTE_PATTERN = /^(?:sources?|notes?|notas?|quellen?|fuentes?|fonte|abbreviations) ?:/i;
-const POSTAL_LINE_PATTERN =
-  /^(?:[A-Z]-)?\d{4,5} \p{Lu}\P{N}{3,}$|^\p{Lu}\P{N}+ (?:\d{5}|[A-Z]{1,2}\d{1,2} \d[A-Z]{2})$/u;
 const OPEN_ENDING_PATTERN =
   /(?:\p{L}-|[,/&(]|(?:^| )(?:and|or|of|for|to|in|on|at|with|by|the|from|per|und|für|von|de|du|des|et|pour|para|di))$/u;
 
@@ -64,11 +62,6 @@ export function isListMarker(text) {
 /** `Table 2. Costs` is a caption, and `Table 2 shows the costs` is a sentence. */
 export function isCaption(text) {
   return CAPTION_PATTERN.test(text) && !/^\S+ \S*\w \p{Ll}/u.test(text);
-}
-
-/** The line of an address that has the postcode and the town. */
-export function isPostalLine(text) {
-  return POSTAL_LINE_PATTERN.test(text);
 }
 
 export function isTableNote(text) {

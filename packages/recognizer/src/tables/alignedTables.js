@@ -7,6 +7,7 @@ import { isAmount, isCaption, isReference, isValue } from "../layout/tokens.js";
 import { buildTable } from "./buildTable.js";
 import { isPlausibleAlignedTable } from "./plausibility.js";
 import { growTable } from "./regionGrowth.js";
+import { isLargeTitle } from "./rowModel.js";
 import { splitSideBySide } from "./sideBySide.js";
 import { findMarginSpecks } from "./specks.js";
 
@@ -34,6 +35,7 @@ function areProperties(upper, lower) {
 
 /** Whether two lines have phrases of the same kinds above each other, one to one. */
 function isSimilarRow(upper, lower) {
+  if (isLargeTitle(upper, getHeight(lower.box))) return false;
   const listPartners = (phrase, line) =>
     line.phrases.filter(({ box }) => getOverlapX(box, phrase.box) > 0);
   const isOneToOne =

@@ -60,9 +60,10 @@ function lacksRuling(rows, bands, textHeight) {
       ([upper, lower]) => (getCenterY(lower[0].box) - getCenterY(upper.at(-1).box)) / textHeight,
     );
   const minPitch = Math.max(MAX_WRAP_PITCH, getMedian(listPitches(bands)) - 0.2);
-  const startsRow = ([{ fragments }], index) =>
+  const startsRow = (lines, index) =>
     index === 0 ||
-    (fragments[0].column === 0 && !fragments.some(({ text }) => startsInLowerCase(text)));
+    (lines.some(({ fragments }) => fragments[0].column === 0) &&
+      !lines[0].fragments.some(({ text }) => startsInLowerCase(text)));
   return rows.every(startsRow) && listPitches(rows).every((pitch) => pitch > minPitch);
 }
 

@@ -2,6 +2,7 @@ import { getCenterX, getCenterY, getOverlapX, getOverlapY } from "../image/box.j
 import { getFraction } from "../image/statistics.js";
 import { getTextHeight, hasWordAt, listWords, selectWords } from "../layout/lines.js";
 import { countMatches, groupConsecutive, listPairs, sortBy } from "../layout/sequences.js";
+import { isValue } from "../layout/tokens.js";
 import { splitAtAlignedSpaces } from "./narrowGaps.js";
 import { getCoverage, groupRulings } from "./rulingCoverage.js";
 import { createStrip, findStrips, listOverlappedStrips, projectStrips } from "./strips.js";
@@ -51,15 +52,18 @@ function findEmptyStrips(strips, headerLines) {
   });
 }
 
-/** Adds wrapped lines and section labels to the strip that they lie in. */
+/** Adds wrapped lines and section labels to the strip that they lie in, unless it holds values. */
 function addLonePhrases(strips, lines) {
   const lonePhrases = lines
     .filter((line) => line.phrases.length === 1 && listOverlappedStrips(line, strips).length === 1)
     .map((line) => line.phrases[0]);
-  return strips.map((strip) =>
+  return strips.map((strip, index) =>
     createStrip([
       ...strip.phrases,
-      ...lonePhrases.filter(({ box }) => getOverlapX(box, strip.box) > 0),
+      ...lonePhrases.filter(
+        ({ box, text }) =>
+          getOverlapX(box, strip.box) > 0 && (index === 0 || !strip.hasValues || isValue(text)),
+      ),
     ]),
   );
 }
@@ -81,8 +85,8 @@ function clipLines(lines, start, end) {
     .filter((line) => line.phrases.length > 0);
 }
 
-/** Between two rulings, white space separates columns only if most lines agree on it. */
-function findRuledStrips(headerLines, bodyLines, start, end) {
+/** Between two rulings, white space separates columns only if the header or most lines agree on it. */
+function findRuledStrips(headerLines, bodyLines, start, end, page) {
   const lines = clipLines(bodyLines, start, end);
   const phrases = lines
     .flatMap((line) => line.phrases)
@@ -91,6 +95,15 @@ function findRuledStrips(headerLines, bodyLines, start, end) {
     return [{ phrases, box: { left: start, right: end }, hasValues: false }];
   const strips = findStrips(lines);
   const headers = clipLines(headerLines, start, end);
+  const hasHeaderPerStrip =
+    strips.length > 1 &&
+    headers.some(
+      ({ phrases: labels }) =>
+        labels.length === strips.length &&
+        labels.every((label) => listOverlappedStrips(label, strips).length <= 1),
+    );
+  if (hasHeaderPerStrip) return findUnruledStrips(headers, lines, page);
+
   const hasSplitHeader = headers.some((line) => line.phrases.length > 1);
   const minLineCount = Math.max(
     hasSplitHeader ? 2 : 4,
@@ -159,6 +172,6 @@ export function findColumns({ headerLines, bodyLines, box }, page) {
   }
   const edges = [{ position: box.left, rulings: [] }, ...groups, { position: box.right }];
   return listPairs(edges).flatMap(([{ position: start, rulings }, { position: end }]) =>
-    createColumns(findRuledStrips(headerLines, bodyLines, start, end), start, end, rulings),
+    createColumns(findRuledStrips(headerLines, bodyLines, start, end, page), start, end, rulings),
   );
 }

@@ -125,3 +125,23 @@ test("separates a long label from the amount that it touches", () => {
   ];
   assert.deepEqual(tables, expected);
 });
+
+test("keeps debit and credit apart beside a single vertical ruling", () => {
+  const tables = readTables(`
+    Details | Debit     Credit    Balance
+    --------+-----------------------------
+    Rent    | 950.00              1,460.55
+    Refund  |           24.99     1,485.54
+    Grocer  | 63.18               1,422.36
+  `);
+
+  const expected = [
+    [
+      ["Details", "Debit", "Credit", "Balance"],
+      ["Rent", "950.00", "", "1,460.55"],
+      ["Refund", "", "24.99", "1,485.54"],
+      ["Grocer", "63.18", "", "1,422.36"],
+    ],
+  ];
+  assert.deepEqual(tables, expected);
+});

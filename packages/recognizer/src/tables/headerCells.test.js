@@ -156,3 +156,28 @@ test("keeps spanning headers whose rulings meet", () => {
   ];
   assert.deepEqual(tables, expected);
 });
+
+test("ends a bold header above rows of words", () => {
+  const tables = readTables(`
+    *Name     *Shift     *Hours
+
+    Ada       Off        None
+
+    Boris     Late       7.5
+
+    Clara     Early      8.0
+
+    David     Night      9.5
+  `);
+
+  const expected = [
+    [
+      ["Name", "Shift", "Hours"],
+      ["Ada", "Off", "None"],
+      ["Boris", "Late", "7.5"],
+      ["Clara", "Early", "8.0"],
+      ["David", "Night", "9.5"],
+    ],
+  ];
+  assert.deepEqual(tables, expected);
+});

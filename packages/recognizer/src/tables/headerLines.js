@@ -101,10 +101,7 @@ function findRowStart(lines, dataIndex, valueStrips) {
   return createRange(1, dataIndex).find(startsRow) ?? dataIndex;
 }
 
-/** Counts the lines at the top of a table that label its columns. */
-export function countHeaderLines(lines, page) {
-  const strips = findStrips(lines.slice(Math.max(1, Math.floor(lines.length / 3))));
-  if (strips.length === 0) return 0;
+function countLinesAboveData(lines, strips, page) {
   const valueStrips = selectValueStrips(strips);
   const dataIndex = lines.findIndex((line) => isDataLine(line, valueStrips));
   const ruledCount = countRuledHeaderLines(lines, strips, dataIndex, page);
@@ -123,4 +120,28 @@ export function countHeaderLines(lines, page) {
       .slice(0, findRowStart(lines, dataIndex, valueStrips))
       .findLastIndex((line, index) => !isBodyText(line) || isWrapped(index)) + 1
   );
+}
+
+/** A row of words is told from the header by the end of the bold text, and by its own label. */
+function startsTextBody(line, linesAbove, strips) {
+  const hasLabel = ({ box }) => box.left < strips[0].box.right;
+  return (
+    hasLabel(line) &&
+    linesAbove.some(hasLabel) &&
+    line.phrases.length > 0.6 * strips.length &&
+    line.phrases.every(({ text }) => /^[\p{Lu}\d]/u.test(text)) &&
+    !isBoldText(line.words) &&
+    linesAbove.every(({ words }) => isBoldText(words)) &&
+    isCompleteHeader(linesAbove, strips) &&
+    getLineGap(linesAbove.at(-1), line) > 0.4 * getHeight(line.box)
+  );
+}
+
+/** Counts the lines at the top of a table that label its columns. */
+export function countHeaderLines(lines, page) {
+  const strips = findStrips(lines.slice(Math.max(1, Math.floor(lines.length / 3))));
+  if (strips.length === 0) return 0;
+  const count = countLinesAboveData(lines, strips, page);
+  const isBody = (index) => startsTextBody(lines[index], lines.slice(0, index), strips);
+  return createRange(1, count).find(isBody) ?? count;
 }

@@ -1,5 +1,5 @@
 import { isBoldText } from "../formatting/fontWeight.js";
-import { getCenterX, getHeight, getOverlapX } from "../image/box.js";
+import { getCenterX, getOverlapX } from "../image/box.js";
 import { getLineGap } from "../layout/lines.js";
 import { countAlphabeticWords, isCaption, isReference, isValue } from "../layout/tokens.js";
 import { isLabelSequence, MAX_HEADER_LINE_COUNT } from "./headerLines.js";
@@ -8,6 +8,7 @@ import {
   compareLine,
   createRowModel,
   getExcessGap,
+  isLargeText,
   MAX_SECTION_GAP,
 } from "./rowModel.js";
 import { getCoverage, hasFullRulingBetween, listRulingsBetween } from "./rulingCoverage.js";
@@ -33,7 +34,7 @@ function isOutsideHeader(line, model) {
     isCaption(line.text) ||
     isSentence ||
     overhang > 12 * model.textHeight ||
-    (getHeight(line.box) > 1.5 * model.textHeight && line.phrases.length <= 2)
+    isLargeText(line, model.textHeight)
   );
 }
 
@@ -49,8 +50,11 @@ function isRowOfOtherTable(line, model) {
 
 /** How a line above the table relates to the columns, to its neighbours and to the rulings. */
 function describeLine(line, lineBelow, lineAbove, model, page) {
-  const reach = { top: line.box.top - 4 * model.textHeight, bottom: line.box.top };
-  const boxAbove = lineAbove?.box.bottom > reach.top ? lineAbove.box : reach;
+  const hasRulingWithin = (distance) => {
+    const y = line.box.top - distance * model.textHeight;
+    const boxAbove = lineAbove?.box.bottom > y ? lineAbove.box : { top: y, bottom: y };
+    return hasFullRulingBetween(boxAbove, line.box, model.box, page);
+  };
   const rulingsBelow = listRulingsBetween(line.box, lineBelow.box, page);
   const isRuledBelow = ({ box }) => getCoverage(rulingsBelow, box.left, box.right) > 0;
   // The rulings under spanning headers may meet, but leave out the first column.
@@ -58,7 +62,8 @@ function describeLine(line, lineBelow, lineAbove, model, page) {
     isRuledBelow(model.strips[0]) && hasFullRulingBetween(line.box, lineBelow.box, model.box, page);
   return {
     hasRulingBelow,
-    hasRulingAbove: hasFullRulingBetween(boxAbove, line.box, model.box, page),
+    hasRulingAbove: hasRulingWithin(4),
+    hasCloseRulingAbove: hasRulingWithin(1),
     isUnderlined: !hasRulingBelow && line.phrases.some(isRuledBelow),
     isClose:
       getLineGap(line, lineBelow) < 0.8 * model.textHeight ||
@@ -126,7 +131,7 @@ export function countLeadingLines(bodyLines, candidates, page) {
     }
 
     // A title is part of the table only if a header line follows above it.
-    const isEnclosed = traits.hasRulingAbove && !traits.hasRulingBelow && traits.isClose;
+    const isEnclosed = traits.hasCloseRulingAbove && !traits.hasRulingBelow && traits.isClose;
     const isLoneHeader =
       traits.isUnderlined ||
       (traits.isClose && (!traits.hasRulingBelow || model.strips.length === 2));

@@ -103,12 +103,14 @@ export function mergeCells(grid, headerRowCount) {
     isOneText,
   );
   mergeRanges(grid, (cell) => findSectionRange(grid, cell, headerRowCount), isSingle);
-  mergeRanges(
-    grid,
-    (cell) =>
-      findOpenRange(grid, cell, ["top", "bottom"], createRange(1, headerRowCount), (range) =>
-        isSingle(grid.listCells(range)),
-      ),
-    isSingle,
-  );
+  for (const side of ["top", "bottom"]) {
+    mergeRanges(
+      grid,
+      (cell) =>
+        findOpenRange(grid, cell, [side], createRange(1, headerRowCount), (range) =>
+          isSingle(grid.listCells(range)),
+        ),
+      isSingle,
+    );
+  }
 }

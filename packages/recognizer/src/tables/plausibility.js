@@ -1,9 +1,9 @@
 import { getFraction, groupBy } from "../image/statistics.js";
+import { isAddress } from "../layout/addresses.js";
 import { joinLines } from "../layout/lines.js";
 import { countMatches } from "../layout/sequences.js";
-import { isAmount, isListMarker, isPostalLine, isValue } from "../layout/tokens.js";
+import { isAmount, isListMarker, isValue } from "../layout/tokens.js";
 
-const MAX_LETTERHEAD_LINE_COUNT = 8;
 const MIN_LEGIBLE_CONFIDENCE = 0.7;
 
 /** The non-empty texts of each row that has any. */
@@ -62,16 +62,11 @@ function isForm(records) {
   );
 }
 
-function isLetterhead(records, table) {
-  const postalLineCount = countMatches(
-    table.cells.flatMap((cell) => cell.fragments),
-    ({ text }) => isPostalLine(text),
-  );
+function isLetterhead(records, { cells }) {
+  const columns = [...groupBy(cells, ({ column }) => column).values()];
   return (
-    records.length <= MAX_LETTERHEAD_LINE_COUNT &&
-    postalLineCount > 0 &&
-    postalLineCount < Math.max(3, 0.5 * records.length) &&
-    !hasValues(records, isAmount)
+    !hasValues(records, isAmount) &&
+    columns.some((columnCells) => isAddress(columnCells.flatMap((cell) => cell.fragments)))
   );
 }
 

@@ -1,4 +1,4 @@
-import { getWidth } from "../image/box.js";
+import { getHeight, getWidth } from "../image/box.js";
 import { getFraction, getMedian } from "../image/statistics.js";
 import { getBounds, getLineGap, getTextHeight, MIN_LINE_GAP } from "../layout/lines.js";
 import { countMatches, listPairs, sortBy } from "../layout/sequences.js";
@@ -69,9 +69,22 @@ export function compareLine(line, { strips, textHeight }) {
   };
 }
 
+export function isLargeText({ box, phrases }, textHeight) {
+  return getHeight(box) > 1.4 * textHeight && phrases.length <= 2;
+}
+
+/** The total of a receipt and a handwritten entry may be as large as a title. */
+export function isLargeTitle(line, textHeight) {
+  return (
+    isLargeText(line, textHeight) &&
+    !line.words.some(({ text, isHandwritten }) => isHandwritten || /\d/.test(text))
+  );
+}
+
 /** @returns {"row" | "header" | "partial" | "spanning" | "foreign"} */
 export function classifyLine(line, model) {
-  if (isCaption(line.text) || isTableNote(line.text)) return "foreign";
+  if (isCaption(line.text) || isTableNote(line.text) || isLargeTitle(line, model.textHeight))
+    return "foreign";
   const counts = compareLine(line, model);
   if (line.phrases.length === 1) {
     if (counts.bridgingCount === 0) return "partial";

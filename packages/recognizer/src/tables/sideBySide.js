@@ -9,7 +9,7 @@ import {
   splitWords,
 } from "../layout/lines.js";
 import { countMatches, createRange, groupConsecutive } from "../layout/sequences.js";
-import { isListMarker, isValue, startsInLowerCase } from "../layout/tokens.js";
+import { isCaption, isListMarker, isValue, startsInLowerCase } from "../layout/tokens.js";
 import { listRulingsInBox } from "./rulingCoverage.js";
 import { findStrips } from "./strips.js";
 
@@ -29,6 +29,7 @@ const MAX_TOTAL_ROW_COUNT = 4;
 const MAX_MARKER_LENGTH = 3;
 // In text heights.
 const MAX_TITLE_GAP = 3;
+const MAX_TITLE_OFFSET = 1.5;
 const LEVEL_TOLERANCE = 0.2;
 
 /** @returns {Side} */
@@ -52,17 +53,17 @@ function countRulingsAlong({ left, right }, rulings) {
   return countMatches(rulings, ({ start, end }) => start < left && end > right);
 }
 
-function hasOwnTitle(side, lineAbove, page) {
+function findTitle(side, lineAbove, page) {
   const isTitle = ({ box, text }) =>
     !isValue(text) &&
     [box.left - side.box.left, getCenterX(box) - getCenterX(side.box)].some(
-      (offset) => Math.abs(offset) < page.textHeight,
+      (offset) => Math.abs(offset) < MAX_TITLE_OFFSET * page.textHeight,
     );
   const [firstLine] = side.lines;
   const isNear = lineAbove && getLineGap(lineAbove, firstLine) < MAX_TITLE_GAP * page.textHeight;
   return (isNear ? [firstLine, lineAbove] : [firstLine])
     .map(({ phrases }) => phrases.filter(({ box }) => getOverlapX(box, side.box) > 0))
-    .some((phrases) => phrases.length === 1 && isTitle(phrases[0]));
+    .find((phrases) => phrases.length === 1 && isTitle(phrases[0]))?.[0];
 }
 
 /** Whether one side has more rows, and the other one has no blank rows among its own. */
@@ -107,7 +108,8 @@ function areIndependent(sides, rulings, lineAbove, page) {
   const hasOwnRulings = ({ box, strips }) =>
     strips.length > 1 &&
     countRulingsAlong(expandBox(box, -page.textHeight), rulings) > 2 * sharedCount;
-  if (sides.every(hasOwnRulings)) return true;
+  const hasOwnCaption = (side) => isCaption(findTitle(side, lineAbove, page)?.text ?? "");
+  if (sides.every(hasOwnRulings) || sides.every(hasOwnCaption)) return true;
   if (sharedCount > 0) return false;
 
   const [other, table] = isTextColumn(right) ? [right, left] : [left, right];
@@ -115,7 +117,7 @@ function areIndependent(sides, rulings, lineAbove, page) {
   if (isTextColumn(other)) return hasOwnRulings(table) || flowsPastRows(other, table, page);
   return (
     isCompleteTable(other) &&
-    (haveDifferentRows(left, right) || sides.every((side) => hasOwnTitle(side, lineAbove, page)))
+    (haveDifferentRows(left, right) || sides.every((side) => findTitle(side, lineAbove, page)))
   );
 }
 

@@ -33,7 +33,7 @@ const WEIGHTS = {
   onlyDescriptionBelow: 2.75,
   missingLabelBelow: 1.5,
   missingLabelAbove: 1.25,
-  hangingIndent: 1.25,
+  indent: 1.25,
   labelAboveValues: 4,
   sectionLabel: -3,
 };
@@ -110,40 +110,60 @@ function scoreText(upper, lower, column) {
   );
 }
 
-function scoreLink(upper, lower, { columns, rowGap, isRowGapCertain, textHeight }) {
+/** The evidence from the cells that each line lacks, for lines that share some of their columns. */
+function scoreMissingCells(upper, lower, { columns, rowGap, isRowGapCertain, textHeight }) {
+  const lacksLabel = (line) => line.fragments[0].column > 0 && !hasValues(line, columns);
+  if (hasValues(lower, columns)) {
+    const hasOnlyKeyAbove = listValues(upper, columns).at(-1)?.column === 0;
+    if (hasOnlyKeyAbove && lower.fragments[0].column > 0) return WEIGHTS.labelAboveValues;
+    return lacksLabel(upper) ? WEIGHTS.missingLabelAbove : 0;
+  }
+  if (!lacksLabel(lower)) return 0;
+  if (!columns[0].hasValues) return WEIGHTS.missingLabelBelow;
+  if (!isRowGapCertain) return WEIGHTS.missingKeyBelow;
+  const isDescription =
+    getGap(upper, lower, textHeight) < rowGap &&
+    !lower.fragments.some(({ column }) => columns[column].hasValues);
+  return isDescription ? WEIGHTS.onlyDescriptionBelow : WEIGHTS.missingLabelBelow;
+}
+
+/** A section label is less indented than the rows around it; the line of a wrapped label is not. */
+function scoreIndent(upper, lower, [first, second], { columns, textHeight }) {
+  const isIndented = (item, reference) => item.box.left - reference.box.left > 0.25 * textHeight;
+  if (hasValues(upper, columns) === hasValues(lower, columns)) return 0;
+  const isWrapped = hasValues(upper, columns)
+    ? isIndented(second, first)
+    : isIndented(first, columns[0]) && !isIndented(first, second) && !isIndented(second, first);
+  return isWrapped ? WEIGHTS.indent : 0;
+}
+
+function scoreLink(upper, lower, table) {
+  const { columns, rowGap, textHeight } = table;
   const stackedPairs = lower.fragments.flatMap((second) =>
     upper.fragments.filter((first) => sharesColumn(first, second)).map((first) => [first, second]),
   );
-  const [hasValuesAbove, hasValuesBelow] = [upper, lower].map((line) => hasValues(line, columns));
-  const lacksLabel = (line) => line.fragments[0].column > 0 && !hasValues(line, columns);
-  const areComplete =
-    stackedPairs.length >= Math.min(4, columns.length) &&
-    !lower.fragments.every(({ text }) => startsInLowerCase(text));
-
-  const gap = getGap(upper, lower, textHeight);
-  let score = WEIGHTS.prior + scoreSpacing(gap, rowGap);
+  let score = WEIGHTS.prior + scoreSpacing(getGap(upper, lower, textHeight), rowGap);
   if (stackedPairs.length === 0) {
     const followsLabel =
-      !hasValuesAbove && hasValuesBelow && lower.fragments.every(({ text }) => isValue(text));
+      !hasValues(upper, columns) &&
+      hasValues(lower, columns) &&
+      lower.fragments.every(({ text }) => isValue(text));
     return score + (followsLabel ? WEIGHTS.labelAboveValues : 0);
   }
   score += getMean(
     stackedPairs.map(([first, second]) => scoreText(first, second, columns[first.column])),
   );
-  const [first, second] = stackedPairs[0];
-  const isIndented = second.box.left - first.box.left > 0.25 * textHeight;
+  const areComplete =
+    stackedPairs.length >= Math.min(4, columns.length) &&
+    !lower.fragments.every(({ text }) => startsInLowerCase(text));
   if (areComplete) return score + WEIGHTS.completeLines;
-  const hasOnlyKeyAbove = listValues(upper, columns)[0]?.column === 0 && !hasValuesAbove;
-  if (hasOnlyKeyAbove && hasValuesBelow && lower.fragments[0].column > 0)
-    return score + WEIGHTS.labelAboveValues;
-  if (lacksLabel(lower) && columns[0].hasValues) {
-    if (!isRowGapCertain) return score + WEIGHTS.missingKeyBelow;
-    if (gap < rowGap && !lower.fragments.some(({ column }) => columns[column].hasValues))
-      return score + WEIGHTS.onlyDescriptionBelow;
-  }
-  if (lacksLabel(lower)) return score + WEIGHTS.missingLabelBelow;
-  if (lacksLabel(upper) && hasValuesBelow) return score + WEIGHTS.missingLabelAbove;
-  return score + (hasValuesAbove && !hasValuesBelow && isIndented ? WEIGHTS.hangingIndent : 0);
+  return (
+    score +
+    Math.max(
+      scoreMissingCells(upper, lower, table),
+      scoreIndent(upper, lower, stackedPairs[0], table),
+    )
+  );
 }
 
 /**

@@ -17,7 +17,8 @@ function extendVerticalRuling(rulings, position, start, end) {
 
 /**
  * The words and rulings of a page that is drawn in characters. `|` is a vertical ruling, and a line
- * of `-` and `+` holds horizontal rulings. A line that ends with `^` is raised by half a line.
+ * of `-` and `+` holds horizontal rulings. A line that ends with `^` is raised by half a line, and a word
+ * that starts with `*` is bold.
  */
 export function parseTextPage(drawing) {
   const words = [];
@@ -42,7 +43,8 @@ export function parseTextPage(drawing) {
       } else {
         const box = { left, right, top: y - TEXT_HEIGHT / 2, bottom: y + TEXT_HEIGHT / 2 };
         words.push({
-          text,
+          text: text.replace(/^\*/, ""),
+          isBold: text.startsWith("*"),
           box,
           confidence: 1,
           segmentIndex: `${lineIndex}:${line.lastIndexOf("  ", index)}`,
