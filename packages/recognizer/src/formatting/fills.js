@@ -1,6 +1,7 @@
-import { getCenterY, getWidth } from "../image/box.js";
+import { getCenterX, getCenterY, getOverlapY, getWidth } from "../image/box.js";
 import { getPixel, WHITE } from "../image/raster.js";
 import { findMaximum } from "../image/statistics.js";
+import { groupConsecutive } from "../layout/sequences.js";
 import { getColorDistance, getColorLuma, getMedianColor, PAPER_COLOR } from "./colors.js";
 
 // In levels of a channel. Smaller steps are noise, and paler fills are not worth reproducing.
@@ -17,6 +18,8 @@ const SAMPLE_OFFSETS = [-7, 0, 7];
 const MIN_BLANK_LEVEL = 244;
 // Positions at which a box is probed, as fractions of its width.
 const PROBE_FRACTIONS = [0.2, 0.5, 0.8];
+// Positions at which the background of a row is sought, as fractions of its height.
+const ROW_FRACTIONS = [0.5, 0.3, 0.7, 0.2, 0.8];
 
 /** The colour near `x` at the first of the `ys` without ink. */
 function sampleBackground(x, ys, { gray, getColor }) {
@@ -74,13 +77,8 @@ function scanColumn(x, content) {
   };
 }
 
-/**
- * Returns `measureFill(box)`: the background colour on white paper in even light, or null for none.
- * Only the changes of colour across rulings and fill edges count, so lighting and shadows cancel.
- *
- * @param {import("../pageContent.js").PageContent} content
- */
-export function createFillMeter(content) {
+/** Returns `measureFill(box)`, which shares its scans between boxes. */
+function createFillMeter(content) {
   const columns = new Map();
   function probeFill(box, fraction) {
     // Boxes share scans at multiples of the coarsest power of two that their width allows.
@@ -90,9 +88,53 @@ export function createFillMeter(content) {
     return columns.get(x)(getCenterY(box));
   }
   return (box) => {
-    if (PROBE_FRACTIONS.slice(1).every((fraction) => probeFill(box, fraction) === PAPER_COLOR))
-      return null;
-    const fill = getMedianColor(PROBE_FRACTIONS.map((fraction) => probeFill(box, fraction)));
-    return getColorDistance(fill, PAPER_COLOR) < MIN_FILL_DISTANCE ? null : fill;
+    const fills = PROBE_FRACTIONS.slice(1).map((fraction) => probeFill(box, fraction));
+    if (fills.every((fill) => fill === PAPER_COLOR)) return PAPER_COLOR;
+    return getMedianColor([...fills, probeFill(box, PROBE_FRACTIONS[0])]);
   };
+}
+
+/** Whether the background changes abruptly, unlike lighting, between the middles of two cells. */
+function hasStepBetween(leftBox, rightBox, content) {
+  const ys = ROW_FRACTIONS.map(
+    (fraction) => leftBox.top + fraction * getOverlapY(leftBox, rightBox),
+  );
+  const sample = (x) => sampleBackground(x, ys, content);
+  let [left, right] = [leftBox, rightBox].map(getCenterX);
+  let [leftColor, rightColor] = [left, right].map(sample);
+  // Narrows the interval to the half with the larger change.
+  while (getColorDistance(leftColor, rightColor) >= MIN_STEP) {
+    if (right - left < content.textHeight) return true;
+    const middle = (left + right) / 2;
+    const color = sample(middle);
+    if (getColorDistance(leftColor, color) > getColorDistance(color, rightColor))
+      [right, rightColor] = [middle, color];
+    else [left, leftColor] = [middle, color];
+  }
+  return false;
+}
+
+/**
+ * The background colours on white paper in even light. Only the changes of colour across rulings
+ * and fill edges count, so lighting and shadows cancel.
+ *
+ * @param {import("../pageContent.js").Box[]} boxes The cells of a row follow each other.
+ * @param {import("../pageContent.js").PageContent} content
+ * @returns {Array<import("./colors.js").Color | null>} One for each box; null for no fill.
+ */
+export function measureFills(boxes, content) {
+  const measureFill = createFillMeter(content);
+  const rows = groupConsecutive(
+    boxes.map((box) => ({ box, fill: measureFill(box) })),
+    ({ box }, row) => box.left === row.at(-1).box.right && box.top === row.at(-1).box.top,
+  );
+  // Each column has its own error, so the cells of a row that look alike get their median.
+  const splitAtSteps = (row) =>
+    row.every(({ fill }) => fill === PAPER_COLOR)
+      ? [row]
+      : groupConsecutive(row, ({ box }, run) => !hasStepBetween(run.at(-1).box, box, content));
+  return rows.flatMap(splitAtSteps).flatMap((run) => {
+    const fill = getMedianColor(run.map((cell) => cell.fill));
+    return run.map(() => (getColorDistance(fill, PAPER_COLOR) < MIN_FILL_DISTANCE ? null : fill));
+  });
 }

@@ -1,7 +1,7 @@
 import { getHeight } from "../image/box.js";
 import { clamp, findMaximum, getFraction, getMedian, groupBy } from "../image/statistics.js";
 import { formatColor, getColorLuma, PAPER_COLOR, unifyColors } from "./colors.js";
-import { createFillMeter } from "./fills.js";
+import { measureFills } from "./fills.js";
 import { isBoldText } from "./fontWeight.js";
 import { measureTextColor } from "./textColor.js";
 
@@ -51,11 +51,8 @@ function measureFontSizes(items, textHeight) {
  *   what differs from black, regular body text on white.
  */
 export function measureStyles(content, items) {
-  const measureFill = createFillMeter(content);
-  const fills = unifyColors(
-    items.map(({ box }) => measureFill(box)),
-    FILL_TOLERANCE,
-  );
+  const boxes = items.map(({ box }) => box);
+  const fills = unifyColors(measureFills(boxes, content), FILL_TOLERANCE);
   // Some handwritten words pass for print, and would alone get the colour of the pen.
   const isFilledByHand =
     getFraction(content.words, (word) => word.isHandwritten) > MAX_HANDWRITING_FRACTION;
