@@ -1,6 +1,6 @@
 import { getCenterX, getCenterY, getOverlapX, getOverlapY } from "../image/box.js";
 import { getFraction } from "../image/statistics.js";
-import { getTextHeight, hasWordAt, listWords, selectWords } from "../layout/lines.js";
+import { getBounds, getTextHeight, hasWordAt, listWords, selectWords } from "../layout/lines.js";
 import { countMatches, groupConsecutive, listPairs, sortBy } from "../layout/sequences.js";
 import { isValue } from "../layout/tokens.js";
 import { splitAtAlignedSpaces } from "./narrowGaps.js";
@@ -147,10 +147,20 @@ function findColumnRulings(lines, box, page) {
   );
 }
 
-function createColumns(strips, start, end, rulings) {
-  const innerEdges = listPairs(strips).map(
-    ([first, second]) => (first.box.right + second.box.left) / 2,
+/** The middle of the gap between two strips, or between their headers if these are wider. */
+function findEdge(strips, headerLines) {
+  const headers = headerLines.at(-1)?.phrases ?? [];
+  const ownHeaders = headers.filter((header) => listOverlappedStrips(header, strips).length === 1);
+  const [first, second] = strips.map((strip) =>
+    getBounds([strip, ...ownHeaders.filter(({ box }) => getOverlapX(box, strip.box) > 0)]),
   );
+  return first.right < second.left
+    ? (first.right + second.left) / 2
+    : (strips[0].box.right + strips[1].box.left) / 2;
+}
+
+function createColumns(strips, headerLines, { start, end, rulings }) {
+  const innerEdges = listPairs(strips).map((pair) => findEdge(pair, headerLines));
   const edges = [start, ...innerEdges, end];
   return strips.map((strip, index) => ({
     ...strip,
@@ -168,10 +178,12 @@ function createColumns(strips, start, end, rulings) {
 export function findColumns({ headerLines, bodyLines, box }, page) {
   const groups = findColumnRulings([...headerLines, ...bodyLines], box, page);
   if (groups.length === 0) {
-    return createColumns(findUnruledStrips(headerLines, bodyLines, page), box.left, box.right, []);
+    const strips = findUnruledStrips(headerLines, bodyLines, page);
+    return createColumns(strips, headerLines, { start: box.left, end: box.right, rulings: [] });
   }
   const edges = [{ position: box.left, rulings: [] }, ...groups, { position: box.right }];
-  return listPairs(edges).flatMap(([{ position: start, rulings }, { position: end }]) =>
-    createColumns(findRuledStrips(headerLines, bodyLines, start, end, page), start, end, rulings),
-  );
+  return listPairs(edges).flatMap(([{ position: start, rulings }, { position: end }]) => {
+    const strips = findRuledStrips(headerLines, bodyLines, start, end, page);
+    return createColumns(strips, headerLines, { start, end, rulings });
+  });
 }

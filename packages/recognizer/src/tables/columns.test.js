@@ -1,7 +1,8 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
-import { readTables } from "../layout/testing/textPage.js";
+import { analyzeLayout } from "../layout/index.js";
+import { parseTextPage, readTables } from "../layout/testing/textPage.js";
 
 test("keeps debit and credit in their own columns", () => {
   const tables = readTables(`
@@ -144,4 +145,18 @@ test("keeps debit and credit apart beside a single vertical ruling", () => {
     ],
   ];
   assert.deepEqual(tables, expected);
+});
+
+test("keeps a wide header inside the box of its cell", () => {
+  const content = parseTextPage(`
+    Item     Quantity ordered
+    Bolts                  12
+    Nuts                   30
+    Pins                   45
+  `);
+
+  const [{ cells }] = analyzeLayout(content, []);
+
+  const { box, fragments } = cells[1];
+  assert.ok(box.left < fragments[0].box.left);
 });
