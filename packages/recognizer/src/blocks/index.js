@@ -29,15 +29,13 @@ function createTableBlock(table, texts, caption, content) {
     columnWidths: measureSizes(table.columnEdges),
     rowHeights: measureSizes(table.rowEdges),
     corners: mapCorners(table.box, content),
-    cells: table.cells.map(({ row, column, rowSpan, columnSpan, borders }, index) => ({
-      ...texts[index],
-      row,
-      column,
-      rowSpan,
-      columnSpan,
+    cells: table.cells.map(({ row, column, rowSpan, columnSpan, borders }, index) => {
+      const { text, flag, corners } = texts[index];
       // A sheet has one font size, as the measured sizes of short cells scatter.
-      style: { ...texts[index].style, fontSize: undefined, align: alignments[index], borders },
-    })),
+      const { bold, color, fill, wrap } = texts[index].style;
+      const style = { bold, color, fill, wrap, align: alignments[index], borders };
+      return { text, flag, corners, style, row, column, rowSpan, columnSpan };
+    }),
   };
 }
 

@@ -75,7 +75,7 @@ export function findPlotAreas(labels, graphics, textHeight) {
     .flatMap((label) =>
       label.words.length > 3 || Number.isNaN(parseTick(label.text)) ? label.words : [label],
     )
-    .map((label) => ({ ...label, value: parseTick(label.text) }))
+    .map(({ box, text }) => ({ box, value: parseTick(text) }))
     .filter(({ value }) => !Number.isNaN(value));
   const findLabels = createBoxIndex(labels.filter(({ isLegible }) => isLegible));
   const spacing = MAX_TICK_SPACING * textHeight;

@@ -12,7 +12,8 @@ export const getChroma = (color) => Math.max(...color) - Math.min(...color);
 
 /** The largest difference in a channel. */
 export function getColorDistance(first, second) {
-  return Math.max(...first.map((value, channel) => Math.abs(value - second[channel])));
+  const getDifference = (channel) => Math.abs(first[channel] - second[channel]);
+  return Math.max(getDifference(0), getDifference(1), getDifference(2));
 }
 
 export function getMedianColor(colors) {

@@ -21,43 +21,44 @@ const PROBE_FRACTIONS = [0.2, 0.5, 0.8];
 // Positions at which the background of a row is sought, as fractions of its height.
 const ROW_FRACTIONS = [0.5, 0.3, 0.7, 0.2, 0.8];
 
-/** The colour near `x` at the first of the `ys` without ink. */
-function sampleBackground(x, ys, { gray, getColor }) {
-  return getMedianColor(
-    SAMPLE_OFFSETS.map((offset) => {
-      const getBlankness = (y) => Math.min(MIN_BLANK_LEVEL, getPixel(gray, x + offset, y));
-      return getColor(x + offset, findMaximum(ys, getBlankness));
-    }),
-  );
+/** The colour at the first of the `ys` without ink. */
+function samplePoint(x, ys, { gray, getColor }) {
+  const getLevel = (y) => getPixel(gray, x, y);
+  return getColor(x, ys.find((y) => getLevel(y) >= MIN_BLANK_LEVEL) ?? findMaximum(ys, getLevel));
 }
 
-/** The colours above and below a ruling. They are equal unless they differ farther away too. */
+/** As `samplePoint`, but robust against noise and a vertical ruling. */
+function sampleBackground(x, ys, content) {
+  return getMedianColor(SAMPLE_OFFSETS.map((offset) => samplePoint(x + offset, ys, content)));
+}
+
+/** The colours above and below a ruling; null unless they differ farther away too. */
 function measureStep({ position, thickness }, x, content) {
-  const sampleSides = (distances) =>
-    [-1, 1].map((side) =>
-      sampleBackground(
-        x,
-        distances.map((distance) => position + side * (thickness / 2 + distance)),
-        content,
-      ),
-    );
-  const farColors = sampleSides(FAR_DISTANCES.map((distance) => distance * content.textHeight));
-  return getColorDistance(...farColors) < MIN_STEP
-    ? [PAPER_COLOR, PAPER_COLOR]
-    : sampleSides(NEAR_DISTANCES);
+  const sampleSides = (sample, distances) =>
+    [-1, 1].map((side) => {
+      const ys = distances.map((distance) => position + side * (thickness / 2 + distance));
+      return sample(x, ys, content);
+    });
+  const farDistances = FAR_DISTANCES.map((distance) => distance * content.textHeight);
+  // Most rulings have paper on both sides, which one point on each side shows.
+  const hasStep = [samplePoint, sampleBackground].every(
+    (sample) => getColorDistance(...sampleSides(sample, farDistances)) >= MIN_STEP,
+  );
+  return hasStep ? sampleSides(sampleBackground, NEAR_DISTANCES) : null;
+}
+
+function applyStep(previous, [before, after]) {
+  const fill = previous.map((value, channel) =>
+    Math.min(WHITE, (value * (after[channel] + 1)) / (before[channel] + 1)),
+  );
+  if (getColorDistance(fill, PAPER_COLOR) < MIN_FILL_DISTANCE) return PAPER_COLOR;
+  return getColorDistance(fill, previous) < MIN_STEP ? previous : fill;
 }
 
 /** The fill before and after each of the steps `[colorBefore, colorAfter]`, starting on paper. */
 function accumulateSteps(steps) {
   const fills = [PAPER_COLOR];
-  for (const [before, after] of steps) {
-    const previous = fills.at(-1);
-    const fill = previous.map((value, channel) =>
-      Math.min(WHITE, (value * (after[channel] + 1)) / (before[channel] + 1)),
-    );
-    if (getColorDistance(fill, PAPER_COLOR) < MIN_FILL_DISTANCE) fills.push(PAPER_COLOR);
-    else fills.push(getColorDistance(fill, previous) < MIN_STEP ? previous : fill);
-  }
+  for (const step of steps) fills.push(step ? applyStep(fills.at(-1), step) : fills.at(-1));
   return fills;
 }
 
@@ -65,8 +66,9 @@ function accumulateSteps(steps) {
 function scanColumn(x, content) {
   const rulings = content.rulings.horizontal.filter(({ start, end }) => start <= x && x <= end);
   const steps = rulings.map((ruling) => measureStep(ruling, x, content));
+  if (!steps.some(Boolean)) return () => PAPER_COLOR;
   const fromAbove = accumulateSteps(steps);
-  const fromBelow = accumulateSteps(steps.map((step) => step.toReversed()).reverse()).reverse();
+  const fromBelow = accumulateSteps(steps.map((step) => step?.toReversed()).reverse()).reverse();
   return (y) => {
     const index = rulings.findLastIndex(({ position }) => position < y) + 1;
     // A fill has an edge on both sides; the edge of a shadow darkens only one of the estimates.

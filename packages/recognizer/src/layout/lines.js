@@ -164,7 +164,7 @@ export function splitAtBlankBands(items, minGap) {
 /** Separates a long label from its amount, if the lines around it end with an amount there too. */
 function detachAmount(line, index, lines) {
   const { words, box, text } = line.phrases.at(-1);
-  if (words.length === 1) return line;
+  if (words.length === 1 || !/\d[.,]\d/.test(text)) return line;
   const amounts = lines
     .slice(Math.max(0, index - AMOUNT_REACH), index + AMOUNT_REACH + 1)
     .map(({ phrases }) => phrases.at(-1))

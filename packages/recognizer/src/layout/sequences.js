@@ -32,6 +32,7 @@ export function countMatches(items, predicate) {
 }
 
 export function excludeItems(items, excludedItems) {
+  if (excludedItems.length === 0) return items;
   const excluded = new Set(excludedItems);
   return items.filter((item) => !excluded.has(item));
 }

@@ -68,13 +68,13 @@ function isIndependentOfProse(side, { prose, lines }) {
   return getFraction(continuations, hasNeighbour) > 0.6;
 }
 
-function separatesTextColumns({ items, leftItems, rightItems }, page) {
-  const lowerCaseCount = countMatches(
-    items,
-    (item) => isWord(item) && startsInLowerCase(item.text),
-  );
-  if (lowerCaseCount < 2 * MIN_PROSE_LINE_COUNT) return false;
+function canHoldProse(items) {
+  const isLowerCaseWord = (item) => isWord(item) && startsInLowerCase(item.text);
+  return countMatches(items, isLowerCaseWord) >= 2 * MIN_PROSE_LINE_COUNT;
+}
 
+function separatesTextColumns({ items, leftItems, rightItems }, page) {
+  if (!canHoldProse(items)) return false;
   const left = describeSide(leftItems, -1, page);
   const right = describeSide(rightItems, 0, page);
   if (left.prose.length > 0 && right.prose.length > 0) {
@@ -138,11 +138,14 @@ function listGutterPositions(items, page) {
 }
 
 function splitItems(items, page) {
+  if (!canHoldProse(items)) return items.length > 0 ? [items] : [];
+  // Sorted once, so that the sort for each gutter has little to do.
+  const sortedItems = sortBy(items, ({ box }) => getCenterY(box));
   const gutters = listGutterPositions(items, page)
-    .flatMap((x) => listGutters(items, x, page))
+    .flatMap((x) => listGutters(sortedItems, x, page))
     .filter((gutter) => separatesTextColumns(gutter, page));
   const gutter = findMaximum(gutters, (candidate) => candidate.items.length);
-  if (!gutter) return items.length > 0 ? [items] : [];
+  if (!gutter) return [items];
 
   const middle = getCenterY(getBounds(gutter.items));
   const others = excludeItems(items, gutter.items);

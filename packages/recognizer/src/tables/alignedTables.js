@@ -85,6 +85,10 @@ function findTablesInLines(lines, page) {
  * @returns {import("./index.js").Table[]}
  */
 export function findAlignedTables(words, page) {
-  const lines = groupLines(excludeItems(words, findMarginSpecks(words, page)), page);
-  return findTablesInLines(lines, page);
+  const lines = groupLines(words, page);
+  const specks = findMarginSpecks(lines);
+  return findTablesInLines(
+    specks.length > 0 ? groupLines(excludeItems(words, specks), page) : lines,
+    page,
+  );
 }

@@ -1,5 +1,5 @@
 import { getFraction } from "../image/statistics.js";
-import { getBounds, groupLines, listWords } from "../layout/lines.js";
+import { getBounds, listWords } from "../layout/lines.js";
 import { isValue } from "../layout/tokens.js";
 
 const MAX_SPECK_LENGTH = 4;
@@ -11,8 +11,8 @@ const MAX_SPECK_CONFIDENCE = 0.8;
  *
  * @returns {import("../pageContent.js").Word[]}
  */
-export function findMarginSpecks(words, page) {
-  const phrases = groupLines(words, page).flatMap((line) => line.phrases);
+export function findMarginSpecks(lines) {
+  const phrases = lines.flatMap((line) => line.phrases);
   const texts = phrases.filter(({ text }) => text.length > MAX_SPECK_LENGTH);
   // Short handwritten entries are often doubtful.
   const isHandwritten = getFraction(listWords(texts), (word) => word.isHandwritten) > 0.2;
