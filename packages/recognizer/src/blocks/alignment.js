@@ -32,9 +32,10 @@ function measureColumn(columnCells, headerRowCount, textHeight) {
       getMedian(lines.map(({ box }) => getEdge(box, alignment))),
     ]),
   );
+  // One more digit moves the centre of a text only half as far as its edge.
   const fits = (cell, alignment) =>
     Math.abs(getEdge(getBounds(cell.fragments), alignment) - edges[alignment]) <
-    MARGIN_TOLERANCE * textHeight;
+    MARGIN_TOLERANCE * textHeight * (alignment === "center" ? 0.5 : 1);
   const hasValues = getFraction(lines, ({ text }) => isValue(text)) > 0.5;
   // Texts of equal width share all three edges, so their margins in the cells break the tie.
   const getScore = (alignment) =>
