@@ -8,11 +8,11 @@ import {
 } from "../image/box.js";
 import { getRulingBox } from "../rulings/lines.js";
 import { findAlignedTables, findRuledTables, joinContinuedTables } from "../tables/index.js";
-import { findAddressBlocks } from "./addresses.js";
 import { findMisreadDividers } from "./dividers.js";
 import { groupLines, listWords, measureSpaceWidth } from "./lines.js";
 import { groupTextRows } from "./paragraphs.js";
 import { excludeItems, groupConsecutive, sortBy } from "./sequences.js";
+import { findTextBlocks } from "./textBlocks.js";
 import { splitZones } from "./zones.js";
 
 /**
@@ -50,17 +50,17 @@ function sortElements(elements) {
 /** Groups words into rows of text, and orders them among the tables and figures. */
 function arrangeText(words, floats, page) {
   const lines = groupLines(words, page);
-  const addressBlocks = findAddressBlocks(lines, page);
-  const addressWords = new Set(listWords(addressBlocks));
-  const blocks = [...floats, ...addressBlocks];
+  const textBlocks = findTextBlocks(lines, page);
+  const blockWords = new Set(listWords(textBlocks));
+  const blocks = [...floats, ...textBlocks];
   const hasBlockBetween = (upper, lower) =>
     blocks.some(({ box }) => box.top > getCenterY(upper.box) && box.bottom < getCenterY(lower.box));
   const runs = groupConsecutive(
-    lines.filter((line) => !addressWords.has(line.words[0])),
+    lines.filter((line) => !blockWords.has(line.words[0])),
     (line, run) => !hasBlockBetween(run.at(-1), line),
   );
   return sortElements([...blocks, ...runs.flatMap(groupTextRows)]).flatMap((element) =>
-    addressBlocks.includes(element) ? element.rows : element,
+    textBlocks.includes(element) ? element.rows : element,
   );
 }
 

@@ -139,3 +139,27 @@ test("keeps a large title out of the table below it", () => {
 
   assert.deepEqual(types, ["text", "table"]);
 });
+
+test("reads side-by-side lists one after the other", () => {
+  const elements = readElements(`
+    • Low running costs        • Few trained staff
+    • Good transport links     • Old storage tanks
+    • Loyal local buyers       • High interest rates
+    • Room to grow             • Only one supplier
+    • A known brand            • No online shop
+  `);
+
+  const expected = [
+    ["• Low running costs"],
+    ["• Good transport links"],
+    ["• Loyal local buyers"],
+    ["• Room to grow"],
+    ["• A known brand"],
+    ["• Few trained staff"],
+    ["• Old storage tanks"],
+    ["• High interest rates"],
+    ["• Only one supplier"],
+    ["• No online shop"],
+  ];
+  assert.deepEqual(elements, expected);
+});

@@ -1,10 +1,11 @@
 import { getCenterX, getHeight, getOverlapX, getWidth } from "../image/box.js";
 import { createPhrase, getBounds, listWords } from "./lines.js";
-import { groupConsecutive } from "./sequences.js";
+import { countMatches, groupConsecutive } from "./sequences.js";
 import {
   hasOpenEnding,
   isCaption,
   isListMarker,
+  isParagraphNumber,
   isTableNote,
   startsInLowerCase,
 } from "./tokens.js";
@@ -24,12 +25,31 @@ const MAX_MARKER_GAP = 6;
 const MAX_LABEL_WORD_COUNT = 4;
 const MAX_VALUE_WORD_COUNT = 5;
 
+function isNumberedSentence({ phrases }) {
+  return (
+    phrases.length === 2 &&
+    isParagraphNumber(phrases[0].text) &&
+    phrases[1].words.length > MAX_VALUE_WORD_COUNT
+  );
+}
+
+/** Whether several of the lines or phrases start with a bullet or a number. */
+export function isList(items) {
+  return (
+    countMatches(items, ({ words }) => isListMarker(words[0].text)) >= Math.max(2, items.length / 5)
+  );
+}
+
 function splitFields(line) {
   const groups = groupConsecutive(line.phrases, (phrase, group) => {
     const gap = -getOverlapX(group.at(-1).box, phrase.box) / getHeight(line.box);
     const { text, words } = group.at(-1);
-    const followsMarker = isListMarker(text) || (isCaption(text) && words.length <= 2);
-    return gap < (followsMarker ? MAX_MARKER_GAP : MIN_FIELD_GAP);
+    const followsMarker =
+      isListMarker(text) || isNumberedSentence(line) || (isCaption(text) && words.length <= 2);
+    const isInSentence = [words[0], phrase.words[0]].every((word) =>
+      /^\p{Ll}[\p{Ll},.-]*$/u.test(word.text),
+    );
+    return gap < (followsMarker || isInSentence ? MAX_MARKER_GAP : MIN_FIELD_GAP);
   });
   return groups.map((phrases) => createPhrase(listWords(phrases)));
 }
@@ -56,7 +76,8 @@ function continuesParagraph(line, paragraph, textRight) {
   const isSameSize =
     Math.abs(getHeight(line.box) / height - 1) < 0.3 || line.words[0].isHandwritten;
   if (!isSameSize || getOverlapX(previous.box, line.box) <= 0) return false;
-  if (isListMarker(line.words[0].text) || isTableNote(line.text)) return false;
+  if (isListMarker(line.words[0].text) || isNumberedSentence(line) || isTableNote(line.text))
+    return false;
 
   if (isCaption(previous.text) && previous.words.length <= 2) return gap < 1.6;
 

@@ -59,6 +59,15 @@ export function isListMarker(text) {
   return isBullet(text) || ENUMERATOR_PATTERN.test(text);
 }
 
+/** The number of a paragraph, footnote or reference that has no point after it: `2.1`, `14`, `[3]`. */
+export function isParagraphNumber(text) {
+  return /^\[?\d{1,3}(?:\.\d{1,3})*\]?$/.test(text);
+}
+
+export function isNextNumber(text, previousText) {
+  return Number(text) === Number(previousText) + 1;
+}
+
 /** `Table 2. Costs` is a caption, and `Table 2 shows the costs` is a sentence. */
 export function isCaption(text) {
   return CAPTION_PATTERN.test(text) && !/^\S+ \S*\w \p{Ll}/u.test(text);

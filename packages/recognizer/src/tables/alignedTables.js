@@ -38,6 +38,14 @@ function isSimilarRow(upper, lower) {
   if (isLargeTitle(upper, getHeight(lower.box))) return false;
   const listPartners = (phrase, line) =>
     line.phrases.filter(({ box }) => getOverlapX(box, phrase.box) > 0);
+  const hasValue = ({ phrases }) => phrases.some(({ text }) => isValue(text));
+  const isNextHeader =
+    lower.phrases.some((phrase) => listPartners(phrase, upper).length === 0) &&
+    hasValue(upper) &&
+    !hasValue(lower) &&
+    isBoldText(lower.words);
+  if (isNextHeader) return false;
+
   const isOneToOne =
     upper.phrases.every((phrase) => listPartners(phrase, lower).length <= 1) &&
     lower.phrases.every((phrase) => listPartners(phrase, upper).length <= 1);
@@ -65,7 +73,7 @@ function findTablesInLines(lines, page) {
     if (seed.every((line) => rejectedLines.has(line))) continue;
     const run = growTable(seed, lines, page);
     const table = run.length > 1 && buildTable({ words: listWords(run) }, page);
-    if (table && isPlausibleAlignedTable(table)) {
+    if (table && isPlausibleAlignedTable(table, page)) {
       const linesAbove = lines.slice(0, lines.indexOf(run[0]));
       const sides = splitSideBySide(table, page, linesAbove.at(-1));
       return [

@@ -1,8 +1,16 @@
 import { getFraction, groupBy } from "../image/statistics.js";
 import { isAddress } from "../layout/addresses.js";
-import { joinLines } from "../layout/lines.js";
+import { getBounds, groupLines, joinLines } from "../layout/lines.js";
 import { countMatches } from "../layout/sequences.js";
-import { isAmount, isListMarker, isValue } from "../layout/tokens.js";
+import {
+  countAlphabeticWords,
+  isAmount,
+  isListMarker,
+  isNextNumber,
+  isParagraphNumber,
+  isValue,
+  startsInLowerCase,
+} from "../layout/tokens.js";
 
 const MIN_LEGIBLE_CONFIDENCE = 0.7;
 
@@ -21,14 +29,17 @@ function listRecords(table) {
 
 /** The ticks and markers of a chart are read as short fragments, doubtful or alone in a row. */
 function isLegible(table) {
+  const rows = listRowTexts(table);
   const isFragment = (word) =>
     /^[^\dx✓✗]{0,2}$/iu.test(word.text) &&
     !word.isHandwritten &&
     word.confidence < MIN_LEGIBLE_CONFIDENCE;
-  const isStrayRow = (texts) => !/[\p{L}\p{N}].*[\p{L}\p{N}]/u.test(texts.join(""));
+  const isStrayRow = (texts) =>
+    !/[\p{L}\p{N}].*[\p{L}\p{N}]/u.test(texts.join("")) &&
+    !isNextNumber(texts[0], rows[rows.indexOf(texts) - 1]?.[0]);
   return (
     getFraction(table.words, isFragment) < 0.4 &&
-    (isGrid(table) || getFraction(listRowTexts(table), isStrayRow) < 0.3)
+    (isGrid(table) || getFraction(rows, isStrayRow) < 0.3)
   );
 }
 
@@ -55,6 +66,30 @@ function isList(records) {
   );
 }
 
+/** Paragraphs, footnotes and references have a number before sentences, and no header. */
+function isNumberedProse(records) {
+  const isNumbered = (texts) => isParagraphNumber(texts[0]) || isListMarker(texts[0]);
+  const isSentence = (text) => countAlphabeticWords(text) >= (/[.;:]$/.test(text) ? 3 : 8);
+  return (
+    isNumbered(records[0]) &&
+    getFraction(
+      records,
+      (texts) => isNumbered(texts) && texts.length === 2 && isSentence(texts[1]),
+    ) >= 0.5
+  );
+}
+
+/** In a narrow column, justification makes spaces as wide as the gaps of a table. */
+function isJustifiedProse({ words, cells }, page) {
+  const fragments = cells.flatMap((cell) => cell.fragments);
+  if (getFraction(fragments, ({ text }) => startsInLowerCase(text)) < 0.5) return false;
+  const { left, right } = getBounds(words);
+  const isJustified = ({ box, phrases }) =>
+    Math.max(box.left - left, right - box.right) < 0.5 * page.textHeight &&
+    !/\d\P{P}*$/u.test(phrases.at(-1).text);
+  return getFraction(groupLines(words, page), isJustified) > 0.7;
+}
+
 function isForm(records) {
   const isLabel = (text) => /\p{L} ?:( |$)/u.test(text);
   return (
@@ -78,8 +113,8 @@ function getMinRecordCount(records, columnCount, hasRulings) {
   return isStructured ? 3 : 5;
 }
 
-/** Rejects lists, address blocks and labelled fields, which are aligned too. */
-export function isPlausibleAlignedTable(table) {
+/** Rejects lists, prose, address blocks and labelled fields, which are aligned too. */
+export function isPlausibleAlignedTable(table, page) {
   const records = listRecords(table);
   const columnCount = table.columnEdges.length - 1;
   const hasRulings = table.cells.some((cell) => cell.row > 0 && cell.borders.includes("top"));
@@ -89,6 +124,8 @@ export function isPlausibleAlignedTable(table) {
     denseRecordCount >= Math.max(2, 0.3 * records.length) &&
     isLegible(table) &&
     !isList(records) &&
+    !isNumberedProse(records) &&
+    !isJustifiedProse(table, page) &&
     !isForm(records) &&
     (hasRulings || !isLetterhead(records, table))
   );

@@ -8,6 +8,7 @@ import {
   joinLines,
   splitWords,
 } from "../layout/lines.js";
+import { isList } from "../layout/paragraphs.js";
 import { countMatches, createRange, groupConsecutive } from "../layout/sequences.js";
 import { isCaption, isListMarker, isValue, startsInLowerCase } from "../layout/tokens.js";
 import { listRulingsInBox } from "./rulingCoverage.js";
@@ -111,6 +112,7 @@ function areIndependent(sides, rulings, lineAbove, page) {
   const hasOwnCaption = (side) => isCaption(findTitle(side, lineAbove, page)?.text ?? "");
   if (sides.every(hasOwnRulings) || sides.every(hasOwnCaption)) return true;
   if (sharedCount > 0) return false;
+  if (sides.every((side) => isTextColumn(side) && isList(side.lines))) return true;
 
   const [other, table] = isTextColumn(right) ? [right, left] : [left, right];
   if (!isCompleteTable(table) || table.strips[0].hasValues) return false;
@@ -135,7 +137,7 @@ function listCandidateEdges({ cells, columnEdges }, rulings) {
 }
 
 /**
- * Detects that a region is a table beside another table, a list or a paragraph.
+ * Detects that a region is two tables or lists side by side, or a table beside text.
  *
  * @param {import("../layout/lines.js").Line} [lineAbove] It may hold a title for each side.
  * @returns {import("../pageContent.js").Word[][] | undefined} The words of the left and the right part.

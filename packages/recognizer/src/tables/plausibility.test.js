@@ -1,0 +1,89 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+
+import { readTables } from "../layout/testing/textPage.js";
+
+test("does not take a numbered list for a table", () => {
+  const tables = readTables(`
+    1.   Open the valve
+    2.   Check the gauge
+    3.   Close the valve
+    4.   Sign the log
+    5.   Lock the door
+  `);
+
+  assert.deepEqual(tables, []);
+});
+
+test("does not take labelled fields for a table", () => {
+  const tables = readTables(`
+    Name:       Ada Byron
+    Account:    10442
+    Branch:     Leeds
+  `);
+
+  assert.deepEqual(tables, []);
+});
+
+test("does not take two address blocks for a table", () => {
+  const tables = readTables(`
+    Harlow Supplies         Marsh Builders
+    Foundry Lane            Quarry Road
+    Leeds                   York
+  `);
+
+  assert.deepEqual(tables, []);
+});
+
+test("does not take a letterhead for a table", () => {
+  const tables = readTables(`
+    Billing address      Delivery address
+    Strategic Corp       Harbour Depot
+    Anna Meyer           Boris Novak
+    Mill Road            Quay Street
+    50667 Cologne        20457 Hamburg
+  `);
+
+  assert.deepEqual(tables, []);
+});
+
+test("does not take numbered paragraphs for a table", () => {
+  const tables = readTables(`
+    2.1    The survey covers all large enterprises.
+    2.2    Growth slowed in most regions.
+    2.3    Exports remained above their average.
+    2.4    The committee asked for a review.
+    2.5    Details are given in the annex.
+  `);
+
+  assert.deepEqual(tables, []);
+});
+
+test("does not take a narrow justified column for a table", () => {
+  const tables = readTables(`
+    Further    details    on the
+    method    are given   in the
+    annex     to this    report.
+  `);
+
+  assert.deepEqual(tables, []);
+});
+
+test("keeps a directory that has one street among its addresses", () => {
+  const tables = readTables(`
+    Manager    Address            Town
+    Ada        The Old Mill       York
+    Boris      12 Foundry Lane    Leeds
+    Clara      Harbour House      Bath
+  `);
+
+  const expected = [
+    [
+      ["Manager", "Address", "Town"],
+      ["Ada", "The Old Mill", "York"],
+      ["Boris", "12 Foundry Lane", "Leeds"],
+      ["Clara", "Harbour House", "Bath"],
+    ],
+  ];
+  assert.deepEqual(tables, expected);
+});
