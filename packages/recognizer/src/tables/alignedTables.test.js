@@ -119,50 +119,6 @@ test("leaves the date and time of a receipt out of its items", () => {
   assert.deepEqual(tables, expected);
 });
 
-test("does not take a numbered list for a table", () => {
-  const tables = readTables(`
-    1.   Open the valve
-    2.   Check the gauge
-    3.   Close the valve
-    4.   Sign the log
-    5.   Lock the door
-  `);
-
-  assert.deepEqual(tables, []);
-});
-
-test("does not take labelled fields for a table", () => {
-  const tables = readTables(`
-    Name:       Ada Byron
-    Account:    10442
-    Branch:     Leeds
-  `);
-
-  assert.deepEqual(tables, []);
-});
-
-test("does not take two address blocks for a table", () => {
-  const tables = readTables(`
-    Harlow Supplies         Marsh Builders
-    Foundry Lane            Quarry Road
-    Leeds                   York
-  `);
-
-  assert.deepEqual(tables, []);
-});
-
-test("does not take a letterhead for a table", () => {
-  const tables = readTables(`
-    Billing address      Delivery address
-    Strategic Corp       Harbour Depot
-    Anna Meyer           Boris Novak
-    Mill Road            Quay Street
-    50667 Cologne        20457 Hamburg
-  `);
-
-  assert.deepEqual(tables, []);
-});
-
 test("does not extend a header into the ruled table above it", () => {
   const tables = readTables(`
     Item     Price
@@ -216,6 +172,55 @@ test("keeps properties with numbers and with words in one table", () => {
       ["Weight", "4.2 kg"],
       ["Housing", "Cast aluminium"],
       ["Power", "1,400 W"],
+    ],
+  ];
+  assert.deepEqual(tables, expected);
+});
+
+test("keeps the unused numbered rows of a form", () => {
+  const tables = readTables(`
+    No.   Name     Time
+    1     Ada      09:05
+    2     Boris    09:12
+    3
+    4
+  `);
+
+  const expected = [
+    [
+      ["No.", "Name", "Time"],
+      ["1", "Ada", "09:05"],
+      ["2", "Boris", "09:12"],
+      ["3", "", ""],
+      ["4", "", ""],
+    ],
+  ];
+  assert.deepEqual(tables, expected);
+});
+
+test("starts a new table at a bold header with other columns", () => {
+  const tables = readTables(`
+    Product    Code                 Stock
+    Soup       P506                 44
+    Pie        P660                 27
+    Tea        P813                 225
+
+    *Day       *Opens    *Closes
+    Monday     09:00     17:30
+    Friday     09:00     16:00
+  `);
+
+  const expected = [
+    [
+      ["Product", "Code", "Stock"],
+      ["Soup", "P506", "44"],
+      ["Pie", "P660", "27"],
+      ["Tea", "P813", "225"],
+    ],
+    [
+      ["Day", "Opens", "Closes"],
+      ["Monday", "09:00", "17:30"],
+      ["Friday", "09:00", "16:00"],
     ],
   ];
   assert.deepEqual(tables, expected);

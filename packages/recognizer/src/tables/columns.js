@@ -85,6 +85,16 @@ function clipLines(lines, start, end) {
     .filter((line) => line.phrases.length > 0);
 }
 
+function hasHeaderPerStrip(strips, headerLines) {
+  const labelsOneStrip = (phrase) => listOverlappedStrips(phrase, strips).length <= 1;
+  return (
+    strips.length > 1 &&
+    headerLines.some(
+      ({ phrases }) => phrases.length === strips.length && phrases.every(labelsOneStrip),
+    )
+  );
+}
+
 /** Between two rulings, white space separates columns only if the header or most lines agree on it. */
 function findRuledStrips(headerLines, bodyLines, start, end, page) {
   const lines = clipLines(bodyLines, start, end);
@@ -95,14 +105,10 @@ function findRuledStrips(headerLines, bodyLines, start, end, page) {
     return [{ phrases, box: { left: start, right: end }, hasValues: false }];
   const strips = findStrips(lines);
   const headers = clipLines(headerLines, start, end);
-  const hasHeaderPerStrip =
-    strips.length > 1 &&
-    headers.some(
-      ({ phrases: labels }) =>
-        labels.length === strips.length &&
-        labels.every((label) => listOverlappedStrips(label, strips).length <= 1),
-    );
-  if (hasHeaderPerStrip) return findUnruledStrips(headers, lines, page);
+  if (hasHeaderPerStrip(strips, headers)) return findUnruledStrips(headers, lines, page);
+  // A label that is centred between two rows shares no line with them.
+  const looseStrips = projectStrips(phrases);
+  if (hasHeaderPerStrip(looseStrips, headers)) return looseStrips;
 
   const hasSplitHeader = headers.some((line) => line.phrases.length > 1);
   const minLineCount = Math.max(

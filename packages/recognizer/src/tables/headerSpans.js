@@ -5,6 +5,7 @@ import { createRange } from "../layout/sequences.js";
 import { startsInLowerCase } from "../layout/tokens.js";
 import { sharesColumn } from "./fragments.js";
 import { getCoverage, listRulingsBetween } from "./rulingCoverage.js";
+import { sharesEdge } from "./strips.js";
 
 function isRuledAt(column, y) {
   return column.rulings.some(({ start, end }) => start < y && end > y);
@@ -108,9 +109,7 @@ export function findSpannedRange(fragment, fragments, columns, page) {
     fragment.columnSpan === 1 &&
     below.box.top - fragment.box.bottom < getHeight(fragment.box) &&
     !isSeparated(fragment, below, page) &&
-    [(box) => box.left, getCenterX, (box) => box.right].some(
-      (getEdge) => Math.abs(getEdge(fragment.box) - getEdge(below.box)) < tolerance,
-    );
+    sharesEdge(fragment.box, below.box, tolerance);
   return isStacked ? own : findCenteredRange(fragment, free, lower, columns);
 }
 

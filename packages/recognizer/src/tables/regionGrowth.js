@@ -1,7 +1,8 @@
 import { isBoldText } from "../formatting/fontWeight.js";
+import { getOverlapX } from "../image/box.js";
 import { getLineGap, MIN_LINE_GAP } from "../layout/lines.js";
 import { countMatches, listPairs } from "../layout/sequences.js";
-import { startsInLowerCase } from "../layout/tokens.js";
+import { isNextNumber, startsInLowerCase } from "../layout/tokens.js";
 import { countLeadingLines } from "./leadingLines.js";
 import {
   classifyLine,
@@ -25,6 +26,12 @@ function isBesideLine(line, neighbour, model) {
     classifyLine(line, model) === "partial" &&
     compareLine(line, model).alignedCount > 0
   );
+}
+
+/** The unused rows of a form have only their number. */
+function continuesNumbering(line, previous) {
+  const [number] = previous.phrases;
+  return isNextNumber(line.text, number.text) && getOverlapX(line.box, number.box) > 0;
 }
 
 /** Whether a row belongs to the table although other lines, or a gap, lie between them. */
@@ -68,7 +75,10 @@ function countBodyLines(bodyLines, edgeLine, candidates) {
   for (const [index, line] of candidates.entries()) {
     const previous = candidates[index - 1] ?? edgeLine;
     const pendingLines = candidates.slice(acceptedCount, index);
-    const kind = isBesideLine(line, previous, model) ? "row" : classifyLine(line, model);
+    const kind =
+      isBesideLine(line, previous, model) || continuesNumbering(line, previous)
+        ? "row"
+        : classifyLine(line, model);
     const isEnd =
       kind === "foreign" ||
       getExcessGap(previous, line, model) > MAX_SECTION_GAP ||
@@ -102,7 +112,8 @@ function countTrailingLines(bodyLines, candidates, page) {
     if (kind !== "partial" || getLineGap(previous, line) > 0.7 * model.textHeight) return true;
     const isIndented = line.box.left > model.box.left + 0.5 * model.textHeight;
     const isEnclosed = hasFullRulingBetween(line.box, next, model.box, page);
-    return !(isIndented || isEnclosed || startsInLowerCase(line.text));
+    const isTighterThanRows = getLineGap(previous, line) < model.rowGap - 0.25 * model.textHeight;
+    return !(isIndented || isEnclosed || isTighterThanRows || startsInLowerCase(line.text));
   });
   return endIndex < 0 ? candidates.length : endIndex;
 }

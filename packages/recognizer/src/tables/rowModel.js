@@ -15,13 +15,17 @@ import { findStrips, isAlignedWithStrip, listOverlappedStrips } from "./strips.j
 // In text heights, beyond the usual gap between lines.
 export const MAX_SECTION_GAP = 3;
 
+function getMedianGap(linePairs) {
+  return Math.max(0, getMedian(linePairs.map((pair) => getLineGap(...pair))) ?? 0);
+}
+
 /** What a line must agree with to be part of the table that `lines` belong to. */
 export function createRowModel(lines) {
   const textHeight = getTextHeight(lines);
   const strips = findStrips(lines);
-  const gaps = listPairs(sortBy(lines, ({ box }) => box.top))
-    .map(([upper, lower]) => getLineGap(upper, lower))
-    .filter((gap) => gap >= MIN_LINE_GAP * textHeight);
+  const pairs = listPairs(sortBy(lines, ({ box }) => box.top)).filter(
+    (pair) => getLineGap(...pair) >= MIN_LINE_GAP * textHeight,
+  );
   const hasAmounts =
     getFraction(
       lines.filter((line) => line.phrases.length > 1),
@@ -33,7 +37,8 @@ export function createRowModel(lines) {
     hasAmounts,
     hasValues: strips.some((strip) => strip.hasValues),
     box: getBounds(lines),
-    lineGap: Math.max(0, getMedian(gaps) ?? 0),
+    lineGap: getMedianGap(pairs),
+    rowGap: getMedianGap(pairs.filter(([, lower]) => lower.phrases.length > 1)),
   };
 }
 

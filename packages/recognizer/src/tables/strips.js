@@ -39,6 +39,11 @@ export function listOverlappedStrips(phrase, strips) {
   return strips.filter((strip) => getOverlapX(strip.box, phrase.box) > 0);
 }
 
+/** Whether two boxes share their left edge, their centre or their right edge. */
+export function sharesEdge(first, second, tolerance) {
+  return EDGE_GETTERS.some((getEdge) => Math.abs(getEdge(first) - getEdge(second)) < tolerance);
+}
+
 /** Whether `phrase` shares the left edge, the centre or the right edge of the strip's phrases. */
 export function isAlignedWithStrip(phrase, strip, tolerance) {
   return EDGE_GETTERS.some((getEdge) => {

@@ -11,6 +11,7 @@ import {
   startsInLowerCase,
 } from "../layout/tokens.js";
 import { sharesColumn } from "./fragments.js";
+import { sharesEdge } from "./strips.js";
 
 /**
  * @typedef {object} TableLine
@@ -22,7 +23,7 @@ import { sharesColumn } from "./fragments.js";
 const WEIGHTS = {
   prior: -1,
   overlappingLines: 10,
-  tighterThanRows: 2.5,
+  tighterThanRows: 3,
   asWideAsRows: -2,
   widerThanRows: -4,
   lowerCaseStart: 2,
@@ -34,13 +35,14 @@ const WEIGHTS = {
   missingLabelBelow: 1.5,
   missingLabelAbove: 1.25,
   indent: 1.25,
+  outdent: -1.5,
   labelAboveValues: 4,
   sectionLabel: -3,
 };
 
 // In text heights: the error of a measured gap, and a difference that is well beyond it.
 const GAP_ERROR = 0.12;
-const CERTAIN_GAP_DIFFERENCE = 0.25;
+const CERTAIN_GAP_DIFFERENCE = 0.3;
 
 /** The fragments that cannot wrap, so that a row has at most one of them in each column. */
 export function listValues(line, columns) {
@@ -88,17 +90,22 @@ function scoreSpacing(gap, rowGap) {
   return rowGap > 0.7 ? WEIGHTS.asWideAsRows : Math.max(0, rowGap - gap);
 }
 
-function scoreText(upper, lower, column) {
+function scoreText(upper, lower, column, hasValuesAbove) {
   const isCapitalized = getFraction(column.phrases, ({ text }) => startsInLowerCase(text)) < 0.8;
   const isSectionLabel =
     upper.column === 0 &&
     (upper.text.endsWith(":") ||
       (column.hasValues && isValue(lower.text)) ||
-      (isBoldText(upper.words) && !isBoldText(lower.words)));
+      (!hasValuesAbove && isBoldText(upper.words) && !isBoldText(lower.words)));
   const isLabelAmongValues =
     column.hasValues &&
     isValue(upper.text) !== isValue(lower.text) &&
     [upper, lower].some(({ text }) => /^\p{Lu}/u.test(text) && countAlphabeticWords(text) > 1);
+  const isOutdented =
+    upper.column === 0 &&
+    upper.box.left > lower.box.left &&
+    !startsInLowerCase(lower.text) &&
+    !sharesEdge(upper.box, lower.box, 0.4 * getHeight(upper.box));
   const wordWouldFit =
     getWidth(upper.box) + getWidth(lower.words[0].box) + getHeight(upper.box) <
     getWidth(column.box);
@@ -106,6 +113,7 @@ function scoreText(upper, lower, column) {
     (startsInLowerCase(lower.text) && isCapitalized ? WEIGHTS.lowerCaseStart : 0) +
     (hasOpenEnding(upper.text) ? WEIGHTS.openEnding : 0) +
     (wordWouldFit ? WEIGHTS.wordWouldFit : 0) +
+    (isOutdented ? WEIGHTS.outdent : 0) +
     (isSectionLabel || isLabelAmongValues ? WEIGHTS.sectionLabel : 0)
   );
 }
@@ -151,7 +159,9 @@ function scoreLink(upper, lower, table) {
     return score + (followsLabel ? WEIGHTS.labelAboveValues : 0);
   }
   score += getMean(
-    stackedPairs.map(([first, second]) => scoreText(first, second, columns[first.column])),
+    stackedPairs.map(([first, second]) =>
+      scoreText(first, second, columns[first.column], hasValues(upper, columns)),
+    ),
   );
   const areComplete =
     stackedPairs.length >= Math.min(4, columns.length) &&

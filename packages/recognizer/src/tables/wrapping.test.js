@@ -148,3 +148,24 @@ test("spans a centred section label over its own row", () => {
   ];
   assert.deepEqual(tables, expected);
 });
+
+test("joins a description to the bold item above it", () => {
+  const tables = readTables(`
+    *Soup            4.80
+
+    *Salmon         18.50
+    With potatoes
+
+    *Risotto        12.40
+    With herbs
+  `);
+
+  const expected = [
+    [
+      ["Soup", "4.80"],
+      ["Salmon With potatoes", "18.50"],
+      ["Risotto With herbs", "12.40"],
+    ],
+  ];
+  assert.deepEqual(tables, expected);
+});
