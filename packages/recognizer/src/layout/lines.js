@@ -107,9 +107,15 @@ function continuesPhrase(word, phraseWords, page) {
   const gap = (word.box.left - previous.box.right) / height;
   if (phraseWords.length === 1) {
     // Accounting formats put the sign at the left edge of the cell.
-    if (isCurrencySign(previous.text) && /^[-(]?\d/.test(word.text)) return gap < 8;
+    if (isCurrencySign(previous.text) && /^[-(]?\d/.test(word.text)) return gap < 14;
     if (isBullet(previous.text) && /\p{L}/u.test(word.text)) return gap < 3;
   }
+  if (
+    isCurrencySign(word.text) &&
+    phraseWords[0].text.startsWith(word.text) &&
+    /[\d)]$/.test(previous.text)
+  )
+    return false;
   const maxGap =
     (page.spaceWidth + SPACE_MARGIN) * (word.isHandwritten && previous.isHandwritten ? 1.3 : 1);
   return (

@@ -59,7 +59,8 @@ function lacksRuling(rows, bands, textHeight) {
     listPairs(groups).map(
       ([upper, lower]) => (getCenterY(lower[0].box) - getCenterY(upper.at(-1).box)) / textHeight,
     );
-  const minPitch = Math.max(MAX_WRAP_PITCH, getMedian(listPitches(bands)) - 0.2);
+  const areFull = rows.length > 2 && rows.every(([{ fragments }]) => fragments.length > 3);
+  const minPitch = Math.max(areFull ? 0 : MAX_WRAP_PITCH, getMedian(listPitches(bands)) - 0.2);
   const startsRow = (lines, index) =>
     index === 0 ||
     (lines.some(({ fragments }) => fragments[0].column === 0) &&

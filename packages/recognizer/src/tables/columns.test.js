@@ -160,3 +160,22 @@ test("keeps a wide header inside the box of its cell", () => {
   const { box, fragments } = cells[1];
   assert.ok(box.left < fragments[0].box.left);
 });
+
+test("starts the next amount at a currency sign that touches an amount", () => {
+  const tables = readTables(`
+    Item           2024      2023
+    Revenue   $   9,120 $   8,342
+    Costs           870       655
+    Profit    $   8,250 $   7,687
+  `);
+
+  const expected = [
+    [
+      ["Item", "2024", "2023"],
+      ["Revenue", "$ 9,120", "$ 8,342"],
+      ["Costs", "870", "655"],
+      ["Profit", "$ 8,250", "$ 7,687"],
+    ],
+  ];
+  assert.deepEqual(tables, expected);
+});

@@ -75,7 +75,7 @@ export function compareLine(line, { strips, textHeight }) {
 }
 
 export function isLargeText({ box, phrases }, textHeight) {
-  return getHeight(box) > 1.4 * textHeight && phrases.length <= 2;
+  return getHeight(box) > 1.35 * textHeight && phrases.length <= 2;
 }
 
 /** The total of a receipt and a handwritten entry may be as large as a title. */

@@ -1,4 +1,11 @@
-import { expandBox, getCenterX, getCenterY, getOverlapX, getOverlapY } from "../image/box.js";
+import {
+  expandBox,
+  getCenterX,
+  getCenterY,
+  getOverlapX,
+  getOverlapY,
+  getWidth,
+} from "../image/box.js";
 import { getFraction, getMedian } from "../image/statistics.js";
 import {
   getBounds,
@@ -31,7 +38,6 @@ const MAX_MARKER_LENGTH = 3;
 // In text heights.
 const MAX_TITLE_GAP = 3;
 const MAX_TITLE_OFFSET = 1.5;
-const LEVEL_TOLERANCE = 0.2;
 
 /** @returns {Side} */
 function describeSide(words, page) {
@@ -81,24 +87,20 @@ function haveDifferentRows(left, right) {
   return extraRowCount > (longer === right ? MAX_TOTAL_ROW_COUNT : 1);
 }
 
-/** Whether `text` ignores the rows of `table`, so that few of them have a paragraph of their own. */
+/** Whether many paragraphs of `text` stand beside several rows of `table`, as no cell does. */
 function flowsPastRows(text, table, page) {
-  const tolerance = LEVEL_TOLERANCE * page.textHeight;
-  const listRecordsBeside = (box) =>
-    table.records.filter((record) => getOverlapY(record.box, box) > tolerance);
-  const isCell = (lines) => {
-    const records = listRecordsBeside(getBounds(lines));
-    const isLevel = (box) => Math.abs(getCenterY(box) - getCenterY(records[0].box)) < tolerance;
-    return records.length === 1 && [lines[0].box, getBounds(lines), lines.at(-1).box].some(isLevel);
-  };
   const paragraphs = groupConsecutive(
     text.lines,
-    (line) => startsInLowerCase(line.text) && !isListMarker(line.words[0].text),
+    (line, lines) =>
+      getWidth(lines.at(-1).box) > 0.7 * getWidth(text.box) &&
+      startsInLowerCase(line.text) &&
+      !isListMarker(line.words[0].text),
   );
-  const recordCount = new Set(text.lines.flatMap(({ box }) => listRecordsBeside(box))).size;
-  return (
-    paragraphs.length > 2 && recordCount > 3 && countMatches(paragraphs, isCell) < recordCount / 2
-  );
+  const isBeside = (record, lines) =>
+    getOverlapY(record.box, getBounds(lines)) > 0.2 * page.textHeight;
+  const spansRows = (lines) =>
+    lines.length > 1 && countMatches(table.records, (record) => isBeside(record, lines)) > 1;
+  return countMatches(paragraphs, spansRows) >= Math.max(2, paragraphs.length / 4);
 }
 
 function areIndependent(sides, rulings, lineAbove, page) {

@@ -7,6 +7,7 @@ import {
   countAlphabeticWords,
   hasOpenEnding,
   isAmount,
+  isBullet,
   isValue,
   startsInLowerCase,
 } from "../layout/tokens.js";
@@ -106,9 +107,11 @@ function scoreText(upper, lower, column, hasValuesAbove) {
     upper.box.left > lower.box.left &&
     !startsInLowerCase(lower.text) &&
     !sharesEdge(upper.box, lower.box, 0.4 * getHeight(upper.box));
+  const isListItem = lower.column > 0 && isBullet(lower.words[0].text);
   const wordWouldFit =
+    !isListItem &&
     getWidth(upper.box) + getWidth(lower.words[0].box) + getHeight(upper.box) <
-    getWidth(column.box);
+      getWidth(column.box);
   return (
     (startsInLowerCase(lower.text) && isCapitalized ? WEIGHTS.lowerCaseStart : 0) +
     (hasOpenEnding(upper.text) ? WEIGHTS.openEnding : 0) +

@@ -169,3 +169,23 @@ test("joins a description to the bold item above it", () => {
   ];
   assert.deepEqual(tables, expected);
 });
+
+test("keeps the items of a list in one cell", () => {
+  const tables = readTables(`
+    Area       Measures                  Budget
+    Safety     • Weekly drill            64,543
+               • New signs
+    Funding    • Review the contracts    48,185
+    Energy     • Annual report           12,300
+  `);
+
+  const expected = [
+    [
+      ["Area", "Measures", "Budget"],
+      ["Safety", "• Weekly drill • New signs", "64,543"],
+      ["Funding", "• Review the contracts", "48,185"],
+      ["Energy", "• Annual report", "12,300"],
+    ],
+  ];
+  assert.deepEqual(tables, expected);
+});
