@@ -1,4 +1,5 @@
 import { countMatches } from "./sequences.js";
+import { isValue } from "./tokens.js";
 
 const POSTCODE_PATTERN =
   /^(?:[A-Z]-)?\d{4,5} \p{Lu}\P{N}{3,}$|^\p{Lu}\P{N}+ \d{5}(?:-\d{4})?$|(?:^| )[A-Z]{1,2}\d[A-Z\d]? \d[A-Z][A-Z\d]$/u;
@@ -18,6 +19,8 @@ const MAX_LINE_COUNT = 9;
  */
 export function isAddress(lines) {
   if (lines.length < 3 || lines.length > MAX_LINE_COUNT) return false;
+  // A column of numbers under a header such as `2024 Budget`.
+  if (countMatches(lines, ({ text }) => isValue(text)) >= lines.length / 2) return false;
   const hasLine = (pattern) => {
     const count = countMatches(lines, ({ text }) => pattern.test(text));
     return count > 0 && count <= MAX_LINE_COUNT_PER_KIND && count < lines.length / 2;

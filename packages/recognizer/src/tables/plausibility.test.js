@@ -87,3 +87,22 @@ test("keeps a directory that has one street among its addresses", () => {
   ];
   assert.deepEqual(tables, expected);
 });
+
+test("keeps a table whose header looks like a postcode and a town", () => {
+  const tables = readTables(`
+    Team       2024 Headcount
+    Sales      12
+    Support    30
+    Finance    7
+  `);
+
+  const expected = [
+    [
+      ["Team", "2024 Headcount"],
+      ["Sales", "12"],
+      ["Support", "30"],
+      ["Finance", "7"],
+    ],
+  ];
+  assert.deepEqual(tables, expected);
+});

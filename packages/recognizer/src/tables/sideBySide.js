@@ -100,7 +100,8 @@ function flowsPastRows(text, table, page) {
     getOverlapY(record.box, getBounds(lines)) > 0.2 * page.textHeight;
   const spansRows = (lines) =>
     lines.length > 1 && countMatches(table.records, (record) => isBeside(record, lines)) > 1;
-  return countMatches(paragraphs, spansRows) >= Math.max(2, paragraphs.length / 4);
+  const minCount = isList(text.lines) ? 1 : Math.max(2, paragraphs.length / 4);
+  return countMatches(paragraphs, spansRows) >= minCount;
 }
 
 function areIndependent(sides, rulings, lineAbove, page) {
