@@ -9,9 +9,10 @@ import {
 import { getRulingBox } from "../rulings/lines.js";
 import { findAlignedTables, findRuledTables, joinContinuedTables } from "../tables/index.js";
 import { findMisreadDividers } from "./dividers.js";
-import { groupLines, listWords, measureSpaceWidth } from "./lines.js";
+import { groupLines, listWords } from "./lines.js";
 import { groupTextRows } from "./paragraphs.js";
 import { excludeItems, groupConsecutive, sortBy } from "./sequences.js";
+import { measureSpaceWidth } from "./spaces.js";
 import { findTextBlocks } from "./textBlocks.js";
 import { splitZones } from "./zones.js";
 

@@ -1,7 +1,6 @@
 import {
   containsPoint,
   getCenter,
-  getCenterX,
   getCenterY,
   getHeight,
   getOverlapX,
@@ -10,8 +9,9 @@ import {
   uniteBoxes,
 } from "../image/box.js";
 import { findMaximum, getMedian } from "../image/statistics.js";
-import { groupConsecutive, listPairs, sortBy } from "./sequences.js";
-import { isAmount, isBullet, isCurrencySign, isValue } from "./tokens.js";
+import { groupConsecutive, sortBy } from "./sequences.js";
+import { splitAtGaps } from "./spaces.js";
+import { isAmount, isValue } from "./tokens.js";
 
 /**
  * Words that follow each other at the distance of a space.
@@ -30,20 +30,8 @@ import { isAmount, isBullet, isCurrencySign, isValue } from "./tokens.js";
 const MIN_LINE_OVERLAP = 0.55;
 // In text heights. Lines that overlap more are a wrapped cell and a cell that is centred beside it.
 export const MIN_LINE_GAP = -0.2;
-// In text heights. A wider margin keeps justified text together, and fuses close columns.
-const SPACE_MARGIN = 0.45;
-const DEFAULT_SPACE_WIDTH = 0.35;
 // The lines above and below that show where a column of amounts is.
 const AMOUNT_REACH = 3;
-
-/** The usual gap between words, in text heights. It depends on the typeface. */
-export function measureSpaceWidth(words) {
-  const spaceWidths = listPairs(words)
-    .filter(([first, second]) => first.segmentIndex === second.segmentIndex)
-    .filter(([first, second]) => /\p{L}$/u.test(first.text) && /^\p{L}/u.test(second.text))
-    .map(([first, second]) => -getOverlapX(first.box, second.box) / getHeight(first.box));
-  return spaceWidths.length < 3 ? DEFAULT_SPACE_WIDTH : getMedian(spaceWidths);
-}
 
 export function getBounds(items) {
   return uniteBoxes(items.map((item) => item.box));
@@ -93,43 +81,9 @@ export function hasWordAt({ words }, x) {
   return words.some(({ box }) => box.left < x && box.right > x);
 }
 
-function hasRulingBetween(first, second, page) {
-  const y = getCenterY(first.box);
-  return page.rulings.vertical.some(
-    ({ position, start, end }) =>
-      position > getCenterX(first.box) && position < getCenterX(second.box) && start < y && end > y,
-  );
-}
-
-function continuesPhrase(word, phraseWords, page) {
-  const previous = phraseWords.at(-1);
-  const height = Math.max(getHeight(previous.box), getHeight(word.box));
-  const gap = (word.box.left - previous.box.right) / height;
-  if (phraseWords.length === 1) {
-    // Accounting formats put the sign at the left edge of the cell.
-    if (isCurrencySign(previous.text) && /^[-(]?\d/.test(word.text)) return gap < 14;
-    if (isBullet(previous.text) && /\p{L}/u.test(word.text)) return gap < 3;
-  }
-  if (
-    isCurrencySign(word.text) &&
-    phraseWords[0].text.startsWith(word.text) &&
-    /[\d)]$/.test(previous.text)
-  )
-    return false;
-  const maxGap =
-    (page.spaceWidth + SPACE_MARGIN) * (word.isHandwritten && previous.isHandwritten ? 1.3 : 1);
-  return (
-    gap < maxGap && !(isAmount(previous.text) && isAmount(word.text) && !/^[([±]/.test(word.text))
-  );
-}
-
 /** @returns {Line} */
-export function createLine(words, page) {
-  const phrases = groupConsecutive(
-    words,
-    (word, group) =>
-      continuesPhrase(word, group, page) && !hasRulingBetween(group.at(-1), word, page),
-  ).map(createPhrase);
+function createLine(words, page) {
+  const phrases = splitAtGaps(words, page).map(createPhrase);
   const { text, box } = phrases.length === 1 ? phrases[0] : createPhrase(words);
   return { words, text, box, phrases };
 }

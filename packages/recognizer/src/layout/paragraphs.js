@@ -46,6 +46,7 @@ function splitFields(line) {
     const { text, words } = group.at(-1);
     const followsMarker =
       isListMarker(text) || isNumberedSentence(line) || (isCaption(text) && words.length <= 2);
+    // A narrow justified column has wider spaces still.
     const isInSentence = [words[0], phrase.words[0]].every((word) =>
       /^\p{Ll}[\p{Ll},.-]*$/u.test(word.text),
     );

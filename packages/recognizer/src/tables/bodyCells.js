@@ -5,7 +5,8 @@ import { countMatches, groupConnected, listPairs, sortBy } from "../layout/seque
 import { isAmount, startsInLowerCase } from "../layout/tokens.js";
 import { createFragments, sharesColumn } from "./fragments.js";
 import { getCoverage, groupRulings, listRulingsInBox } from "./rulingCoverage.js";
-import { groupWrappedLines, listValues, measureRowGap } from "./wrapping.js";
+import { listValues, measureRowGap } from "./tableLines.js";
+import { groupWrappedLines } from "./wrapping.js";
 
 // In text heights: the largest distance between the lines of a wrapped cell in a ruled table.
 const MAX_WRAP_PITCH = 1.5;

@@ -57,7 +57,7 @@ function hasValues(records, isMatch) {
   return getFraction(records, (texts) => texts.slice(1).some(isMatch)) >= 0.5;
 }
 
-function isList(records) {
+function hasMarkerColumn(records) {
   // A misread bullet is any lone character.
   const isMarker = (text) => isListMarker(text) || /^[^\p{N}\p{Lu}]$/u.test(text);
   return (
@@ -123,7 +123,7 @@ export function isPlausibleAlignedTable(table, page) {
     records.length >= getMinRecordCount(records, columnCount, hasRulings) &&
     denseRecordCount >= Math.max(2, 0.3 * records.length) &&
     isLegible(table) &&
-    !isList(records) &&
+    !hasMarkerColumn(records) &&
     !isNumberedProse(records) &&
     !isJustifiedProse(table, page) &&
     !isForm(records) &&
