@@ -8,6 +8,7 @@ import {
   isListMarker,
   isNextNumber,
   isParagraphNumber,
+  isReference,
   isValue,
   startsInLowerCase,
 } from "../layout/tokens.js";
@@ -105,6 +106,18 @@ function isLetterhead(records, { cells }) {
   );
 }
 
+/** The till, date and number at the top of a receipt: a few ragged lines without other values. */
+function isReceiptHead(records, columnCount) {
+  const values = records.flat().filter(isValue);
+  return (
+    records.length <= 3 &&
+    values.length > 0 &&
+    values.every((text) => isReference(text) && !isAmount(text)) &&
+    countMatches(records, (texts) => texts.length === columnCount) < 2 &&
+    records.at(-1).length < columnCount
+  );
+}
+
 /** The more a few aligned lines look like data, the fewer of them make a table. */
 function getMinRecordCount(records, columnCount, hasRulings) {
   const isStructured = hasRulings || hasValues(records, isValue);
@@ -127,6 +140,7 @@ export function isPlausibleAlignedTable(table, page) {
     !isNumberedProse(records) &&
     !isJustifiedProse(table, page) &&
     !isForm(records) &&
+    !isReceiptHead(records, columnCount) &&
     (hasRulings || !isLetterhead(records, table))
   );
 }

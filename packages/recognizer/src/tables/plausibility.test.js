@@ -106,3 +106,12 @@ test("keeps a table whose header looks like a postcode and a town", () => {
   ];
   assert.deepEqual(tables, expected);
 });
+
+test("does not take the head of a receipt for a table", () => {
+  const tables = readTables(`
+    REG    CASHIER    18-03-2018 11:23
+    Tax invoice                #000001
+  `);
+
+  assert.deepEqual(tables, []);
+});
