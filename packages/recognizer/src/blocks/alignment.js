@@ -1,5 +1,5 @@
 import { getCenterX } from "../image/box.js";
-import { findMaximum, getFraction, getMedian } from "../image/statistics.js";
+import { findMaximum, getFraction, getMean, getMedian } from "../image/statistics.js";
 import { getBounds, getTextHeight, joinLines } from "../layout/lines.js";
 import { createRange, excludeItems } from "../layout/sequences.js";
 import { isAmount, isValue } from "../layout/tokens.js";
@@ -32,14 +32,15 @@ function measureColumn(columnCells, headerRowCount, textHeight) {
       getMedian(lines.map(({ box }) => getEdge(box, alignment))),
     ]),
   );
-  // One more digit moves the centre of a text only half as far as its edge.
-  const fits = (cell, alignment) =>
-    Math.abs(getEdge(getBounds(cell.fragments), alignment) - edges[alignment]) <
-    MARGIN_TOLERANCE * textHeight * (alignment === "center" ? 0.5 : 1);
+  // In tolerances. One more digit moves the centre of a text only half as far as its edge.
+  const getOffset = (cell, alignment) =>
+    Math.abs(getEdge(getBounds(cell.fragments), alignment) - edges[alignment]) /
+    (MARGIN_TOLERANCE * textHeight * (alignment === "center" ? 0.6 : 1));
+  const fits = (cell, alignment) => getOffset(cell, alignment) < 1;
   const hasValues = getFraction(lines, ({ text }) => isValue(text)) > 0.5;
   // Texts of equal width share all three edges, so their margins in the cells break the tie.
   const getScore = (alignment) =>
-    getFraction(cells, (cell) => fits(cell, alignment)) +
+    -getMean(cells.map((cell) => Math.min(1, getOffset(cell, alignment)) ** 2)) +
     0.05 *
       getFraction(
         cells,
