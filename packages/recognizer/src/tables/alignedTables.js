@@ -82,7 +82,9 @@ function findTablesInLines(lines, page) {
         ...findTablesInLines(lines.slice(lines.indexOf(run.at(-1)) + 1), page),
       ];
     }
-    for (const line of run) rejectedLines.add(line);
+    // A line with far more columns than the seed may still start a table of its own.
+    for (const line of run)
+      if (line.phrases.length <= seed[0].phrases.length + 1) rejectedLines.add(line);
   }
   return [];
 }

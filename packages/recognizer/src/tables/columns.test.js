@@ -179,3 +179,22 @@ test("starts the next amount at a currency sign that touches an amount", () => {
   ];
   assert.deepEqual(tables, expected);
 });
+
+test("does not split a column inside the parentheses of its header", () => {
+  const tables = readTables(`
+    Variable    (n = 212)
+    Smokers     30 (58.6)
+    Diabetes    11 (60.9)
+    Asthma      43 (63.1)
+  `);
+
+  const expected = [
+    [
+      ["Variable", "(n = 212)"],
+      ["Smokers", "30 (58.6)"],
+      ["Diabetes", "11 (60.9)"],
+      ["Asthma", "43 (63.1)"],
+    ],
+  ];
+  assert.deepEqual(tables, expected);
+});

@@ -3,6 +3,7 @@ import { findMaximum, getFraction } from "../image/statistics.js";
 import { getBounds, getTextHeight, hasWordAt, splitPhrase } from "../layout/lines.js";
 import { countMatches, listPairs } from "../layout/sequences.js";
 import {
+  hasOpenEnding,
   isAmount,
   isListMarker,
   isNamedDate,
@@ -66,7 +67,7 @@ function countSeparatePairs(strip, x, headerLines, page) {
 
   const [leftHeader, rightHeader] = splitPhrase(header, x);
   if (rightHeader && startsInLowerCase(rightHeader.text)) return 0;
-  const hasSplitHeader = Boolean(leftHeader && rightHeader);
+  const hasSplitHeader = Boolean(leftHeader && rightHeader) && !hasOpenEnding(leftHeader.text);
   const isSeparate = ([left, right]) => isSeparatePair(left.text, right.text, hasSplitHeader);
   return getFraction(pairs, isSeparate) >= 0.7 ? pairs.length : 0;
 }

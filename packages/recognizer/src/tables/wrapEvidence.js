@@ -84,6 +84,16 @@ function scoreText(upper, lower, column, hasValuesAbove) {
   );
 }
 
+/** Unlike a total, an item has a bold name but regular values. */
+function describesBoldItem(upper, lower, columns) {
+  const values = listValues(upper, columns).filter(({ column }) => column > 0);
+  return (
+    values.length > 0 &&
+    isBoldText(upper.fragments[0].words) &&
+    ![...values, ...lower.fragments].some(({ words }) => isBoldText(words))
+  );
+}
+
 /** The evidence from the cells that each line lacks, for lines that share some of their columns. */
 function scoreMissingCells(upper, lower, { columns, rowGap, isRowGapCertain, textHeight }) {
   const lacksLabel = (line) => line.fragments[0].column > 0 && !hasValues(line, columns);
@@ -92,7 +102,8 @@ function scoreMissingCells(upper, lower, { columns, rowGap, isRowGapCertain, tex
     if (hasOnlyKeyAbove && lower.fragments[0].column > 0) return WEIGHTS.labelAboveValues;
     return lacksLabel(upper) ? WEIGHTS.missingLabelAbove : 0;
   }
-  if (!lacksLabel(lower)) return 0;
+  if (!lacksLabel(lower))
+    return describesBoldItem(upper, lower, columns) ? WEIGHTS.onlyDescriptionBelow : 0;
   if (!columns[0].hasValues) return WEIGHTS.missingLabelBelow;
   if (!isRowGapCertain) return WEIGHTS.missingKeyBelow;
   const isDescription =

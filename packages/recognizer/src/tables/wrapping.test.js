@@ -189,3 +189,21 @@ test("keeps the items of a list in one cell", () => {
   ];
   assert.deepEqual(tables, expected);
 });
+
+test("joins a description to a bold name above it although all lines are evenly spaced", () => {
+  const tables = readTables(`
+    *Roof *and *gutter *repairs     640.00
+    Two workers
+    *Call-out                        45.00
+    *Travel                          18.50
+  `);
+
+  const expected = [
+    [
+      ["Roof and gutter repairs Two workers", "640.00"],
+      ["Call-out", "45.00"],
+      ["Travel", "18.50"],
+    ],
+  ];
+  assert.deepEqual(tables, expected);
+});
