@@ -5,6 +5,7 @@ import { getLength, getLinePoint, readDarkness, sampleIndices, sliceLine } from 
 
 /** In gray levels. Lower values find fainter lines, and more noise. */
 export const MIN_CONTRAST = 9;
+const MIN_STEM_DARKNESS = 60;
 const SAMPLE_COUNT = 40;
 // In text heights: how far the blur and the accents of text reach beyond its region.
 const TEXT_CLEARANCE = 0.3;
@@ -119,12 +120,14 @@ export function isCrossing({ start, path }, dash, { layout }) {
   );
 }
 
+const getClearance = (textHeight) => Math.max(3, Math.round(0.12 * textHeight));
+
 /** Whether a dash has blank paper on both sides, unlike a part of a letter. */
 export function isIsolated({ start, path }, dash, { layout, textHeight }) {
   const index = (dash.start + dash.end) >> 1;
   const readAt = (offset) => readDarkness(layout, start + index, path[index] + offset);
   const maxDarkness = Math.max(readAt(-1), readAt(0), readAt(1)) / 3;
-  const firstOffset = Math.max(3, Math.round(0.12 * textHeight));
+  const firstOffset = getClearance(textHeight);
   for (
     let offset = firstOffset;
     offset <= Math.max(firstOffset, TEXT_CLEARANCE * textHeight);
@@ -133,6 +136,20 @@ export function isIsolated({ start, path }, dash, { layout, textHeight }) {
     if (Math.max(readAt(-offset), readAt(offset)) > maxDarkness) return false;
   }
   return true;
+}
+
+/** The length of the longest stretch of a range that has no dark ink on either side. */
+export function measureClearLength({ start, path }, range, { layout, textHeight }) {
+  const offset = getClearance(textHeight);
+  let length = 0;
+  let maxLength = 0;
+  for (let index = range.start; index < range.end; index++) {
+    const before = readDarkness(layout, start + index, path[index] - offset);
+    const after = readDarkness(layout, start + index, path[index] + offset);
+    length = Math.max(before, after) < MIN_STEM_DARKNESS ? length + 1 : 0;
+    maxLength = Math.max(maxLength, length);
+  }
+  return maxLength;
 }
 
 /** The fraction of the dashes that are as far from the next one as the median is. */

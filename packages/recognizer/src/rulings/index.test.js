@@ -1,9 +1,12 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
+import { decodeImage } from "../image/codec.js";
+import { convertToLuma } from "../image/raster.js";
 import { blurPage, castShadow } from "../testing/photoEffects.js";
 import { getRows, PRICE_ROWS, readContent, readElements } from "../testing/readContent.js";
 import { drawLine, drawRectangle, drawTable, drawText, renderPage } from "../testing/renderPage.js";
+import { findStrokes } from "./strokes.js";
 
 const BORDERLESS_TABLE = drawTable(PRICE_ROWS, { rulings: "none" });
 const SQUARED_PAPER = Array.from({ length: 28 }, (_, index) => 7 + 25 * index).flatMap(
@@ -132,4 +135,18 @@ test("finds the short vertical rulings of a table with two tight rows", async ()
   ]);
 
   assert.deepEqual(countRulings(content, "stroke"), [3, 5]);
+});
+
+test("does not take the tops of small letters for dashed rulings", async () => {
+  const sentence =
+    "Member states announce unusual numbers on income in the annex to one common report";
+  const lines = Array.from({ length: 8 }, (_, index) =>
+    drawText(sentence.slice(3 * index), 40, 60 + 16 * index, { size: 12, family: "Serif" }),
+  );
+  const gray = convertToLuma(await decodeImage(await blurPage(await renderPage(lines), 0.6)));
+
+  // Without regions, as when the detector misses a dense paragraph.
+  const { horizontal } = findStrokes({ gray, regions: [], textHeight: 14 });
+
+  assert.equal(horizontal.filter(({ pattern }) => pattern !== "solid").length, 0);
 });

@@ -15,6 +15,7 @@ import {
   isIsolated,
   isLetterStroke,
   joinDashes,
+  measureClearLength,
   measureRegularity,
   MIN_CONTRAST,
   sampleClearIndices,
@@ -57,6 +58,11 @@ const MIN_DASH_COUNT = 6;
 // not. Writing may cover much of a horizontal line.
 const MIN_DASH_EVIDENCE = { horizontal: 0.9, vertical: 1.55 };
 const MIN_VISIBLE_STRETCH_COUNT = 3;
+// The tops of small letters resemble dashes, but have no stretch of this length without a stem.
+const MIN_CLEAR_LENGTH = 1.5;
+// Nor has a row of equals signs, which is more regular than any text.
+const MIN_PATTERN_REGULARITY = 0.9;
+const MIN_PATTERN_DASH_COUNT = 12;
 
 const containsRange = (outer, inner) => inner.start >= outer.start && inner.end <= outer.end;
 
@@ -65,8 +71,12 @@ function isDashed(line, range, context) {
   if (dashes.length < MIN_DASH_COUNT) return false;
   const lengths = dashes.map(getLength);
   const isolation = getFraction(dashes, (dash) => isIsolated(line, dash, context));
+  const regularity = measureRegularity(range.dashes);
+  const isPattern = regularity >= MIN_PATTERN_REGULARITY && dashes.length >= MIN_PATTERN_DASH_COUNT;
   return (
-    isolation + measureRegularity(range.dashes) >= MIN_DASH_EVIDENCE[line.axis] &&
+    isolation + regularity >= MIN_DASH_EVIDENCE[line.axis] &&
+    (isPattern ||
+      measureClearLength(line, range, context) >= MIN_CLEAR_LENGTH * context.textHeight) &&
     getLength(range) >= MIN_DASHED_LENGTH[line.axis] * context.textHeight &&
     getSum(lengths) >= 0.15 * getLength(range) &&
     getQuantile(lengths, 0.8) <= MAX_DASH_LENGTH[line.axis] * context.textHeight
