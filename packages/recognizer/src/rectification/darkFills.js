@@ -15,6 +15,8 @@ const FILL_TOLERANCE = 0.28;
 const ADAPTATION_RATE = 0.15;
 // Letter strokes and white rulings interrupt a fill for at most this many text heights.
 const MAX_INTERRUPTION = { horizontal: 0.5, vertical: 0.3 };
+// Of a region's height, at its top and at its bottom.
+const MAX_TRIMMED_FRACTION = 0.25;
 // A row or column of a fill that passes through text still shows this fraction of fill pixels.
 const MIN_FILL_FRACTION = { horizontal: 0.35, vertical: 0.3 };
 
@@ -112,8 +114,22 @@ function findFillEnd(luma, axis, origin, step, { start, end }, text) {
   return last;
 }
 
-function growFill(luma, text) {
+/** The box of light text, without the rows in which it reaches beyond a tight fill. */
+function trimPaperRows(luma, text) {
   const box = clipBox(text.box, luma);
+  const isPaper = (y) =>
+    measureLevels(luma, { ...box, top: y, bottom: y + 1 }, [0.1])[0] >
+    (text.fillLevel + text.textLevel) / 2;
+  const { top, bottom } = box;
+  for (let depth = 0; depth < MAX_TRIMMED_FRACTION * (bottom - top) - 1; depth++) {
+    if (isPaper(top + depth)) box.top = top + depth + 1;
+    if (isPaper(bottom - depth - 1)) box.bottom = bottom - depth - 1;
+  }
+  return box;
+}
+
+function growFill(luma, text) {
+  const box = trimPaperRows(luma, text);
   const row = { start: box.left, end: box.right };
   box.top = findFillEnd(luma, "vertical", box.top, -1, row, text);
   box.bottom = findFillEnd(luma, "vertical", box.bottom - 1, 1, row, text) + 1;
