@@ -170,3 +170,9 @@ test("puts no spaces into monospaced dates and amounts", async () => {
 
   assert.deepEqual(await readRows(rows, { family: "Sans Mono" }), rows);
 });
+
+test("reads a lone colon, which statistics print for a missing value", async () => {
+  const rows = PRICE_ROWS.map((row, index) => (index % 2 === 1 ? row.with(1, ":") : row));
+
+  assert.deepEqual(await readRows(rows, { rulings: "none", size: 13, family: "Serif" }), rows);
+});

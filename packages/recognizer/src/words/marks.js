@@ -12,6 +12,8 @@ const MAX_HYPHEN_WIDTH = 0.47;
 const MAX_EN_DASH_WIDTH = 0.75;
 const MAX_DASH_HEIGHT = 0.3;
 const MAX_BULLET_SIZE = 0.55;
+const MAX_COLON_WIDTH = 0.3;
+const MIN_COLON_HEIGHT = 0.4;
 const MIN_CAPITAL_HEIGHT = 0.62;
 const MIN_SUPERSCRIPT_HEIGHT = 0.28;
 const MAX_SUPERSCRIPT_HEIGHT = 0.56;
@@ -23,9 +25,20 @@ function isDashShaped(box, fontSize) {
   return getHeight(box) <= MAX_DASH_HEIGHT * fontSize && getWidth(box) >= 1.3 * getHeight(box);
 }
 
-/** The dash or bullet that a segment consists of, or null. */
-export function readLoneMark({ components, box, fontSize }) {
-  if (components.length > 1) return null;
+function isColon({ components, box, fontSize }) {
+  const isDot = (item) => getHeight(item.box) <= Math.min(0.45 * getHeight(box), getWidth(box) + 1);
+  return (
+    components.length === 2 &&
+    components.every(isDot) &&
+    getWidth(box) <= MAX_COLON_WIDTH * fontSize &&
+    getHeight(box) >= MIN_COLON_HEIGHT * fontSize
+  );
+}
+
+/** The dash, bullet or colon that a segment consists of, or null. */
+export function readLoneMark(segment) {
+  const { components, box, fontSize } = segment;
+  if (components.length > 1) return isColon(segment) ? ":" : null;
   const [width, height] = [getWidth(box) / fontSize, getHeight(box) / fontSize];
   if (isDashShaped(box, fontSize)) {
     if (width < MAX_HYPHEN_WIDTH) return "-";

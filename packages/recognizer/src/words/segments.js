@@ -11,7 +11,7 @@ import { groupNeighbors } from "../image/boxIndex.js";
 import { attachMarks } from "./attachment.js";
 import { createGroup, mergeGroups, removeComponents } from "./inkGroups.js";
 import { addLineMetrics } from "./lineMetrics.js";
-import { removeLeaders, splitAtGaps, splitRows } from "./splitting.js";
+import { MAX_DOT_SIZE, removeLeaders, splitAtGaps, splitRows } from "./splitting.js";
 
 /**
  * An InkGroup that is read as one crop: part of one line, between column gaps and rulings.
@@ -23,6 +23,7 @@ import { removeLeaders, splitAtGaps, splitRows } from "./splitting.js";
 // All in text heights.
 const MAX_JOINED_GAP = 0.55;
 const MAX_SPECK_SIZE = 0.2;
+const MAX_COLON_GAP = 0.4;
 const MIN_LETTER_HEIGHT = 0.33;
 const MAX_DASH_WIDTH = 3;
 // Undetected ink beyond these sizes is a drawing.
@@ -49,13 +50,28 @@ function joinGroups(groups, textHeight, isSeparated) {
   );
 }
 
+function isSpeck({ box }, textHeight) {
+  return Math.max(getWidth(box), getHeight(box)) < MAX_SPECK_SIZE * textHeight;
+}
+
+/** One group for each component, except that the two dots of a colon share one. */
+function groupLooseInk(components, textHeight) {
+  const isDot = ({ box }) => Math.max(getWidth(box), getHeight(box)) <= MAX_DOT_SIZE * textHeight;
+  const stacks = groupNeighbors(
+    components,
+    ({ box }) => expandBox(box, -0.5, MAX_COLON_GAP * textHeight),
+    (first, second) => isDot(first) && isDot(second),
+  );
+  return stacks
+    .flatMap((stack) => (stack.length === 2 ? [stack] : stack.map((item) => [item])))
+    .map((items) => createGroup(items, false));
+}
+
 /** Whether ink on its own has the size of text, a dash or a colon, unlike specks or a line. */
 function isCharacterSized({ box, components }, textHeight) {
   const [width, height] = [getWidth(box) / textHeight, getHeight(box) / textHeight];
-  const isSpeck = (item) =>
-    Math.max(getWidth(item.box), getHeight(item.box)) < MAX_SPECK_SIZE * textHeight;
   const isColon = components.length === 2 && width < MAX_SPECK_SIZE;
-  if (components.every(isSpeck) && !isColon) return false;
+  if (components.every((item) => isSpeck(item, textHeight)) && !isColon) return false;
   return height >= MIN_LETTER_HEIGHT || (width >= 1.3 * height && width <= MAX_DASH_WIDTH);
 }
 
@@ -88,9 +104,10 @@ export function findSegments(ink, turnedComponents, page, rulingTests) {
   const isDrawing = ({ box }) =>
     getHeight(box) > MAX_LETTER_HEIGHT * textHeight ||
     getWidth(box) > MAX_LETTER_WIDTH * textHeight;
-  const undetectedGroups = looseInk
-    .filter((item) => !isDrawing(item))
-    .map((item) => createGroup([item], false));
+  const undetectedGroups = groupLooseInk(
+    looseInk.filter((item) => !isDrawing(item)),
+    textHeight,
+  );
   const groups = joinGroups([...attached.groups, ...undetectedGroups], textHeight, isSeparated)
     .flatMap((group) => removeLeaders(group, textHeight))
     .flatMap((group) => splitAtGaps(group, textHeight))

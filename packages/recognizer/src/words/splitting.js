@@ -6,7 +6,7 @@ import { cutComponent, divideGroup, removeComponents } from "./inkGroups.js";
 const MAX_VALLEY_RATIO = 0.12;
 // In text heights.
 const MIN_ROW_HEIGHT = 0.5;
-const MAX_DOT_SIZE = 0.3;
+export const MAX_DOT_SIZE = 0.3;
 const MAX_LEADER_GAP = 0.9;
 // Wider gaps are cut, because reading blank space takes as long as reading text.
 const MAX_GAP = 1.1;
