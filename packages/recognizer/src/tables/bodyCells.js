@@ -2,7 +2,7 @@ import { expandBox, getCenterY, getOverlapY } from "../image/box.js";
 import { getMedian, getSum } from "../image/statistics.js";
 import { createPhrase, getBounds, getTextHeight, listWords } from "../layout/lines.js";
 import { countMatches, groupConnected, listPairs, sortBy } from "../layout/sequences.js";
-import { isAmount, startsInLowerCase } from "../layout/tokens.js";
+import { isAmount, isListMarker, startsInLowerCase } from "../layout/tokens.js";
 import { createFragments, sharesColumn } from "./fragments.js";
 import { getCoverage, groupRulings, listRulingsInBox } from "./rulingCoverage.js";
 import { listValues, measureRowGap } from "./tableLines.js";
@@ -10,6 +10,8 @@ import { groupWrappedLines } from "./wrapping.js";
 
 // In text heights: the largest distance between the lines of a wrapped cell in a ruled table.
 const MAX_WRAP_PITCH = 1.5;
+// A label in a narrow column can wrap into fewer lines of one word.
+const MIN_KEYED_ROW_COUNT = 6;
 
 function hasColumnRulings(columns) {
   return columns.some((column) => column.rulings.length > 0);
@@ -54,6 +56,13 @@ function isRecord(rowLines, columns) {
   );
 }
 
+/** Many lines that start with a one-word cell are rows, since wrapped text fills its lines. */
+function isKeyedList(rows) {
+  const hasKey = ([{ fragments }]) =>
+    fragments.length > 1 && fragments[0].words.length === 1 && !isListMarker(fragments[0].text);
+  return countMatches(rows, hasKey) >= Math.max(MIN_KEYED_ROW_COUNT, 0.6 * rows.length);
+}
+
 /** Whether the rows of a band are spaced like the bands, so that a ruling between them has faded. */
 function lacksRuling(rows, bands, textHeight) {
   const listPitches = (groups) =>
@@ -72,7 +81,8 @@ function lacksRuling(rows, bands, textHeight) {
 /** Where rulings separate most rows, the lines between two rulings are one row. */
 function groupRows(bands, table) {
   const rowsByBand = bands.map((lines) => groupWrappedLines(lines, table));
-  const hasRecords = (rows) => countMatches(rows, (row) => isRecord(row, table.columns)) > 1;
+  const hasRecords = (rows) =>
+    isKeyedList(rows) || countMatches(rows, (row) => isRecord(row, table.columns)) > 1;
   const unruledRowCount = getSum(rowsByBand.filter(hasRecords).map((rows) => rows.length));
   const filledBands = bands.filter((lines) => lines.length > 0);
   const minBandCount = hasColumnRulings(table.columns) ? 2 : 3;

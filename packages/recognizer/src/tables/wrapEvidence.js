@@ -22,6 +22,7 @@ const WEIGHTS = {
   lowerCaseStart: 2,
   openEnding: 2,
   wordWouldFit: -1.5,
+  repeatedText: -5,
   completeLines: -1.75,
   missingKeyBelow: 4.75,
   onlyDescriptionBelow: 2.75,
@@ -79,6 +80,7 @@ function scoreText(upper, lower, column, hasValuesAbove) {
     (startsMidSentence ? WEIGHTS.lowerCaseStart : 0) +
     (hasOpenEnding(upper.text) ? WEIGHTS.openEnding : 0) +
     (wordWouldFit ? WEIGHTS.wordWouldFit : 0) +
+    (upper.text === lower.text ? WEIGHTS.repeatedText : 0) +
     (isOutdented ? WEIGHTS.outdent : 0) +
     (includesSectionLabel(upper, lower, column, hasValuesAbove) ? WEIGHTS.sectionLabel : 0)
   );

@@ -207,3 +207,23 @@ test("joins a description to a bold name above it although all lines are evenly 
   ];
   assert.deepEqual(tables, expected);
 });
+
+test("keeps the rows of one-word cells apart between the rulings of their group", () => {
+  const [table] = readTables(`
+    +-----------+-----------+
+    | English   | German    |
+    +-----------+-----------+
+    | Monday    | Montag    |
+    | Tuesday   | Dienstag  |
+    | Wednesday | Mittwoch  |
+    | Friday    | Freitag   |
+    | Saturday  | Samstag   |
+    | Sunday    | Sonntag   |
+    +-----------+-----------+
+    | Summer    | Sommer    |
+    | Autumn    | Herbst    |
+    +-----------+-----------+
+  `);
+
+  assert.equal(table.length, 9);
+});
