@@ -17,6 +17,13 @@ const PRICE_ROWS = [
   ["Oak shelf", "17", "35.00"],
 ];
 
+const COMPACT_LAYOUT = {
+  size: 18,
+  rowHeight: 32,
+  columnWidths: [140, 100, 130],
+  anchors: ["start", "end", "end"],
+};
+
 async function recognizeTable(elements) {
   const { blocks } = await recognizer.recognizePage(await renderPage(elements));
   return blocks.find(({ type }) => type === "table");
@@ -120,4 +127,34 @@ test("a page is read the same on one core and on all cores", async () => {
   const page = await recognizer.recognizePage(jpeg, { useAllCores: true });
 
   assert.deepEqual(page, expected);
+});
+
+test("leaves no cell blank without a flag under a stamp", async () => {
+  const rows = [...PRICE_ROWS, ...PRICE_ROWS.slice(1)];
+  const stamp = `<g opacity="0.65" transform="rotate(-14 340 170)">
+    <rect x="265" y="140" width="150" height="56" fill="none" stroke="#d22" stroke-width="4"/>
+    ${drawText("PAID", 280, 185, { size: 44, bold: true, color: "#d22" })}</g>`;
+
+  const { cells } = await recognizeTable([drawTable(rows, COMPACT_LAYOUT), stamp]);
+
+  assert.deepEqual(
+    cells.filter(({ text, flag }) => text === "" && !flag),
+    [],
+  );
+});
+
+test("keeps the text of a cell that a watermark crosses", async () => {
+  const watermark = drawText("DRAFT", 120, 260, {
+    size: 105,
+    bold: true,
+    color: "#d0d0d0",
+    angle: -28,
+  });
+
+  const { cells } = await recognizeTable([watermark, drawTable(PRICE_ROWS, COMPACT_LAYOUT)]);
+
+  assert.deepEqual(
+    cells.map(({ text }) => text),
+    PRICE_ROWS.flat(),
+  );
 });

@@ -8,9 +8,9 @@ import { countWordOccurrences, joinProseLines } from "./hyphenation.js";
 import { createReading, readCells } from "./readings.js";
 import { createRecognizedText, mapCorners } from "./recognizedText.js";
 
-function listReadings(element, occurrenceCounts) {
+function listReadings(element, pageWords, occurrenceCounts) {
   if (element.type === "figure") return [];
-  if (element.type === "table") return readCells(element);
+  if (element.type === "table") return readCells(element, pageWords);
   return element.cells.map((lines) => ({
     ...createReading(lines),
     text: joinProseLines(lines, occurrenceCounts),
@@ -51,7 +51,9 @@ function getTextBlockType(row, content) {
  */
 export async function createBlocks(elements, content) {
   const occurrenceCounts = countWordOccurrences(content.words);
-  const readingsByElement = elements.map((element) => listReadings(element, occurrenceCounts));
+  const readingsByElement = elements.map((element) =>
+    listReadings(element, content.words, occurrenceCounts),
+  );
   const styles = measureStyles(content, readingsByElement.flat());
   const styleByReading = new Map(
     readingsByElement.flat().map((reading, index) => [reading, styles[index]]),

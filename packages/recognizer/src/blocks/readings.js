@@ -1,6 +1,7 @@
 import { groupBy } from "../image/statistics.js";
 import { getBounds, joinLines, listWords } from "../layout/lines.js";
 import { decodeColumn } from "../ocr/index.js";
+import { findObscuredCells } from "./obscuredCells.js";
 
 /**
  * @typedef {object} Reading
@@ -31,7 +32,8 @@ export function createReading(lines, box = getBounds(lines)) {
  * @param {import("../tables/index.js").Table} table
  * @returns {Reading[]} One for each of `table.cells`.
  */
-export function readCells({ cells, headerRowCount }) {
+export function readCells(table, pageWords) {
+  const { cells, headerRowCount } = table;
   const readingByCell = new Map(
     cells.map((cell) => [cell, createReading(cell.fragments, cell.box)]),
   );
@@ -45,5 +47,6 @@ export function readCells({ cells, headerRowCount }) {
       Object.assign(readings[index], { text, confidence }),
     );
   }
+  for (const cell of findObscuredCells(table, pageWords)) readingByCell.get(cell).confidence = 0;
   return [...readingByCell.values()];
 }

@@ -8,7 +8,7 @@ export function mapCorners(box, content) {
 
 function getFlag(reading) {
   const hasUnreadInk = reading.words.some(({ text }) => text === "");
-  if (reading.text === "") return hasUnreadInk ? "unreadable" : null;
+  if (reading.text === "") return hasUnreadInk || reading.confidence === 0 ? "unreadable" : null;
   return hasUnreadInk || isLowConfidence(reading) ? "low_confidence" : null;
 }
 

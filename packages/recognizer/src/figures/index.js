@@ -39,6 +39,11 @@ const MAX_CROP_SIDE = 1000;
 
 const getShortSide = (box) => Math.min(getWidth(box), getHeight(box));
 
+function overlapsPartly(first, second) {
+  const area = getOverlapArea(first, second);
+  return area > 0 && area < 0.85 * Math.min(getArea(first), getArea(second));
+}
+
 /** Groups of the boxes that are at most `maxGap` apart. */
 function clusterBoxes(boxes, maxGap) {
   const groups = groupNeighbors(
@@ -85,6 +90,12 @@ export function detectFigures(content) {
     getSum(legibleLabels.map((label) => getOverlapArea(label.box, box))) <=
     MAX_TEXT_COVERAGE * getArea(box);
 
+  // A stamp or a watermark that reaches into a ruled table must not take the text of its cells.
+  const cellLabels = legibleLabels.filter((label) => !freeLabels.includes(label));
+  const coversCells = (box) =>
+    frames.some((frame) => frame.isGrid && overlapsPartly(frame.box, box)) &&
+    cellLabels.some((label) => containsPoint(box, getCenter(label.box)));
+
   const graphics = [...rulingBoxes, ...drawings];
   const parts = [
     ...drawings,
@@ -96,7 +107,7 @@ export function detectFigures(content) {
   const pictures = clusterBoxes(parts.filter(hasLittleText), MAX_PART_GAP * textHeight)
     .map(uniteBoxes)
     .filter((box) => getShortSide(box) >= MIN_FIGURE_SIZE * textHeight)
-    .filter((box) => hasLittleText(box) && !containsTable(box, legibleLabels));
+    .filter((box) => hasLittleText(box) && !containsTable(box, legibleLabels) && !coversCells(box));
   const plots = [
     ...findPlotAreas(labels, graphics, textHeight),
     ...findBars(content, legibleLabels).filter(hasLittleText),
