@@ -24,7 +24,7 @@ const hasLetters = ({ text }) => /[\p{L}\p{N}]/u.test(text);
 /** The typical ink (`weight`) and `width` of a word's stems, relative to its size; null without stems. */
 function measureStems({ text, box, isHandwritten, isTurned }, gray) {
   if (!hasLetters({ text }) || isHandwritten || isTurned) return null;
-  const stems = findStems(gray, box).flat();
+  const stems = findStems(gray, box);
   if (stems.length < 2) return null;
   const mass = getQuantile(
     stems.map((stem) => stem.mass),

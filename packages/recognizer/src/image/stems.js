@@ -10,7 +10,7 @@ const MIN_PEAK_DARKNESS = 45;
 /**
  * Finds the upright strokes of a line of text, also where blur has fused them.
  *
- * @returns {Array<Array<{x: number, mass: number, peak: number}>>} For a few pixel rows, the stems
+ * @returns {Array<{mass: number, peak: number, x: number}>} For a few pixel rows in turn, the stems
  *   from left to right, with the sum and the maximum of their darkness.
  */
 export function findStems(gray, lineBox) {
@@ -18,9 +18,9 @@ export function findStems(gray, lineBox) {
     { ...lineBox, left: lineBox.left - 1, right: lineBox.right + 2 },
     gray,
   );
-  return SCAN_ROWS.map((fraction) => {
+  const stems = [];
+  for (const fraction of SCAN_ROWS) {
     const offset = Math.floor(lineBox.top + fraction * getHeight(lineBox)) * gray.width;
-    const stems = [];
     let mass = 0;
     let peak = 0;
     let peakX = left;
@@ -34,9 +34,9 @@ export function findStems(gray, lineBox) {
       const isValley =
         darkness < VALLEY_RATIO * peak && WHITE - gray.data[offset + x + 1] >= darkness;
       if (!isValley && x < right - 1) continue;
-      if (peak >= MIN_PEAK_DARKNESS) stems.push({ x: peakX, mass, peak });
+      if (peak >= MIN_PEAK_DARKNESS) stems.push({ mass, peak, x: peakX });
       mass = peak = 0;
     }
-    return stems;
-  });
+  }
+  return stems;
 }

@@ -1,4 +1,5 @@
-import { createRaster, WHITE } from "./raster.js";
+import { getCorners } from "./box.js";
+import { createRaster, cropRaster, getRasterBox, WHITE } from "./raster.js";
 
 // The mapping is evaluated at the corners of tiles of this size and interpolated inside them.
 const TILE_SIZE = 32;
@@ -112,7 +113,23 @@ function renderTileRow(source, output, top, [upper, lower], sampleSpan) {
   }
 }
 
+/** The box of `source` that a view shows pixel for pixel, as that of a straight scan does, or null. */
+function findCopiedBox(source, view) {
+  const [left, top] = view.mapPoint(0, 0).map(Math.round);
+  const box = { left, top, right: left + view.width, bottom: top + view.height };
+  const isShifted = getCorners(getRasterBox(view)).every(([x, y]) => {
+    const [sourceX, sourceY] = view.mapPoint(x, y);
+    return Math.hypot(sourceX - left - x, sourceY - top - y) < 1 / ONE;
+  });
+  const isInside =
+    left >= 0 && top >= 0 && box.right <= source.width && box.bottom <= source.height;
+  return isShifted && isInside ? box : null;
+}
+
 function renderView(source, view, outsideValue, sampleSpan) {
+  const copiedBox = source.channels === 1 && findCopiedBox(source, view);
+  if (copiedBox) return cropRaster(source, copiedBox);
+
   const warped = createRaster(view.width, view.height, source.channels);
   const output = { ...warped, data: new Uint8ClampedArray(warped.data.buffer).fill(outsideValue) };
   let upper = mapTileCorners(view, 0);

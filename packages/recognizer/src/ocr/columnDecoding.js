@@ -1,5 +1,6 @@
 // The cells of a column mostly share one format: one decimal, dd.mm.yy, capitals. That decides
 // between readings that the ink alone does not, such as "119", "11.9" and "1l,9".
+import { findMaximum } from "../image/statistics.js";
 import { SUPERSCRIPTS } from "./alphabet.js";
 import { getReadingKey, normalizeScores } from "./tokens.js";
 
@@ -68,6 +69,23 @@ function sumByFormat(alternatives) {
   return sums;
 }
 
+function createEstimate({ text, probability }) {
+  return { text, format: getFormat(text), inkProbability: probability, probability };
+}
+
+/** Weighs a cell's estimates by their formats' shares of the column, without the cell's own vote. */
+function updateEstimates(estimates, { counts, cellCount }, isHandwritten) {
+  const unseenShare = UNSEEN_FORMAT_SHARE[isHandwritten ? "handwritten" : "printed"];
+  const ownCounts = sumByFormat(estimates);
+  let totalProbability = 0;
+  for (const estimate of estimates) {
+    const share = (counts.get(estimate.format) - ownCounts.get(estimate.format)) / cellCount;
+    estimate.probability = estimate.inkProbability * (share + unseenShare);
+    totalProbability += estimate.probability;
+  }
+  for (const estimate of estimates) estimate.probability /= totalProbability;
+}
+
 /**
  * Chooses among each cell's alternatives by the formats of the other cells, without running the
  * network again.
@@ -77,33 +95,24 @@ function sumByFormat(alternatives) {
  * @returns {{text: string, confidence: number}[]}
  */
 export function decodeColumn(cells) {
+  if (cells.length < MIN_CELL_COUNT)
+    return cells.map(({ text, confidence }) => ({ text, confidence }));
   const cellAlternatives = cells.map(listAlternatives);
-  const readings = cells.map((cell, index) =>
-    (cellAlternatives[index] ?? [{ text: cell.text, probability: 1 }]).map((alternative) => ({
-      ...alternative,
-      format: getFormat(alternative.text),
-    })),
+  const cellEstimates = cells.map(({ text }, index) =>
+    (cellAlternatives[index] ?? [{ text, probability: 1 }]).map(createEstimate),
   );
 
-  // Expectation-maximization, in which a cell does not vote on its own format.
-  let estimates = readings;
+  // Expectation-maximization.
   for (let iteration = 0; iteration < ITERATION_COUNT; iteration++) {
-    const columnCounts = sumByFormat(estimates.flat());
-    estimates = estimates.map(sumByFormat).map((ownCounts, index) => {
-      const unseenShare =
-        UNSEEN_FORMAT_SHARE[cells[index].isHandwritten ? "handwritten" : "printed"];
-      return normalizeScores(
-        readings[index].map(({ text, format, probability }) => {
-          const share = (columnCounts.get(format) - ownCounts.get(format)) / cells.length;
-          return { text, format, score: probability * (share + unseenShare) };
-        }),
-      );
-    });
+    const column = { counts: sumByFormat(cellEstimates.flat()), cellCount: cells.length };
+    for (const [index, estimates] of cellEstimates.entries()) {
+      if (estimates.length > 1) updateEstimates(estimates, column, cells[index].isHandwritten);
+    }
   }
 
   return cells.map(({ text, confidence }, index) => {
-    if (cells.length < MIN_CELL_COUNT || !cellAlternatives[index]) return { text, confidence };
-    const [best] = estimates[index];
+    if (!cellAlternatives[index]) return { text, confidence };
+    const best = findMaximum(cellEstimates[index], ({ probability }) => probability);
     // Doubt that did not come from the alternatives, such as about the script, remains.
     const otherConfidence = Math.min(1, confidence / cellAlternatives[index][0].probability);
     return { text: best.text, confidence: best.probability * otherConfidence };

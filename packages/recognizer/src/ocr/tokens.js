@@ -16,6 +16,7 @@ const MIN_CERTAIN_SPACE_PROBABILITY = 0.95;
 const MIN_GAP_PROBABILITY = 0.9;
 
 const getNeutralPrior = () => 1;
+const hasManyCandidates = ({ candidates }) => candidates.length > 2;
 
 function getSpaceProbability({ candidates }) {
   for (const { character, probability } of candidates) if (character === " ") return probability;
@@ -68,6 +69,13 @@ function mergeAlternatives(alternatives, combineProbabilities) {
   );
 }
 
+/** The search result if the steps allow one text only, as most do. That needs no language model. */
+function findOnlyText(steps, { minRelativeScore }) {
+  if (steps.some(hasManyCandidates)) return null;
+  const [best, ...others] = searchBeam(steps, { getPrior: getNeutralPrior, minRelativeScore });
+  return others.every(({ text }) => text === best.text) ? best : null;
+}
+
 /**
  * Decodes a range of a line from one view of it.
  *
@@ -79,12 +87,9 @@ export function decodeToken({ left, right }, steps, searchSettings) {
   const tokenSteps = [];
   for (const step of steps) if (step.x > left && step.x <= right) tokenSteps.push(step);
 
-  // Most tokens have one possible text, which needs no language model.
-  const { minRelativeScore } = searchSettings;
-  const results = searchBeam(tokenSteps, { getPrior: getNeutralPrior, minRelativeScore });
-  const { text, positions } = results[0];
-  const alternatives = results.every((result) => result.text === text)
-    ? [{ text, positions, probability: 1 }]
+  const result = findOnlyText(tokenSteps, searchSettings);
+  const alternatives = result
+    ? [{ text: result.text, positions: result.positions, probability: 1 }]
     : mergeAlternatives(normalizeScores(searchBeam(tokenSteps, searchSettings)), getSum);
   return { left, right, alternatives };
 }

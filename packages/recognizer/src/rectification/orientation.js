@@ -1,3 +1,4 @@
+import { getCenterX, getWidth } from "../image/box.js";
 import { invertRaster, WHITE } from "../image/raster.js";
 import { getMean, getQuantile, getSum, getWeightedMedian } from "../image/statistics.js";
 import {
@@ -29,14 +30,23 @@ const HORIZONTAL_PREFERENCE = 6;
 
 /** The center, direction and size of a core, from its second moments. */
 function measureCore({ runs, area }) {
-  const getMeanOfRuns = (getValue) =>
-    getSum(runs.map((run) => (run.right - run.left) * getValue(run))) / area;
-  const getX = ({ left, right }) => (left + right) / 2;
-  const x = getMeanOfRuns(getX);
-  const y = getMeanOfRuns((run) => run.y + 0.5);
-  const varianceX = getMeanOfRuns((run) => (getX(run) - x) ** 2 + (run.right - run.left) ** 2 / 12);
-  const varianceY = getMeanOfRuns((run) => (run.y + 0.5 - y) ** 2 + 1 / 12);
-  const covariance = getMeanOfRuns((run) => (getX(run) - x) * (run.y + 0.5 - y));
+  let x = 0;
+  let y = 0;
+  for (const run of runs) {
+    x += (getWidth(run) * getCenterX(run)) / area;
+    y += (getWidth(run) * (run.y + 0.5)) / area;
+  }
+  let varianceX = 0;
+  let varianceY = 0;
+  let covariance = 0;
+  for (const run of runs) {
+    const weight = getWidth(run) / area;
+    const offsetX = getCenterX(run) - x;
+    const offsetY = run.y + 0.5 - y;
+    varianceX += weight * (offsetX * offsetX + (getWidth(run) * getWidth(run)) / 12);
+    varianceY += weight * (offsetY * offsetY + 1 / 12);
+    covariance += weight * offsetX * offsetY;
+  }
   const spread = Math.hypot(varianceX - varianceY, 2 * covariance);
   const length = Math.sqrt(6 * (varianceX + varianceY + spread));
   const angle = Math.atan2(2 * covariance, varianceX - varianceY) / 2;

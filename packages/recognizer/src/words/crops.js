@@ -77,14 +77,13 @@ function isolateSegment(segment, box, underlines, { gray, textGray, findComponen
 function measureStretch({ lineBox, fontSize }, gray) {
   let pitchCount = PRIOR_PITCH_COUNT;
   let pitchSum = PRIOR_PITCH_COUNT;
-  for (const stems of findStems(gray, lineBox)) {
-    for (let index = 1; index < stems.length; index++) {
-      const pitch = ((stems[index].x - stems[index - 1].x) * FONT_SIZE) / fontSize / STEM_PITCH;
-      // Longer distances span a space.
-      if (pitch >= 1.9) continue;
-      pitchCount++;
-      pitchSum += pitch;
-    }
+  const stems = findStems(gray, lineBox);
+  for (let index = 1; index < stems.length; index++) {
+    const pitch = ((stems[index].x - stems[index - 1].x) * FONT_SIZE) / fontSize / STEM_PITCH;
+    // A negative distance starts the next row, and a longer one spans a space.
+    if (pitch <= 0 || pitch >= 1.9) continue;
+    pitchCount++;
+    pitchSum += pitch;
   }
   return clamp(pitchCount / pitchSum, MIN_STRETCH, MAX_STRETCH);
 }
