@@ -1,7 +1,7 @@
 import { getWidth } from "../image/box.js";
 import { getRasterBox } from "../image/raster.js";
 import { joinTokens } from "./characters.js";
-import { FULL_FORMAT, renderView } from "./lineViews.js";
+import { FULL_FORMAT, LOW_FORMAT, renderView } from "./lineViews.js";
 import { createSearchSettings } from "./searchSettings.js";
 import { createSteps, getStyleProbabilities } from "./steps.js";
 import { combineTokens, decodeToken, findTokenRanges } from "./tokens.js";
@@ -108,7 +108,7 @@ export function createLineReader({ extractFeatures, classifyFeatures, getLanguag
 
   return async function readLine({ raster, box = getRasterBox(raster), width = raster.width }) {
     const crop = { raster, box, width };
-    const firstView = await readView(crop, FULL_FORMAT, FIRST_VIEW_SCALE);
+    const firstView = await readView(crop, LOW_FORMAT, FIRST_VIEW_SCALE);
     const style = getStyleProbabilities(firstView);
     if (style.unsupported + style.handwritten < 0.5) {
       return createReading(await readPrintedTokens(crop, firstView), style);
