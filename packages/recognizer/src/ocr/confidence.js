@@ -1,5 +1,5 @@
 // Higher flags more of the misread cells, and more of the right ones.
-const MIN_PRINT_CONFIDENCE = 0.98;
+export const MIN_PRINT_CONFIDENCE = 0.995;
 const MIN_HANDWRITING_CONFIDENCE = 0.99;
 
 /** Whether a reading, or a word or cell made of readings, is flagged for review. */

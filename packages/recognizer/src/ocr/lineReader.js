@@ -1,6 +1,7 @@
 import { getWidth } from "../image/box.js";
 import { getRasterBox } from "../image/raster.js";
 import { joinTokens } from "./characters.js";
+import { MIN_PRINT_CONFIDENCE } from "./confidence.js";
 import { FULL_FORMAT, LOW_FORMAT, renderView } from "./lineViews.js";
 import { createSearchSettings } from "./searchSettings.js";
 import { createSteps, getStyleProbabilities } from "./steps.js";
@@ -33,10 +34,7 @@ import { combineTokens, decodeToken, findTokenRanges } from "./tokens.js";
  */
 
 // The network's time is linear in the width. Narrower than this, rereading cancels the gain.
-const FIRST_VIEW_SCALE = 0.6;
-// A printed word that is less certain is read again. Higher corrects more words, in more time.
-const MIN_CERTAIN_PROBABILITY = 0.97;
-const REREADING_SCALE = 1.2;
+const FIRST_VIEW_SCALE = 0.72;
 // On each side of a word that is read again, in pixels.
 const REREADING_MARGIN = 12;
 const HANDWRITING_SCALES = [1, 1.25];
@@ -90,7 +88,7 @@ export function createLineReader({ extractFeatures, classifyFeatures, getLanguag
   async function rereadToken(crop, token) {
     const left = Math.max(0, token.left - REREADING_MARGIN);
     const right = Math.min(crop.width, token.right + REREADING_MARGIN);
-    const fullView = await readView(crop, FULL_FORMAT, REREADING_SCALE, left, right);
+    const fullView = await readView(crop, FULL_FORMAT, 1, left, right);
     const fullToken = decodeToken(token, fullView, printSettings);
     // The full view is the more reliable one, and counts twice.
     return combineTokens([token, fullToken, fullToken], printSettings);
@@ -100,7 +98,7 @@ export function createLineReader({ extractFeatures, classifyFeatures, getLanguag
     const tokens = [];
     for (const range of findTokenRanges(firstView, crop.width)) {
       const token = decodeToken(range, firstView, printSettings);
-      const isCertain = token.alternatives[0].probability >= MIN_CERTAIN_PROBABILITY;
+      const isCertain = token.alternatives[0].probability >= MIN_PRINT_CONFIDENCE;
       tokens.push(isCertain ? token : await rereadToken(crop, token));
     }
     return tokens;
