@@ -15,8 +15,9 @@ const PLACEHOLDER_PATTERN = /^(?:[-–—−:.…*†‡#✓✔✗×]{1,3}|n[./]
 const BULLET_PATTERN = /^[•·▪■□◦○●◆♦❖➢➤►▶‣]$/;
 const ENUMERATOR_PATTERN =
   /^(?:\(?(?:\d{1,3}|[a-z]|[ivx]{1,4})[.)]|\d{1,2}(?:\.\d{1,2})+\.|[⁰¹²³⁴-⁹]+)$/i;
+// In italics, a 1 can be read as l.
 const CAPTION_PATTERN =
-  /^(?:table|tabelle|tableau|tabla|tabella|tabela|cuadro|quadro|exhibit|schedule|tab\.):? ?(?:[A-Z]?[-–.]?\d|[IVX]+\b)/i;
+  /^(?:table|tabelle|tableau|tabla|tabella|tabela|cuadro|quadro|exhibit|schedule|tab\.):? ?(?:[A-Z]?[-–.]?\d|[IVXl]+\b)/i;
 const NOTE_PATTERN = /^(?:sources?|notes?|notas?|quellen?|fuentes?|fonte|abbreviations) ?:/i;
 const OPEN_ENDING_PATTERN =
   /(?:\p{L}-|[,/&(]|(?:^| )(?:and|or|of|for|to|in|on|at|with|by|the|from|per|und|für|von|de|du|des|et|pour|para|di))$/u;

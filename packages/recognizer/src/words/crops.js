@@ -110,7 +110,8 @@ function straightenPatch(patch, center, angle, slope) {
 
 /**
  * Returns `cropSegment(segment, {angle, stretch})`, which renders a segment whose text runs along
- * `angle` for `ocr.readLine`. Its result is a LineCrop with, for upright text, `mapToPage(x)`.
+ * `angle` for `ocr.readLine`. Its result is a LineCrop with `isUnderlined` and, for upright text,
+ * `mapToPage(x)`.
  *
  * @param {import("../image/components.js").Component[]} components The ink that a crop omits unless
  *   it is the segment's own.
@@ -146,6 +147,7 @@ export function createCropper({ gray, textGray, horizontalStrokes }, components)
       raster: patch,
       box: cropBox,
       width,
+      isUnderlined: underlines.length > 0,
       mapToPage: (x) => getCenterX(lineBox) + (x - width / 2) / scaleX,
     };
   };

@@ -17,6 +17,8 @@ const MAX_SCRAWL_HEIGHT = 4;
 // Bounds the time for a noisy page: undetected ink is read until failures outnumber numbers by this.
 const MAX_FAILURE_SURPLUS = 40;
 const MIN_SUCCESS_CONFIDENCE = 0.5;
+// Flagged, but still legible to the stages that tell text from noise.
+const MAX_CROSSED_CONFIDENCE = 0.95;
 
 const listComponents = (segments) => segments.flatMap(({ components }) => components);
 
@@ -106,5 +108,10 @@ export async function readWords(page, extraction, ocr) {
     (segment, segmentIndex) =>
       segment.words.map((word) => ({ segmentIndex, isDetected: segment.isDetected, ...word })),
   );
+  for (const word of words) {
+    if (!word.isHandwritten && rulingTests.isCrossed(word.box)) {
+      word.confidence = Math.min(word.confidence, MAX_CROSSED_CONFIDENCE);
+    }
+  }
   return { words, drawings: drawings.map(({ box }) => box) };
 }

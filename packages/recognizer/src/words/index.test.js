@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
+import { isLowConfidence } from "../ocr/index.js";
 import { castShadow } from "../testing/photoEffects.js";
 import {
   findWord,
@@ -175,4 +176,12 @@ test("reads a lone colon, which statistics print for a missing value", async () 
   const rows = PRICE_ROWS.map((row, index) => (index % 2 === 1 ? row.with(1, ":") : row));
 
   assert.deepEqual(await readRows(rows, { rulings: "none", size: 13, family: "Serif" }), rows);
+});
+
+test("flags a number whose minus sign a crease hides", async () => {
+  const amount = [drawText("-718.41", 430, 320), drawLine(20, 314, 680, 314, { color: "#777" })];
+
+  const { words } = await readElements([drawTable(PRICE_ROWS), ...amount]);
+
+  assert.equal(isLowConfidence(words.find(({ text }) => text.includes("18"))), true);
 });

@@ -6,11 +6,18 @@ const REREADING_STRETCH = 1.6;
 const MAX_INCOMPLETE_CONFIDENCE = 0.5;
 const LEADER_REMNANT_PATTERN = /^(\.{1,2}|\.{4,})$/;
 
+/** The ends of an underline can be read as underscores. */
+function trimUnderscores(characters) {
+  const isText = ({ text }) => text !== "_" && text !== " ";
+  return characters.slice(characters.findIndex(isText), characters.findLastIndex(isText) + 1);
+}
+
 /** The reading of an upright segment, with the x of each character in page coordinates. */
 async function readCharacters(segment, cropSegment, ocr, stretch = 1) {
   const crop = cropSegment(segment, { stretch });
   const reading = await ocr.readLine(crop);
   for (const character of reading.characters) character.x = crop.mapToPage(character.x);
+  if (crop.isUnderlined) reading.characters = trimUnderscores(reading.characters);
   return reading;
 }
 

@@ -56,6 +56,14 @@ export function createRulingTests(extraction, textHeight) {
   );
   return {
     isRemnant: createRemnantTest(extraction, textHeight),
+    /** Whether a line runs through a word, where it can hide a minus sign or a digit. */
+    isCrossed(box) {
+      const middle = expandBox(box, 0, -0.38 * getHeight(box));
+      return (
+        findHorizontal(middle).some(isDrawn) ||
+        findVertical(expandBox(middle, 0.5, 0)).some(isDrawn)
+      );
+    },
     isSeparated(first, second) {
       const between = getBoundingBox([getCenter(first), getCenter(second)]);
       return (
