@@ -25,8 +25,8 @@ export async function createRecognizer({ modelDirectory, visionModel, networks }
    * @throws {Error} With `code` "invalid_image" or "unsupported_script".
    */
   async function recognizePage(jpegBytes, { useAllCores = false } = {}) {
-    const readLine = useAllCores ? ocr.readLineInParallel : ocr.readLine;
-    const content = await readPageContent(jpegBytes, { ...ocr, readLine });
+    const readLines = useAllCores ? ocr.readLinesInParallel : ocr.readLines;
+    const content = await readPageContent(jpegBytes, { ...ocr, readLines });
     if (rereadWords) content.words = await rereadWords(content);
     return { blocks: await createBlocks(analyzeLayout(content, detectFigures(content)), content) };
   }

@@ -13,8 +13,8 @@ export { LINE_HEIGHT } from "./lineViews.js";
  * @typedef {object} Ocr
  * @property {(raster: Raster) => Promise<Raster>} detectText Returns the mask of the text's cores in a
  *   raster with 1 or 3 channels.
- * @property {ReturnType<createLineReader>} readLine
- * @property {Ocr["readLine"]} readLineInParallel The same, on several cores.
+ * @property {ReturnType<createLineReader>} readLines
+ * @property {Ocr["readLines"]} readLinesInParallel The same, on several cores.
  */
 
 /**
@@ -35,8 +35,8 @@ export async function createOcr({ modelDirectory, networks } = {}) {
       const { width, height } = raster;
       return { data: await detectText(raster), width, height, channels: 1 };
     },
-    readLine: createLineReader({ ...decoders, extractFeatures }),
-    readLineInParallel: createLineReader({
+    readLines: createLineReader({ ...decoders, extractFeatures }),
+    readLinesInParallel: createLineReader({
       ...decoders,
       extractFeatures: extractFeaturesInParallel,
     }),

@@ -6,7 +6,8 @@ import { renderLine, renderStrokes } from "./testing/renderLine.js";
 
 const ocr = await createOcr();
 
-const readText = async (text, style) => ocr.readLine({ raster: await renderLine(text, style) });
+const readRaster = async (raster) => (await ocr.readLines([{ raster }]))[0];
+const readText = async (text, style) => readRaster(await renderLine(text, style));
 
 const LINES = {
   "word spaces": "Total amount due on delivery",
@@ -36,6 +37,18 @@ test("inserts no space into a monospaced number", async () => {
   assert.equal((await readText("1,699.61", { family: "Sans Mono" })).text, "1,699.61");
 });
 
+test("returns the readings of lines with equal and different widths in their order", async () => {
+  const texts = ["1,250", "Total amount", "7,384", "96", "4,017"];
+  const rasters = await Promise.all(texts.map((text) => renderLine(text)));
+
+  const readings = await ocr.readLines(rasters.map((raster) => ({ raster })));
+
+  assert.deepEqual(
+    readings.map(({ text }) => text),
+    texts,
+  );
+});
+
 test("trusts clean print", async () => {
   const reading = await readText("Invoice 2041");
 
@@ -53,7 +66,7 @@ test("reads pen strokes as handwriting", async () => {
     "M86 10L74 12L71 23Q87 19 83 32Q77 41 67 35",
   ];
 
-  const reading = await ocr.readLine({ raster: await renderStrokes(strokes, 96) });
+  const reading = await readRaster(await renderStrokes(strokes, 96));
 
   assert.deepEqual([reading.text, reading.isHandwritten], ["27,5", true]);
 });
@@ -88,7 +101,7 @@ test("has low confidence in text that is upside down", async () => {
   const raster = await renderLine("Total amount");
   raster.data.reverse();
 
-  assert.equal(isLowConfidence(await ocr.readLine({ raster })), true);
+  assert.equal(isLowConfidence(await readRaster(raster)), true);
 });
 
 test("detects text, and none on blank paper, in a raster of any size", async () => {

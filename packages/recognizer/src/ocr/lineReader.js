@@ -2,7 +2,7 @@ import { getWidth } from "../image/box.js";
 import { getRasterBox } from "../image/raster.js";
 import { joinTokens } from "./characters.js";
 import { MIN_PRINT_CONFIDENCE } from "./confidence.js";
-import { FULL_FORMAT, LOW_FORMAT, renderView } from "./lineViews.js";
+import { FULL_FORMAT, listBatches, LOW_FORMAT, renderView, stackViews } from "./lineViews.js";
 import { createSearchSettings } from "./searchSettings.js";
 import { createSteps, getStyleProbabilities } from "./steps.js";
 import { combineTokens, decodeToken, findTokenRanges } from "./tokens.js";
@@ -72,23 +72,31 @@ function decodeViews(views, lineWidth, searchSettings) {
   return createReading(tokens, getStyleProbabilities(views.flat()));
 }
 
-/** @returns {(crop: LineCrop) => Promise<Reading>} */
+function addDefaults({ raster, box = getRasterBox(raster), width = raster.width }) {
+  return { raster, box, width };
+}
+
+/** A view of the line from `left` to `right`, with that width times `scale`. */
+function renderColumns({ raster, box, width }, format, scale, left = 0, right = width) {
+  const getRasterX = (x) => box.left + (x / width) * getWidth(box);
+  const viewBox = { ...box, left: getRasterX(left), right: getRasterX(right) };
+  return renderView(raster, viewBox, scale * (right - left), format);
+}
+
+/** @returns {(crops: LineCrop[]) => Promise<Reading[]>} */
 export function createLineReader({ extractFeatures, classifyFeatures, getLanguageProbability }) {
   const printSettings = createSearchSettings("printed", getLanguageProbability);
   const handwritingSettings = createSearchSettings("handwritten", getLanguageProbability);
 
-  /** The steps of some columns of the line, read with their width times `scale`. */
-  async function readView({ raster, box, width }, format, scale, left = 0, right = width) {
-    const getRasterX = (x) => box.left + (x / width) * getWidth(box);
-    const viewBox = { ...box, left: getRasterX(left), right: getRasterX(right) };
-    const view = renderView(raster, viewBox, scale * (right - left), format);
+  async function readFullView(crop, scale, left = 0, right = crop.width) {
+    const view = renderColumns(crop, FULL_FORMAT, scale, left, right);
     return createSteps(await classifyFeatures(await extractFeatures(view)), { left, right });
   }
 
   async function rereadToken(crop, token) {
     const left = Math.max(0, token.left - REREADING_MARGIN);
     const right = Math.min(crop.width, token.right + REREADING_MARGIN);
-    const fullView = await readView(crop, FULL_FORMAT, 1, left, right);
+    const fullView = await readFullView(crop, 1, left, right);
     const fullToken = decodeToken(token, fullView, printSettings);
     // The full view is the more reliable one, and counts twice.
     return combineTokens([token, fullToken, fullToken], printSettings);
@@ -104,21 +112,37 @@ export function createLineReader({ extractFeatures, classifyFeatures, getLanguag
     return tokens;
   }
 
-  return async function readLine({ raster, box = getRasterBox(raster), width = raster.width }) {
-    const crop = { raster, box, width };
-    const firstView = await readView(crop, LOW_FORMAT, FIRST_VIEW_SCALE);
+  async function completeReading(crop, firstView) {
     const style = getStyleProbabilities(firstView);
     if (style.unsupported + style.handwritten < 0.5) {
       return createReading(await readPrintedTokens(crop, firstView), style);
     }
     if (
       style.unsupported >= MIN_CERTAIN_UNSUPPORTED_PROBABILITY &&
-      width >= MIN_UNSUPPORTED_LINE_WIDTH
+      crop.width >= MIN_UNSUPPORTED_LINE_WIDTH
     ) {
-      return decodeViews([firstView], width, printSettings);
+      return decodeViews([firstView], crop.width, printSettings);
     }
     const views = [];
-    for (const scale of HANDWRITING_SCALES) views.push(await readView(crop, FULL_FORMAT, scale));
-    return decodeViews(views, width, handwritingSettings);
+    for (const scale of HANDWRITING_SCALES) views.push(await readFullView(crop, scale));
+    return decodeViews(views, crop.width, handwritingSettings);
+  }
+
+  return async function readLines(lineCrops) {
+    const crops = lineCrops.map(addDefaults);
+    const views = crops.map((crop) => renderColumns(crop, LOW_FORMAT, FIRST_VIEW_SCALE));
+    const readings = new Array(crops.length);
+    for (const batch of listBatches(views)) {
+      const features = await extractFeatures(stackViews(batch));
+      const length = features.length / batch.length;
+      for (const [batchIndex, view] of batch.entries()) {
+        const index = views.indexOf(view);
+        const viewFeatures = features.subarray(batchIndex * length, (batchIndex + 1) * length);
+        const range = { left: 0, right: crops[index].width };
+        const steps = createSteps(await classifyFeatures(viewFeatures), range);
+        readings[index] = await completeReading(crops[index], steps);
+      }
+    }
+    return readings;
   };
 }

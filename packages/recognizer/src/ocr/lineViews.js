@@ -2,6 +2,7 @@
 // samples are rendered the same way.
 import { expandBox, getHeight, scaleBox } from "../image/box.js";
 import { halveRaster } from "../image/raster.js";
+import { groupBy } from "../image/statistics.js";
 import { resampleBox } from "../image/warp.js";
 import { FRAME_WIDTH } from "./recognitionGraph.js";
 
@@ -15,6 +16,8 @@ export const LOW_FORMAT = { height: 32, trimmedFraction: 1 / 16 };
 export const FULL_FORMAT = { height: LINE_HEIGHT, trimmedFraction: 0 };
 
 const MIN_FRAME_COUNT = 3;
+// In pixels. Each run of the network has a fixed cost, and a wider batch outgrows the CPU's cache.
+const BATCH_WIDTH = 512;
 // Beyond this reduction, interpolation alone would skip thin strokes.
 const MAX_REDUCTION = 1.7;
 
@@ -32,4 +35,20 @@ function scaleRaster(raster, box, width, height) {
 export function renderView(raster, box, minWidth, { height, trimmedFraction }) {
   const width = FRAME_WIDTH * Math.max(MIN_FRAME_COUNT, Math.ceil(minWidth / FRAME_WIDTH));
   return scaleRaster(raster, expandBox(box, 0, -trimmedFraction * getHeight(box)), width, height);
+}
+
+/** Groups views of one width into the batches that the network reads fastest. */
+export function listBatches(views) {
+  const batches = [];
+  for (const [width, group] of groupBy(views, (view) => view.width)) {
+    while (group.length > 0) batches.push(group.splice(0, Math.ceil(BATCH_WIDTH / width)));
+  }
+  return batches;
+}
+
+/** The views of a batch as one raster, whose `data` holds the pixels of each in turn. */
+export function stackViews(views) {
+  const data = new Uint8Array(views.length * views[0].data.length);
+  views.forEach((view, index) => data.set(view.data, index * view.data.length));
+  return { ...views[0], data };
 }

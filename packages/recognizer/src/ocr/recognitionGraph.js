@@ -51,7 +51,7 @@ function poolAnyHeight(graph) {
  * accents and superscripts.
  */
 function addFeatureOutput(graph) {
-  graph.initializer.push(createIntegerConstant("frameShape", [1, 0, -1]));
+  graph.initializer.push(createIntegerConstant("frameShape", [0, 0, -1]));
   graph.node.push(
     createNode("Gather", ["p2o.Add.159", "sampledRows"], "bandRows", { axis: 2 }),
     createNode("AveragePool", ["bandRows"], "bands", { kernel_shape: [4, 2], strides: [4, 2] }),
@@ -77,9 +77,13 @@ export function adaptRecognitionGraph(graph) {
   addFeatureOutput(graph);
 }
 
-/** @param {import("../pageContent.js").Raster} view From `renderView`. */
+/** @param {import("../pageContent.js").Raster} view From `renderView` or `stackViews`. */
 export function createRecognitionInputs({ data, width, height }) {
+  const viewCount = data.length / (width * height);
   const rowStep = height / STAGE_STRIDE / SAMPLED_ROW_COUNT;
   const sampledRows = new Int32Array(SAMPLED_ROW_COUNT).map((_, index) => (index + 0.5) * rowStep);
-  return { pixels: new Tensor(data, [1, 1, height, width]), sampledRows: new Tensor(sampledRows) };
+  return {
+    pixels: new Tensor(data, [viewCount, 1, height, width]),
+    sampledRows: new Tensor(sampledRows),
+  };
 }

@@ -17,7 +17,7 @@ import { extractStockClassifier } from "./stockClassifier.js";
  * @property {(raster: Raster) => Promise<Uint8Array>} detectText 1 at each pixel in the core of a
  *   line of text, and 0 elsewhere.
  * @property {(view: Raster) => Promise<Float32Array>} extractFeatures FEATURE_COUNT values for each
- *   frame of a line's view.
+ *   frame of a line's view, or of each view of a stack in turn.
  * @property {(view: Raster) => Promise<Float32Array>} extractFeaturesInParallel The same values,
  *   sooner and for more CPU time.
  * @property {{weights: Float32Array, biases: Float32Array}} stockClassifier

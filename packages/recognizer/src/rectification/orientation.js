@@ -98,7 +98,7 @@ async function scoreProbe({ center, length, thickness }, angle, { luma, previewS
   const width = Math.min(length + 3 * margin, MAX_PROBE_LENGTH * height);
   const view = createRotatedView(center, angle, width, height);
   const probe = warpRaster(luma, scaleView(view, LINE_HEIGHT / height, 1 / previewScale));
-  const { characters } = await ocr.readLine({ raster: normalizeProbe(probe) });
+  const [{ characters }] = await ocr.readLines([{ raster: normalizeProbe(probe) }]);
   return getSum(
     characters
       .filter(({ text }) => /[\p{L}\p{N}]/u.test(text))

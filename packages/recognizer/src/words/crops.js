@@ -110,7 +110,7 @@ function straightenPatch(patch, center, angle, slope) {
 
 /**
  * Returns `cropSegment(segment, {angle, stretch})`, which renders a segment whose text runs along
- * `angle` for `ocr.readLine`. Its result is a LineCrop with `isUnderlined` and, for upright text,
+ * `angle` for `ocr.readLines`. Its result is a LineCrop with `isUnderlined` and, for upright text,
  * `mapToPage(x)`.
  *
  * @param {import("../image/components.js").Component[]} components The ink that a crop omits unless

@@ -4,7 +4,7 @@ import { assignInkToRegions } from "./assignment.js";
 import { createCropper } from "./crops.js";
 import { createGroup } from "./inkGroups.js";
 import { removeNoise } from "./noise.js";
-import { readSegment } from "./reading.js";
+import { addWords } from "./reading.js";
 import { createRulingTests } from "./rulingContacts.js";
 import { findSegments } from "./segments.js";
 import { readTurnedSegments } from "./turnedReading.js";
@@ -56,7 +56,7 @@ async function readUndetectedSegments(segments, detectedSegments, cropSegment, o
       results.push(createUnreadableSegment(segment));
       continue;
     }
-    const { words } = await readSegment(segment, cropSegment, ocr);
+    const [{ words }] = await addWords([segment], cropSegment, ocr);
     if (words.every(({ confidence }) => confidence < MIN_SUCCESS_CONFIDENCE)) failureSurplus++;
     else if (/\d/.test(words[0].text)) failureSurplus--;
     results.push({ words, ...segment });
@@ -89,11 +89,8 @@ export async function readWords(page, extraction, ocr) {
     ...turnedComponents,
     ...drawings,
   ]);
-  const readSegments = [...turnedSegments];
-  for (const segment of segments.filter(({ isDetected }) => isDetected)) {
-    const { words, isUnsupportedScript } = await readSegment(segment, cropSegment, ocr);
-    readSegments.push({ words, isUnsupportedScript, ...segment });
-  }
+  const detectedSegments = segments.filter(({ isDetected }) => isDetected);
+  const readSegments = [...turnedSegments, ...(await addWords(detectedSegments, cropSegment, ocr))];
   assertSupportedScript(readSegments);
   const undetectedSegments = segments.filter(({ isDetected }) => !isDetected);
   readSegments.push(

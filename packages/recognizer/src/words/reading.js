@@ -12,19 +12,20 @@ function trimUnderscores(characters) {
   return characters.slice(characters.findIndex(isText), characters.findLastIndex(isText) + 1);
 }
 
-/** The reading of an upright segment, with the x of each character in page coordinates. */
-async function readCharacters(segment, cropSegment, ocr, stretch = 1) {
-  const crop = cropSegment(segment, { stretch });
-  const reading = await ocr.readLine(crop);
-  for (const character of reading.characters) character.x = crop.mapToPage(character.x);
-  if (crop.isUnderlined) reading.characters = trimUnderscores(reading.characters);
-  return reading;
+/** The readings of upright segments, with the x of each character in page coordinates. */
+async function readCharacters(segments, cropSegment, ocr, stretch = 1) {
+  const crops = segments.map((segment) => cropSegment(segment, { stretch }));
+  const readings = await ocr.readLines(crops);
+  for (const [index, reading] of readings.entries()) {
+    const { mapToPage, isUnderlined } = crops[index];
+    for (const character of reading.characters) character.x = mapToPage(character.x);
+    if (isUnderlined) reading.characters = trimUnderscores(reading.characters);
+  }
+  return readings;
 }
 
-async function readAllCharacters(segment, cropSegment, ocr) {
-  const reading = await readCharacters(segment, cropSegment, ocr);
-  if (!isIncompleteNumber(reading.text, segment)) return reading;
-  const widerReading = await readCharacters(segment, cropSegment, ocr, REREADING_STRETCH);
+async function rereadNumber(reading, segment, cropSegment, ocr) {
+  const [widerReading] = await readCharacters([segment], cropSegment, ocr, REREADING_STRETCH);
   const isComplete = isNumber(widerReading.text) && !isIncompleteNumber(widerReading.text, segment);
   return isComplete ? widerReading : { ...reading, isIncomplete: true };
 }
@@ -42,20 +43,34 @@ function createWord(word, { isHandwritten, isUnsupportedScript, isIncomplete }, 
   };
 }
 
-/**
- * @param {import("./segments.js").Segment} segment
- * @returns {Promise<{words: object[], isUnsupportedScript?: boolean}>} At least one word.
- */
-export async function readSegment(segment, cropSegment, ocr) {
-  const mark = readLoneMark(segment);
-  if (mark)
-    return { words: [{ text: mark, confidence: 1, isHandwritten: false, box: segment.lineBox }] };
-
-  const reading = await readAllCharacters(segment, cropSegment, ocr);
-  const { characters, isHandwritten, isUnsupportedScript } = reading;
-  const words = splitIntoWords(segment, characters, isHandwritten).map((word) =>
+function createWords(reading, segment) {
+  const words = splitIntoWords(segment, reading.characters, reading.isHandwritten).map((word) =>
     createWord(word, reading, segment),
   );
   const remainingWords = words.filter(({ text }) => !LEADER_REMNANT_PATTERN.test(text));
-  return { words: remainingWords.length > 0 ? remainingWords : words, isUnsupportedScript };
+  return remainingWords.length > 0 ? remainingWords : words;
+}
+
+function createMarkWord(segment) {
+  return { text: readLoneMark(segment), confidence: 1, isHandwritten: false, box: segment.lineBox };
+}
+
+/**
+ * Adds `words`, at least one, and `isUnsupportedScript` to each segment.
+ *
+ * @param {import("./segments.js").Segment[]} segments
+ */
+export async function addWords(segments, cropSegment, ocr) {
+  const textSegments = segments.filter((segment) => !readLoneMark(segment));
+  const readings = await readCharacters(textSegments, cropSegment, ocr);
+  const results = [];
+  for (const segment of segments) {
+    let reading = readings[textSegments.indexOf(segment)];
+    if (reading && isIncompleteNumber(reading.text, segment)) {
+      reading = await rereadNumber(reading, segment, cropSegment, ocr);
+    }
+    const words = reading ? createWords(reading, segment) : [createMarkWord(segment)];
+    results.push({ words, isUnsupportedScript: reading?.isUnsupportedScript, ...segment });
+  }
+  return results;
 }

@@ -23,7 +23,9 @@ function countLegibleCharacters({ characters }) {
 async function readBothDirections(segment, cropSegment, ocr) {
   const readings = [];
   for (const direction of [-1, 1]) {
-    const reading = await ocr.readLine(cropSegment(segment, { angle: direction * QUARTER_TURN }));
+    const [reading] = await ocr.readLines([
+      cropSegment(segment, { angle: direction * QUARTER_TURN }),
+    ]);
     readings.push({ ...reading, direction });
     if (reading.text.length > 2 && reading.confidence > MIN_CERTAIN_CONFIDENCE) break;
   }
