@@ -42,11 +42,11 @@ export function createApiClient(baseUrl) {
     },
 
     /** Resolves to the job's first status other than processing. */
-    waitForJob(jobId) {
+    waitForJob(jobId, waitOptions) {
       return waitUntil(async () => {
         const { status, body } = await getJob(jobId);
         return status < 500 && body.status !== "processing" && body;
-      });
+      }, waitOptions);
     },
 
     async getNextFreeAt(deviceId) {
