@@ -3,7 +3,9 @@ import { mkdir, readFile, rename, writeFile } from "node:fs/promises";
 import path from "node:path";
 import { deserialize, serialize } from "node:v8";
 
-import { FEATURE_COUNT } from "../src/ocr/recognitionGraph.js";
+import { encodeModel } from "../src/ocr/onnxGraph.js";
+import { createRecognitionInputs, FEATURE_COUNT } from "../src/ocr/recognitionGraph.js";
+import { createSession } from "../src/ocr/runtime.js";
 import { computeStatistics, quantizeFeatures } from "./featureQuantization.js";
 import { createRandom } from "./random.js";
 import { createSample } from "./samples/index.js";
@@ -16,7 +18,8 @@ const STATISTICS_SOURCES = ["printed", "pen"];
  * `cacheDirectory`. An entry's name holds no version: empty the directory after a change to the
  * samples or the features.
  */
-export async function openFeatureCache({ cacheDirectory, networks, handwriting }) {
+export async function openFeatureCache({ cacheDirectory, recognitionModel, handwriting }) {
+  const session = await createSession(encodeModel(recognitionModel));
   await mkdir(cacheDirectory, { recursive: true });
 
   async function loadEntry(name, computeValue) {
@@ -38,7 +41,9 @@ export async function openFeatureCache({ cacheDirectory, networks, handwriting }
         handwriting[split],
         shardIndex * SHARD_SAMPLE_COUNT + index,
       );
-      if (sample) yield { ...sample, features: await networks.extractFeatures(sample.raster) };
+      if (!sample) continue;
+      const { features } = await session.run(createRecognitionInputs(sample.raster));
+      yield { ...sample, features: features.data };
     }
   }
 

@@ -49,7 +49,7 @@ function initializeParameters(random) {
 }
 
 async function createSessions(stockClassifier, statistics, parameterNames) {
-  const forwardGraph = createOutputLayerGraph(stockClassifier, statistics, { hasMasks: true });
+  const forwardGraph = createOutputLayerGraph(stockClassifier, statistics, { isTraining: true });
   const gradientGraph = createGradientGraph(forwardGraph, parameterNames, ["classes", "styles"]);
   const activationNames = forwardGraph.nodes
     .map(({ output }) => output[0])

@@ -4,16 +4,15 @@ import path from "node:path";
 import { parseArgs } from "node:util";
 
 import { encodeLanguageModel } from "../src/ocr/languageModel.js";
-import { createOutputLayer } from "../src/ocr/outputLayer.js";
 import { FEATURE_COUNT } from "../src/ocr/recognitionGraph.js";
-import { loadStockNetworks } from "../src/ocr/stockNetworks.js";
+import { readStockModels } from "../src/ocr/stockModels.js";
 import {
   LANGUAGE_MODEL_FILE_NAME,
   TRAINED_MODEL_DIRECTORY,
   WEIGHT_FILE_NAME,
 } from "../src/ocr/trainedFiles.js";
 import { encodeWeights } from "../src/ocr/weightFile.js";
-import { evaluateSamples } from "./evaluation.js";
+import { createClassifier, evaluateSamples } from "./evaluation.js";
 import { openFeatureCache } from "./featureCache.js";
 import { fitParameters } from "./fitParameters.js";
 import { createRandom } from "./random.js";
@@ -47,11 +46,11 @@ if (positionals.length !== 1) {
   process.exit(2);
 }
 
-const networks = await loadStockNetworks();
+const { recognitionModel, stockClassifier } = await readStockModels();
 const handwriting = await loadHandwritingData(positionals[0]);
 const { statistics, loadShard } = await openFeatureCache({
   cacheDirectory: options.cache,
-  networks,
+  recognitionModel,
   handwriting,
 });
 
@@ -66,7 +65,7 @@ const parameters = await fitParameters({
   ...HYPERPARAMETERS,
   samples,
   statistics,
-  stockClassifier: networks.stockClassifier,
+  stockClassifier,
   random: createRandom("training"),
   onStep: createProgressReporter(),
 });
@@ -82,7 +81,7 @@ await writeFile(
   encodeLanguageModel(generateWordCounts(handwriting.training.lines)),
 );
 
-const classifyFeatures = await createOutputLayer(weightBytes, networks.stockClassifier);
+const classifyFeatures = await createClassifier(weightBytes, stockClassifier);
 const scores = {};
 for (const source of VALIDATION_SOURCES) {
   scores[source] = await evaluateSamples(

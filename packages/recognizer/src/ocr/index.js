@@ -20,25 +20,19 @@ export { LINE_HEIGHT } from "./lineViews.js";
 /**
  * @param {object} [options]
  * @param {string} [options.modelDirectory] Replaces the packaged PP-OCR files.
- * @param {object} [options.networks] Replaces the result of `loadNetworks`.
+ * @param {import("./networks.js").Networks} [options.networks] Replaces the loaded ones.
  * @returns {Promise<Ocr>}
  */
 export async function createOcr({ modelDirectory, networks } = {}) {
-  const { detectText, extractFeatures, extractFeaturesInParallel, classifyFeatures } =
+  const { detectText, recognizeText, recognizeTextInParallel } =
     networks ?? (await loadNetworks(modelDirectory));
-  const decoders = {
-    classifyFeatures,
-    getLanguageProbability: decodeLanguageModel(await readTrainedFile(LANGUAGE_MODEL_FILE_NAME)),
-  };
+  const languageModel = decodeLanguageModel(await readTrainedFile(LANGUAGE_MODEL_FILE_NAME));
   return {
     async detectText(raster) {
       const { width, height } = raster;
       return { data: await detectText(raster), width, height, channels: 1 };
     },
-    readLines: createLineReader({ ...decoders, extractFeatures }),
-    readLinesInParallel: createLineReader({
-      ...decoders,
-      extractFeatures: extractFeaturesInParallel,
-    }),
+    readLines: createLineReader(recognizeText, languageModel),
+    readLinesInParallel: createLineReader(recognizeTextInParallel, languageModel),
   };
 }

@@ -3,6 +3,7 @@ import { getRasterBox } from "../image/raster.js";
 import { joinTokens } from "./characters.js";
 import { MIN_PRINT_CONFIDENCE } from "./confidence.js";
 import { FULL_FORMAT, listBatches, LOW_FORMAT, renderView, stackViews } from "./lineViews.js";
+import { selectLine } from "./outputLayer.js";
 import { createSearchSettings } from "./searchSettings.js";
 import { createSteps, getStyleProbabilities } from "./steps.js";
 import { combineTokens, decodeToken, findTokenRanges } from "./tokens.js";
@@ -84,13 +85,13 @@ function renderColumns({ raster, box, width }, format, scale, left = 0, right = 
 }
 
 /** @returns {(crops: LineCrop[]) => Promise<Reading[]>} */
-export function createLineReader({ extractFeatures, classifyFeatures, getLanguageProbability }) {
+export function createLineReader(recognizeText, getLanguageProbability) {
   const printSettings = createSearchSettings("printed", getLanguageProbability);
   const handwritingSettings = createSearchSettings("handwritten", getLanguageProbability);
 
   async function readFullView(crop, scale, left = 0, right = crop.width) {
     const view = renderColumns(crop, FULL_FORMAT, scale, left, right);
-    return createSteps(await classifyFeatures(await extractFeatures(view)), { left, right });
+    return createSteps(await recognizeText(view), { left, right });
   }
 
   async function rereadToken(crop, token) {
@@ -133,13 +134,11 @@ export function createLineReader({ extractFeatures, classifyFeatures, getLanguag
     const views = crops.map((crop) => renderColumns(crop, LOW_FORMAT, FIRST_VIEW_SCALE));
     const readings = new Array(crops.length);
     for (const batch of listBatches(views)) {
-      const features = await extractFeatures(stackViews(batch));
-      const length = features.length / batch.length;
+      const probabilities = await recognizeText(stackViews(batch));
       for (const [batchIndex, view] of batch.entries()) {
         const index = views.indexOf(view);
-        const viewFeatures = features.subarray(batchIndex * length, (batchIndex + 1) * length);
         const range = { left: 0, right: crops[index].width };
-        const steps = createSteps(await classifyFeatures(viewFeatures), range);
+        const steps = createSteps(selectLine(probabilities, batchIndex, batch.length), range);
         readings[index] = await completeReading(crops[index], steps);
       }
     }

@@ -1,7 +1,5 @@
-import { buildModel, createConstant, createNode } from "./onnxGraph.js";
+import { createConstant, createIntegerConstant, createNode, selectOutputs } from "./onnxGraph.js";
 import { createOutputLayerGraph, INPUT_LIMIT } from "./outputLayerGraph.js";
-import { FEATURE_COUNT } from "./recognitionGraph.js";
-import { createSession, Tensor } from "./runtime.js";
 import { decodeWeights } from "./weightFile.js";
 
 /**
@@ -11,41 +9,52 @@ import { decodeWeights } from "./weightFile.js";
  */
 
 /**
+ * Extends a graph in place, from its "features" (lines × frames × FEATURE_COUNT) to the outputs that
+ * `getProbabilities` takes.
+ *
  * @param {Uint8Array} weightBytes The content of the trainer's weight file.
- * @returns {Promise<(features: Float32Array) => Promise<LineProbabilities>>}
  */
-export async function createOutputLayer(weightBytes, stockClassifier) {
+export function appendOutputLayer(graph, weightBytes, stockClassifier) {
   const tensors = decodeWeights(weightBytes);
   const { means, deviations } = Object.fromEntries(
     tensors.map(({ name, values }) => [name, values]),
   );
   const { nodes, constants } = createOutputLayerGraph(stockClassifier, { means, deviations });
-  const session = await createSession(
-    buildModel({
-      inputNames: ["features"],
-      outputNames: ["classProbabilities", "styleProbabilities"],
-      nodes: [
-        createNode("Sub", ["features", "means"], "centered"),
-        createNode("Div", ["centered", "deviations"], "standardized"),
-        createNode("Clip", ["standardized", "minInput", "maxInput"], "input"),
-        ...nodes,
-      ],
-      constants: [
-        createConstant("minInput", [], [-INPUT_LIMIT]),
-        createConstant("maxInput", [], [INPUT_LIMIT]),
-        ...tensors.map(({ name, dims, values }) => createConstant(name, dims, values)),
-        ...constants,
-      ],
-    }),
+  graph.initializer.push(
+    createIntegerConstant("lineAxes", [0, 1]),
+    createIntegerConstant("inferredSize", [-1]),
+    createConstant("minInput", [], [-INPUT_LIMIT]),
+    createConstant("maxInput", [], [INPUT_LIMIT]),
+    ...tensors.map(({ name, dims, values }) => createConstant(name, dims, values)),
+    ...constants,
   );
+  graph.node.push(
+    createNode("Shape", ["features"], "featureShape"),
+    createNode("Gather", ["featureShape", "lineAxes"], "lineSizes"),
+    createNode("Concat", ["lineSizes", "inferredSize"], "lineShape", { axis: 0 }),
+    createNode("Flatten", ["features"], "frames", { axis: 2 }),
+    createNode("Sub", ["frames", "means"], "centered"),
+    createNode("Div", ["centered", "deviations"], "standardized"),
+    createNode("Clip", ["standardized", "minInput", "maxInput"], "input"),
+    ...nodes,
+  );
+  selectOutputs(graph, { classProbabilities: "FLOAT", styleProbabilities: "FLOAT" });
+}
 
-  return async function classifyFeatures(features) {
-    const outputs = await session.run({
-      features: new Tensor(features, [features.length / FEATURE_COUNT, FEATURE_COUNT]),
-    });
-    return {
-      classProbabilities: outputs.classProbabilities.data,
-      styleProbabilities: outputs.styleProbabilities.data,
-    };
+/** @returns {LineProbabilities} */
+export function getProbabilities({ classProbabilities, styleProbabilities }) {
+  return {
+    classProbabilities: classProbabilities.data,
+    styleProbabilities: styleProbabilities.data,
+  };
+}
+
+/** @returns {LineProbabilities} Those of one line, out of those of `lineCount` lines. */
+export function selectLine({ classProbabilities, styleProbabilities }, index, lineCount) {
+  const selectValues = (values) =>
+    values.subarray((index * values.length) / lineCount, ((index + 1) * values.length) / lineCount);
+  return {
+    classProbabilities: selectValues(classProbabilities),
+    styleProbabilities: selectValues(styleProbabilities),
   };
 }

@@ -32,12 +32,15 @@ function createStockConstant(name, values) {
 /**
  * Returns the nodes from "input" (standardized features) to "classProbabilities" and
  * "styleProbabilities". They read each dense layer's parameters from "NAME.weights" and
- * "NAME.biases". With `hasMasks`, activation N is multiplied by the tensor "maskN", for dropout.
+ * "NAME.biases".
+ *
+ * With `isTraining`, activation N is multiplied by the tensor "maskN", for dropout and for the gaps
+ * between lines. Otherwise the lines have one length, and "lineShape" is [lines, frames, -1].
  */
 export function createOutputLayerGraph(
   stockClassifier,
   { means, deviations },
-  { hasMasks = false } = {},
+  { isTraining = false } = {},
 ) {
   // The stock classifier reads the leading features, in their original scale.
   const stockFeatureCount = stockClassifier.weights.length / CLASS_COUNT;
@@ -65,15 +68,20 @@ export function createOutputLayerGraph(
 
   function addActivation(input, index) {
     const activation = addNode("Relu", [input]);
-    return hasMasks ? addNode("Mul", [activation, `mask${index}`]) : activation;
+    return isTraining ? addNode("Mul", [activation, `mask${index}`]) : activation;
+  }
+
+  function addShift(input, shift) {
+    if (isTraining) return addNode("Pad", [input, addIntegers(shift, 0, -shift, 0)]);
+    const lines = addNode("Reshape", [input, "lineShape"]);
+    const shiftedLines = addNode("Pad", [lines, addIntegers(0, shift, 0, 0, -shift, 0)]);
+    return addNode("Flatten", [shiftedLines], { axis: 2 });
   }
 
   let hidden = addDense("projection", "input");
   DILATIONS.forEach((dilation, index) => {
     const activation = addActivation(hidden, index);
-    const neighbours = [dilation, -dilation].map((shift) =>
-      addNode("Pad", [activation, addIntegers(shift, 0, -shift, 0)]),
-    );
+    const neighbours = [dilation, -dilation].map((shift) => addShift(activation, shift));
     const window = addNode("Concat", [activation, ...neighbours], { axis: 1 });
     hidden = addNode("Add", [hidden, addDense(`block${index}`, window)]);
   });

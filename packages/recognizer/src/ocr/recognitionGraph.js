@@ -69,6 +69,20 @@ function addFeatureOutput(graph) {
   selectOutputs(graph, { features: "FLOAT" });
 }
 
+/** Converts the published model to the first operator set that has the output layer's nodes. */
+export function upgradeOpset({ graph, opsetImport }) {
+  opsetImport[0].version = 11;
+  // Of the model's operators, only Slice differs: it takes its attributes as inputs.
+  for (const node of graph.node.filter(({ opType }) => opType === "Slice")) {
+    for (const name of ["starts", "ends", "axes"]) {
+      const { ints } = node.attribute.find((attribute) => attribute.name === name);
+      graph.initializer.push(createIntegerConstant(`${node.name}.${name}`, ints));
+      node.input.push(`${node.name}.${name}`);
+    }
+    node.attribute = [];
+  }
+}
+
 /** Rewrites the PP-OCRv4 recognition network in place, to map a line's pixels to "features". */
 export function adaptRecognitionGraph(graph) {
   optimizeGraph(graph);
