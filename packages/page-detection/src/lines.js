@@ -51,7 +51,8 @@ function groupByAngle(points) {
 /** Returns one row of votes per angle bin, whose index `zeroBin` is the line through the origin. */
 function accumulateVotes(pointsByAngle, zeroBin) {
   const votesByAngle = pointsByAngle.map((points) => points.map(computeVote));
-  return ANGLES.map((angle, angleBin) => {
+  const rows = [];
+  for (const [angleBin, angle] of ANGLES.entries()) {
     const row = new Float32Array(2 * zeroBin + 1);
     const scaleX = Math.cos(angle) / OFFSET_BIN_SIZE;
     const scaleY = Math.sin(angle) / OFFSET_BIN_SIZE;
@@ -64,8 +65,9 @@ function accumulateVotes(pointsByAngle, zeroBin) {
         row[(x * scaleX + y * scaleY + origin) | 0] += votes[index];
       }
     }
-    return row;
-  });
+    rows.push(row);
+  }
+  return rows;
 }
 
 /** Returns the local maxima of the Hough transform, the most voted first. */
@@ -74,7 +76,7 @@ function findPeaks(pointsByAngle, { width, height }) {
   const rows = accumulateVotes(pointsByAngle, zeroBin);
   const minVotes = MIN_POINT_COUNT / 2;
   const peaks = [];
-  rows.forEach((row, angleBin) => {
+  for (const [angleBin, row] of rows.entries()) {
     const previous = rows[Math.max(0, angleBin - 1)];
     const next = rows[Math.min(ANGLE_BIN_COUNT - 1, angleBin + 1)];
     for (let bin = 1, end = 2 * zeroBin; bin < end; bin++) {
@@ -86,7 +88,7 @@ function findPeaks(pointsByAngle, { width, height }) {
         peaks.push({ angleBin, offset: (bin - zeroBin) * OFFSET_BIN_SIZE, votes });
       }
     }
-  });
+  }
   return peaks.sort((first, second) => second.votes - first.votes);
 }
 

@@ -99,27 +99,32 @@ function isSide({ along, against, cornerPositions, minSideLength }, first, secon
   return support >= MIN_SIDE_SUPPORT;
 }
 
+function isOpposite(first, second) {
+  return Math.abs(computeCosine(first, second)) >= MIN_OPPOSITE_COSINE;
+}
+
+/** Returns the cycles in which two of `lines` connect the opposite lines `first` and `third`. */
+function findCyclesBetween(first, third, lines) {
+  const connectors = [];
+  for (const line of lines) if (isSide(line, first, third)) connectors.push(line);
+  const cycles = [];
+  for (const [index, second] of connectors.entries()) {
+    for (const fourth of connectors.slice(index + 1)) {
+      const isClosed = isSide(first, second, fourth) && isSide(third, second, fourth);
+      if (isClosed && isOpposite(second, fourth)) cycles.push([first, second, third, fourth]);
+    }
+  }
+  return cycles;
+}
+
 /** Returns each cycle of four lines in which every line is a side between its neighbours. */
 function findCycles(lines) {
-  const isOpposite = (first, second) =>
-    Math.abs(computeCosine(first, second)) >= MIN_OPPOSITE_COSINE;
   const cycles = [];
   for (const first of lines) {
     const laterLines = lines.slice(first.index + 1);
     const neighbors = laterLines.filter((line) => first.corners[line.index]);
-    for (const third of laterLines.filter((line) => isOpposite(first, line))) {
-      const connectors = neighbors.filter((line) => isSide(line, first, third));
-      connectors.forEach((second, connectorIndex) => {
-        for (const fourth of connectors.slice(connectorIndex + 1)) {
-          if (
-            isSide(first, second, fourth) &&
-            isSide(third, second, fourth) &&
-            isOpposite(second, fourth)
-          ) {
-            cycles.push([first, second, third, fourth]);
-          }
-        }
-      });
+    for (const third of laterLines) {
+      if (isOpposite(first, third)) cycles.push(...findCyclesBetween(first, third, neighbors));
     }
   }
   return cycles;
@@ -170,12 +175,13 @@ function scoreSides(sides, overshootLength) {
  */
 export function findQuadrilaterals(lines, size, maxCount) {
   const overshootLength = Math.ceil(OVERSHOOT_LENGTH * Math.max(size.width, size.height));
-  const scoredCycles = findCycles(indexLines(lines, size))
-    .map((cycle) => {
-      const sides = cycle.map((_, sideIndex) => measureSide(cycle, sideIndex, overshootLength));
-      return { cycle, sides, score: scoreSides(sides, overshootLength) };
-    })
-    .sort((first, second) => second.score - first.score);
+  const scoredCycles = [];
+  for (const cycle of findCycles(indexLines(lines, size))) {
+    const sides = [];
+    for (let index = 0; index < 4; index++) sides.push(measureSide(cycle, index, overshootLength));
+    scoredCycles.push({ cycle, sides, score: scoreSides(sides, overshootLength) });
+  }
+  scoredCycles.sort((first, second) => second.score - first.score);
 
   const quadrilaterals = [];
   for (const { cycle, sides } of scoredCycles) {

@@ -1,5 +1,5 @@
 import { getCenterX } from "../image/box.js";
-import { findMaximum, getFraction, getMean, getMedian } from "../image/statistics.js";
+import { findMaximum, getFraction, getMedian } from "../image/statistics.js";
 import { getBounds, getTextHeight, joinLines } from "../layout/lines.js";
 import { createRange, excludeItems } from "../layout/sequences.js";
 import { isAmount, isValue } from "../layout/tokens.js";
@@ -19,6 +19,24 @@ function getAlignmentInBox(textBox, box, textHeight) {
   return offset < 0 ? "left" : "right";
 }
 
+/** In tolerances. One more digit moves the centre of a text only half as far as its edge. */
+function getOffset(textBox, alignment, { edges, textHeight }) {
+  const tolerance = MARGIN_TOLERANCE * textHeight * (alignment === "center" ? 0.6 : 1);
+  return Math.abs(getEdge(textBox, alignment) - edges[alignment]) / tolerance;
+}
+
+function scoreAlignment(cells, alignment, column) {
+  let score = 0;
+  for (const { fragments, borders, box } of cells) {
+    const textBox = getBounds(fragments);
+    score -= Math.min(1, getOffset(textBox, alignment, column)) ** 2;
+    // Texts of equal width share all three edges, so their margins in the cells break the tie.
+    const fitsMargins = getAlignmentInBox(textBox, box, column.textHeight) === alignment;
+    if (fitsMargins && borders.includes("left")) score += 0.05;
+  }
+  return score / cells.length;
+}
+
 function measureColumn(columnCells, headerRowCount, textHeight) {
   const bodyCells = columnCells.filter((cell) => cell.row >= headerRowCount);
   // Labels among amounts, such as "Total", are often aligned differently.
@@ -32,23 +50,11 @@ function measureColumn(columnCells, headerRowCount, textHeight) {
       getMedian(lines.map(({ box }) => getEdge(box, alignment))),
     ]),
   );
-  // In tolerances. One more digit moves the centre of a text only half as far as its edge.
-  const getOffset = (cell, alignment) =>
-    Math.abs(getEdge(getBounds(cell.fragments), alignment) - edges[alignment]) /
-    (MARGIN_TOLERANCE * textHeight * (alignment === "center" ? 0.6 : 1));
-  const fits = (cell, alignment) => getOffset(cell, alignment) < 1;
-  const hasValues = getFraction(lines, ({ text }) => isValue(text)) > 0.5;
-  // Texts of equal width share all three edges, so their margins in the cells break the tie.
+  const column = { edges, textHeight };
+  const fits = (cell, alignment) => getOffset(getBounds(cell.fragments), alignment, column) < 1;
+  const usualAlignment = getFraction(lines, ({ text }) => isValue(text)) > 0.5 ? "right" : "left";
   const getScore = (alignment) =>
-    -getMean(cells.map((cell) => Math.min(1, getOffset(cell, alignment)) ** 2)) +
-    0.05 *
-      getFraction(
-        cells,
-        (cell) =>
-          cell.borders.includes("left") &&
-          getAlignmentInBox(getBounds(cell.fragments), cell.box, textHeight) === alignment,
-      ) +
-    0.01 * Number(alignment === (hasValues ? "right" : "left"));
+    scoreAlignment(cells, alignment, column) + (alignment === usualAlignment ? 0.01 : 0);
   return { fits, alignment: findMaximum(ALIGNMENTS, getScore) };
 }
 

@@ -34,9 +34,8 @@ export function createReading(lines, box = getBounds(lines)) {
  */
 export function readCells(table, pageWords) {
   const { cells, headerRowCount } = table;
-  const readingByCell = new Map(
-    cells.map((cell) => [cell, createReading(cell.fragments, cell.box)]),
-  );
+  const readingByCell = new Map();
+  for (const cell of cells) readingByCell.set(cell, createReading(cell.fragments, cell.box));
   const bodyCells = cells.filter(
     ({ row, columnSpan, fragments }) =>
       row >= headerRowCount && columnSpan === 1 && fragments.length > 0,

@@ -12,6 +12,7 @@ import { groupNeighbors } from "../image/boxIndex.js";
 import { encodeJpeg } from "../image/codec.js";
 import { clipBox } from "../image/raster.js";
 import { getSum } from "../image/statistics.js";
+import { excludeItems } from "../layout/sequences.js";
 import { getRulingBoxes } from "../rulings/lines.js";
 import { findPlotAreas } from "./chartAxes.js";
 import { findBars, findHatching } from "./linePatterns.js";
@@ -67,6 +68,15 @@ function findFrames(rulingBoxes, textHeight) {
     .sort((first, second) => getArea(first.box) - getArea(second.box));
 }
 
+function selectLabelsOutside(labels, frames) {
+  const outerLabels = [];
+  for (const label of labels) {
+    const center = getCenter(label.box);
+    if (!frames.some(({ box }) => containsPoint(box, center))) outerLabels.push(label);
+  }
+  return outerLabels;
+}
+
 /**
  * Finds charts, photos, logos and signatures. Words and rulings inside the boxes belong to the figures.
  *
@@ -78,9 +88,9 @@ export function detectFigures(content) {
   const rulingBoxes = getRulingBoxes(rulings, ({ kind }) => kind !== "paper");
   const frames = findFrames(rulingBoxes, textHeight);
   const labels = getLabels(words);
-  const freeLabels = labels.filter(
-    (label) =>
-      !frames.some(({ box, isGrid }) => isGrid && containsPoint(box, getCenter(label.box))),
+  const freeLabels = selectLabelsOutside(
+    labels,
+    frames.filter(({ isGrid }) => isGrid),
   );
   const drawnLabels = findDrawnLabels(freeLabels, textHeight);
   const legibleLabels = labels.filter((label) => label.isLegible && !drawnLabels.includes(label));
@@ -91,7 +101,7 @@ export function detectFigures(content) {
     MAX_TEXT_COVERAGE * getArea(box);
 
   // A stamp or a watermark that reaches into a ruled table must not take the text of its cells.
-  const cellLabels = legibleLabels.filter((label) => !freeLabels.includes(label));
+  const cellLabels = excludeItems(legibleLabels, freeLabels);
   const coversCells = (box) =>
     frames.some((frame) => frame.isGrid && overlapsPartly(frame.box, box)) &&
     cellLabels.some((label) => containsPoint(box, getCenter(label.box)));

@@ -8,6 +8,7 @@ import {
   getOverlapY,
   getWidth,
   uniteBoxes,
+  uniteItemBoxes,
 } from "../image/box.js";
 import { groupNeighbors } from "../image/boxIndex.js";
 import { getFraction, getMean, groupBy } from "../image/statistics.js";
@@ -37,19 +38,25 @@ const MIN_CELL_COUNT = 4;
 const CAPTION_PATTERN = /^(fig|chart|graph|gr[aá]fico|abb|tab|source|quelle|fuente|fonte|note)/i;
 const TICK_PATTERN = /^\W*\d[\d\s.,%]*$/;
 
+function isLegibleWord({ text, confidence, isDetected }) {
+  return isDetected && confidence > MIN_LEGIBLE_CONFIDENCE && /[\p{L}\p{N}]/u.test(text);
+}
+
+/** @returns {Label} */
+function createLabel(words) {
+  return {
+    text: words.map(({ text }) => text).join(" "),
+    box: uniteItemBoxes(words),
+    confidence: getMean(words.map(({ confidence }) => confidence)),
+    isLegible: words.some(isLegibleWord),
+    isHandwritten: words[0].isHandwritten,
+    words,
+  };
+}
+
 /** @returns {Label[]} */
 export function getLabels(words) {
-  return Array.from(groupBy(words, ({ segmentIndex }) => segmentIndex).values(), (items) => ({
-    text: items.map(({ text }) => text).join(" "),
-    box: uniteBoxes(items.map(({ box }) => box)),
-    confidence: getMean(items.map(({ confidence }) => confidence)),
-    isLegible: items.some(
-      ({ text, confidence, isDetected }) =>
-        isDetected && confidence > MIN_LEGIBLE_CONFIDENCE && /[\p{L}\p{N}]/u.test(text),
-    ),
-    isHandwritten: items[0].isHandwritten,
-    words: items,
-  }));
+  return Array.from(groupBy(words, ({ segmentIndex }) => segmentIndex).values(), createLabel);
 }
 
 /** Whether the labels in `box` stand in rows and columns, as under a stamp or in a drawn grid. */
@@ -96,7 +103,7 @@ export function findScatteredInk(labels, rulingBoxes, textHeight) {
         group.length >= MIN_SCATTERED_COUNT &&
         group.filter(isJunk).length >= Math.max(2, group.length / 5),
     )
-    .map((group) => uniteBoxes(group.map(({ box }) => box)));
+    .map(uniteItemBoxes);
 }
 
 /**

@@ -46,11 +46,11 @@ export function findShapes({ background, regions, textHeight, isOnPaper }, rulin
       ),
     );
   return outlines
+    .filter(
+      ({ box }) =>
+        BACKGROUND_STEP * Math.min(getWidth(box), getHeight(box)) >= MIN_SIZE * textHeight,
+    )
     .filter((outline) => countUnexplained(outline) >= MIN_UNEXPLAINED_FRACTION * outline.area)
     .map(({ box }) => scaleBox(box, BACKGROUND_STEP))
-    .filter(
-      (box) =>
-        Math.min(getWidth(box), getHeight(box)) >= MIN_SIZE * textHeight &&
-        getCorners(expandBox(box, 4)).every((corner) => isOnPaper(...corner)),
-    );
+    .filter((box) => getCorners(expandBox(box, 4)).every((corner) => isOnPaper(...corner)));
 }

@@ -20,9 +20,11 @@ const MIN_RELIABLE_LENGTH = 6;
 const COLUMN_REACH = 4;
 
 const hasLetters = ({ text }) => /[\p{L}\p{N}]/u.test(text);
+const getWeight = ({ weight }) => weight;
+const getTypicalWeight = (measurements) => getQuantile(measurements.map(getWeight), 0.45) ?? 0;
 
 /** The typical ink (`weight`) and `width` of a word's stems, relative to its size; null without stems. */
-function measureStems({ text, box, isHandwritten, isTurned }, gray) {
+function measureStems({ text, box, segmentIndex, isHandwritten, isTurned }, gray) {
   if (!hasLetters({ text }) || isHandwritten || isTurned) return null;
   const stems = findStems(gray, box);
   if (stems.length < 2) return null;
@@ -33,39 +35,48 @@ function measureStems({ text, box, isHandwritten, isTurned }, gray) {
   const peak = Math.max(...stems.map((stem) => stem.peak));
   // Ink mass survives blur but depends on the ink's colour; mass / peak does the opposite.
   const weight = mass / Math.sqrt(peak) / getHeight(box) ** SIZE_EXPONENT;
-  return { weight, width: mass / peak / getHeight(box) };
+  return { box, segmentIndex, weight, width: mass / peak / getHeight(box) };
+}
+
+/** The stem weight of the text that a word is bold along with: its segment, its row or its column. */
+function measureNeighborWeight({ segmentIndex, box }, { findReferences, textHeight }) {
+  const row = findReferences(expandBox(box, Infinity, -0.4 * getHeight(box)));
+  const segment = row.filter((other) => other.segmentIndex === segmentIndex);
+  if (segment.length > 1) return getTypicalWeight(segment);
+  const column = findReferences(expandBox(box, 0, COLUMN_REACH * textHeight));
+  return Math.max(getTypicalWeight(row), getTypicalWeight(column));
+}
+
+function isBold(word, stems, page) {
+  const isLarge = getHeight(word.box) >= LARGE_TEXT_RATIO * page.textHeight;
+  if (isLarge && stems?.width >= MIN_BOLD_STEM_WIDTH) return true;
+  if (word.isHandwritten || stems?.weight < CLEARLY_REGULAR_RATIO * page.threshold) return false;
+  const neighborWeight = measureNeighborWeight(word, page);
+  if (!stems) return neighborWeight > page.threshold;
+  const ownShare = 0.75 * Math.min(1, word.text.length / MIN_RELIABLE_LENGTH);
+  return ownShare * stems.weight + (1 - ownShare) * neighborWeight > page.threshold;
 }
 
 /** Adds `isBold` to each word, by comparing its stems with those of the page's regular text. */
 export function addFontWeights(words, gray, textHeight) {
-  const measurements = words.map((word) => ({ word, box: word.box, ...measureStems(word, gray) }));
-  const references = measurements.filter(({ weight }) => weight > 0);
-  const getWeights = (items) => items.map(({ weight }) => weight);
-  const threshold = BOLD_RATIO * getQuantile(getWeights(references), REGULAR_QUANTILE);
-  const findReferences = createBoxIndex(references);
-
-  function isBold({ word, box, weight, width }) {
-    if (getHeight(box) >= LARGE_TEXT_RATIO * textHeight && width >= MIN_BOLD_STEM_WIDTH)
-      return true;
-    if (word.isHandwritten || weight < CLEARLY_REGULAR_RATIO * threshold) return false;
-    const row = findReferences(expandBox(box, gray.width, -0.4 * getHeight(box)));
-    const segment = row.filter((other) => other.word.segmentIndex === word.segmentIndex);
-
-    const findColumn = () => findReferences(expandBox(box, 0, COLUMN_REACH * textHeight));
-    // A lone word is bold along with its row, or along with its column.
-    const contexts = segment.length > 1 ? [segment] : [row, findColumn()];
-    const neighborWeight = Math.max(
-      ...contexts.map((items) => getQuantile(getWeights(items), 0.45) ?? 0),
-    );
-    const ownShare = weight ? 0.75 * Math.min(1, word.text.length / MIN_RELIABLE_LENGTH) : 0;
-    return ownShare * (weight ?? 0) + (1 - ownShare) * neighborWeight > threshold;
+  const measurements = [];
+  for (const word of words) measurements.push(measureStems(word, gray));
+  const references = measurements.filter(Boolean);
+  const page = {
+    threshold: BOLD_RATIO * getQuantile(references.map(getWeight), REGULAR_QUANTILE),
+    findReferences: createBoxIndex(references),
+    textHeight,
+  };
+  const results = [];
+  for (const [index, word] of words.entries()) {
+    results.push({ isBold: isBold(word, measurements[index], page), ...word });
   }
-  return measurements.map((measurement) => ({ isBold: isBold(measurement), ...measurement.word }));
+  return results;
 }
 
 /** Whether most of the letters and digits of the words are bold. */
 export function isBoldText(words) {
   const letters = words.filter(hasLetters);
   const getLength = (items) => getSum(items.map(({ box }) => getWidth(box)));
-  return getLength(letters.filter(({ isBold }) => isBold)) > getLength(letters) / 2;
+  return getLength(letters.filter((word) => word.isBold)) > getLength(letters) / 2;
 }

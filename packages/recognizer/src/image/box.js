@@ -66,14 +66,17 @@ export function uniteBoxes(boxes) {
   return { left, top, right, bottom };
 }
 
-const getBox = (item) => item.box;
+export const getBox = (item) => item.box;
+export const getItemHeight = (item) => getHeight(item.box);
+export const compareLeftEdges = (first, second) => first.box.left - second.box.left;
+export const compareTopEdges = (first, second) => first.box.top - second.box.top;
 
 export function uniteItemBoxes(items) {
   return uniteBoxes(items.map(getBox));
 }
 
 export function getBoundingBox(points) {
-  return uniteBoxes(points.map(([x, y]) => ({ left: x, top: y, right: x, bottom: y })));
+  return uniteBoxes(points.map((point) => createPointBox(point)));
 }
 
 /** Clockwise from the top-left corner. */

@@ -1,3 +1,5 @@
+import quickselect from "quickselect";
+
 export const compareNumbers = (first, second) => first - second;
 
 export function getSum(values) {
@@ -10,16 +12,18 @@ export function getMean(values) {
   return getSum(values) / values.length;
 }
 
-// Reused, because allocating a typed array takes longer than sorting a short one.
-const sortBuffer = new Float64Array(4096);
+// Reused, because allocating a typed array takes longer than selecting from a short one.
+const selectionBuffer = new Float64Array(4096);
 
 /** The value below which `fraction` of the values lie; undefined if there are none. */
 export function getQuantile(values, fraction) {
   const { length } = values;
-  const sorted =
-    length <= sortBuffer.length ? sortBuffer.subarray(0, length) : new Float64Array(length);
-  sorted.set(values);
-  return sorted.sort()[Math.min(length - 1, Math.floor(fraction * length))];
+  if (length === 0) return undefined;
+  const buffer = length <= selectionBuffer.length ? selectionBuffer : new Float64Array(length);
+  const rank = Math.min(length - 1, Math.floor(fraction * length));
+  buffer.set(values);
+  quickselect(buffer, rank, 0, length - 1);
+  return buffer[rank];
 }
 
 export function getMedian(values) {

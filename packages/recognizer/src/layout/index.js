@@ -22,16 +22,20 @@ import { splitZones } from "./zones.js";
  * @returns {import("./lines.js").Page}
  */
 function createPage(content, figureBoxes) {
-  const isInFigure = (...points) =>
-    figureBoxes.some((box) => points.every((point) => containsPoint(box, point)));
+  const isWordInFigure = ({ box }) =>
+    figureBoxes.some((figureBox) => containsPoint(figureBox, getCenter(box)));
+  const isRulingInFigure = (ruling, axis) =>
+    figureBoxes.some((figureBox) =>
+      getCorners(getRulingBox(ruling, axis)).every((corner) => containsPoint(figureBox, corner)),
+    );
   const selectRulings = (axis) =>
     content.rulings[axis]
       .filter(({ kind }) => kind === "stroke" || kind === "fill_edge")
-      .filter((ruling) => !isInFigure(...getCorners(getRulingBox(ruling, axis))));
+      .filter((ruling) => !isRulingInFigure(ruling, axis));
   return {
     ...content,
     words: excludeItems(content.words, findMisreadDividers(content)).filter(
-      ({ box }) => !isInFigure(getCenter(box)),
+      (word) => !isWordInFigure(word),
     ),
     rulings: { horizontal: selectRulings("horizontal"), vertical: selectRulings("vertical") },
     spaceWidth: measureSpaceWidth(content.words),

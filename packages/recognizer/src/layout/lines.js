@@ -1,8 +1,12 @@
 import {
+  compareLeftEdges,
+  compareTopEdges,
   containsPoint,
+  getBox,
   getCenter,
   getCenterY,
   getHeight,
+  getItemHeight,
   getOverlapX,
   getOverlapY,
   getWidth,
@@ -34,7 +38,7 @@ export const MIN_LINE_GAP = -0.2;
 const AMOUNT_REACH = 3;
 
 export function getBounds(items) {
-  return uniteBoxes(items.map((item) => item.box));
+  return uniteBoxes(items.map(getBox));
 }
 
 export function listWords(items) {
@@ -49,7 +53,7 @@ export function selectWords(words, box) {
 }
 
 export function getTextHeight(items) {
-  return getMedian(items.map((item) => getHeight(item.box)));
+  return getMedian(items.map(getItemHeight));
 }
 
 /** In pixels; negative if the lines overlap. */
@@ -101,7 +105,7 @@ function getLineAffinity(lineWords, { box }) {
 /** Chains each word to its left neighbour, so that a line may drift on a curved page. */
 function chainWords(words) {
   const chains = [];
-  for (const word of sortBy(words, ({ box }) => box.left)) {
+  for (const word of words.toSorted(compareLeftEdges)) {
     const chain = findMaximum(chains, (lineWords) => getLineAffinity(lineWords, word));
     if (chain) chain.push(word);
     else chains.push([word]);
@@ -112,13 +116,10 @@ function chainWords(words) {
 /** Splits items, from top to bottom, at each blank horizontal band of at least `minGap` pixels. */
 export function splitAtBlankBands(items, minGap) {
   let bottom = -Infinity;
-  return groupConsecutive(
-    sortBy(items, ({ box }) => box.top),
-    (item, band) => {
-      bottom = Math.max(bottom, band.at(-1).box.bottom);
-      return item.box.top - bottom < minGap;
-    },
-  );
+  return groupConsecutive(items.toSorted(compareTopEdges), (item, band) => {
+    bottom = Math.max(bottom, band.at(-1).box.bottom);
+    return item.box.top - bottom < minGap;
+  });
 }
 
 /** Separates a long label from its amount, if the lines around it end with an amount there too. */

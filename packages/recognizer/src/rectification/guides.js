@@ -54,19 +54,23 @@ function getMeanPoint(points) {
 
 function createRulingGuide(ridge) {
   const pointCount = Math.max(2, Math.round(ridge.length / STRIPS_PER_POINT));
-  const getStart = (index) => (index * ridge.length) / pointCount;
-  const points = Array.from({ length: pointCount }, (_, index) =>
-    getMeanPoint(ridge.slice(getStart(index), getStart(index + 1))),
-  );
+  const points = [];
+  for (let index = 0; index < pointCount; index++) {
+    const start = (index * ridge.length) / pointCount;
+    const end = ((index + 1) * ridge.length) / pointCount;
+    points.push(getMeanPoint(ridge.slice(start, end)));
+  }
   return { points, deviation: RULING_DEVIATION };
 }
 
 /** @returns {Guide[]} The long lines on the paper that are not part of the text. */
 export function findRulingGuides(luma, axis, regions, isOnPaper) {
   const findRegions = createBoxIndex(regions);
-  return traceRidges(luma, axis, RIDGE_LIMITS)
-    .filter((ridge) => isRuling(ridge, axis, findRegions, isOnPaper))
-    .map(createRulingGuide);
+  const guides = [];
+  for (const ridge of traceRidges(luma, axis, RIDGE_LIMITS)) {
+    if (isRuling(ridge, axis, findRegions, isOnPaper)) guides.push(createRulingGuide(ridge));
+  }
+  return guides;
 }
 
 /** @returns {Guide[]} */
@@ -115,22 +119,22 @@ export function findRowGuides(baselines, field, maxGap) {
     .map((chain) => createChainGuide(chain, ROW_DEVIATION));
 }
 
+const ANCHOR_GETTERS = [
+  ({ box, centerline }) => ({ along: centerline[0][1], across: box.left }),
+  ({ box, centerline }) => ({ along: centerline.at(-1)[1], across: box.right }),
+  ({ box }) => ({ along: getCenterY(box), across: getCenterX(box) }),
+];
+
 /** @returns {Guide[]} Left edges, right edges and centers of text that line up vertically. */
 export function findColumnGuides(regions, field) {
-  const anchorGetters = [
-    ({ box, centerline }) => ({ along: centerline[0][1], across: box.left }),
-    ({ box, centerline }) => ({ along: centerline.at(-1)[1], across: box.right }),
-    ({ box }) => ({ along: getCenterY(box), across: getCenterX(box) }),
-  ];
-  const chains = anchorGetters
-    .flatMap((getAnchor) => {
-      const items = regions.map((region) => ({
-        region,
-        points: [getAnchor(region)],
-        textHeight: region.textHeight,
-      }));
-      return linkItems(items, field, MAX_COLUMN_GAP);
-    })
+  const chains = ANCHOR_GETTERS.flatMap((getAnchor) => {
+    const items = regions.map((region) => ({
+      region,
+      points: [getAnchor(region)],
+      textHeight: region.textHeight,
+    }));
+    return linkItems(items, field, MAX_COLUMN_GAP);
+  })
     .filter((chain) => chain.length >= MIN_COLUMN_LENGTH)
     .sort((first, second) => first.length - second.length);
   // A column has one alignment. Where its ragged side lines up for a few rows, that is chance.

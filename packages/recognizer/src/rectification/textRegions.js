@@ -1,7 +1,7 @@
 import { expandBox, getHeight, getWidth, scaleBox } from "../image/box.js";
 import { findComponents } from "../image/components.js";
 import { clipBox } from "../image/raster.js";
-import { getMedian, getWeightedMedian } from "../image/statistics.js";
+import { getMedian, getSum, getWeightedMedian } from "../image/statistics.js";
 
 /**
  * A line of text, or part of one, according to the detector. The detector marks only a line's
@@ -53,17 +53,13 @@ function createTextRegion(core, scale) {
   const isVertical = getHeight(core.box) > 2 * width;
   const thickness = isVertical ? core.area / getHeight(core.box) : getMedian(counts);
   const pointCount = Math.max(1, Math.round(width / (CENTERLINE_SPACING * thickness)));
-  const centerline = Array.from({ length: pointCount }, (_, pointIndex) => {
-    const start = Math.floor((pointIndex * width) / pointCount);
-    const end = Math.floor(((pointIndex + 1) * width) / pointCount);
-    let count = 0;
-    let sum = 0;
-    for (let index = start; index < end; index++) {
-      count += counts[index];
-      sum += sums[index];
-    }
-    return [scale * (core.box.left + (start + end) / 2), (scale * sum) / count];
-  });
+  const centerline = [];
+  for (let index = 0; index < pointCount; index++) {
+    const start = Math.floor((index * width) / pointCount);
+    const end = Math.floor(((index + 1) * width) / pointCount);
+    const y = (scale * getSum(sums.slice(start, end))) / getSum(counts.slice(start, end));
+    centerline.push([scale * (core.box.left + (start + end) / 2), y]);
+  }
   const margin = getCoreMargin(core.area / thickness, thickness);
   return {
     core,

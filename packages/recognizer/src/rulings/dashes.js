@@ -19,10 +19,11 @@ const MAX_UNDETECTED_LENGTH = 8;
 export function sampleClearIndices(line, { findRegions, textHeight }) {
   const indices = sampleIndices(line, SAMPLE_COUNT);
   if (line.path.length < 4 * textHeight) return indices;
-  const clearIndices = indices.filter((index) => {
-    const box = createPointBox(getLinePoint(line, index));
-    return findRegions(expandBox(box, TEXT_CLEARANCE * textHeight)).length === 0;
-  });
+  const clearIndices = [];
+  for (const index of indices) {
+    const box = createPointBox(getLinePoint(line, index), TEXT_CLEARANCE * textHeight);
+    if (findRegions(box).length === 0) clearIndices.push(index);
+  }
   return clearIndices.length >= indices.length / 3 ? clearIndices : indices;
 }
 

@@ -65,8 +65,10 @@ const MIN_PATTERN_REGULARITY = 0.9;
 const MIN_PATTERN_DASH_COUNT = 12;
 
 const containsRange = (outer, inner) => inner.start >= outer.start && inner.end <= outer.end;
+const isInParts = (range, parts) => parts.some((part) => containsRange(part.range, range));
 
 function isDashed(line, range, context) {
+  if (getLength(range) < MIN_DASHED_LENGTH[line.axis] * context.textHeight) return false;
   const dashes = range.dashes.filter((dash) => !isCrossing(line, dash, context));
   if (dashes.length < MIN_DASH_COUNT) return false;
   const lengths = dashes.map(getLength);
@@ -77,7 +79,6 @@ function isDashed(line, range, context) {
     isolation + regularity >= MIN_DASH_EVIDENCE[line.axis] &&
     (isPattern ||
       measureClearLength(line, range, context) >= MIN_CLEAR_LENGTH * context.textHeight) &&
-    getLength(range) >= MIN_DASHED_LENGTH[line.axis] * context.textHeight &&
     getSum(lengths) >= 0.15 * getLength(range) &&
     getQuantile(lengths, 0.8) <= MAX_DASH_LENGTH[line.axis] * context.textHeight
   );
@@ -105,12 +106,13 @@ function classifyParts(line, context) {
     dashes.filter((dash) => !isLetterStroke(line, dash, context)),
     maxGap,
   );
-  const parts = joinDashes(dashes, maxGap / 2)
-    .filter((range) => isDashedThroughText(line, range, freeRanges, context))
-    .map((range) => ({ range, pattern: "dashed" }));
-  const isUnused = (range) => !parts.some((part) => containsRange(part.range, range));
-
-  for (const range of freeRanges.filter(isUnused)) {
+  const parts = [];
+  for (const range of joinDashes(dashes, maxGap / 2)) {
+    if (isDashedThroughText(line, range, freeRanges, context))
+      parts.push({ range, pattern: "dashed" });
+  }
+  for (const range of freeRanges) {
+    if (isInParts(range, parts)) continue;
     if (range.dashes.some((dash) => getLength(dash) >= MIN_LENGTH[axis] * textHeight)) {
       parts.push({ range, pattern: "solid" });
     } else if (isDashed(line, range, context)) {
@@ -121,8 +123,8 @@ function classifyParts(line, context) {
       );
     }
   }
-  for (const range of axis === "vertical" ? dashes.filter(isUnused) : []) {
-    if (getLength(range) >= MIN_CONNECTOR_LENGTH * textHeight) {
+  for (const range of axis === "vertical" ? dashes : []) {
+    if (getLength(range) >= MIN_CONNECTOR_LENGTH * textHeight && !isInParts(range, parts)) {
       parts.push({ range, pattern: "solid", isShort: true });
     }
   }
@@ -184,15 +186,15 @@ function measureStroke(line, context) {
   const profile = measureCrossSection(line, radius, context);
   const darkness = Math.max(...profile.slice(radius - 1, radius + 2));
   const floor = Math.min(...profile);
-  const getExtent = (fraction) => findExtent(profile, floor + fraction * (darkness - floor));
+  const contrast = darkness - floor;
   const isLong = line.path.length > MAX_RINGING_LENGTH[line.pattern] * textHeight;
-  if (darkness - floor < MIN_CONTRAST * (isLong ? 1 : 2.5) * (isSolid ? 1 : 1.5)) return null;
+  if (contrast < MIN_CONTRAST * (isLong ? 1 : 2.5) * (isSolid ? 1 : 1.5)) return null;
   const mayBeHalo = darkness < MAX_HALO_DARKNESS && (line.axis === "horizontal" || !isLong);
   if (mayBeHalo && runsAlongText(line, context)) return null;
-  const thickness = getLength(getExtent(0.5));
+  const thickness = getLength(findExtent(profile, floor + 0.5 * contrast));
   // Undetected letters in a row resemble a dashed line, but are thicker.
   if (!isSolid && thickness > radius) return null;
-  return { darkness, thickness, extent: getExtent(0.2), ...line };
+  return { darkness, thickness, extent: findExtent(profile, floor + 0.2 * contrast), ...line };
 }
 
 function leavesText(ridge, axis, findRegions) {

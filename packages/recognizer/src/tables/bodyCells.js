@@ -1,5 +1,5 @@
 import { expandBox, getCenterY, getOverlapY } from "../image/box.js";
-import { getMedian, getSum } from "../image/statistics.js";
+import { getMedian, getSum, groupBy } from "../image/statistics.js";
 import { createPhrase, getBounds, getTextHeight, listWords } from "../layout/lines.js";
 import { countMatches, groupConnected, listPairs, sortBy } from "../layout/sequences.js";
 import { isAmount, isListMarker, startsInLowerCase } from "../layout/tokens.js";
@@ -32,13 +32,17 @@ function findRowRulings(box, columns, textHeight, page) {
     .map(({ position }) => position);
 }
 
-function selectLines(lines, top, bottom) {
-  return lines
-    .map((line) =>
-      line.fragments.filter(({ box }) => getCenterY(box) >= top && getCenterY(box) < bottom),
-    )
-    .filter((fragments) => fragments.length > 0)
-    .map((fragments) => ({ fragments, box: createPhrase(listWords(fragments)).box }));
+/** The lines above the first of the ascending `positions`, between each two, and below the last. */
+function divideLines(lines, positions) {
+  const bandTops = [-Infinity, ...positions];
+  const bands = bandTops.map(() => []);
+  const getBandIndex = ({ box }) => bandTops.findLastIndex((top) => top <= getCenterY(box));
+  for (const line of lines) {
+    for (const [index, fragments] of groupBy(line.fragments, getBandIndex)) {
+      bands[index].push({ fragments, box: createPhrase(listWords(fragments)).box });
+    }
+  }
+  return bands;
 }
 
 /** A row that is evidently complete: it has a label and a value, an amount, or several values. */
@@ -114,21 +118,26 @@ export function buildBody(bodyLines, box, columns, page) {
   }));
   const textHeight = getTextHeight(lines);
   const rulingPositions = findRowRulings(box, columns, textHeight, page);
+  const linesByBand = divideLines(lines, rulingPositions);
   // A blank row of a form is kept; a blank band elsewhere is only spacing.
-  const bandEdges = listPairs([-Infinity, ...rulingPositions, Infinity]).filter(
-    ([top, bottom]) =>
-      selectLines(lines, top, bottom).length > 0 ||
-      (hasColumnRulings(columns) && getOverlapY({ top, bottom }, box) > 1.1 * textHeight),
-  );
-  const bands = bandEdges.map(([top, bottom]) => selectLines(lines, top, bottom));
+  const bands = listPairs([-Infinity, ...rulingPositions, Infinity])
+    .map(([top, bottom], index) => ({ top, bottom, lines: linesByBand[index] }))
+    .filter(
+      (band) =>
+        band.lines.length > 0 ||
+        (hasColumnRulings(columns) && getOverlapY(band, box) > 1.1 * textHeight),
+    );
 
   const table = { columns, textHeight, ...measureRowGap(lines, columns, textHeight) };
-  const rows = groupRows(bands, table).flatMap((bandRows, bandIndex) =>
+  const rows = groupRows(
+    bands.map((band) => band.lines),
+    table,
+  ).flatMap((bandRows, bandIndex) =>
     bandRows.map((rowLines, index) => ({
       lines: rowLines,
       top:
         index === 0
-          ? bandEdges[bandIndex][0]
+          ? bands[bandIndex].top
           : (getBounds(bandRows[index - 1]).bottom + getBounds(rowLines).top) / 2,
     })),
   );

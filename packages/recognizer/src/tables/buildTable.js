@@ -44,19 +44,13 @@ function findHeaderBottom(headerLines, bodyLines, box, page) {
 
 function listAllCells(grid) {
   grid.addEmptyCells();
-  return grid.listCells().map((cell) => {
-    const fractions = grid.getRuledFractions(cell, ({ kind }) => kind === "stroke");
+  const cells = [];
+  for (const cell of grid.listCells()) {
     const { row, rowSpan, column, columnSpan, fragments } = cell;
-    return {
-      row,
-      rowSpan,
-      column,
-      columnSpan,
-      fragments,
-      box: grid.getBox(cell),
-      borders: BORDER_SIDES.filter((side) => fractions[side] > 0.6),
-    };
-  });
+    const borders = BORDER_SIDES.filter((side) => grid.getStrokedFraction(cell, side) > 0.6);
+    cells.push({ row, rowSpan, column, columnSpan, fragments, box: grid.getBox(cell), borders });
+  }
+  return cells;
 }
 
 function buildCells({ words, frame }, page) {

@@ -4,6 +4,20 @@ import { getCoverage } from "./rulingCoverage.js";
 // In text heights: the distance of a ruling from the edge that it marks.
 const EDGE_TOLERANCE = 0.6;
 
+const isStroke = ({ kind }) => kind === "stroke";
+
+/** The index of the row edge or column edge on which a side of a range lies. */
+export function getEdgeIndex({ row, rowSpan, column, columnSpan }, side) {
+  return { top: row, bottom: row + rowSpan, left: column, right: column + columnSpan }[side];
+}
+
+function measureSide(range, side, box, { rows, columns }) {
+  const index = getEdgeIndex(range, side);
+  return side === "top" || side === "bottom"
+    ? getCoverage(rows[index], box.left, box.right)
+    : getCoverage(columns[index], box.top, box.bottom);
+}
+
 /**
  * The positions of a table and the cells that occupy them.
  *
@@ -16,8 +30,13 @@ export function createGrid(columnEdges, rowEdges, textHeight, page) {
   const slots = createRange(0, rowCount).map(() => new Array(columnCount).fill(null));
   const selectRulings = (rulings, edge) =>
     rulings.filter(({ position }) => Math.abs(position - edge) < EDGE_TOLERANCE * textHeight);
-  const rowRulings = rowEdges.map((y) => selectRulings(page.rulings.horizontal, y));
-  const columnRulings = columnEdges.map((x) => selectRulings(page.rulings.vertical, x));
+  const groupByEdge = (horizontal, vertical) => ({
+    rows: rowEdges.map((y) => selectRulings(horizontal, y)),
+    columns: columnEdges.map((x) => selectRulings(vertical, x)),
+  });
+  const { horizontal, vertical } = page.rulings;
+  const rulingsByEdge = groupByEdge(horizontal, vertical);
+  const strokesByEdge = groupByEdge(horizontal.filter(isStroke), vertical.filter(isStroke));
 
   function getBox({ row, rowSpan, column, columnSpan }) {
     return {
@@ -28,16 +47,14 @@ export function createGrid(columnEdges, rowEdges, textHeight, page) {
     };
   }
 
-  /** The fraction of each side of a range along which a ruling runs. */
-  function getRuledFractions(range, isIncluded = () => true) {
-    const { left, top, right, bottom } = getBox(range);
-    const measure = (rulings, start, end) => getCoverage(rulings.filter(isIncluded), start, end);
-    return {
-      top: measure(rowRulings[range.row], left, right),
-      right: measure(columnRulings[range.column + range.columnSpan], top, bottom),
-      bottom: measure(rowRulings[range.row + range.rowSpan], left, right),
-      left: measure(columnRulings[range.column], top, bottom),
-    };
+  /** The fraction of a side of a range along which a ruling runs. */
+  function getRuledFraction(range, side) {
+    return measureSide(range, side, getBox(range), rulingsByEdge);
+  }
+
+  /** The same, without the edges of fills. */
+  function getStrokedFraction(range, side) {
+    return measureSide(range, side, getBox(range), strokesByEdge);
   }
 
   /** The distinct cells in a range, in row order. */
@@ -88,5 +105,14 @@ export function createGrid(columnEdges, rowEdges, textHeight, page) {
       line.fill(occupant, column, column + columnSpan);
   }
 
-  return { rowCount, columnCount, getBox, getRuledFractions, listCells, addCell, addEmptyCells };
+  return {
+    rowCount,
+    columnCount,
+    getBox,
+    getRuledFraction,
+    getStrokedFraction,
+    listCells,
+    addCell,
+    addEmptyCells,
+  };
 }

@@ -3,13 +3,14 @@ import { findMaximum } from "../image/statistics.js";
 import { getLineGap } from "../layout/lines.js";
 import { createRange, listPairs } from "../layout/sequences.js";
 import { isValue, startsInLowerCase } from "../layout/tokens.js";
+import { getEdgeIndex } from "./grid.js";
 
 // A side is open below this ruled fraction. It is low, as a faint ruling is found only in parts.
 const MAX_OPEN_COVERAGE = 0.35;
 // In text heights. The edges of an unruled column are known only roughly.
 const MAX_CENTER_OFFSET = 2;
 
-const isOpen = (grid, range, side) => grid.getRuledFractions(range)[side] < MAX_OPEN_COVERAGE;
+const isOpen = (grid, range, side) => grid.getRuledFraction(range, side) < MAX_OPEN_COVERAGE;
 
 function extendRange(range, side) {
   const { row, rowSpan, column, columnSpan } = range;
@@ -19,10 +20,6 @@ function extendRange(range, side) {
     rowSpan: side === "top" || side === "bottom" ? rowSpan + 1 : rowSpan,
     columnSpan: side === "left" || side === "right" ? columnSpan + 1 : columnSpan,
   };
-}
-
-function getEdgeIndex({ row, rowSpan, column, columnSpan }, side) {
-  return { top: row, bottom: row + rowSpan, left: column, right: column + columnSpan }[side];
 }
 
 /** Extends a cell on `sides` across each of `edgeIndexes` that has no ruling beside the cell. */
@@ -82,12 +79,12 @@ export function mergeCells(grid, headerRowCount) {
   const { rowCount, columnCount } = grid;
   const ruledColumnEdges = createRange(1, columnCount).filter(
     (column) =>
-      grid.getRuledFractions({ row: 0, rowSpan: rowCount, column, columnSpan: 1 }).left > 0.4,
+      grid.getRuledFraction({ row: 0, rowSpan: rowCount, column, columnSpan: 1 }, "left") > 0.4,
   );
   const minRowCoverage = ruledColumnEdges.length > 0 ? 0.15 : 0.5;
   const ruledRowEdges = createRange(headerRowCount + 1, rowCount).filter(
     (row) =>
-      grid.getRuledFractions({ row, rowSpan: 1, column: 0, columnSpan: columnCount }).top >
+      grid.getRuledFraction({ row, rowSpan: 1, column: 0, columnSpan: columnCount }, "top") >
       minRowCoverage,
   );
   const isSingle = (cells) => cells.length === 1;

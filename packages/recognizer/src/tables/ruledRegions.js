@@ -1,7 +1,7 @@
 import {
   containsPoint,
   expandBox,
-  getCenterX,
+  getCenter,
   getOverlapX,
   getOverlapY,
   uniteBoxes,
@@ -37,8 +37,12 @@ function findDividedBox(vertical, words, page) {
     top: vertical.start,
     bottom: vertical.end,
   };
-  const offsets = selectWords(words, box).map((word) => getCenterX(word.box) - vertical.position);
-  return offsets.some((offset) => offset < 0) && offsets.some((offset) => offset > 0) ? box : null;
+  const hasText = (side) => words.some((word) => containsPoint(side, getCenter(word.box)));
+  const sides = [
+    { ...box, right: vertical.position },
+    { ...box, left: vertical.position },
+  ];
+  return sides.every(hasText) ? box : null;
 }
 
 function sharesDividers(upper, lower, page) {

@@ -14,6 +14,8 @@ import { groupConsecutive, sortBy } from "../layout/sequences.js";
 const MAX_GROUP_SPREAD = 0.6;
 const FULL_COVERAGE = 0.85;
 
+const compareStarts = (first, second) => first.start - second.start;
+
 /** @returns {RulingGroup[]} In ascending order of position. */
 export function groupRulings(rulings, textHeight) {
   return groupConsecutive(
@@ -34,7 +36,7 @@ export function getCoverage(rulings, start, end) {
   if (rulings.length === 0) return 0;
   let coveredEnd = start;
   let coveredLength = 0;
-  for (const ruling of sortBy(rulings, (other) => other.start)) {
+  for (const ruling of rulings.toSorted(compareStarts)) {
     coveredLength += Math.max(0, Math.min(ruling.end, end) - Math.max(ruling.start, coveredEnd));
     coveredEnd = Math.max(coveredEnd, ruling.end);
   }

@@ -18,7 +18,7 @@ const MIN_RELATIVE_DARKNESS = 0.35;
 function labelCores({ regions, coreScale, gray }) {
   const width = Math.ceil(gray.width * coreScale) + 1;
   const labels = { width, data: new Int32Array(width * (Math.ceil(gray.height * coreScale) + 1)) };
-  regions.forEach(({ core }, index) => paintComponent(labels, core, index + 1));
+  for (const [index, { core }] of regions.entries()) paintComponent(labels, core, index + 1);
   return labels;
 }
 
@@ -100,10 +100,13 @@ export function assignInkToRegions(textGray, page) {
   }
   const remainingComponents = componentsByRegion.get(null);
   componentsByRegion.delete(null);
-  const groups = Array.from(componentsByRegion.values(), (list) => createGroup(list, true));
-  const textDarkness = getMedian(
-    groups.map((group) => measureDarkness(group.components[0], textGray)),
-  );
+  const groups = [];
+  const darknesses = [];
+  for (const components of componentsByRegion.values()) {
+    groups.push(createGroup(components, true));
+    darknesses.push(measureDarkness(components[0], textGray));
+  }
+  const textDarkness = getMedian(darknesses);
   const isInk = (component) =>
     component.area >= (MIN_POINT_SIZE * page.textHeight) ** 2 &&
     measureDarkness(component, textGray) >= MIN_RELATIVE_DARKNESS * (textDarkness ?? WHITE);

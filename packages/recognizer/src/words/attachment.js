@@ -1,7 +1,8 @@
 import { expandBox, getHeight, getOverlapX, getOverlapY, getWidth } from "../image/box.js";
 import { createBoxIndex } from "../image/boxIndex.js";
-import { addToGroup, findMaximum } from "../image/statistics.js";
+import { addToGroup } from "../image/statistics.js";
 import { createGroup } from "./inkGroups.js";
+import { isSeparated } from "./rulingContacts.js";
 
 // How far accents, dots and punctuation lie from the rest of their line, in text heights.
 const ATTACHMENT_REACH_X = 0.45;
@@ -30,32 +31,36 @@ function getGap({ components }, box) {
   return gap;
 }
 
+function indexGroups(groups, textHeight) {
+  const items = [];
+  for (const group of groups) {
+    const reach = Math.max(textHeight, getHeight(group.box)) / 2;
+    items.push({ group, box: expandBox(group.box, reach) });
+  }
+  return createBoxIndex(items);
+}
+
+/** The nearest of the groups that `box` can be a mark of; undefined without any. */
+function findNearestGroup(box, findGroups, textHeight, rulingIndex) {
+  let nearest;
+  for (const { group } of findGroups(box)) {
+    if (!isMarkOfLine(box, group.box, textHeight)) continue;
+    if (isSeparated(group.box, box, rulingIndex)) continue;
+    if (!nearest || getGap(group, box) < getGap(nearest, box)) nearest = group;
+  }
+  return nearest;
+}
+
 /**
  * Adds to each group the small components around it that no core touches.
  *
- * @param {(first: object, second: object) => boolean} isSeparated Whether a ruling lies between boxes.
  * @returns The extended `groups`, and the `remainingComponents`.
  */
-export function attachMarks(groups, components, textHeight, isSeparated) {
-  const findGroups = createBoxIndex(
-    groups.map((group) => ({
-      group,
-      box: expandBox(group.box, Math.max(textHeight, getHeight(group.box)) / 2),
-    })),
-  );
+export function attachMarks(groups, components, textHeight, rulingIndex) {
+  const findGroups = indexGroups(groups, textHeight);
   const marksByGroup = new Map();
   for (const component of components) {
-    const { box } = component;
-    const candidates = [];
-    for (const { group } of findGroups(box)) {
-      if (isMarkOfLine(box, group.box, textHeight) && !isSeparated(group.box, box)) {
-        candidates.push(group);
-      }
-    }
-    const nearest =
-      candidates.length > 1
-        ? findMaximum(candidates, (group) => -getGap(group, box))
-        : candidates[0];
+    const nearest = findNearestGroup(component.box, findGroups, textHeight, rulingIndex);
     addToGroup(marksByGroup, nearest, component);
   }
   return {

@@ -1,6 +1,6 @@
 import {
+  createPointBox,
   expandBox,
-  getBoundingBox,
   getCenterX,
   getCenterY,
   getHeight,
@@ -14,7 +14,7 @@ import { findStems } from "../image/stems.js";
 import { createRotatedView } from "../image/views.js";
 import { warpRaster } from "../image/warp.js";
 import { LINE_HEIGHT } from "../ocr/index.js";
-import { createUnderlineFinder } from "./underlines.js";
+import { findUnderlines, indexSolidStrokes } from "./underlines.js";
 
 // In pixels of the crop. Reading time is linear in the font size.
 const FONT_SIZE = 33;
@@ -108,6 +108,36 @@ function straightenPatch(patch, center, angle, slope) {
   return warpRaster(patch, { width, height, mapPoint });
 }
 
+function cropSegment(ink, segment, { angle = 0, stretch = 1 }) {
+  const { fontSize, slope, lineBox } = segment;
+  const underlines = segment.isTurned ? [] : findUnderlines(segment, ink.findStrokes);
+  const box = expandBox(
+    uniteBoxes([segment.box, ...underlines]),
+    Math.ceil(2 * FRINGE + fontSize / 8),
+  );
+  let patch = isolateSegment(segment, box, underlines, ink);
+  let center = [getCenterX(lineBox) - box.left, getCenterY(lineBox) - box.top];
+  darkenPaleInk(patch);
+  if (angle !== 0 || slope !== 0) {
+    patch = straightenPatch(patch, center, angle, slope);
+    center = [patch.width / 2, patch.height / 2];
+  }
+
+  const scaleY = FONT_SIZE / fontSize;
+  const scaleX = segment.isTurned
+    ? scaleY
+    : scaleY * stretch * measureStretch(segment, ink.textGray);
+  const length = angle === 0 ? getWidth(segment.box) : getHeight(segment.box);
+  const width = length * scaleX + 2 * MARGIN;
+  return {
+    raster: patch,
+    box: expandBox(createPointBox(center), width / scaleX / 2, LINE_HEIGHT / scaleY / 2),
+    width,
+    isUnderlined: underlines.length > 0,
+    mapToPage: (x) => getCenterX(lineBox) + (x - width / 2) / scaleX,
+  };
+}
+
 /**
  * Returns `cropSegment(segment, {angle, stretch})`, which renders a segment whose text runs along
  * `angle` for `ocr.readLines`. Its result is a LineCrop with `isUnderlined` and, for upright text,
@@ -117,38 +147,10 @@ function straightenPatch(patch, center, angle, slope) {
  *   it is the segment's own.
  */
 export function createCropper({ gray, textGray, horizontalStrokes }, components) {
-  const ink = { gray, textGray, findComponents: createBoxIndex(components) };
-  const findUnderlines = createUnderlineFinder(horizontalStrokes);
-  return (segment, { angle = 0, stretch = 1 }) => {
-    const { fontSize, slope, lineBox } = segment;
-    const underlines = segment.isTurned ? [] : findUnderlines(segment);
-    const box = expandBox(
-      uniteBoxes([segment.box, ...underlines]),
-      Math.ceil(2 * FRINGE + fontSize / 8),
-    );
-    let patch = isolateSegment(segment, box, underlines, ink);
-    let center = [getCenterX(lineBox) - box.left, getCenterY(lineBox) - box.top];
-    darkenPaleInk(patch);
-    if (angle !== 0 || slope !== 0) {
-      patch = straightenPatch(patch, center, angle, slope);
-      center = [patch.width / 2, patch.height / 2];
-    }
-
-    const scaleY = FONT_SIZE / fontSize;
-    const scaleX = segment.isTurned ? scaleY : scaleY * stretch * measureStretch(segment, textGray);
-    const length = angle === 0 ? getWidth(segment.box) : getHeight(segment.box);
-    const width = length * scaleX + 2 * MARGIN;
-    const cropBox = expandBox(
-      getBoundingBox([center]),
-      width / scaleX / 2,
-      LINE_HEIGHT / scaleY / 2,
-    );
-    return {
-      raster: patch,
-      box: cropBox,
-      width,
-      isUnderlined: underlines.length > 0,
-      mapToPage: (x) => getCenterX(lineBox) + (x - width / 2) / scaleX,
-    };
-  };
+  return cropSegment.bind(null, {
+    gray,
+    textGray,
+    findComponents: createBoxIndex(components),
+    findStrokes: indexSolidStrokes(horizontalStrokes),
+  });
 }

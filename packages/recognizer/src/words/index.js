@@ -2,10 +2,10 @@ import { getHeight, getOverlapY, getWidth } from "../image/box.js";
 import { getSum, groupBy } from "../image/statistics.js";
 import { assignInkToRegions } from "./assignment.js";
 import { createCropper } from "./crops.js";
-import { createGroup } from "./inkGroups.js";
+import { createGroup, listComponents } from "./inkGroups.js";
 import { removeNoise } from "./noise.js";
 import { addWords } from "./reading.js";
-import { createRulingTests } from "./rulingContacts.js";
+import { indexRulings, isCrossed } from "./rulingContacts.js";
 import { findSegments } from "./segments.js";
 import { readTurnedSegments } from "./turnedReading.js";
 import { findTurnedSegments } from "./turnedText.js";
@@ -19,8 +19,6 @@ const MAX_FAILURE_SURPLUS = 40;
 const MIN_SUCCESS_CONFIDENCE = 0.5;
 // Flagged, but still legible to the stages that tell text from noise.
 const MAX_CROSSED_CONFIDENCE = 0.95;
-
-const listComponents = (segments) => segments.flatMap(({ components }) => components);
 
 function assertSupportedScript(segments) {
   const getLength = (items) => getSum(items.map(({ box }) => getWidth(box)));
@@ -39,16 +37,18 @@ function createUnreadableSegment({ components, box, lineBox = box }) {
   return { components, box, lineBox, isDetected: false, words };
 }
 
+function isInRow({ lineBox }, segments) {
+  for (const other of segments) {
+    const height = Math.max(getHeight(other.lineBox), getHeight(lineBox));
+    if (getOverlapY(other.lineBox, lineBox) > 0.8 * height) return true;
+  }
+  return false;
+}
+
 /** Reads the ink that is in line with detected text first, and gives up on the texture of a picture. */
 async function readUndetectedSegments(segments, detectedSegments, cropSegment, ocr) {
   if (detectedSegments.length === 0) return [];
-  const isInRow = ({ lineBox }) =>
-    detectedSegments.some(
-      (other) =>
-        getOverlapY(other.lineBox, lineBox) >
-        0.8 * Math.max(getHeight(other.lineBox), getHeight(lineBox)),
-    );
-  const segmentsByAlignment = groupBy(segments, isInRow);
+  const segmentsByAlignment = groupBy(segments, (segment) => isInRow(segment, detectedSegments));
   const results = [];
   let failureSurplus = 0;
   for (const segment of [true, false].flatMap((key) => segmentsByAlignment.get(key) ?? [])) {
@@ -75,14 +75,14 @@ async function readUndetectedSegments(segments, detectedSegments, cropSegment, o
  */
 export async function readWords(page, extraction, ocr) {
   const ink = assignInkToRegions(extraction.textGray, page);
-  const rulingTests = createRulingTests(extraction, page.textHeight);
+  const rulingIndex = indexRulings(extraction, page.textHeight);
   const turnedSegments = await readTurnedSegments(
-    findTurnedSegments(ink, page.textHeight, rulingTests),
-    { extraction, textHeight: page.textHeight, isSeparated: rulingTests.isSeparated },
+    findTurnedSegments(ink, page.textHeight, rulingIndex),
+    { extraction, textHeight: page.textHeight, rulingIndex },
     ocr,
   );
   const turnedComponents = new Set(listComponents(turnedSegments));
-  const { segments, drawings } = findSegments(ink, turnedComponents, page, rulingTests);
+  const { segments, drawings } = findSegments(ink, turnedComponents, page, rulingIndex);
 
   const cropSegment = createCropper(extraction, [
     ...listComponents(segments),
@@ -106,7 +106,7 @@ export async function readWords(page, extraction, ocr) {
       segment.words.map((word) => ({ segmentIndex, isDetected: segment.isDetected, ...word })),
   );
   for (const word of words) {
-    if (!word.isHandwritten && rulingTests.isCrossed(word.box)) {
+    if (!word.isHandwritten && isCrossed(word.box, rulingIndex)) {
       word.confidence = Math.min(word.confidence, MAX_CROSSED_CONFIDENCE);
     }
   }

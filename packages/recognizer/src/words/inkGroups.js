@@ -16,11 +16,15 @@ export function createGroup(components, isDetected) {
   return { components, box: uniteItemBoxes(components), isDetected };
 }
 
+export function listComponents(groups) {
+  return groups.flatMap(({ components }) => components);
+}
+
 /** @returns {InkGroup} */
 export function mergeGroups(groups) {
   if (groups.length === 1) return groups[0];
   return createGroup(
-    groups.flatMap(({ components }) => components),
+    listComponents(groups),
     groups.some(({ isDetected }) => isDetected),
   );
 }

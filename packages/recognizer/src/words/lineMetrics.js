@@ -1,4 +1,11 @@
-import { expandBox, getCenterX, getCenterY, getHeight, getWidth } from "../image/box.js";
+import {
+  expandBox,
+  getCenterX,
+  getCenterY,
+  getHeight,
+  getItemHeight,
+  getWidth,
+} from "../image/box.js";
 import { createBoxIndex } from "../image/boxIndex.js";
 import { clamp, getMean, getQuantile, getWeightedMedian } from "../image/statistics.js";
 
@@ -44,14 +51,18 @@ function fitSlope(runs) {
   return covariance / (variance || 1);
 }
 
+function listLetterRuns(components) {
+  const minHeight = MIN_LETTER_HEIGHT * Math.max(...components.map(getItemHeight));
+  const letterRuns = [];
+  for (const { box, runs } of components) {
+    if (getHeight(box) >= minHeight) for (const run of runs) letterRuns.push(run);
+  }
+  return letterRuns;
+}
+
 /** Adds the baseline, slope and font size that a group's own ink suggests. */
 function measureGroup({ components, box, isDetected }) {
-  const tallest = Math.max(...components.map((component) => getHeight(component.box)));
-  const letters = components.filter(
-    (component) => getHeight(component.box) >= MIN_LETTER_HEIGHT * tallest,
-  );
-  // Several times faster than flatMap, for the page's 50,000 runs.
-  const runs = [].concat(...letters.map((component) => component.runs));
+  const runs = listLetterRuns(components);
   const level = countStrokes(runs, 0, 0);
   const isLong = getWidth(box) > 2.5 * getHeight(box);
   const slanted = isLong ? countStrokes(runs, fitSlope(runs), getCenterX(box)) : level;
@@ -81,6 +92,33 @@ function getLineBottom({ box, baseline, slope }, fontSize) {
   return clamp(bottom, centeredBottom - slack, centeredBottom + slack);
 }
 
+const getFontSize = ({ fontSize }) => fontSize;
+// A lone character may be a small letter, so it hardly counts.
+const getReliability = ({ box }) => Math.sqrt(Math.max(0.01, getWidth(box) / getHeight(box) - 1.2));
+const getTypicalSize = (groups) => getWeightedMedian(groups, getFontSize, getReliability);
+
+/** The font size of the other text in a group's row, or else in the rows around it. */
+function findNearbySize(group, findReferences, pageSize) {
+  for (const marginY of [-0.4 * getHeight(group.box), 2 * pageSize]) {
+    const references = findReferences(expandBox(group.box, 30 * pageSize, marginY));
+    const size = getTypicalSize(references.filter((other) => other !== group));
+    if (size !== undefined) return size;
+  }
+  return pageSize;
+}
+
+function createSegment(group, nearbySize, pageSize) {
+  const { components, box, isDetected, slope } = group;
+  const relativeHeight = getHeight(box) / nearbySize;
+  const isShort = getWidth(box) < MIN_RELIABLE_LENGTH * group.fontSize;
+  const isFlat = getHeight(box) < 0.35 * Math.min(nearbySize, pageSize);
+  const fitsNearbySize = isFlat || (isShort && relativeHeight > 0.45 && relativeHeight <= 1.05);
+  const fontSize = fitsNearbySize ? nearbySize : group.fontSize;
+  const bottom = isFlat ? getCenterY(box) + fontSize / 2 : getLineBottom(group, fontSize);
+  const lineBox = { left: box.left, top: bottom - fontSize, right: box.right, bottom };
+  return { components, box, isDetected, slope, fontSize, lineBox };
+}
+
 /**
  * Adds `fontSize` and `lineBox` to each group. A dash or a short word does not show its font size,
  * so it takes that of the text around it.
@@ -90,31 +128,11 @@ export function addLineMetrics(groups, textHeight) {
   const references = measuredGroups.filter(
     ({ isDetected, box }) => isDetected && getHeight(box) > 0.4 * textHeight,
   );
-  const getTypicalSize = (items) =>
-    getWeightedMedian(
-      items,
-      ({ fontSize }) => fontSize,
-      // A lone character may be a small letter, so it hardly counts.
-      ({ box }) => Math.sqrt(Math.max(0.01, getWidth(box) / getHeight(box) - 1.2)),
-    );
   const pageSize = getTypicalSize(references) ?? textHeight;
   const findReferences = createBoxIndex(references);
-
-  return measuredGroups.map((group) => {
-    const { components, box, isDetected, slope } = group;
-    const findOthers = (marginY) =>
-      findReferences(expandBox(box, 30 * pageSize, marginY)).filter((other) => other !== group);
-    const nearbySize =
-      getTypicalSize(findOthers(-0.4 * getHeight(box))) ??
-      getTypicalSize(findOthers(2 * pageSize)) ??
-      pageSize;
-    const relativeHeight = getHeight(box) / nearbySize;
-    const isShort = getWidth(box) < MIN_RELIABLE_LENGTH * group.fontSize;
-    const isFlat = getHeight(box) < 0.35 * Math.min(nearbySize, pageSize);
-    const fitsNearbySize = isFlat || (isShort && relativeHeight > 0.45 && relativeHeight <= 1.05);
-    const fontSize = fitsNearbySize ? nearbySize : group.fontSize;
-    const bottom = isFlat ? getCenterY(box) + fontSize / 2 : getLineBottom(group, fontSize);
-    const lineBox = { left: box.left, top: bottom - fontSize, right: box.right, bottom };
-    return { components, box, isDetected, slope, fontSize, lineBox };
-  });
+  const segments = [];
+  for (const group of measuredGroups) {
+    segments.push(createSegment(group, findNearbySize(group, findReferences, pageSize), pageSize));
+  }
+  return segments;
 }

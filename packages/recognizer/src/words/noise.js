@@ -76,11 +76,18 @@ function findFacingPage(segments, { gray, textHeight, isInPhoto }) {
   );
 }
 
+function sampleDarkness({ components }, textGray) {
+  let darkness = 0;
+  for (const component of components.slice(0, 5)) {
+    darkness = Math.max(darkness, measureDarkness(component, textGray));
+  }
+  return darkness;
+}
+
 /** The print on the back of the sheet, and watermarks: far paler than the text, and illegible. */
 function findShowThrough(segments, textGray) {
-  const darknesses = segments.map(({ components }) =>
-    Math.max(...components.slice(0, 5).map((component) => measureDarkness(component, textGray))),
-  );
+  const darknesses = [];
+  for (const segment of segments) darknesses.push(sampleDarkness(segment, textGray));
   const maxDarkness = MAX_SHOW_THROUGH_DARKNESS * getQuantile(darknesses, 0.75);
   return segments.filter(
     (segment, index) =>
@@ -114,7 +121,7 @@ export function removeNoise(segments, page, { rulings, textGray }) {
   ]);
   const candidates = segments.filter(
     (segment) =>
-      !otherPages.has(segment) && (isOnPaper(...getCenter(segment.box)) || hasWord(segment)),
+      !otherPages.has(segment) && (hasWord(segment) || isOnPaper(...getCenter(segment.box))),
   );
   const isText = (segment) =>
     hasWord(segment) ||

@@ -44,9 +44,10 @@ function createWord(word, { isHandwritten, isUnsupportedScript, isIncomplete }, 
 }
 
 function createWords(reading, segment) {
-  const words = splitIntoWords(segment, reading.characters, reading.isHandwritten).map((word) =>
-    createWord(word, reading, segment),
-  );
+  const words = [];
+  for (const word of splitIntoWords(segment, reading.characters, reading.isHandwritten)) {
+    words.push(createWord(word, reading, segment));
+  }
   const remainingWords = words.filter(({ text }) => !LEADER_REMNANT_PATTERN.test(text));
   return remainingWords.length > 0 ? remainingWords : words;
 }

@@ -11,6 +11,7 @@ import { groupNeighbors } from "../image/boxIndex.js";
 import { attachMarks } from "./attachment.js";
 import { createGroup, mergeGroups, removeComponents } from "./inkGroups.js";
 import { addLineMetrics } from "./lineMetrics.js";
+import { hasOnlyRemnants, isSeparated, removeRemnants, splitAtRulings } from "./rulingContacts.js";
 import { MAX_DOT_SIZE, removeLeaders, splitAtGaps, splitRows } from "./splitting.js";
 
 /**
@@ -30,24 +31,26 @@ const MAX_DASH_WIDTH = 3;
 const MAX_LETTER_HEIGHT = 2.5;
 const MAX_LETTER_WIDTH = 8;
 
-/** Joins groups that continue each other on a line, such as a number and its undetected sign. */
-function joinGroups(groups, textHeight, isSeparated) {
-  const getReach = (box) => MAX_JOINED_GAP * Math.max(textHeight, getHeight(box));
-  function isContinuation({ box: first }, { box: second }) {
-    const [smaller, larger] =
-      getHeight(first) < getHeight(second) ? [first, second] : [second, first];
-    const isPunctuation = getWidth(smaller) < 1.5 * getHeight(larger);
-    return (
-      getOverlapY(first, second) >= 0.6 * getHeight(smaller) &&
-      Math.abs(getCenterY(first) - getCenterY(second)) <= 0.4 * getHeight(larger) + 1 &&
-      (getHeight(larger) < 1.8 * Math.max(getHeight(smaller), isPunctuation ? textHeight : 0) ||
-        getOverlapX(first, second) >= getWidth(smaller)) &&
-      !isSeparated(first, second)
-    );
-  }
-  return groupNeighbors(groups, ({ box }) => expandBox(box, getReach(box), 0), isContinuation).map(
-    mergeGroups,
+function isContinuation({ box: first }, { box: second }, textHeight) {
+  const smaller = getHeight(first) < getHeight(second) ? first : second;
+  const larger = smaller === first ? second : first;
+  const isPunctuation = getWidth(smaller) < 1.5 * getHeight(larger);
+  return (
+    getOverlapY(first, second) >= 0.6 * getHeight(smaller) &&
+    Math.abs(getCenterY(first) - getCenterY(second)) <= 0.4 * getHeight(larger) + 1 &&
+    (getHeight(larger) < 1.8 * Math.max(getHeight(smaller), isPunctuation ? textHeight : 0) ||
+      getOverlapX(first, second) >= getWidth(smaller))
   );
+}
+
+/** Joins groups that continue each other on a line, such as a number and its undetected sign. */
+function joinGroups(groups, textHeight, rulingIndex) {
+  return groupNeighbors(
+    groups,
+    ({ box }) => expandBox(box, MAX_JOINED_GAP * Math.max(textHeight, getHeight(box)), 0),
+    (first, second) =>
+      isContinuation(first, second, textHeight) && !isSeparated(first.box, second.box, rulingIndex),
+  ).map(mergeGroups);
 }
 
 function isSpeck({ box }, textHeight) {
@@ -75,6 +78,32 @@ function isCharacterSized({ box, components }, textHeight) {
   return height >= MIN_LETTER_HEIGHT || (width >= 1.3 * height && width <= MAX_DASH_WIDTH);
 }
 
+/** Cuts the detected groups where they cross a ruling or fuse rows. */
+function separateCells(groups, textHeight, rulingIndex) {
+  const cells = [];
+  for (const group of groups) {
+    for (const part of splitAtRulings(group, rulingIndex)) {
+      for (const row of splitRows(part, textHeight)) {
+        if (!hasOnlyRemnants(row, rulingIndex)) cells.push(row);
+      }
+    }
+  }
+  return cells;
+}
+
+/** Cuts groups at dot leaders and wide gaps, and keeps the parts that can be text. */
+function separatePhrases(groups, textHeight) {
+  const phrases = [];
+  for (const group of groups) {
+    for (const part of removeLeaders(group, textHeight)) {
+      for (const phrase of splitAtGaps(part, textHeight)) {
+        if (isCharacterSized(phrase, textHeight)) phrases.push(phrase);
+      }
+    }
+  }
+  return phrases;
+}
+
 /**
  * Divides the ink of a page into segments of text. The detector says where lines are, and the ink
  * gives their exact extent and all that the detector missed.
@@ -84,20 +113,16 @@ function isCharacterSized({ box, components }, textHeight) {
  * @param {import("../rectification/index.js").RectifiedPage} page
  * @returns {{segments: Segment[], drawings: import("../image/components.js").Component[]}}
  */
-export function findSegments(ink, turnedComponents, page, rulingTests) {
+export function findSegments(ink, turnedComponents, page, rulingIndex) {
   const { textHeight, isOnPaper } = page;
-  const { isRemnant, isSeparated, splitAtRulings } = rulingTests;
-  const detectedGroups = ink.groups
-    .flatMap((group) => removeComponents(group, turnedComponents))
-    .flatMap(splitAtRulings)
-    .flatMap((group) => splitRows(group, textHeight))
-    .filter((group) => !group.components.every(isRemnant));
-  const marks = ink.undetectedComponents.filter(
-    (component) => !turnedComponents.has(component) && !isRemnant(component),
+  const uprightGroups = ink.groups.flatMap((group) => removeComponents(group, turnedComponents));
+  const detectedGroups = separateCells(uprightGroups, textHeight, rulingIndex);
+  const marks = removeRemnants(ink.undetectedComponents, rulingIndex).filter(
+    (component) => !turnedComponents.has(component),
   );
-  const inner = attachMarks(detectedGroups, marks, textHeight, isSeparated);
+  const inner = attachMarks(detectedGroups, marks, textHeight, rulingIndex);
   // A core can end two characters early, before the last letter and its full stop.
-  const attached = attachMarks(inner.groups, inner.remainingComponents, textHeight, isSeparated);
+  const attached = attachMarks(inner.groups, inner.remainingComponents, textHeight, rulingIndex);
   const looseInk = attached.remainingComponents.filter(({ box }) =>
     getCorners(expandBox(box, 3)).every((corner) => isOnPaper(...corner)),
   );
@@ -108,12 +133,9 @@ export function findSegments(ink, turnedComponents, page, rulingTests) {
     looseInk.filter((item) => !isDrawing(item)),
     textHeight,
   );
-  const groups = joinGroups([...attached.groups, ...undetectedGroups], textHeight, isSeparated)
-    .flatMap((group) => removeLeaders(group, textHeight))
-    .flatMap((group) => splitAtGaps(group, textHeight))
-    .filter((group) => isCharacterSized(group, textHeight));
+  const groups = joinGroups([...attached.groups, ...undetectedGroups], textHeight, rulingIndex);
   return {
-    segments: addLineMetrics(groups, textHeight),
+    segments: addLineMetrics(separatePhrases(groups, textHeight), textHeight),
     drawings: looseInk.filter(isDrawing),
   };
 }

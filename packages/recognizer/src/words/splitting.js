@@ -1,4 +1,4 @@
-import { getCenterX, getCenterY, getHeight, getWidth } from "../image/box.js";
+import { compareLeftEdges, getCenterX, getCenterY, getHeight, getWidth } from "../image/box.js";
 import { findMaximum, findRanges } from "../image/statistics.js";
 import { cutComponent, divideGroup, removeComponents } from "./inkGroups.js";
 
@@ -12,8 +12,6 @@ const MAX_LEADER_GAP = 0.9;
 const MAX_GAP = 1.1;
 // An ellipsis has three dots.
 const MIN_LEADER_DOT_COUNT = 4;
-
-const compareLeftEdges = (first, second) => first.box.left - second.box.left;
 
 /** The number of ink pixels in each row of a group's box. */
 function countInkByRow({ components, box }) {

@@ -3,7 +3,8 @@ import { groupNeighbors } from "../image/boxIndex.js";
 import { findMaximum } from "../image/statistics.js";
 import { QUARTER_TURN } from "../image/views.js";
 import { createCropper } from "./crops.js";
-import { mergeGroups } from "./inkGroups.js";
+import { listComponents, mergeGroups } from "./inkGroups.js";
+import { isSeparated } from "./rulingContacts.js";
 
 // Bounds the time for a page of noise.
 const MAX_CANDIDATE_COUNT = 100;
@@ -54,11 +55,9 @@ function joinLines(lines, textHeight) {
  * Reads the candidates of `findTurnedSegments`, and omits those that are no text. The lines of one
  * header become one segment with one word.
  */
-export async function readTurnedSegments(candidates, { extraction, textHeight, isSeparated }, ocr) {
-  const cropSegment = createCropper(
-    extraction,
-    candidates.flatMap(({ components }) => components),
-  );
+export async function readTurnedSegments(candidates, { extraction, textHeight, rulingIndex }, ocr) {
+  if (candidates.length === 0) return [];
+  const cropSegment = createCropper(extraction, listComponents(candidates));
   const lines = [];
   for (const segment of candidates.slice(0, MAX_CANDIDATE_COUNT)) {
     const reading = await readBothDirections(segment, cropSegment, ocr);
@@ -67,6 +66,6 @@ export async function readTurnedSegments(candidates, { extraction, textHeight, i
   return groupNeighbors(
     lines,
     ({ box }) => expandBox(box, MAX_LINE_GAP * textHeight, MAX_PART_GAP * textHeight),
-    (first, second) => !isSeparated(first.box, second.box),
+    (first, second) => !isSeparated(first.box, second.box, rulingIndex),
   ).map((group) => joinLines(group, textHeight));
 }

@@ -1,7 +1,15 @@
-import { expandBox, getCenterX, getHeight, getOverlapX, getWidth } from "../image/box.js";
+import {
+  expandBox,
+  getCenterX,
+  getHeight,
+  getItemHeight,
+  getOverlapX,
+  getWidth,
+} from "../image/box.js";
 import { createBoxIndex, groupNeighbors } from "../image/boxIndex.js";
 import { getSum } from "../image/statistics.js";
-import { createGroup, mergeGroups } from "./inkGroups.js";
+import { createGroup, listComponents, mergeGroups } from "./inkGroups.js";
+import { isSeparated, removeRemnants } from "./rulingContacts.js";
 
 // All in text heights. Letters are closer than rows are.
 const MAX_LETTER_GAP = 0.22;
@@ -10,7 +18,7 @@ const MIN_LENGTH = 1.3;
 const MIN_THICKNESS = 0.4;
 const MAX_THICKNESS = 1.8;
 
-const getTotalHeight = (items) => getSum(items.map(({ box }) => getHeight(box)));
+const getTotalHeight = (items) => getSum(items.map(getItemHeight));
 
 const createStack = (letters) => createGroup(letters, true);
 
@@ -38,6 +46,53 @@ function createTurnedSegment(group) {
   };
 }
 
+/** Whether a letter has another one beside it, beyond the columns of `stackBox`. */
+function hasNeighborBeside({ box }, stackBox, findComponents, textHeight) {
+  const reach = MAX_LETTER_GAP * Math.max(textHeight, getHeight(box));
+  return findComponents(expandBox(box, reach, -1)).some(
+    (other) =>
+      getHeight(other.box) > 0.3 * getHeight(box) &&
+      getWidth(other.box) > 2 &&
+      (getCenterX(other.box) < stackBox.left || getCenterX(other.box) > stackBox.right),
+  );
+}
+
+/** The fraction of a stack's height that the letters which satisfy `predicate` make up. */
+function getHeightShare({ components }, predicate) {
+  return getTotalHeight(components.filter(predicate)) / getTotalHeight(components);
+}
+
+function isWordShaped(stack, textHeight) {
+  const { box } = stack;
+  return (
+    getHeight(box) >= Math.max(MIN_LENGTH * textHeight, 1.6 * getWidth(box)) &&
+    getWidth(box) >= MIN_THICKNESS * textHeight &&
+    getWidth(box) <= MAX_THICKNESS * textHeight &&
+    getHeightShare(stack, (letter) => isUprightShaped(letter, textHeight)) < 0.6
+  );
+}
+
+function selectTurnedWords(stacks, { groups, undetectedComponents }, textHeight) {
+  const candidates = stacks.filter((stack) => isWordShaped(stack, textHeight));
+  if (candidates.length === 0) return [];
+  const findComponents = createBoxIndex([...listComponents(groups), ...undetectedComponents]);
+  return candidates.filter(
+    (stack) =>
+      getHeightShare(stack, (letter) =>
+        hasNeighborBeside(letter, stack.box, findComponents, textHeight),
+      ) < 0.35,
+  );
+}
+
+/** Groups the items that are at most `maxGap` pixels above each other. */
+function stackItems(items, maxGap, rulingIndex) {
+  return groupNeighbors(
+    items,
+    ({ box }) => expandBox(box, 0, maxGap),
+    (first, second) => isStacked(first, second) && !isSeparated(first.box, second.box, rulingIndex),
+  );
+}
+
 /**
  * Finds text that is turned by 90°, as in narrow header cells. The detector marks it poorly, so
  * this goes by the ink: letters whose nearest neighbours are above and below them, not beside them.
@@ -45,52 +100,20 @@ function createTurnedSegment(group) {
  * @param {import("./assignment.js").AssignedInk} ink
  * @returns {import("./segments.js").Segment[]} Candidates, which only a reading can confirm.
  */
-export function findTurnedSegments({ groups, undetectedComponents }, textHeight, rulingTests) {
-  const { isRemnant, isSeparated } = rulingTests;
-  const listComponents = (items) => [
-    ...items.flatMap(({ components }) => components),
-    ...undetectedComponents,
-  ];
-  const findComponents = createBoxIndex(listComponents(groups));
-  const stackItems = (items, maxGap) =>
-    groupNeighbors(
-      items,
-      ({ box }) => expandBox(box, 0, maxGap * textHeight),
-      (first, second) => isStacked(first, second) && !isSeparated(first.box, second.box),
-    );
-
-  function isTurnedWord({ components, box }) {
-    const hasNeighborBeside = (letter) =>
-      findComponents(
-        expandBox(letter.box, MAX_LETTER_GAP * Math.max(textHeight, getHeight(letter.box)), -1),
-      ).some(
-        (other) =>
-          getHeight(other.box) > 0.3 * getHeight(letter.box) &&
-          getWidth(other.box) > 2 &&
-          (getCenterX(other.box) < box.left || getCenterX(other.box) > box.right),
-      );
-    const getShare = (predicate) =>
-      getTotalHeight(components.filter(predicate)) / getTotalHeight(components);
-    return (
-      getHeight(box) >= Math.max(MIN_LENGTH * textHeight, 1.6 * getWidth(box)) &&
-      getWidth(box) >= MIN_THICKNESS * textHeight &&
-      getWidth(box) <= MAX_THICKNESS * textHeight &&
-      getShare((letter) => isUprightShaped(letter, textHeight)) < 0.6 &&
-      getShare(hasNeighborBeside) < 0.35
-    );
-  }
-
-  const letters = listComponents(groups.filter((group) => !isLevelLine(group, textHeight))).filter(
-    (letter) => getWidth(letter.box) <= MAX_THICKNESS * textHeight && !isRemnant(letter),
-  );
-  const stacks = stackItems(letters, MAX_LETTER_GAP).map(createStack);
-  const words = stacks.filter(isTurnedWord);
+export function findTurnedSegments(ink, textHeight, rulingIndex) {
+  const narrowComponents = [
+    ...listComponents(ink.groups.filter((group) => !isLevelLine(group, textHeight))),
+    ...ink.undetectedComponents,
+  ].filter(({ box }) => getWidth(box) <= MAX_THICKNESS * textHeight);
+  const letters = removeRemnants(narrowComponents, rulingIndex);
+  const stacks = stackItems(letters, MAX_LETTER_GAP * textHeight, rulingIndex).map(createStack);
+  const words = selectTurnedWords(stacks, ink, textHeight);
   if (words.length === 0) return [];
   // Words that are too short to show their direction continue those that do.
   const continuations = stacks.filter(({ box }) =>
     words.some((word) => getOverlapX(expandBox(word.box, 0.3 * textHeight), box) >= getWidth(box)),
   );
-  return stackItems(continuations, MAX_WORD_GAP)
+  return stackItems(continuations, MAX_WORD_GAP * textHeight, rulingIndex)
     .filter((line) => line.some((stack) => words.includes(stack)))
     .flatMap((line) => {
       const lineWords = line.filter((stack) => words.includes(stack));

@@ -8,11 +8,17 @@ import { clamp } from "../image/statistics.js";
 const MAX_DESCENT = 0.3;
 
 function getStrokeBox({ start, path, extent }) {
+  let top = path[0];
+  let bottom = path[0];
+  for (const y of path) {
+    top = Math.min(top, y);
+    bottom = Math.max(bottom, y);
+  }
   return {
     left: start,
-    top: Math.min(...path) + extent.start,
+    top: top + extent.start,
     right: start + path.length,
-    bottom: Math.max(...path) + extent.end,
+    bottom: bottom + extent.end,
   };
 }
 
@@ -23,22 +29,20 @@ function clipStroke({ start, path, extent }, box) {
   return getStrokeBox({ start: start + first, path: part, extent });
 }
 
-/**
- * @param {import("../rulings/strokes.js").Stroke[]} strokes The horizontal ones.
- * @returns {(segment: import("./segments.js").Segment) => import("../pageContent.js").Box[]} Finds the
- *   parts of lines that touch the bottom of a segment.
- */
-export function createUnderlineFinder(strokes) {
-  const findStrokes = createBoxIndex(
+/** @param {import("../rulings/strokes.js").Stroke[]} strokes The horizontal ones. */
+export function indexSolidStrokes(strokes) {
+  return createBoxIndex(
     strokes
       .filter(({ pattern }) => pattern === "solid")
       .map((stroke) => ({ stroke, box: getStrokeBox(stroke) })),
   );
-  return ({ box, fontSize }) => {
-    const top = box.bottom - Math.min(MAX_DESCENT * fontSize, getHeight(box) / 2);
-    const bottom = box.bottom + 1;
-    return findStrokes({ left: box.left, top, right: box.right, bottom })
-      .map(({ stroke }) => clipStroke(stroke, box))
-      .filter((part) => part.top <= bottom && part.bottom >= top);
-  };
+}
+
+/** @returns {import("../pageContent.js").Box[]} The parts of lines that touch a segment's bottom. */
+export function findUnderlines({ box, fontSize }, findStrokes) {
+  const top = box.bottom - Math.min(MAX_DESCENT * fontSize, getHeight(box) / 2);
+  const bottom = box.bottom + 1;
+  return findStrokes({ left: box.left, top, right: box.right, bottom })
+    .map(({ stroke }) => clipStroke(stroke, box))
+    .filter((part) => part.top <= bottom && part.bottom >= top);
 }
