@@ -1,6 +1,6 @@
-import { getCenterX } from "../image/box.js";
+import { getBounds, getCenterX } from "../image/box.js";
 import { findMaximum, getFraction, getMedian } from "../image/statistics.js";
-import { getBounds, getTextHeight, joinLines } from "../layout/lines.js";
+import { getTextHeight, joinLines } from "../layout/lines.js";
 import { createRange, excludeItems } from "../layout/sequences.js";
 import { isAmount, isValue } from "../layout/tokens.js";
 

@@ -1,6 +1,6 @@
 import { isBoldText } from "../formatting/fontWeight.js";
-import { getCenterY, getOverlapX } from "../image/box.js";
-import { getBounds, getTextHeight, joinLines, listWords } from "../layout/lines.js";
+import { getBounds, getCenterY, getOverlapX } from "../image/box.js";
+import { getTextHeight, joinLines, listWords } from "../layout/lines.js";
 import { sortBy } from "../layout/sequences.js";
 import { countAlphabeticWords, isCaption } from "../layout/tokens.js";
 

@@ -1,5 +1,6 @@
+import { getBounds } from "../image/box.js";
 import { groupBy } from "../image/statistics.js";
-import { getBounds, joinLines, listWords } from "../layout/lines.js";
+import { joinLines, listWords } from "../layout/lines.js";
 import { decodeColumn } from "../ocr/index.js";
 import { findObscuredCells } from "./obscuredCells.js";
 

@@ -1,6 +1,7 @@
 import {
   containsPoint,
   expandBox,
+  getBounds,
   getCenter,
   getDistance,
   getHeight,
@@ -8,7 +9,6 @@ import {
   getOverlapY,
   getWidth,
   uniteBoxes,
-  uniteItemBoxes,
 } from "../image/box.js";
 import { groupNeighbors } from "../image/boxIndex.js";
 import { getFraction, getMean, groupBy } from "../image/statistics.js";
@@ -46,7 +46,7 @@ function isLegibleWord({ text, confidence, isDetected }) {
 function createLabel(words) {
   return {
     text: words.map(({ text }) => text).join(" "),
-    box: uniteItemBoxes(words),
+    box: getBounds(words),
     confidence: getMean(words.map(({ confidence }) => confidence)),
     isLegible: words.some(isLegibleWord),
     isHandwritten: words[0].isHandwritten,
@@ -103,7 +103,7 @@ export function findScatteredInk(labels, rulingBoxes, textHeight) {
         group.length >= MIN_SCATTERED_COUNT &&
         group.filter(isJunk).length >= Math.max(2, group.length / 5),
     )
-    .map(uniteItemBoxes);
+    .map(getBounds);
 }
 
 /**

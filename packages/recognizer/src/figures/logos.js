@@ -1,4 +1,4 @@
-import { expandBox, getHeight, getOverlapArea, getWidth, uniteItemBoxes } from "../image/box.js";
+import { expandBox, getBounds, getHeight, getOverlapArea, getWidth } from "../image/box.js";
 import { groupNeighbors } from "../image/boxIndex.js";
 
 // In text heights.
@@ -22,7 +22,7 @@ export function findLogos(labels, graphics, textHeight) {
     ...graphics.map((box) => ({ box })),
   ].filter(({ box }) => Math.max(getWidth(box), getHeight(box)) < MAX_PIECE_SIZE * textHeight);
   return groupNeighbors(pieces, ({ box }) => expandBox(box, MAX_PIECE_GAP * textHeight))
-    .map(uniteItemBoxes)
+    .map(getBounds)
     .filter((logo) =>
       textBoxes.every((box) => box.bottom > logo.top && getOverlapArea(box, logo) === 0),
     );

@@ -17,14 +17,18 @@ const FAR_DISTANCES = [0.6, 0.75, 0.45, 0.9, 0.3, 0.15];
 const SAMPLE_OFFSETS = [-7, 0, 7];
 const MIN_BLANK_LEVEL = 244;
 // Positions at which a box is probed, as fractions of its width.
-const PROBE_FRACTIONS = [0.2, 0.5, 0.8];
+const PROBE_FRACTIONS = [0.5, 0.8, 0.2];
 // Positions at which the background of a row is sought, as fractions of its height.
 const ROW_FRACTIONS = [0.5, 0.3, 0.7, 0.2, 0.8];
 
-/** The colour at the first of the `ys` without ink. */
+/** The colour at the first of the `ys` without ink, or else at the lightest. */
 function samplePoint(x, ys, { gray, getColor }) {
-  const getLevel = (y) => getPixel(gray, x, y);
-  return getColor(x, ys.find((y) => getLevel(y) >= MIN_BLANK_LEVEL) ?? findMaximum(ys, getLevel));
+  let lightestY = ys[0];
+  for (const y of ys) {
+    if (getPixel(gray, x, y) > getPixel(gray, x, lightestY)) lightestY = y;
+    if (getPixel(gray, x, y) >= MIN_BLANK_LEVEL) break;
+  }
+  return getColor(x, lightestY);
 }
 
 /** As `samplePoint`, but robust against noise and a vertical ruling. */
@@ -65,7 +69,8 @@ function accumulateSteps(steps) {
 /** Returns the fill at each y of the vertical line through `x`. */
 function scanColumn(x, content) {
   const rulings = content.rulings.horizontal.filter(({ start, end }) => start <= x && x <= end);
-  const steps = rulings.map((ruling) => measureStep(ruling, x, content));
+  const steps = [];
+  for (const ruling of rulings) steps.push(measureStep(ruling, x, content));
   if (!steps.some(Boolean)) return () => PAPER_COLOR;
   const fromAbove = accumulateSteps(steps);
   const fromBelow = accumulateSteps(steps.map((step) => step?.toReversed()).reverse()).reverse();
@@ -79,21 +84,23 @@ function scanColumn(x, content) {
   };
 }
 
-/** Returns `measureFill(box)`, which shares its scans between boxes. */
-function createFillMeter(content) {
-  const columns = new Map();
-  function probeFill(box, fraction) {
-    // Boxes share scans at multiples of the coarsest power of two that their width allows.
-    const step = 2 ** Math.floor(Math.log2(Math.max(content.textHeight, getWidth(box) / 3)));
-    const x = step * Math.round((box.left + fraction * getWidth(box)) / step);
-    if (!columns.has(x)) columns.set(x, scanColumn(x, content));
-    return columns.get(x)(getCenterY(box));
+/** `scans` is a Map from x to the result of `scanColumn`, which grows with each new x. */
+function probeFill(box, fraction, scans, content) {
+  // Boxes share scans at multiples of the coarsest power of two that their width allows.
+  const step = 2 ** Math.floor(Math.log2(Math.max(content.textHeight, getWidth(box) / 3)));
+  const x = step * Math.round((box.left + fraction * getWidth(box)) / step);
+  if (!scans.has(x)) scans.set(x, scanColumn(x, content));
+  return scans.get(x)(getCenterY(box));
+}
+
+function measureFill(box, scans, content) {
+  const fills = [];
+  for (const fraction of PROBE_FRACTIONS) {
+    fills.push(probeFill(box, fraction, scans, content));
+    // Two of the three probes decide the median.
+    if (fills[0] === PAPER_COLOR && fills[1] === PAPER_COLOR) return PAPER_COLOR;
   }
-  return (box) => {
-    const fills = PROBE_FRACTIONS.slice(1).map((fraction) => probeFill(box, fraction));
-    if (fills.every((fill) => fill === PAPER_COLOR)) return PAPER_COLOR;
-    return getMedianColor([...fills, probeFill(box, PROBE_FRACTIONS[0])]);
-  };
+  return getMedianColor(fills);
 }
 
 /** Whether the background changes abruptly, unlike lighting, between the middles of two cells. */
@@ -125,9 +132,11 @@ function hasStepBetween(leftBox, rightBox, content) {
  * @returns {Array<import("./colors.js").Color | null>} One for each box; null for no fill.
  */
 export function measureFills(boxes, content) {
-  const measureFill = createFillMeter(content);
+  const scans = new Map();
+  const cells = [];
+  for (const box of boxes) cells.push({ box, fill: measureFill(box, scans, content) });
   const rows = groupConsecutive(
-    boxes.map((box) => ({ box, fill: measureFill(box) })),
+    cells,
     ({ box }, row) => box.left === row.at(-1).box.right && box.top === row.at(-1).box.top,
   );
   // Each column has its own error, so the cells of a row that look alike get their median.

@@ -1,4 +1,4 @@
-import { getHeight } from "../image/box.js";
+import { getItemHeight } from "../image/box.js";
 import { clamp, findMaximum, getFraction, getMedian, groupBy } from "../image/statistics.js";
 import { formatColor, getColorLuma, PAPER_COLOR, unifyColors } from "./colors.js";
 import { measureFills } from "./fills.js";
@@ -22,7 +22,7 @@ function measureTextHeight(words) {
   const printedWords = words.filter(
     ({ text, isHandwritten, isTurned }) => text && !isHandwritten && !isTurned,
   );
-  return getMedian(printedWords.map(({ box }) => getHeight(box)));
+  return getMedian(printedWords.map(getItemHeight));
 }
 
 /** The size of each item in points, or null for body text. Similar sizes become the commonest one. */

@@ -71,7 +71,8 @@ export const getItemHeight = (item) => getHeight(item.box);
 export const compareLeftEdges = (first, second) => first.box.left - second.box.left;
 export const compareTopEdges = (first, second) => first.box.top - second.box.top;
 
-export function uniteItemBoxes(items) {
+/** The union of the items' boxes. */
+export function getBounds(items) {
   return uniteBoxes(items.map(getBox));
 }
 

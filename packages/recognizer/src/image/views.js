@@ -54,12 +54,12 @@ function interpolateTable({ nodes, columnCount, rowCount }, x, y) {
 /** Replaces a costly mapping by interpolation in a table of its values. */
 export function tabulateView({ width, height, mapPoint }) {
   const [columnCount, rowCount] = [width, height].map((size) => Math.ceil(size / TABLE_STEP) + 1);
-  const nodes = Array.from({ length: columnCount * rowCount }, (_, index) =>
-    mapPoint(
-      (index % columnCount) * TABLE_STEP + 0.5,
-      Math.floor(index / columnCount) * TABLE_STEP + 0.5,
-    ),
-  );
+  const nodes = [];
+  for (let row = 0; row < rowCount; row++) {
+    for (let column = 0; column < columnCount; column++) {
+      nodes.push(mapPoint(column * TABLE_STEP + 0.5, row * TABLE_STEP + 0.5));
+    }
+  }
   return { width, height, mapPoint: interpolateTable.bind(null, { nodes, columnCount, rowCount }) };
 }
 

@@ -1,20 +1,23 @@
-import {
-  containsPoint,
-  getCenter,
-  getCenterY,
-  getCorners,
-  getOverlapX,
-  getOverlapY,
-} from "../image/box.js";
+import { containsPoint, getCenterY, getCorners, getOverlapX, getOverlapY } from "../image/box.js";
 import { getRulingBox } from "../rulings/lines.js";
 import { findAlignedTables, findRuledTables, joinContinuedTables } from "../tables/index.js";
 import { findMisreadDividers } from "./dividers.js";
-import { groupLines, listWords } from "./lines.js";
+import { groupLines, listWords, selectWords } from "./lines.js";
 import { groupTextRows } from "./paragraphs.js";
 import { excludeItems, groupConsecutive, sortBy } from "./sequences.js";
 import { measureSpaceWidth } from "./spaces.js";
 import { findTextBlocks } from "./textBlocks.js";
 import { splitZones } from "./zones.js";
+
+function selectRulings({ rulings }, axis, figureBoxes) {
+  const dividers = rulings[axis].filter(({ kind }) => kind === "stroke" || kind === "fill_edge");
+  const figureRulings = figureBoxes.flatMap((box) =>
+    dividers.filter((ruling) =>
+      getCorners(getRulingBox(ruling, axis)).every((corner) => containsPoint(box, corner)),
+    ),
+  );
+  return excludeItems(dividers, figureRulings);
+}
 
 /**
  * Keeps the words and the rulings that can be part of a table or of the text.
@@ -22,22 +25,14 @@ import { splitZones } from "./zones.js";
  * @returns {import("./lines.js").Page}
  */
 function createPage(content, figureBoxes) {
-  const isWordInFigure = ({ box }) =>
-    figureBoxes.some((figureBox) => containsPoint(figureBox, getCenter(box)));
-  const isRulingInFigure = (ruling, axis) =>
-    figureBoxes.some((figureBox) =>
-      getCorners(getRulingBox(ruling, axis)).every((corner) => containsPoint(figureBox, corner)),
-    );
-  const selectRulings = (axis) =>
-    content.rulings[axis]
-      .filter(({ kind }) => kind === "stroke" || kind === "fill_edge")
-      .filter((ruling) => !isRulingInFigure(ruling, axis));
+  const figureWords = figureBoxes.flatMap((box) => selectWords(content.words, box));
   return {
     ...content,
-    words: excludeItems(content.words, findMisreadDividers(content)).filter(
-      (word) => !isWordInFigure(word),
-    ),
-    rulings: { horizontal: selectRulings("horizontal"), vertical: selectRulings("vertical") },
+    words: excludeItems(content.words, [...findMisreadDividers(content), ...figureWords]),
+    rulings: {
+      horizontal: selectRulings(content, "horizontal", figureBoxes),
+      vertical: selectRulings(content, "vertical", figureBoxes),
+    },
     spaceWidth: measureSpaceWidth(content.words),
   };
 }

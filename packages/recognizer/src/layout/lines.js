@@ -2,7 +2,7 @@ import {
   compareLeftEdges,
   compareTopEdges,
   containsPoint,
-  getBox,
+  getBounds,
   getCenter,
   getCenterY,
   getHeight,
@@ -10,7 +10,6 @@ import {
   getOverlapX,
   getOverlapY,
   getWidth,
-  uniteBoxes,
 } from "../image/box.js";
 import { findMaximum, getMedian } from "../image/statistics.js";
 import { groupConsecutive, sortBy } from "./sequences.js";
@@ -37,10 +36,6 @@ export const MIN_LINE_GAP = -0.2;
 // The lines above and below that show where a column of amounts is.
 const AMOUNT_REACH = 3;
 
-export function getBounds(items) {
-  return uniteBoxes(items.map(getBox));
-}
-
 export function listWords(items) {
   // Several times as fast as flatMap.
   const words = [];
@@ -49,7 +44,9 @@ export function listWords(items) {
 }
 
 export function selectWords(words, box) {
-  return words.filter((word) => containsPoint(box, getCenter(word.box)));
+  const selectedWords = [];
+  for (const word of words) if (containsPoint(box, getCenter(word.box))) selectedWords.push(word);
+  return selectedWords;
 }
 
 export function getTextHeight(items) {

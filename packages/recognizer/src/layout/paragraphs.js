@@ -1,5 +1,5 @@
-import { getCenterX, getHeight, getOverlapX, getWidth } from "../image/box.js";
-import { createPhrase, getBounds, listWords } from "./lines.js";
+import { getBounds, getCenterX, getHeight, getOverlapX, getWidth } from "../image/box.js";
+import { createPhrase, listWords } from "./lines.js";
 import { countMatches, groupConsecutive } from "./sequences.js";
 import {
   hasOpenEnding,

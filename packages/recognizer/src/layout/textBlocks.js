@@ -1,6 +1,7 @@
+import { getBounds } from "../image/box.js";
 import { getFraction } from "../image/statistics.js";
 import { isAddress } from "./addresses.js";
-import { getBounds, groupLines, listWords, splitAtBlankBands } from "./lines.js";
+import { groupLines, listWords, splitAtBlankBands } from "./lines.js";
 import { groupTextRows, isList } from "./paragraphs.js";
 import { groupConsecutive, sortBy } from "./sequences.js";
 

@@ -1,6 +1,6 @@
-import { getCenterY, getOverlapY, getWidth } from "../image/box.js";
+import { getBounds, getCenterY, getHeight, getOverlapY, getWidth } from "../image/box.js";
 import { findMaximum, getFraction, getMedian, getQuantile } from "../image/statistics.js";
-import { getBounds, groupLines, splitAtBlankBands } from "./lines.js";
+import { groupLines, splitAtBlankBands } from "./lines.js";
 import { countMatches, excludeItems, groupConsecutive, sortBy } from "./sequences.js";
 import { countAlphabeticWords, isListMarker, startsInLowerCase } from "./tokens.js";
 
@@ -87,7 +87,7 @@ function separatesTextColumns({ items, leftItems, rightItems }, page) {
 /** Drops a running header or footer that a blank band separates from the columns. */
 function trimMargins(items, page) {
   const bands = splitAtBlankBands(items, page.textHeight);
-  const isTall = (band) => getBounds(band).bottom - getBounds(band).top > 2.5 * page.textHeight;
+  const isTall = (band) => getHeight(getBounds(band)) > 2.5 * page.textHeight;
   if (!bands.some(isTall)) return items;
   return bands.slice(bands.findIndex(isTall), bands.findLastIndex(isTall) + 1).flat();
 }

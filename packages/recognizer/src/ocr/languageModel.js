@@ -75,7 +75,10 @@ export function encodeLanguageModel(wordCounts) {
  *   `prefix`. A space is the end of the word.
  */
 export function decodeLanguageModel(bytes) {
-  const { symbols, counts, childCounts } = JSON.parse(gunzipSync(bytes));
+  const trie = JSON.parse(gunzipSync(bytes));
+  const { symbols, childCounts } = trie;
+  // The garbage collector does not scan a typed array.
+  const counts = Uint32Array.from(trie.counts);
   const firstChildren = new Uint32Array(counts.length + 1).fill(ROOT_NODE + 1);
   childCounts.forEach((count, node) => (firstChildren[node + 1] = firstChildren[node] + count));
 

@@ -50,6 +50,27 @@ function fitField(axis, { luma, regions, isOnPaper }, findTextGuides) {
   return field;
 }
 
+/** In whole pixels of the planar view, so that a straight page is only cropped. */
+function getFlatExtent(previewBoxes, { getShiftX, getShiftY, scale }) {
+  const points = [];
+  for (const [x, y] of previewBoxes.flatMap(getCorners)) {
+    const [flatX, flatY] = [x + getShiftX(y, x), y + getShiftY(x, y)];
+    points.push([Math.round(flatX / scale), Math.round(flatY / scale)]);
+  }
+  return getBoundingBox(points);
+}
+
+/** The fields map the preview to the flat page; fixed-point iteration inverts them. */
+function mapToPlanarView({ getShiftX, getShiftY, scale }, flatX, flatY) {
+  let x = flatX * scale;
+  let y = flatY * scale;
+  for (let step = 0; step < INVERSION_STEP_COUNT; step++) {
+    y = flatY * scale - getShiftY(x, y);
+    x = flatX * scale - getShiftX(y, x);
+  }
+  return [x / scale, y / scale];
+}
+
 /**
  * The view of the planar page's content in which rows of text and rulings are horizontal, and
  * columns vertical. It removes curl, and perspective where the page shows no outline.
@@ -75,25 +96,11 @@ export function findDewarpingView(preview, isOnPaper) {
     findColumnGuides(fittedRegions, field),
   );
 
-  const contentPoints = [
-    findContentBox(preview, isOnPaper),
-    ...preview.regions.map(({ box }) => expandBox(box, 4)),
-  ]
-    .flatMap(getCorners)
-    .map(([x, y]) => [x + getShiftX(y, x), y + getShiftY(x, y)]);
-  // Whole pixels of the planar view, so that a straight page is only cropped.
-  const extent = getBoundingBox(
-    contentPoints.map((point) => point.map((value) => Math.round(value / scale))),
+  const mapping = { getShiftX, getShiftY, scale };
+  const extent = getFlatExtent(
+    [findContentBox(preview, isOnPaper), ...preview.regions.map(({ box }) => expandBox(box, 4))],
+    mapping,
   );
   if (getShiftX === ZERO_FIELD && getShiftY === ZERO_FIELD) return createBoxView(extent);
-  return createBoxView(extent, (flatX, flatY) => {
-    // The fields map the preview to the flat page; fixed-point iteration inverts them.
-    let x = flatX * scale;
-    let y = flatY * scale;
-    for (let step = 0; step < INVERSION_STEP_COUNT; step++) {
-      y = flatY * scale - getShiftY(x, y);
-      x = flatX * scale - getShiftX(y, x);
-    }
-    return [x / scale, y / scale];
-  });
+  return createBoxView(extent, mapToPlanarView.bind(null, mapping));
 }

@@ -76,10 +76,12 @@ function addOuterProduct(matrix, indices, values, weight) {
 }
 
 function symmetrizeMatrix(matrix) {
-  matrix.forEach((entries, row) => {
-    for (let column = 0; column < row; column++)
-      matrix[column][row] = entries[column] += matrix[column][row];
-  });
+  for (let row = 0; row < matrix.length; row++) {
+    for (let column = 0; column < row; column++) {
+      matrix[row][column] += matrix[column][row];
+      matrix[column][row] = matrix[row][column];
+    }
+  }
 }
 
 /** Penalizes the differences of the given orders between neighbouring coefficients. */
@@ -112,7 +114,8 @@ function createPenaltyMatrix(stiffness) {
 
 /** The distances of a guide's points from a straight line after `field`, in deviations. */
 function getResiduals({ points, deviation }, field) {
-  const positions = points.map(({ along, across }) => across + field(along, across));
+  const positions = [];
+  for (const { along, across } of points) positions.push(across + field(along, across));
   const median = getMedian(positions);
   return positions.map((position) => (position - median) / deviation);
 }
@@ -159,8 +162,13 @@ function addAnchors(matrix, guides, size) {
 
 /** How far the guides are from straight after `field`: a Cauchy loss, which discounts outliers. */
 export function getLoss(guides, field) {
-  const residuals = guides.flatMap((guide) => getResiduals(guide, field));
-  return getSum(residuals.map((residual) => Math.log1p((residual / OUTLIER_SCALE) ** 2)));
+  let loss = 0;
+  for (const guide of guides) {
+    for (const residual of getResiduals(guide, field)) {
+      loss += Math.log1p((residual / OUTLIER_SCALE) ** 2);
+    }
+  }
+  return loss;
 }
 
 /**

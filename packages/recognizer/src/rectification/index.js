@@ -10,7 +10,8 @@ import { detectOrientedText } from "./orientation.js";
 import { createPlanarPreview } from "./planarPreview.js";
 import { findPagePlane } from "./planarView.js";
 import {
-  findTextRegions,
+  createTextRegions,
+  findTextCores,
   fitRegionToStrokes,
   getDominantTextHeight,
   isDashedLine,
@@ -55,8 +56,8 @@ async function createPhoto(color) {
 }
 
 /** @returns {Photo} The photo, inverted if its text is light on dark. */
-function normalizePolarity(photo, textMap) {
-  if (!isDarkPage(photo.previewLuma, findTextRegions(textMap))) return photo;
+function normalizePolarity(photo, cores) {
+  if (!isDarkPage(photo.previewLuma, createTextRegions(cores))) return photo;
   const [luma, preview, previewLuma] = [photo.luma, photo.preview, photo.previewLuma].map(
     invertRaster,
   );
@@ -79,7 +80,7 @@ function getEnlargement({ width, height }, { textHeight = Infinity, scale }) {
 export async function rectifyPage(color, ocr) {
   const original = await createPhoto(color);
   const text = await detectOrientedText(original, ocr);
-  const photo = normalizePolarity(original, text.textMap);
+  const photo = normalizePolarity(original, text.cores);
   const plane = findPagePlane(photo, text);
   const createPaperTest =
     ({ mapPoint }) =>
@@ -96,7 +97,7 @@ export async function rectifyPage(color, ocr) {
   const luma = warpRaster(photo.luma, view);
   const textMap = warpMask(preview.textMap, scaleView(dewarping, preview.scale, preview.scale));
   const coreScale = preview.scale / enlargement;
-  const regions = findTextRegions(textMap, 1 / coreScale)
+  const regions = createTextRegions(findTextCores(textMap), 1 / coreScale)
     .map((region) => fitRegionToStrokes(region, luma))
     .filter((region) => !isDashedLine(region, luma));
   const textHeight =

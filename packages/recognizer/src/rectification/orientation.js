@@ -63,7 +63,8 @@ async function detectLines(preview, baseAngle, ocr) {
       ? turnedMap
       : warpMask(turnedMap, createRotatedImageView(turnedMap, -baseAngle));
 
-  const allLines = findTextCores(textMap)
+  const cores = findTextCores(textMap);
+  const allLines = cores
     .map(measureCore)
     .filter(({ length, thickness }) => length >= MIN_ELONGATION * thickness)
     .map((line) => ({
@@ -75,6 +76,7 @@ async function detectLines(preview, baseAngle, ocr) {
   const getWeight = ({ length, thickness }) => length - thickness;
   return {
     textMap,
+    cores,
     lines,
     angle: getWeightedMedian(lines, ({ angle }) => angle, getWeight) ?? baseAngle,
     fraction: getSum(lines.map(getWeight)) / (getSum(allLines.map(getWeight)) || 1),
@@ -137,8 +139,9 @@ async function chooseDirection(detection, photo, ocr) {
  * Finds the text of a photo and the direction in which it reads.
  *
  * @param {import("./index.js").Photo} photo
- * @returns {Promise<{textMap: import("../pageContent.js").Raster, angle: number}>} The mask of
- *   text cores in the preview, and the direction of the text in radians clockwise.
+ * @returns {Promise<{textMap: import("../pageContent.js").Raster, cores: object[], angle: number}>}
+ *   The mask of text cores in the preview, its components, and the direction of the text in radians
+ *   clockwise.
  */
 export async function detectOrientedText(photo, ocr) {
   const horizontal = await chooseDirection(await detectLines(photo.preview, 0, ocr), photo, ocr);

@@ -3,7 +3,6 @@ import { findComponents, paintComponent } from "../image/components.js";
 import { dilateRaster, erodeRaster } from "../image/morphology.js";
 import { createRaster, getPixel, getRasterBox } from "../image/raster.js";
 import { getFraction, getQuantile, getSum } from "../image/statistics.js";
-import { findTextCores } from "./textRegions.js";
 
 // Preview pixels per mask pixel.
 const STEP = 3;
@@ -53,8 +52,8 @@ function countTextPixels({ runs }, textMap) {
   return count;
 }
 
-/** Whether a point has set pixels on both sides of it, in its row or in its column. */
-function createSpanTest({ data, width, height }) {
+/** The range from the first to the last set pixel of each row and each column. */
+function findSpans({ data, width, height }) {
   const rows = Array.from({ length: height }, () => ({ start: width, end: 0 }));
   const columns = Array.from({ length: width }, () => ({ start: height, end: 0 }));
   for (let y = 0; y < height; y++) {
@@ -66,8 +65,16 @@ function createSpanTest({ data, width, height }) {
       columns[x].end = y + 1;
     }
   }
-  const isInSpan = (span, value) => span !== undefined && value >= span.start && value < span.end;
-  return (x, y) => isInSpan(rows[Math.floor(y)], x) || isInSpan(columns[Math.floor(x)], y);
+  return { rows, columns };
+}
+
+const isInSpan = (span, value) => span !== undefined && value >= span.start && value < span.end;
+
+/** Whether a point of the preview has paper on both sides of it, in its row or in its column. */
+function isInSpans({ rows, columns }, previewX, previewY) {
+  const x = previewX / STEP;
+  const y = previewY / STEP;
+  return isInSpan(rows[Math.floor(y)], x) || isInSpan(columns[Math.floor(x)], y);
 }
 
 /**
@@ -76,7 +83,7 @@ function createSpanTest({ data, width, height }) {
  *
  * @returns {(x: number, y: number) => boolean} Tests a point of the preview.
  */
-export function createPaperTest(preview, textMap) {
+export function createPaperTest(preview, { textMap, cores }) {
   const whiteness = sampleWhiteness(preview);
   const closed = erodeRaster(dilateRaster(whiteness, CLOSING_RADIUS), CLOSING_RADIUS);
   const surfaces = findSmoothSurfaces(closed);
@@ -96,12 +103,9 @@ export function createPaperTest(preview, textMap) {
   );
   for (const surface of new Set([...textSurfaces, ...lighterSurfaces]))
     paintComponent(mask, surface, 1);
-  const isInMask = createSpanTest(mask);
-  const isOnPaper = (x, y) => isInMask(x / STEP, y / STEP);
+  const isOnPaper = isInSpans.bind(null, findSpans(mask));
   // Many small surfaces, such as the filled rows of a screenshot, leave no paper to single out.
-  const coveredFraction = getFraction(findTextCores(textMap), ({ box }) =>
-    isOnPaper(...getCenter(box)),
-  );
+  const coveredFraction = getFraction(cores, ({ box }) => isOnPaper(...getCenter(box)));
   return coveredFraction >= MIN_COVERED_FRACTION
     ? isOnPaper
     : (x, y) => containsPoint(getRasterBox(preview), [x, y]);

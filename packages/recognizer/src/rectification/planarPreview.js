@@ -1,7 +1,12 @@
 import { sampleEvenly } from "../image/statistics.js";
 import { QUARTER_TURN, scaleView } from "../image/views.js";
 import { warpMask, warpRaster } from "../image/warp.js";
-import { findTextRegions, fitRegionToStrokes, getDominantTextHeight } from "./textRegions.js";
+import {
+  createTextRegions,
+  findTextCores,
+  fitRegionToStrokes,
+  getDominantTextHeight,
+} from "./textRegions.js";
 
 /**
  * A small image of the upright page before dewarping, with its text.
@@ -25,7 +30,7 @@ const MIN_ENLARGEMENT = 1.2;
 const SAMPLED_REGION_COUNT = 40;
 
 function createPreview(luma, textMap, scale) {
-  const regions = findTextRegions(textMap);
+  const regions = createTextRegions(findTextCores(textMap));
   const samples = sampleEvenly(regions, SAMPLED_REGION_COUNT);
   const textHeight = getDominantTextHeight(
     samples.map((region) => fitRegionToStrokes(region, luma)),

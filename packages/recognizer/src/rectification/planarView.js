@@ -21,7 +21,6 @@ import { getPixel, getRasterBox, WHITE } from "../image/raster.js";
 import { findMaximum, getFraction, getWeightedMedian } from "../image/statistics.js";
 import { createBoxView, createRotatedImageView, QUARTER_TURN } from "../image/views.js";
 import { createPaperTest } from "./paperMask.js";
-import { findTextCores } from "./textRegions.js";
 
 // In radians. Smaller angles are within the error of the estimate, and are left to the dewarping.
 const MIN_SKEW = 0.006;
@@ -80,7 +79,7 @@ function hasWhiteCorners(luma) {
   return getCorners(getRasterBox(luma)).every((corner) => getPixel(luma, ...corner) >= WHITE - 2);
 }
 
-function findOutlinedPlane({ preview, luma }, { textMap, lines, angle }, isOnPaper) {
+function findOutlinedPlane({ preview, luma }, { cores, lines, angle }, isOnPaper) {
   const corners = hasWhiteCorners(luma) ? null : findUprightCorners(preview, angle);
   if (!corners || !isLighterThanSurroundings(corners, luma)) return null;
   const pageCorners = scaleCorners(FULL_FRAME, computePageSize(corners, luma));
@@ -89,7 +88,7 @@ function findOutlinedPlane({ preview, luma }, { textMap, lines, angle }, isOnPap
   if (getResidualSkew(lines, mapToPage) > MAX_RESIDUAL_SKEW) return null;
 
   const pageBox = getBoundingBox(pageCorners);
-  const textBoxes = findTextCores(textMap).map(({ runs }) =>
+  const textBoxes = cores.map(({ runs }) =>
     getBoundingBox(
       runs.flatMap(({ y, left, right }) => [mapToPage([left, y]), mapToPage([right, y])]),
     ),
@@ -119,7 +118,7 @@ function findOutlinedPlane({ preview, luma }, { textMap, lines, angle }, isOnPap
  *   `isOnPaper` tests a point of the preview.
  */
 export function findPagePlane(photo, text) {
-  const isOnPaper = createPaperTest(photo.preview, text.textMap);
+  const isOnPaper = createPaperTest(photo.preview, text);
   const rightAngle = QUARTER_TURN * Math.round(text.angle / QUARTER_TURN);
   const angle = Math.abs(text.angle - rightAngle) < MIN_SKEW ? rightAngle : text.angle;
   return (

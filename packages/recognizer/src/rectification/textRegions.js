@@ -12,7 +12,7 @@ import { getMedian, getSum, getWeightedMedian } from "../image/statistics.js";
  * @property {Array<[number, number]>} centerline Points from left to right.
  * @property {number} textHeight The font size, within about 30%.
  * @property {import("../pageContent.js").Box} box The approximate extent of the text.
- * @property {boolean} [isFlat] It holds only dashes or dots.
+ * @property {boolean} isFlat It holds only dashes or dots.
  */
 
 const MIN_CORE_AREA = 4;
@@ -66,16 +66,17 @@ function createTextRegion(core, scale) {
     centerline,
     textHeight: scale * (thickness + 2 * margin),
     box: scaleBox(expandBox(core.box, margin), scale),
+    isFlat: false,
   };
 }
 
 /**
- * @param {import("../pageContent.js").Raster} textMap The mask of roughly horizontal text.
- * @param {number} scale Output pixels per pixel of `textMap`.
+ * @param {import("../image/components.js").Component[]} cores Of roughly horizontal text.
+ * @param {number} scale Output pixels per pixel of the cores.
  * @returns {TextRegion[]}
  */
-export function findTextRegions(textMap, scale = 1) {
-  return findTextCores(textMap).map((core) => createTextRegion(core, scale));
+export function createTextRegions(cores, scale = 1) {
+  return cores.map((core) => createTextRegion(core, scale));
 }
 
 /**

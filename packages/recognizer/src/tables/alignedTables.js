@@ -33,11 +33,22 @@ function areProperties(upper, lower) {
   );
 }
 
+function listPartners(phrase, line) {
+  return line.phrases.filter(({ box }) => getOverlapX(box, phrase.box) > 0);
+}
+
+function countMatchingPhrases(upper, lower) {
+  let count = 0;
+  for (const phrase of upper.phrases) {
+    const [partner] = listPartners(phrase, lower);
+    if (partner && isSameKind(partner.text, phrase.text)) count++;
+  }
+  return count;
+}
+
 /** Whether two lines have phrases of the same kinds above each other, one to one. */
 function isSimilarRow(upper, lower) {
   if (isLargeTitle(upper, getHeight(lower.box))) return false;
-  const listPartners = (phrase, line) =>
-    line.phrases.filter(({ box }) => getOverlapX(box, phrase.box) > 0);
   const hasValue = ({ phrases }) => phrases.some(({ text }) => isValue(text));
   const isNextHeader =
     lower.phrases.some((phrase) => listPartners(phrase, upper).length === 0) &&
@@ -49,9 +60,7 @@ function isSimilarRow(upper, lower) {
   const isOneToOne =
     upper.phrases.every((phrase) => listPartners(phrase, lower).length <= 1) &&
     lower.phrases.every((phrase) => listPartners(phrase, upper).length <= 1);
-  const matchCount = countMatches(upper.phrases, (phrase) =>
-    listPartners(phrase, lower).some(({ text }) => isSameKind(text, phrase.text)),
-  );
+  const matchCount = countMatchingPhrases(upper, lower);
   const minMatchCount = Math.max(2, 0.6 * Math.min(upper.phrases.length, lower.phrases.length));
   const isNear = getLineGap(upper, lower) < 4.5 * getHeight(upper.box);
   return isOneToOne && isNear && (matchCount >= minMatchCount || areProperties(upper, lower));

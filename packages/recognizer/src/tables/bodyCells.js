@@ -1,6 +1,6 @@
-import { expandBox, getCenterY, getOverlapY } from "../image/box.js";
+import { expandBox, getBounds, getCenterY, getOverlapY } from "../image/box.js";
 import { getMedian, getSum, groupBy } from "../image/statistics.js";
-import { createPhrase, getBounds, getTextHeight, listWords } from "../layout/lines.js";
+import { createPhrase, getTextHeight, listWords } from "../layout/lines.js";
 import { countMatches, groupConnected, listPairs, sortBy } from "../layout/sequences.js";
 import { isAmount, isListMarker, startsInLowerCase } from "../layout/tokens.js";
 import { createFragments, sharesColumn } from "./fragments.js";

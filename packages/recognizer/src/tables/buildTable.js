@@ -1,5 +1,5 @@
-import { expandBox, getCenterY, uniteBoxes } from "../image/box.js";
-import { getBounds, getTextHeight, groupLines, listWords } from "../layout/lines.js";
+import { expandBox, getBounds, getCenterY, uniteBoxes } from "../image/box.js";
+import { getTextHeight, groupLines, listWords } from "../layout/lines.js";
 import { excludeItems } from "../layout/sequences.js";
 import { buildBody } from "./bodyCells.js";
 import { findColumns } from "./columns.js";

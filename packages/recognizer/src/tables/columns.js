@@ -1,6 +1,6 @@
-import { getCenterX, getCenterY, getOverlapX, getOverlapY } from "../image/box.js";
+import { getBounds, getCenterX, getCenterY, getOverlapX, getOverlapY } from "../image/box.js";
 import { getFraction } from "../image/statistics.js";
-import { getBounds, getTextHeight, hasWordAt, listWords, selectWords } from "../layout/lines.js";
+import { getTextHeight, hasWordAt, listWords, selectWords } from "../layout/lines.js";
 import { countMatches, groupConsecutive, listPairs, sortBy } from "../layout/sequences.js";
 import { isValue } from "../layout/tokens.js";
 import { splitAtAlignedSpaces } from "./narrowGaps.js";

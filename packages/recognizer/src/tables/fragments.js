@@ -73,6 +73,19 @@ function isBodyCellBoundary({ right, rightColumn, alignedCount }) {
   );
 }
 
+function reachesInto(box, extent) {
+  return getOverlapX(extent, box) > Math.min(0.7 * getHeight(box), 0.5 * getWidth(extent));
+}
+
+/** @returns {Fragment} It spans those of the indexes `freeColumns` that its text reaches into. */
+function createFragment(pieces, freeColumns, columns) {
+  const { words, text, box } = createPhrase(listWords(pieces));
+  const covered = freeColumns.filter(
+    (column) => column === pieces[0].column || reachesInto(box, getColumnExtent(columns, column)),
+  );
+  return { words, text, box, column: covered[0], columnSpan: covered.at(-1) + 1 - covered[0] };
+}
+
 /**
  * Distributes a line over the columns.
  *
@@ -81,26 +94,24 @@ function isBodyCellBoundary({ right, rightColumn, alignedCount }) {
  * @returns {Fragment[]} From left to right; no two share a column.
  */
 export function createFragments(line, columns, isCellBoundary = isBodyCellBoundary) {
-  const pieces = line.phrases
-    .flatMap((phrase) => cutPhrase(phrase, columns, isCellBoundary))
-    .map(({ words, box }) => ({ words, column: findNearestColumn(box, columns) }));
+  const pieces = [];
+  for (const phrase of line.phrases) {
+    for (const { words, box } of cutPhrase(phrase, columns, isCellBoundary)) {
+      pieces.push({ words, column: findNearestColumn(box, columns) });
+    }
+  }
   const groups = groupConsecutive(pieces, (piece, group) => piece.column <= group[0].column);
 
-  let firstFreeColumn = 0;
-  return groups.map((group, index) => {
-    const { words, text, box } = createPhrase(listWords(group));
-    const isCovered = (column) => {
-      const extent = getColumnExtent(columns, column);
-      const minOverlap = Math.min(0.7 * getHeight(box), 0.5 * getWidth(extent));
-      return column === group[0].column || getOverlapX(extent, box) > minOverlap;
-    };
-    const covered = createRange(
-      firstFreeColumn,
+  const fragments = [];
+  for (const [index, group] of groups.entries()) {
+    const previous = fragments.at(-1);
+    const freeColumns = createRange(
+      previous ? previous.column + previous.columnSpan : 0,
       groups[index + 1]?.[0].column ?? columns.length,
-    ).filter(isCovered);
-    firstFreeColumn = covered.at(-1) + 1;
-    return { words, text, box, column: covered[0], columnSpan: firstFreeColumn - covered[0] };
-  });
+    );
+    fragments.push(createFragment(group, freeColumns, columns));
+  }
+  return fragments;
 }
 
 export function sharesColumn(first, second) {

@@ -1,5 +1,5 @@
-import { getCenterY, getOverlapX } from "../image/box.js";
-import { getBounds, getTextHeight, listWords } from "../layout/lines.js";
+import { getBounds, getCenterY, getOverlapX } from "../image/box.js";
+import { getTextHeight, listWords } from "../layout/lines.js";
 import { countMatches, sortBy } from "../layout/sequences.js";
 import { createFragments, sharesColumn } from "./fragments.js";
 import { findSpannedRange, isSeparated } from "./headerSpans.js";

@@ -1,7 +1,7 @@
 import { isBoldText } from "../formatting/fontWeight.js";
-import { getCenterY, getHeight } from "../image/box.js";
+import { getBounds, getCenterY, getHeight } from "../image/box.js";
 import { getFraction, getMedian } from "../image/statistics.js";
-import { getBounds, getLineGap } from "../layout/lines.js";
+import { getLineGap } from "../layout/lines.js";
 import { createRange, listPairs } from "../layout/sequences.js";
 import { isAmount, isDate, isValue, startsInLowerCase } from "../layout/tokens.js";
 import { hasFullRulingBetween } from "./rulingCoverage.js";

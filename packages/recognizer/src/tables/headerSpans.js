@@ -1,6 +1,13 @@
-import { getCenterX, getCenterY, getHeight, getOverlapX, getWidth } from "../image/box.js";
+import {
+  getBounds,
+  getCenterX,
+  getCenterY,
+  getHeight,
+  getOverlapX,
+  getWidth,
+} from "../image/box.js";
 import { findMaximum } from "../image/statistics.js";
-import { getBounds, joinLines } from "../layout/lines.js";
+import { joinLines } from "../layout/lines.js";
 import { createRange } from "../layout/sequences.js";
 import { startsInLowerCase } from "../layout/tokens.js";
 import { sharesColumn } from "./fragments.js";

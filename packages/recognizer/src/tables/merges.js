@@ -11,6 +11,7 @@ const MAX_OPEN_COVERAGE = 0.35;
 const MAX_CENTER_OFFSET = 2;
 
 const isOpen = (grid, range, side) => grid.getRuledFraction(range, side) < MAX_OPEN_COVERAGE;
+const isSingleCell = (cells) => cells.length === 1;
 
 function extendRange(range, side) {
   const { row, rowSpan, column, columnSpan } = range;
@@ -66,11 +67,15 @@ function findSectionRange(grid, cell, headerRowCount) {
   return isAboveValues && getOffset(range) < MAX_CENTER_OFFSET * getHeight(box) ? range : cell;
 }
 
-function mergeRanges(grid, findRange, canMerge) {
-  for (const cell of grid.listCells()) {
-    const range = findRange(cell);
-    if (range !== cell && canMerge(grid.listCells(range)))
-      grid.addCell({ ...range, fragments: [] });
+function mergeRange(grid, cell, range, canMerge = isSingleCell) {
+  if (range !== cell && canMerge(grid.listCells(range))) grid.addCell({ ...range, fragments: [] });
+}
+
+function extendHeaderCells(grid, headerRowCount, side) {
+  const edgeIndexes = createRange(1, headerRowCount);
+  const isFree = (range) => isSingleCell(grid.listCells(range));
+  for (const cell of grid.listCells().filter(({ row }) => row < headerRowCount)) {
+    mergeRange(grid, cell, findOpenRange(grid, cell, [side], edgeIndexes, isFree));
   }
 }
 
@@ -87,27 +92,16 @@ export function mergeCells(grid, headerRowCount) {
       grid.getRuledFraction({ row, rowSpan: 1, column: 0, columnSpan: columnCount }, "top") >
       minRowCoverage,
   );
-  const isSingle = (cells) => cells.length === 1;
 
-  mergeRanges(
-    grid,
-    (cell) => findOpenRange(grid, cell, ["left", "right"], ruledColumnEdges),
-    isSingle,
-  );
-  mergeRanges(
-    grid,
-    (cell) => findOpenRange(grid, cell, ["top", "bottom"], ruledRowEdges),
-    isOneText,
-  );
-  mergeRanges(grid, (cell) => findSectionRange(grid, cell, headerRowCount), isSingle);
-  for (const side of ["top", "bottom"]) {
-    mergeRanges(
-      grid,
-      (cell) =>
-        findOpenRange(grid, cell, [side], createRange(1, headerRowCount), (range) =>
-          isSingle(grid.listCells(range)),
-        ),
-      isSingle,
-    );
+  for (const cell of grid.listCells()) {
+    mergeRange(grid, cell, findOpenRange(grid, cell, ["left", "right"], ruledColumnEdges));
   }
+  for (const cell of grid.listCells()) {
+    mergeRange(grid, cell, findOpenRange(grid, cell, ["top", "bottom"], ruledRowEdges), isOneText);
+  }
+  for (const cell of grid.listCells()) {
+    mergeRange(grid, cell, findSectionRange(grid, cell, headerRowCount));
+  }
+  extendHeaderCells(grid, headerRowCount, "top");
+  extendHeaderCells(grid, headerRowCount, "bottom");
 }

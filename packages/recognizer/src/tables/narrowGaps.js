@@ -1,6 +1,6 @@
-import { getCenterX, getOverlapX } from "../image/box.js";
+import { getBounds, getCenterX, getOverlapX } from "../image/box.js";
 import { findMaximum, getFraction } from "../image/statistics.js";
-import { getBounds, getTextHeight, hasWordAt, splitPhrase } from "../layout/lines.js";
+import { getTextHeight, hasWordAt, splitPhrase } from "../layout/lines.js";
 import { countMatches, listPairs } from "../layout/sequences.js";
 import {
   hasOpenEnding,

@@ -1,6 +1,7 @@
+import { getBounds } from "../image/box.js";
 import { getFraction, groupBy } from "../image/statistics.js";
 import { isAddress } from "../layout/addresses.js";
-import { getBounds, groupLines, joinLines } from "../layout/lines.js";
+import { groupLines, joinLines } from "../layout/lines.js";
 import { countMatches } from "../layout/sequences.js";
 import {
   countAlphabeticWords,

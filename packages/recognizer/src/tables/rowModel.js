@@ -1,6 +1,6 @@
-import { getHeight, getWidth } from "../image/box.js";
+import { getBounds, getHeight, getWidth } from "../image/box.js";
 import { getFraction, getMedian } from "../image/statistics.js";
-import { getBounds, getLineGap, getTextHeight, MIN_LINE_GAP } from "../layout/lines.js";
+import { getLineGap, getTextHeight, MIN_LINE_GAP } from "../layout/lines.js";
 import { countMatches, listPairs, sortBy } from "../layout/sequences.js";
 import {
   countAlphabeticWords,

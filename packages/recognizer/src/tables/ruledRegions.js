@@ -1,11 +1,4 @@
-import {
-  containsPoint,
-  expandBox,
-  getCenter,
-  getOverlapX,
-  getOverlapY,
-  uniteBoxes,
-} from "../image/box.js";
+import { containsPoint, expandBox, getOverlapX, getOverlapY, uniteBoxes } from "../image/box.js";
 import { getFraction } from "../image/statistics.js";
 import { groupLines, selectWords } from "../layout/lines.js";
 import { groupConnected, sortBy } from "../layout/sequences.js";
@@ -37,12 +30,11 @@ function findDividedBox(vertical, words, page) {
     top: vertical.start,
     bottom: vertical.end,
   };
-  const hasText = (side) => words.some((word) => containsPoint(side, getCenter(word.box)));
   const sides = [
     { ...box, right: vertical.position },
     { ...box, left: vertical.position },
   ];
-  return sides.every(hasText) ? box : null;
+  return sides.every((side) => selectWords(words, side).length > 0) ? box : null;
 }
 
 function sharesDividers(upper, lower, page) {

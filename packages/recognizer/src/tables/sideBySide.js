@@ -1,5 +1,6 @@
 import {
   expandBox,
+  getBounds,
   getCenterX,
   getCenterY,
   getOverlapX,
@@ -7,14 +8,7 @@ import {
   getWidth,
 } from "../image/box.js";
 import { getFraction, getMedian } from "../image/statistics.js";
-import {
-  getBounds,
-  getLineGap,
-  groupLines,
-  hasWordAt,
-  joinLines,
-  splitWords,
-} from "../layout/lines.js";
+import { getLineGap, groupLines, hasWordAt, joinLines, splitWords } from "../layout/lines.js";
 import { isList } from "../layout/paragraphs.js";
 import { countMatches, createRange, groupConsecutive } from "../layout/sequences.js";
 import { isCaption, isListMarker, isValue, startsInLowerCase } from "../layout/tokens.js";

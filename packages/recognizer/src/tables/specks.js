@@ -1,5 +1,6 @@
+import { getBounds } from "../image/box.js";
 import { getFraction } from "../image/statistics.js";
-import { getBounds, listWords } from "../layout/lines.js";
+import { listWords } from "../layout/lines.js";
 import { isValue } from "../layout/tokens.js";
 
 const MAX_SPECK_LENGTH = 4;

@@ -1,7 +1,7 @@
-import { getCenterX, getOverlapX } from "../image/box.js";
+import { compareLeftEdges, getBounds, getCenterX, getOverlapX } from "../image/box.js";
 import { findMaximum, getFraction, getMedian, getSum } from "../image/statistics.js";
-import { getBounds, hasWordAt, splitPhrase } from "../layout/lines.js";
-import { countMatches, groupConsecutive, listPairs, sortBy } from "../layout/sequences.js";
+import { hasWordAt, splitPhrase } from "../layout/lines.js";
+import { countMatches, groupConsecutive, listPairs } from "../layout/sequences.js";
 import { isValue } from "../layout/tokens.js";
 
 /**
@@ -29,9 +29,8 @@ export function createStrip(phrases) {
  * @returns {Strip[]} From left to right.
  */
 export function projectStrips(phrases) {
-  return groupConsecutive(
-    sortBy(phrases, ({ box }) => box.left),
-    (phrase, group) => group.some(({ box }) => box.right > phrase.box.left),
+  return groupConsecutive(phrases.toSorted(compareLeftEdges), (phrase, group) =>
+    group.some(({ box }) => box.right > phrase.box.left),
   ).map(createStrip);
 }
 
@@ -84,8 +83,9 @@ function splitBridgedStrip(strip, gaps) {
  */
 export function findStrips(lines) {
   const rows = lines.map((line) => line.phrases).filter((phrases) => phrases.length > 1);
-  const gaps = rows
-    .flatMap(listPairs)
-    .map(([first, second]) => ({ left: first.box.right, right: second.box.left }));
+  const gaps = [];
+  for (const [first, second] of rows.flatMap(listPairs)) {
+    gaps.push({ left: first.box.right, right: second.box.left });
+  }
   return projectStrips(rows.flat()).flatMap((strip) => splitBridgedStrip(strip, gaps));
 }

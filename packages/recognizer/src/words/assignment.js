@@ -1,4 +1,4 @@
-import { containsPoint, getCenterX, uniteItemBoxes } from "../image/box.js";
+import { containsPoint, getBounds, getCenterX } from "../image/box.js";
 import { paintComponent } from "../image/components.js";
 import { WHITE } from "../image/raster.js";
 import { addToGroup, findMaximum, getMedian } from "../image/statistics.js";
@@ -61,7 +61,7 @@ function cutSharedComponent(component, overlaps) {
         region === best.region ||
         Math.abs(getY(region) - getY(best.region)) > 0.6 * region.textHeight,
     );
-  const overhang = getOverhang(box, uniteItemBoxes(regions));
+  const overhang = getOverhang(box, getBounds(regions));
   if (overhang > MAX_OVERHANG * best.region.textHeight) {
     const findRegion = ({ y, left, right }) =>
       overlaps.find(({ region }) => containsPoint(region.box, [(left + right) / 2, y]))?.region;
@@ -106,9 +106,12 @@ export function assignInkToRegions(textGray, page) {
     groups.push(createGroup(components, true));
     darknesses.push(measureDarkness(components[0], textGray));
   }
-  const textDarkness = getMedian(darknesses);
-  const isInk = (component) =>
-    component.area >= (MIN_POINT_SIZE * page.textHeight) ** 2 &&
-    measureDarkness(component, textGray) >= MIN_RELATIVE_DARKNESS * (textDarkness ?? WHITE);
-  return { groups, undetectedComponents: remainingComponents.filter(isInk) };
+  const minArea = (MIN_POINT_SIZE * page.textHeight) ** 2;
+  const minDarkness = MIN_RELATIVE_DARKNESS * (getMedian(darknesses) ?? WHITE);
+  const undetectedComponents = [];
+  for (const component of remainingComponents) {
+    const isInk = component.area >= minArea && measureDarkness(component, textGray) >= minDarkness;
+    if (isInk) undetectedComponents.push(component);
+  }
+  return { groups, undetectedComponents };
 }

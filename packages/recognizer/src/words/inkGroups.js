@@ -1,4 +1,4 @@
-import { uniteItemBoxes } from "../image/box.js";
+import { getBounds } from "../image/box.js";
 import { createComponent } from "../image/components.js";
 import { groupBy } from "../image/statistics.js";
 
@@ -13,7 +13,7 @@ import { groupBy } from "../image/statistics.js";
 
 /** @returns {InkGroup} */
 export function createGroup(components, isDetected) {
-  return { components, box: uniteItemBoxes(components), isDetected };
+  return { components, box: getBounds(components), isDetected };
 }
 
 export function listComponents(groups) {
