@@ -1,7 +1,7 @@
 // The published networks follow each convolution with eight elementwise nodes: a scalar Mul and Add,
 // a hard swish written as Add, Clip, Mul and Div, and another scalar Mul and Add. onnxruntime must
 // leave its blocked memory layout (NCHWc) for each. These rewrites compute the same function with
-// nodes that it fuses into the convolution kernels.
+// nodes that it fuses into the convolution kernels, and with fewer tensors in memory.
 import {
   createNode,
   findChains,
@@ -84,10 +84,37 @@ function foldLeadingAffine(graph, [multiplication, addition, convolution]) {
   );
 }
 
+/** x + x · gate as x · (1 + gate), which saves a tensor of the detector's largest size. */
+function foldResidualGate(graph, [gate, multiplication, addition]) {
+  const [inputName] = multiplication.input;
+  if (!addition.input.includes(inputName)) return;
+  const gainName = `${gate.output[0]}.gain`;
+  writeConstant(graph, "one", { dims: [], values: [1] });
+  replaceChain(
+    graph,
+    [multiplication, addition],
+    [
+      createNode("Add", [gate.output[0], "one"], gainName),
+      createNode("Mul", [inputName, gainName], addition.output[0]),
+    ],
+  );
+}
+
+function foldBias(graph, chain) {
+  const [convolution, addition] = chain;
+  const { values } = readConstant(graph, addition.input[1]);
+  writeConstant(graph, addition.input[1], { dims: [values.length], values });
+  convolution.input.push(addition.input[1]);
+  convolution.output = addition.output;
+  replaceChain(graph, chain, [convolution]);
+}
+
 const REWRITES = [
   { opTypes: ["Conv", "Mul", "Add"], rewriteChain: foldTrailingAffine },
   { opTypes: ["Add", "Clip", "Mul", "Div"], rewriteChain: rewriteHardSwish },
   { opTypes: ["Mul", "Add", "Conv"], rewriteChain: foldLeadingAffine },
+  { opTypes: ["HardSigmoid", "Mul", "Add"], rewriteChain: foldResidualGate },
+  { opTypes: ["ConvTranspose", "Add"], rewriteChain: foldBias },
 ];
 
 /** Rewrites a PP-OCRv4 graph in place. */
