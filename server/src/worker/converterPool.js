@@ -57,7 +57,12 @@ export async function createConverterPool(options) {
     serialization: "advanced",
     minThreads: processCount,
     maxThreads: processCount,
-    env: { ...process.env, RECOGNIZER_OPTIONS: JSON.stringify(recognizerOptions) },
+    env: {
+      // As sharp's docs advise: glibc would keep the freed rasters of each thread in its own pool.
+      MALLOC_ARENA_MAX: "2",
+      ...process.env,
+      RECOGNIZER_OPTIONS: JSON.stringify(recognizerOptions),
+    },
   });
   pool.on("error", (error) => logger.warn({ err: error }, "idle converter process exited"));
 

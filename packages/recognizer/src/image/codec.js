@@ -6,6 +6,8 @@ const JPEG_QUALITY = 85;
 
 // Each page is decoded once, so libvips' operation cache would only retain users' images.
 sharp.cache(false);
+// More threads would save a few milliseconds a page, for more CPU time and memory.
+sharp.concurrency(1);
 
 async function readRaster(pipeline) {
   const { data, info } = await pipeline.raw().toBuffer({ resolveWithObject: true });
