@@ -20,15 +20,18 @@ function isMarkOfLine(box, lineBox, textHeight) {
   );
 }
 
-/** The distance to a group's nearest component, in which a vertical gap counts twice. */
-function getGap({ components }, box) {
+/**
+ * The distance to a group's nearest component, in which a vertical gap counts twice. So does the
+ * distance to its line, since the dot of an i can be nearer to a descender than to its own stem.
+ */
+function getGap(group, box) {
   let gap = Infinity;
-  for (const other of components) {
+  for (const other of group.components) {
     const gapX = Math.min(0, getOverlapX(other.box, box));
     const gapY = Math.min(0, getOverlapY(other.box, box));
     gap = Math.min(gap, Math.sqrt(gapX * gapX + 4 * gapY * gapY));
   }
-  return gap;
+  return gap + 2 * (getHeight(box) - getOverlapY(group.box, box));
 }
 
 function indexGroups(groups, textHeight) {
