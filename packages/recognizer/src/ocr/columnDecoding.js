@@ -13,6 +13,8 @@ const ITERATION_COUNT = 3;
 // A small comma can be read as a point with certainty. With this score, a printed separator that
 // contradicts its column is flagged, but not changed.
 const SWAPPED_SEPARATOR_SCORE = 0.003;
+// Higher would flag a column of codes, such as IP addresses, that look like malformed numbers.
+const REGROUPED_SCORE = 0.15;
 // Not part of a format, so that a column can neither drop a minus nor make a digit of a mark.
 const SIGN_OR_FOOTNOTE_MARK = new RegExp(
   `^[-+](?=.?\\d)|(?<=.)[*†‡${Object.values(SUPERSCRIPTS).join("")}]+$`,
@@ -24,7 +26,7 @@ function getFormat(text) {
   return getReadingKey(text)
     .replace(SIGN_OR_FOOTNOTE_MARK, "")
     .replace(/\d/g, "0")
-    .replace(/0+([,.' ]000(?=[,.' ]0))*/, "9")
+    .replace(/0+(([,.' ])000(?=\2[0]00|(?!\2)[,.' ]0))*/, "9")
     .replace(/\p{Lu}\p{Ll}+( \p{L}\p{Ll}*)*/gu, "Aa")
     .replace(/\p{Lu}+( \p{Lu}+)*/gu, "A")
     .replace(/\p{Ll}+( \p{Ll}+)*/gu, "a");
@@ -32,6 +34,11 @@ function getFormat(text) {
 
 function swapSeparators(text) {
   return text.replace(/(?<=\d)[.,](?=\d)/g, (separator) => (separator === "." ? "," : "."));
+}
+
+/** No number has one separator for both groups and decimals: "1.260.00" is "1,260.00". */
+function swapGroupSeparators(text) {
+  return text.replace(/^\D*\d{1,3}(?:([.,])\d{3})+(?=\1\d\d?\D*$)/, swapSeparators);
 }
 
 /**
@@ -58,6 +65,8 @@ function listAlternatives({ text, words }) {
   if (swappedText !== text) {
     variants.push({ text: swappedText, score: SWAPPED_SEPARATOR_SCORE });
   }
+  const regroupedText = swapGroupSeparators(text);
+  if (regroupedText !== text) variants.push({ text: regroupedText, score: REGROUPED_SCORE });
   return normalizeScores([{ text, score: 1 }, ...variants]);
 }
 

@@ -129,3 +129,16 @@ test("does not raise the confidence of a cell in an unsupported script", () => {
 
   assert.equal(decodeAmong(WEIGHTS, cell).confidence, 0);
 });
+
+test("restores the group separator of a number that has two points", () => {
+  const cell = createCell([["1.260.00", 1]], { isHandwritten: false });
+
+  assert.equal(decodeAmong(["446.87", "920.68", "1,112.00", "70.00"], cell).text, "1,260.00");
+});
+
+test("trusts a code with several points in a column of such codes", () => {
+  const cell = createCell([["192.168.100.10", 1]], { isHandwritten: false });
+  const addresses = ["192.168.100.11", "192.168.100.12", "192.168.100.13", "192.168.100.14"];
+
+  assert.equal(isLowConfidence(decodeAmong(addresses, cell)), false);
+});
