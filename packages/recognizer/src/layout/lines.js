@@ -133,8 +133,9 @@ function detachAmount(line, index, lines) {
   if (amounts.length < 2 || isValue(text)) return line;
 
   const labelLength = words.length - getMedian(amounts.map((amount) => amount.words.length));
-  if (labelLength < 1 || !isAmount(words[labelLength].text)) return line;
+  if (labelLength < 1) return line;
   const parts = [words.slice(0, labelLength), words.slice(labelLength)].map(createPhrase);
+  if (!isAmount(parts[1].text)) return line;
   return { ...line, phrases: [...line.phrases.slice(0, -1), ...parts] };
 }
 

@@ -38,7 +38,9 @@ export function isDate(text) {
 /** A number that is complete by itself, as it has a decimal or thousands separator. */
 export function isAmount(text) {
   return (
-    /\d[.,] ?\d/.test(text) && NUMERIC_PATTERN.test(text) && !/[-–,/]$|^\/|\d\.\d\d?\.\d/.test(text)
+    /\d[.,] ?\d/.test(text) &&
+    NUMERIC_PATTERN.test(text) &&
+    !/(?<![.,]\d\d)-$|[–,/]$|^\/|\d\.\d\d?\.\d/.test(text)
   );
 }
 

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
-import { isCaption } from "./tokens.js";
+import { isAmount, isCaption } from "./tokens.js";
 
 for (const text of [
   "Table 2. Costs",
@@ -16,4 +16,8 @@ for (const text of [
 
 test("a sentence that starts with the number of a table is not a caption", () => {
   assert.equal(isCaption("Table 2-1 takes the analysis further"), false);
+});
+
+test("takes a number with two decimals and a trailing minus for an amount", () => {
+  assert.deepEqual(["189,00-", "1.5-"].map(isAmount), [true, false]);
 });

@@ -225,3 +225,27 @@ test("starts a new table at a bold header with other columns", () => {
   ];
   assert.deepEqual(tables, expected);
 });
+
+test("continues a table below the note of an item", () => {
+  const [rows] = readTables(`
+    Item         Count    Rate    Amount
+    Repairing       12   10.00    120.00
+    Note: fan
+    Cleaning         5    1.50      7.50
+  `);
+
+  assert.deepEqual(rows.at(-1), ["Cleaning", "5", "1.50", "7.50"]);
+});
+
+test("keeps the last lines of an item that are like those of the items above", () => {
+  const [rows] = readTables(`
+    Item         Count    Rate    Amount
+    Repairing       12   10.00    120.00
+    Note: fan
+
+    Cleaning         5    1.50      7.50
+    Note: case
+  `);
+
+  assert.match(rows.at(-1)[0], /Note: case$/);
+});

@@ -2,7 +2,7 @@ import { getBounds, getCenterX, getCenterY, getOverlapX, getOverlapY } from "../
 import { getFraction } from "../image/statistics.js";
 import { getTextHeight, hasWordAt, listWords, selectWords } from "../layout/lines.js";
 import { countMatches, groupConsecutive, listPairs, sortBy } from "../layout/sequences.js";
-import { isValue } from "../layout/tokens.js";
+import { isListMarker, isValue } from "../layout/tokens.js";
 import { splitAtAlignedSpaces } from "./narrowGaps.js";
 import { getCoverage, groupRulings } from "./rulingCoverage.js";
 import { createStrip, findStrips, listOverlappedStrips, projectStrips } from "./strips.js";
@@ -13,6 +13,15 @@ import { createStrip, findStrips, listOverlappedStrips, projectStrips } from "./
  *   `box` bounds the text of the body, `start` and `end` are the cell edges, and `rulings` lie on
  *   the left edge.
  */
+
+// A wide gap in this many lines separates columns, even if the others are wrapped or blank there.
+const MIN_CERTAIN_LINE_COUNT = 8;
+
+const joinStrips = (strips) => createStrip(strips.flatMap((strip) => strip.phrases));
+
+function holdsListMarkers({ phrases }) {
+  return getFraction(phrases, ({ text }) => isListMarker(text) || /^\W$/.test(text)) > 0.5;
+}
 
 function countSharedLines(first, second) {
   return countMatches(first.phrases, ({ box }) =>
@@ -30,6 +39,8 @@ function isSameColumn(first, second, headerLines) {
       ),
     );
   if (hasOwnHeader(first, second) && hasOwnHeader(second, first)) return false;
+  // The labels of totals have no header, and stand wherever they fit.
+  if (hasOwnHeader(first, second) && !second.hasValues) return true;
   return first.hasValues === second.hasValues && (!first.hasValues || headerLines.length > 0);
 }
 
@@ -68,10 +79,22 @@ function addLonePhrases(strips, lines) {
   );
 }
 
+/** Below a few items, the labels of the totals would join the columns that they run across. */
+function findItemStrips(lines) {
+  const strips = findStrips(lines);
+  const itemCount = lines.findLastIndex(({ phrases }) => phrases.length > 2) + 1;
+  if (itemCount === lines.length) return strips;
+  const itemStrips = findStrips(lines.slice(0, itemCount));
+  return strips.flatMap((strip) => {
+    const parts = listOverlappedStrips(strip, itemStrips);
+    return parts.length > 1 && parts.some(({ hasValues }) => hasValues) ? parts : strip;
+  });
+}
+
 function findUnruledStrips(headerLines, bodyLines, page) {
-  const joinedStrips = groupConsecutive(findStrips(bodyLines), (strip, group) =>
+  const joinedStrips = groupConsecutive(findItemStrips(bodyLines), (strip, group) =>
     group.every((other) => isSameColumn(other, strip, headerLines)),
-  ).map((group) => createStrip(group.flatMap((strip) => strip.phrases)));
+  ).map(joinStrips);
   const strips = addLonePhrases(joinedStrips, bodyLines).flatMap((strip) =>
     splitAtAlignedSpaces(strip, headerLines, page),
   );
@@ -115,16 +138,19 @@ function findRuledStrips(headerLines, bodyLines, start, end, page) {
     hasSplitHeader ? 2 : 4,
     (hasSplitHeader ? 0.3 : 0.6) * lines.length,
   );
-  const isSplit =
-    strips.length > 1 &&
-    listPairs(strips).every(
-      ([first, second]) =>
-        countSharedLines(first, second) >= minLineCount && (second.hasValues || hasSplitHeader),
-    );
-  return isSplit ? strips : [createStrip(phrases)];
+  const startsColumn = (strip, stripsBefore) => {
+    const before = joinStrips(stripsBefore);
+    const lineCount = countSharedLines(strip, before);
+    if (lineCount >= minLineCount && (strip.hasValues || hasSplitHeader)) return true;
+    const isWideGap = -getOverlapX(before.box, strip.box) > page.textHeight;
+    return lineCount >= MIN_CERTAIN_LINE_COUNT && isWideGap && !holdsListMarkers(before);
+  };
+  const groups = groupConsecutive(strips, (strip, group) => !startsColumn(strip, group));
+  return groups.length > 1 ? groups.map(joinStrips) : [createStrip(phrases)];
 }
 
-function findColumnRulings(lines, box, page) {
+function findColumnRulings({ headerLines, bodyLines, box }, page) {
+  const lines = [...headerLines, ...bodyLines];
   const textHeight = getTextHeight(lines);
   const inner = page.rulings.vertical.filter(
     ({ position, start, end }) =>
@@ -138,9 +164,9 @@ function findColumnRulings(lines, box, page) {
     (group) =>
       getFraction(lines, (line) => hasWordAt(line, group.position)) < measureCoverage(group),
   );
-  const headerY = getCenterY(lines[0].box);
+  const headerYs = [lines[0], ...headerLines].map((line) => getCenterY(line.box));
   const dividesHeader = ({ rulings }) =>
-    rulings.some(({ start, end }) => start < headerY && end > headerY);
+    rulings.some(({ start, end }) => headerYs.some((y) => start < y && end > y));
   const dividers = groups.filter((group) => measureCoverage(group) > 0.3 || dividesHeader(group));
   // A narrow blank strip is the spacing of a double ruling or a frame, not a column.
   const isSpacing = (left, right) =>
@@ -182,7 +208,7 @@ function createColumns(strips, headerLines, { start, end, rulings }) {
  * @returns {Column[]}
  */
 export function findColumns({ headerLines, bodyLines, box }, page) {
-  const groups = findColumnRulings([...headerLines, ...bodyLines], box, page);
+  const groups = findColumnRulings({ headerLines, bodyLines, box }, page);
   if (groups.length === 0) {
     const strips = findUnruledStrips(headerLines, bodyLines, page);
     return createColumns(strips, headerLines, { start: box.left, end: box.right, rulings: [] });

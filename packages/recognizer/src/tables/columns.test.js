@@ -198,3 +198,59 @@ test("does not split a column inside the parentheses of its header", () => {
   ];
   assert.deepEqual(tables, expected);
 });
+
+test("separates unruled columns of text between two rulings", () => {
+  const [rows] = readTables(`
+    +-----------------------------+-------+
+    | Brand and product           | Yield |
+    +-----------------------------+-------+
+    | Kruger     Apex     Treated | 56.4  |
+    | Stine      Bolt     Treated | 55.3  |
+    | Wensman    Crest    Raw     | 54.5  |
+    | Hefty      Delta    Treated | 53.7  |
+    | Titan      Echo     Raw     | 53.6  |
+    | Asgrow     Flint    Treated | 52.9  |
+    | Channel    Grove    Raw     | 52.8  |
+    | Trelay     Haven    Treated | 49.9  |
+    +-----------------------------+-------+
+  `);
+
+  assert.deepEqual(rows[1], ["Kruger", "Apex", "Treated", "56.4"]);
+});
+
+test("keeps the columns of a single item apart above the labels of its totals", () => {
+  const [rows] = readTables(`
+    Article     Count    Price     Amount
+    Monitor         2    78.10     156.20
+                Total before tax   156.20
+                Value added tax     32.80
+                Total after tax    189.00
+                Paid by card       189.00
+                Still to be paid     0.00
+  `);
+
+  assert.deepEqual(rows[1], ["Monitor", "2", "78.10", "156.20"]);
+});
+
+test("gives the labels of subtotals no column of their own", () => {
+  const [rows] = readTables(`
+    Article    Price               Amount
+    Wax        42.00                42.00
+    Chair      70.00                70.00
+                       Subtotal    112.00
+    Oil         1.00                 0.90
+  `);
+
+  assert.deepEqual(rows[3], ["", "Subtotal", "112.00"]);
+});
+
+test("separates a label from an amount that has a spaced currency sign", () => {
+  const [rows] = readTables(`
+    Article     Price   Amount
+    Wax         42.00  $ 42.00
+    Chair       50.00  $ 50.00
+              Subtotal $ 92.00
+  `);
+
+  assert.deepEqual(rows[3], ["", "Subtotal", "$ 92.00"]);
+});

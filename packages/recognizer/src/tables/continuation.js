@@ -1,15 +1,16 @@
 import { isBoldText } from "../formatting/fontWeight.js";
-import { getHeight, uniteBoxes } from "../image/box.js";
+import { getBounds, getHeight, getOverlapX, getWidth, uniteBoxes } from "../image/box.js";
 import { getFraction } from "../image/statistics.js";
 import { groupLines, listWords, selectWords } from "../layout/lines.js";
 import { excludeItems, sortBy } from "../layout/sequences.js";
-import { countAlphabeticWords, isCaption, isValue } from "../layout/tokens.js";
+import { countAlphabeticWords, isAmount, isCaption, isValue } from "../layout/tokens.js";
 import { buildTable } from "./buildTable.js";
 import { findStrips, listOverlappedStrips } from "./strips.js";
 
 // In text heights.
 const MAX_CONTINUATION_GAP = 6;
 const MAX_INTERVENING_LINE_COUNT = 2;
+const MAX_HEADER_ROW_COUNT = 3;
 
 /** A table without numbers gets a header row by default, so here the header must stand out. */
 function hasDistinctHeader({ cells, headerRowCount }) {
@@ -36,6 +37,17 @@ function hasSameColumns(upper, lower, page) {
   return new Set(partners.flat()).size >= Math.max(0.8 * fewer.length, 0.7 * more.length);
 }
 
+/** A header in a frame of its own can pass for a table, with other columns than its body. */
+function isHeaderOf(upper, lower) {
+  return (
+    lower.headerRowCount === 0 &&
+    upper.rowEdges.length - 1 <= MAX_HEADER_ROW_COUNT &&
+    !upper.words.some(({ text }) => isAmount(text)) &&
+    isBoldText(upper.words) &&
+    getOverlapX(upper.box, lower.box) > 0.9 * getWidth(getBounds([upper, lower]))
+  );
+}
+
 /** The table that `upper` and `lower` are parts of, or null if they are separate tables. */
 function joinTables(upper, lower, words, page) {
   const gapBox = {
@@ -45,8 +57,8 @@ function joinTables(upper, lower, words, page) {
   };
   const gap = getHeight(gapBox) / page.textHeight;
   const maxGap = upper.frame && lower.frame ? MAX_CONTINUATION_GAP / 2 : MAX_CONTINUATION_GAP;
-  if (gap < -1 || gap > maxGap || hasDistinctHeader(lower) || !hasSameColumns(upper, lower, page))
-    return null;
+  if (gap < -1 || gap > maxGap || hasDistinctHeader(lower)) return null;
+  if (!isHeaderOf(upper, lower) && !hasSameColumns(upper, lower, page)) return null;
 
   const ownWords = listWords([upper, lower]);
   const gapWords = selectWords(excludeItems(words, ownWords), gapBox);

@@ -1,7 +1,7 @@
 import { getHeight, getOverlapX, getWidth } from "../image/box.js";
 import { findMaximum } from "../image/statistics.js";
 import { createPhrase, listWords, splitPhrase } from "../layout/lines.js";
-import { createRange, groupConsecutive } from "../layout/sequences.js";
+import { createRange, groupConsecutive, listPairs } from "../layout/sequences.js";
 import { isValue, startsInLowerCase } from "../layout/tokens.js";
 import { isAlignedWithStrip, listOverlappedStrips } from "./strips.js";
 
@@ -55,13 +55,14 @@ function findCut(phrase, leftColumn, rightColumn) {
 
 /** Cuts a phrase that is the text of several close cells; leaves a spanning phrase whole. */
 function cutPhrase(phrase, columns, isCellBoundary) {
-  const [leftColumn, rightColumn] = listOverlappedStrips(phrase, columns);
-  const cut = rightColumn && findCut(phrase, leftColumn, rightColumn);
-  if (!cut || !isCellBoundary({ ...cut, phrase, leftColumn, rightColumn })) return [phrase];
-  return [
-    cut.left,
-    ...cutPhrase(cut.right, columns.slice(columns.indexOf(rightColumn)), isCellBoundary),
-  ];
+  for (const [leftColumn, rightColumn] of listPairs(listOverlappedStrips(phrase, columns))) {
+    const cut = findCut(phrase, leftColumn, rightColumn);
+    if (!cut) continue;
+    if (!isCellBoundary({ ...cut, phrase, leftColumn, rightColumn })) break;
+    const remainingColumns = columns.slice(columns.indexOf(rightColumn));
+    return [cut.left, ...cutPhrase(cut.right, remainingColumns, isCellBoundary)];
+  }
+  return [phrase];
 }
 
 function isBodyCellBoundary({ right, rightColumn, alignedCount }) {

@@ -181,3 +181,41 @@ test("ends a bold header above rows of words", () => {
   ];
   assert.deepEqual(tables, expected);
 });
+
+test("takes bold labels that look like values as part of the header", () => {
+  const [rows] = readTables(`
+    +--------+------------------------------------+
+    |        | *Schooling                         |
+    |        +-----------+-----------+------------+
+    | *State | *Reading  |           |            |
+    |        | *only     | *1-4 *yrs | *5-8 *yrs  |
+    +--------+-----------+-----------+------------+
+    | Kerala | 0.5       | 25.3      | 20.1       |
+    +--------+-----------+-----------+------------+
+    | Orissa | 1.0       | 10.4      | 25.7       |
+    +--------+-----------+-----------+------------+
+    | Punjab | 2.1       | 12.6      | 19.2       |
+    +--------+-----------+-----------+------------+
+  `);
+
+  assert.deepEqual(rows[1], [null, "Reading only", "1-4 yrs", "5-8 yrs"]);
+});
+
+test("adds a header in a grid to the unruled body below it", () => {
+  const [rows] = readTables(`
+    +--------+-----------------------+--------+
+    | Payee  |         Dates         | Amount |
+    |        +-----------+-----------+        |
+    |        | Start     | End       |        |
+    +--------+-----------+-----------+--------+
+
+      Bain                             446.87
+      Smith    03/04/19    03/06/19    920.68
+      Kishi    03/10/19    05/15/19    907.96
+  `);
+
+  assert.deepEqual(rows.slice(0, 2), [
+    ["Payee", "Dates", null, "Amount"],
+    [null, "Start", "End", null],
+  ]);
+});

@@ -1,7 +1,7 @@
 import { isBoldText } from "../formatting/fontWeight.js";
 import { getBounds, getCenterY, getHeight } from "../image/box.js";
 import { getFraction, getMedian } from "../image/statistics.js";
-import { getLineGap } from "../layout/lines.js";
+import { getLineGap, listWords } from "../layout/lines.js";
 import { createRange, listPairs } from "../layout/sequences.js";
 import { isAmount, isDate, isValue, startsInLowerCase } from "../layout/tokens.js";
 import { hasFullRulingBetween } from "./rulingCoverage.js";
@@ -45,7 +45,8 @@ function isDataLine(line, valueStrips) {
   const values = entries.filter(({ text }) => isValue(text));
   if (values.length === 0 || values.length < entries.length / 2) return false;
   const isTypical = (phrase) => canBeLabels(listOverlappedStrips(phrase, valueStrips)[0].phrases);
-  return !canBeLabels(values) || values.every(isTypical);
+  const labels = values.filter((phrase) => canBeLabels([phrase]));
+  return !canBeLabels(values) || (labels.length > 0 ? labels : values).every(isTypical);
 }
 
 /** Whether each column after the first has a header that it shares with no other column. */
@@ -71,6 +72,19 @@ function continuesHeader(line, previous, lines) {
   );
 }
 
+/** Adds the `[start, end]` bands of lines below a header that hold bold labels or column numbers. */
+function includeLowerHeaders(headerLineCount, bands, lines, strips) {
+  let count = headerLineCount;
+  for (const [start, end] of bands) {
+    const band = lines.slice(start, end);
+    const texts = band.flatMap(({ phrases }) => phrases.map(({ text }) => text));
+    const hasLabels = isBoldText(listWords(band)) || isLabelSequence(texts);
+    if (!hasLabels || texts.length < 3 || !isCompleteHeader(band, strips)) break;
+    count = end;
+  }
+  return count;
+}
+
 /** The line count of a header that a ruling ends, or null if there is no such header. */
 function countRuledHeaderLines(lines, strips, dataIndex, page) {
   const box = getBounds(lines);
@@ -79,7 +93,13 @@ function countRuledHeaderLines(lines, strips, dataIndex, page) {
   );
   const count = ruledIndexes.find((index) => isCompleteHeader(lines.slice(0, index), strips));
   if (count === undefined || count > MAX_HEADER_LINE_COUNT) return null;
-  if (dataIndex < 0 || count <= dataIndex) return count;
+  if (dataIndex < 0) return count;
+  if (count <= dataIndex) {
+    const bands = listPairs(ruledIndexes.filter((index) => index >= count && index <= dataIndex));
+    return includeLowerHeaders(count, bands, lines, strips);
+  }
+  const isBold = (index) => isBoldText(lines[index].words);
+  if (dataIndex > 0 && createRange(0, count).every(isBold) && !isBold(count)) return count;
 
   // Numbers above the ruling are labels if they are few, or if the body has no such rulings.
   const texts = lines.slice(0, count).flatMap((line) => line.phrases.map(({ text }) => text));

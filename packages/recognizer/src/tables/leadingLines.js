@@ -1,5 +1,5 @@
 import { isBoldText } from "../formatting/fontWeight.js";
-import { getCenterX, getOverlapX } from "../image/box.js";
+import { getCenterX, getCenterY, getOverlapX } from "../image/box.js";
 import { getLineGap } from "../layout/lines.js";
 import { countAlphabeticWords, isCaption, isReference, isValue } from "../layout/tokens.js";
 import { isLabelSequence, MAX_HEADER_LINE_COUNT } from "./headerLines.js";
@@ -23,7 +23,23 @@ function isTitle(line, model) {
   return startsInFirstColumn || (isCentered && compareLine(line, model).alignedCount === 0);
 }
 
-function isOutsideHeader(line, model) {
+/** Whether most columns have a vertical ruling between them at the height of `line`. */
+function isInGrid(line, { box, strips }, page) {
+  const y = getCenterY(line.box);
+  const dividers = page.rulings.vertical.filter(
+    ({ position, start, end }) =>
+      position > box.left && position < box.right && start < y && end > y,
+  );
+  return dividers.length >= Math.max(2, strips.length / 2);
+}
+
+/** The first line of a header may be only the top of one wrapped label. */
+function startsWithHeader(lines, model) {
+  const firstFullLine = lines.find(({ phrases }) => phrases.length > 1);
+  return classifyLine(firstFullLine, model) === "header";
+}
+
+function isOutsideHeader(line, model, page) {
   const overhang = Math.max(model.box.left - line.box.left, line.box.right - model.box.right);
   const first = line.phrases[0];
   const isSentence =
@@ -34,7 +50,7 @@ function isOutsideHeader(line, model) {
     isCaption(line.text) ||
     isSentence ||
     overhang > 12 * model.textHeight ||
-    isLargeText(line, model.textHeight)
+    (isLargeText(line, model.textHeight) && !isInGrid(line, model, page))
   );
 }
 
@@ -66,6 +82,7 @@ function describeLine(line, lineBelow, lineAbove, model, page) {
     hasCloseRulingAbove: hasRulingWithin(1),
     isUnderlined: !hasRulingBelow && line.phrases.some(isRuledBelow),
     isClose:
+      isInGrid(line, model, page) ||
       getLineGap(line, lineBelow) < 0.8 * model.textHeight ||
       getExcessGap(line, lineBelow, model) < 0.3,
     isSpanner:
@@ -113,11 +130,14 @@ function canExtendHeader({
  */
 export function countLeadingLines(bodyLines, candidates, page) {
   const model = createRowModel(bodyLines);
-  let hasHeader = !model.hasValues || classifyLine(bodyLines[0], model) === "header";
+  let hasHeader = !model.hasValues || startsWithHeader(bodyLines, model);
   let acceptedCount = 0;
   for (const [index, line] of candidates.slice(0, MAX_HEADER_LINE_COUNT).entries()) {
     const lineBelow = candidates[index - 1] ?? bodyLines[0];
-    if (isOutsideHeader(line, model) || getExcessGap(line, lineBelow, model) > MAX_SECTION_GAP)
+    if (
+      isOutsideHeader(line, model, page) ||
+      getExcessGap(line, lineBelow, model) > MAX_SECTION_GAP
+    )
       break;
 
     const traits = describeLine(line, lineBelow, candidates[index + 1], model, page);

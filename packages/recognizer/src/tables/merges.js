@@ -1,4 +1,4 @@
-import { getCenterX, getHeight } from "../image/box.js";
+import { getBounds, getCenterX, getCenterY, getHeight } from "../image/box.js";
 import { findMaximum } from "../image/statistics.js";
 import { getLineGap } from "../layout/lines.js";
 import { createRange, listPairs } from "../layout/sequences.js";
@@ -67,6 +67,16 @@ function findSectionRange(grid, cell, headerRowCount) {
   return isAboveValues && getOffset(range) < MAX_CENTER_OFFSET * getHeight(box) ? range : cell;
 }
 
+/** The rows between the rulings above and below a label, if it is centred beside them. */
+function findGroupRange(grid, cell, bodyRowEdges) {
+  if (cell.column > 0 || isValue(cell.fragments[0].text)) return cell;
+  const isFree = (range) => isSingleCell(grid.listCells(range));
+  const range = findOpenRange(grid, cell, ["top", "bottom"], bodyRowEdges, isFree);
+  if (range.rowSpan < 3 || isOpen(grid, range, "top") || isOpen(grid, range, "bottom")) return cell;
+  const offset = getCenterY(grid.getBox(range)) - getCenterY(getBounds(cell.fragments));
+  return Math.abs(offset) < 0.5 * getHeight(cell.fragments[0].box) ? range : cell;
+}
+
 function mergeRange(grid, cell, range, canMerge = isSingleCell) {
   if (range !== cell && canMerge(grid.listCells(range))) grid.addCell({ ...range, fragments: [] });
 }
@@ -99,7 +109,9 @@ export function mergeCells(grid, headerRowCount) {
   for (const cell of grid.listCells()) {
     mergeRange(grid, cell, findOpenRange(grid, cell, ["top", "bottom"], ruledRowEdges), isOneText);
   }
+  const bodyRowEdges = createRange(headerRowCount + 1, rowCount);
   for (const cell of grid.listCells()) {
+    mergeRange(grid, cell, findGroupRange(grid, cell, bodyRowEdges));
     mergeRange(grid, cell, findSectionRange(grid, cell, headerRowCount));
   }
   extendHeaderCells(grid, headerRowCount, "top");

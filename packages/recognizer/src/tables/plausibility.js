@@ -133,9 +133,10 @@ export function isPlausibleAlignedTable(table, page) {
   const columnCount = table.columnEdges.length - 1;
   const hasRulings = table.cells.some((cell) => cell.row > 0 && cell.borders.includes("top"));
   const denseRecordCount = countMatches(records, (texts) => texts.length > 0.4 * columnCount);
+  const totalCount = countMatches(records, (texts) => texts.length === 2 && isAmount(texts[1]));
   return (
     records.length >= getMinRecordCount(records, columnCount, hasRulings) &&
-    denseRecordCount >= Math.max(2, 0.3 * records.length) &&
+    denseRecordCount >= Math.max(2, 0.3 * (records.length - totalCount)) &&
     isLegible(table) &&
     !hasMarkerColumn(records) &&
     !isNumberedProse(records) &&

@@ -40,6 +40,9 @@ function isConnectedRow(line, pendingLines, lastRow, model) {
     (pair) => getExcessGap(...pair, model) > MAX_ROW_GAP,
   );
   const { alignedCount, bridgingCount, fittingCount, strayCount } = compareLine(line, model);
+  // A note ends a table, unless it is part of an item's description.
+  const followsNote = pendingLines.some((other) => classifyLine(other, model) === "note");
+  if (followsNote && alignedCount < Math.max(3, 0.7 * model.strips.length)) return false;
 
   // Text in the value columns is a row only within an unbroken body. Otherwise it is a header.
   const textLines = pendingLines.filter((other) => classifyLine(other, model) === "header");
@@ -95,6 +98,21 @@ function countBodyLines(bodyLines, edgeLine, candidates) {
   return acceptedCount;
 }
 
+/** Whether the rows above have lines with the indent of `line`, and its gap to `previous`. */
+function resemblesWrappedLine(line, previous, bodyLines, { textHeight, rowGap }) {
+  const isSimilar = (first, second) => Math.abs(first - second) < 0.3 * textHeight;
+  const gap = getLineGap(previous, line);
+  return (
+    gap < rowGap - 0.25 * textHeight &&
+    listPairs(bodyLines).some(
+      ([upper, lower]) =>
+        lower.phrases.length === 1 &&
+        isSimilar(lower.box.left, line.box.left) &&
+        isSimilar(getLineGap(upper, lower), gap),
+    )
+  );
+}
+
 /** Counts the lines below the last row that continue one of its cells. */
 function countTrailingLines(bodyLines, candidates, page) {
   const model = createRowModel(bodyLines);
@@ -109,6 +127,11 @@ function countTrailingLines(bodyLines, candidates, page) {
         compareLine(line, model).alignedCount < line.phrases.length
       );
     }
+    if (
+      (kind === "partial" || kind === "note") &&
+      resemblesWrappedLine(line, previous, bodyLines, model)
+    )
+      return false;
     if (kind !== "partial" || getLineGap(previous, line) > 0.7 * model.textHeight) return true;
     const isIndented = line.box.left > model.box.left + 0.5 * model.textHeight;
     const isEnclosed = hasFullRulingBetween(line.box, next, model.box, page);

@@ -86,11 +86,13 @@ export function isLargeTitle(line, textHeight) {
   );
 }
 
-/** @returns {"row" | "header" | "partial" | "spanning" | "foreign"} */
+/** @returns {"row" | "header" | "partial" | "spanning" | "note" | "foreign"} */
 export function classifyLine(line, model) {
-  if (isCaption(line.text) || isTableNote(line.text) || isLargeTitle(line, model.textHeight))
-    return "foreign";
+  if (isCaption(line.text) || isLargeTitle(line, model.textHeight)) return "foreign";
   const counts = compareLine(line, model);
+  if (isTableNote(line.text)) {
+    return line.phrases.length === 1 && counts.fittingCount === 1 ? "note" : "foreign";
+  }
   if (line.phrases.length === 1) {
     if (counts.bridgingCount === 0) return "partial";
     const isProse =

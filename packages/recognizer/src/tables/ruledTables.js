@@ -1,4 +1,4 @@
-import { getCenterX, getCenterY, getHeight, getOverlapY, uniteBoxes } from "../image/box.js";
+import { getCenterY, getHeight, getOverlapY, uniteBoxes } from "../image/box.js";
 import { getFraction } from "../image/statistics.js";
 import { groupLines, listWords, selectWords } from "../layout/lines.js";
 import { excludeItems, sortBy } from "../layout/sequences.js";
@@ -36,16 +36,24 @@ function widenRuledRegion({ words, frame }, freeWords, page) {
   };
 }
 
+/** The lines before the first one that continues in `otherWords` after only a space. */
+function takeWholeLines(lines, otherWords) {
+  const segmentIndexes = new Set(otherWords.map(({ segmentIndex }) => segmentIndex));
+  const endIndex = lines.findIndex(({ words }) =>
+    words.some(({ segmentIndex }) => segmentIndexes.has(segmentIndex)),
+  );
+  return endIndex < 0 ? lines : lines.slice(0, endIndex);
+}
+
 /** Adds a header above the rulings, and rows below them, such as the totals of an invoice. */
 function extendRuledRegion({ words, frame }, freeWords, page) {
   const lines = groupLines(words, page);
   if (!lines.some((line) => line.phrases.length > 1)) return { words, frame };
-  const freeLines = groupLines(
-    freeWords.filter(({ box }) => getCenterX(box) > frame.left && getCenterX(box) < frame.right),
-    page,
-  );
+  const innerWords = selectWords(freeWords, { ...frame, top: 0, bottom: page.height });
+  const freeLines = groupLines(innerWords, page);
   const linesAbove = freeLines.filter(({ box }) => getCenterY(box) < frame.top).reverse();
-  const leadingLines = linesAbove.slice(0, countLeadingLines(lines, linesAbove, page));
+  const candidates = takeWholeLines(linesAbove, excludeItems(freeWords, innerWords));
+  const leadingLines = candidates.slice(0, countLeadingLines(lines, candidates, page));
   const bodyLines = growDownward(lines, excludeItems(freeLines, linesAbove));
   return { words: listWords([...leadingLines, ...bodyLines]), frame };
 }

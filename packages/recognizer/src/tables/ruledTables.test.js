@@ -298,3 +298,49 @@ test("keeps amounts between the same two rulings in separate rows", () => {
   ];
   assert.deepEqual(tables, expected);
 });
+
+test("leaves the columns of prose above a title out of the header", () => {
+  const [rows] = readTables(`
+    removes the marker      posts a draft      estimates the cost
+                           Estimated costs
+    ---------------------+------------------+-----------------------
+                         |                  | Cost on
+    Action               | Parts            | operators
+    ---------------------+------------------+-----------------------
+    Installation         | 20.00            | 6,205
+    Revision             | 35.00            | 7,310
+    ---------------------+------------------+-----------------------
+  `);
+
+  assert.deepEqual(rows[0], ["Action", "Parts", "Cost on operators"]);
+});
+
+test("takes no header from a phrase that runs past the frame", () => {
+  const [rows] = readTables(`
+     Sum           To be paid now
+    +-------+-----------+
+    | 21%   |    189.00 |
+    +-------+-----------+
+    | 9%    |     10.90 |
+    +-------+-----------+
+  `);
+
+  assert.deepEqual(rows[0], ["21%", "189.00"]);
+});
+
+test("spans a centred label over the unruled rows of its group", () => {
+  const [rows] = readTables(`
+    +-------+---------+--------+
+    | Group | Route   | Seats  |
+    +-------+---------+--------+
+    |       | Europe  | 42,097 |
+    | East  | Oceania | 13,435 |
+    |       | Korea   | 47,126 |
+    +-------+---------+--------+
+  `);
+
+  assert.deepEqual(
+    rows.map(([label]) => label),
+    ["Group", "East", null, null],
+  );
+});
