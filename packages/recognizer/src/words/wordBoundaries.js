@@ -30,6 +30,9 @@ const UNSPACED_PATTERNS = [
   // $1, 234, 567 on its own
   /(?<=^[^\d\s]{0,3})\d{1,3}(, ?\d{3})*([.,] ?\d\d)?$/g,
 ];
+// The network omits a space between a comma and a digit. In "May 3,2014" and "4.5,10", the comma
+// cannot be part of a number.
+const SEPARATING_COMMA_PATTERN = /(?<=\p{Ll}\.? \d\d?),(?=(19|20)\d\d\b)|(?<=\d\.\d\d?),(?=\d)/gu;
 
 function removeSpacesInValues(characters) {
   const text = joinCharacters(characters);
@@ -38,6 +41,15 @@ function removeSpacesInValues(characters) {
   const isInValue = (index) =>
     matches.some((match) => index > match.index && index < match.index + match[0].length);
   return characters.filter((character, index) => character.text !== " " || !isInValue(index));
+}
+
+function addSpacesBetweenValues(characters) {
+  const matches = joinCharacters(characters).matchAll(SEPARATING_COMMA_PATTERN);
+  const commas = Array.from(matches, ({ index }) => characters[index]);
+  if (commas.length === 0) return characters;
+  return characters.flatMap((character) =>
+    commas.includes(character) ? [character, { text: " " }] : character,
+  );
 }
 
 /** Of two similar gaps around a narrow character, the one nearer the range's middle is preferred. */
@@ -104,7 +116,7 @@ export function splitIntoWords(segment, readCharacters, isHandwritten) {
   const characters = [];
   const pairs = [];
   let followsSpace = false;
-  for (const character of removeSpacesInValues(readCharacters)) {
+  for (const character of addSpacesBetweenValues(removeSpacesInValues(readCharacters))) {
     if (character.text !== " ") {
       const previous = characters.at(-1);
       if (previous) pairs.push(createPair(previous, character, followsSpace, gaps, fontSize));
