@@ -64,6 +64,16 @@ function arrangeText(words, floats, page) {
   );
 }
 
+/** Text that runs up or down a side margin belongs to none of the lines beside it. */
+function isMarginText({ isTurned, box }, { words }) {
+  if (!isTurned) return false;
+  const uprightBoxes = words.filter((word) => !word.isTurned).map((word) => word.box);
+  return (
+    uprightBoxes.every(({ left }) => left > box.right) ||
+    uprightBoxes.every(({ right }) => right < box.left)
+  );
+}
+
 function analyzeZone(zone, page) {
   const figures = zone.floats.filter(({ type }) => type === "figure");
   const tableParts = [
@@ -91,7 +101,9 @@ export function analyzeLayout(content, figureBoxes) {
   const figures = figureBoxes.map((box) => ({ type: "figure", box }));
   const ruledTables = findRuledTables(page.words, page);
   const otherWords = excludeItems(page.words, listWords(ruledTables));
-  return splitZones(otherWords, [...ruledTables, ...figures], page).flatMap((zone) =>
-    analyzeZone(zone, page),
-  );
+  const marginWords = otherWords.filter((word) => isMarginText(word, page));
+  return [
+    ...splitZones(excludeItems(otherWords, marginWords), [...ruledTables, ...figures], page),
+    ...marginWords.map((word) => ({ words: [word], floats: [] })),
+  ].flatMap((zone) => analyzeZone(zone, page));
 }

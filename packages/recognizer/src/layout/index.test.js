@@ -163,3 +163,17 @@ test("reads side-by-side lists one after the other", () => {
   ];
   assert.deepEqual(elements, expected);
 });
+
+test("keeps text that runs up the margin out of the table beside it", () => {
+  const page = parseTextPage(`
+      Item      Count    Price
+      Pencil        2     0.80
+      Ruler         1     1.50
+  `);
+  const box = { left: 0, top: 0, right: 20, bottom: page.height };
+  page.words.push({ text: "Form 12, printed in 2014", isTurned: true, confidence: 1, box });
+
+  const [table] = analyzeLayout(page, []);
+
+  assert.equal(table.words.length, 9);
+});

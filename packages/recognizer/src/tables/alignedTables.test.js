@@ -249,3 +249,17 @@ test("keeps the last lines of an item that are like those of the items above", (
 
   assert.match(rows.at(-1)[0], /Note: case$/);
 });
+
+test("continues a table at the next item after a wide gap", () => {
+  const [rows] = readTables(`
+    Pos   Service     Count    Price    Amount
+    1     Hotel           2    79.44    158.88
+          Two nights
+
+
+
+    2     Breakfast       1    11.76     11.76
+  `);
+
+  assert.deepEqual(rows.at(-1), ["2", "Breakfast", "1", "11.76", "11.76"]);
+});

@@ -5,7 +5,7 @@ import { countMatches, groupConnected, listPairs, sortBy } from "../layout/seque
 import { isAmount, isListMarker, startsInLowerCase } from "../layout/tokens.js";
 import { createFragments, sharesColumn } from "./fragments.js";
 import { getCoverage, groupRulings, listRulingsInBox } from "./rulingCoverage.js";
-import { listValues, measureRowGap } from "./tableLines.js";
+import { coversValue, listValues, measureRowGap } from "./tableLines.js";
 import { groupWrappedLines } from "./wrapping.js";
 
 // In text heights: the largest distance between the lines of a wrapped cell in a ruled table.
@@ -92,7 +92,10 @@ function groupRows(bands, table) {
   const minBandCount = hasColumnRulings(table.columns) ? 2 : 3;
   const isRuledByRow = filledBands.length >= minBandCount && unruledRowCount < filledBands.length;
   const isOneRow = (rows) =>
-    isRuledByRow && !hasRecords(rows) && !lacksRuling(rows, filledBands, table.textHeight);
+    isRuledByRow &&
+    !hasRecords(rows) &&
+    !coversValue(rows.flat(), table.columns) &&
+    !lacksRuling(rows, filledBands, table.textHeight);
   return rowsByBand.map((rows) => (rows.length <= 1 || isOneRow(rows) ? [rows.flat()] : rows));
 }
 

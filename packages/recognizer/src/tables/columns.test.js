@@ -254,3 +254,16 @@ test("separates a label from an amount that has a spaced currency sign", () => {
 
   assert.deepEqual(rows[3], ["", "Subtotal", "$ 92.00"]);
 });
+
+test("keeps blank columns apart where only some have a ruling", () => {
+  const [rows] = readTables(`
+    +-------+---------------------------------+
+    | Kind  | Discount       Freight     Base |
+    +-------+---------------------------------+
+    | Food  |                          113.03 |
+    | Tools |                           64.46 |
+    +-------+---------------------------------+
+  `);
+
+  assert.deepEqual(rows[1], ["Food", "", "", "113.03"]);
+});

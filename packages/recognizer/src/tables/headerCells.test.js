@@ -219,3 +219,35 @@ test("adds a header in a grid to the unruled body below it", () => {
     [null, "Start", "End", null],
   ]);
 });
+
+test("keeps a header whose last line has only two wrapped labels", () => {
+  const [rows] = readTables(`
+    ------------------------------------------------------
+    Inhibitor   Slope    Potential   Current   Corrosion
+    dose                                       rate
+    ------------------------------------------------------
+
+    2           1.9460   0.8276      0.0002    1.5054
+    4           0.0163   0.8825      0.0001    0.9476
+    6           0.3233   0.8027      0.0003    0.4318
+  `);
+
+  assert.deepEqual(rows[0], ["Inhibitor dose", "Slope", "Potential", "Current", "Corrosion rate"]);
+});
+
+test("keeps the header above a long first section label", () => {
+  const [rows] = readTables(`
+    -------------------------------------
+    Dose     Median     Lowest    Highest
+    -------------------------------------
+    Mean level in plasma
+    3 g      922        501       1550
+    4 g      1060       573       1790
+    6 g      1290       692       2180
+  `);
+
+  assert.deepEqual(
+    rows.map(([label]) => label),
+    ["Dose", "Mean level in plasma", "3 g", "4 g", "6 g"],
+  );
+});

@@ -39,18 +39,29 @@ function startsWithHeader(lines, model) {
   return classifyLine(firstFullLine, model) === "header";
 }
 
-function isOutsideHeader(line, model, page) {
-  const overhang = Math.max(model.box.left - line.box.left, line.box.right - model.box.right);
-  const first = line.phrases[0];
-  const isSentence =
-    countAlphabeticWords(first.text) > 3 &&
-    getOverlapX(first.box, model.strips[0].box) > 0 &&
-    listOverlappedStrips(first, model.strips).length > 1;
+function isSentence({ phrases: [first] }, { strips }) {
   return (
-    isCaption(line.text) ||
-    isSentence ||
-    overhang > 12 * model.textHeight ||
-    (isLargeText(line, model.textHeight) && !isInGrid(line, model, page))
+    countAlphabeticWords(first.text) > 3 &&
+    getOverlapX(first.box, strips[0].box) > 0 &&
+    listOverlappedStrips(first, strips).length > 1
+  );
+}
+
+function isOutsideHeader(line, model) {
+  const overhang = Math.max(model.box.left - line.box.left, line.box.right - model.box.right);
+  return isCaption(line.text) || isSentence(line, model) || overhang > 12 * model.textHeight;
+}
+
+/** Whether a long line is the first section label: a ruling parts it from a header, not from the body. */
+function isSectionLabel(line, lineAbove, { hasCloseRulingAbove, hasRulingBelow, isClose }, model) {
+  return (
+    isSentence(line, model) &&
+    !isCaption(line.text) &&
+    hasCloseRulingAbove &&
+    !hasRulingBelow &&
+    isClose &&
+    lineAbove?.phrases.length > model.strips.length / 2 &&
+    !isRowOfOtherTable(lineAbove, model)
   );
 }
 
@@ -76,13 +87,18 @@ function describeLine(line, lineBelow, lineAbove, model, page) {
   // The rulings under spanning headers may meet, but leave out the first column.
   const hasRulingBelow =
     isRuledBelow(model.strips[0]) && hasFullRulingBetween(line.box, lineBelow.box, model.box, page);
+  const hasRulingAbove = hasRulingWithin(4);
+  const isWrapped =
+    lineAbove?.phrases.length > line.phrases.length &&
+    getLineGap(lineAbove, line) < 0.5 * model.textHeight;
   return {
     hasRulingBelow,
-    hasRulingAbove: hasRulingWithin(4),
+    hasRulingAbove,
+    isInGrid: isInGrid(line, model, page),
+    isAboveHeaderRuling: hasRulingBelow && line.phrases.length > 1 && (hasRulingAbove || isWrapped),
     hasCloseRulingAbove: hasRulingWithin(1),
     isUnderlined: !hasRulingBelow && line.phrases.some(isRuledBelow),
     isClose:
-      isInGrid(line, model, page) ||
       getLineGap(line, lineBelow) < 0.8 * model.textHeight ||
       getExcessGap(line, lineBelow, model) < 0.3,
     isSpanner:
@@ -134,19 +150,19 @@ export function countLeadingLines(bodyLines, candidates, page) {
   let acceptedCount = 0;
   for (const [index, line] of candidates.slice(0, MAX_HEADER_LINE_COUNT).entries()) {
     const lineBelow = candidates[index - 1] ?? bodyLines[0];
-    if (
-      isOutsideHeader(line, model, page) ||
-      getExcessGap(line, lineBelow, model) > MAX_SECTION_GAP
-    )
-      break;
+    if (getExcessGap(line, lineBelow, model) > MAX_SECTION_GAP) break;
 
     const traits = describeLine(line, lineBelow, candidates[index + 1], model, page);
+    if (!hasHeader && isSectionLabel(line, candidates[index + 1], traits, model)) continue;
+    const isCertain = traits.isInGrid || (!hasHeader && traits.isAboveHeaderRuling);
+    if (isOutsideHeader(line, model) || (isLargeText(line, model.textHeight) && !isCertain)) break;
     if (hasHeader && isRowOfOtherTable(line, model)) break;
     const isBolderHeader =
       index === 0 && traits.coversColumns && isBoldText(line.words) && !isBoldText(lineBelow.words);
-    if (hasHeader && !canExtendHeader(traits) && !(isBolderHeader && traits.isClose)) break;
+    const canExtend = isCertain || canExtendHeader(traits) || (isBolderHeader && traits.isClose);
+    if (hasHeader && !canExtend) break;
     if (!hasHeader && line.phrases.length > 1) {
-      if (!canStartHeader(line, traits, model)) break;
+      if (!isCertain && !canStartHeader(line, traits, model)) break;
       hasHeader = true;
     }
 

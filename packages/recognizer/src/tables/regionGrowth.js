@@ -2,7 +2,7 @@ import { isBoldText } from "../formatting/fontWeight.js";
 import { getOverlapX } from "../image/box.js";
 import { getLineGap, MIN_LINE_GAP } from "../layout/lines.js";
 import { countMatches, listPairs } from "../layout/sequences.js";
-import { isNextNumber, startsInLowerCase } from "../layout/tokens.js";
+import { isNextNumber, isValue, startsInLowerCase } from "../layout/tokens.js";
 import { countLeadingLines } from "./leadingLines.js";
 import {
   classifyLine,
@@ -18,6 +18,7 @@ import { hasFullRulingBetween } from "./rulingCoverage.js";
 const MAX_PENDING_LINE_COUNT = 8;
 // In text heights, beyond the table's usual gap between lines.
 const MAX_ROW_GAP = 0.5;
+const MAX_ITEM_GAP = 7;
 
 /** Cells that are centred vertically share no line with the wrapped cells beside them. */
 function isBesideLine(line, neighbour, model) {
@@ -34,15 +35,29 @@ function continuesNumbering(line, previous) {
   return isNextNumber(line.text, number.text) && getOverlapX(line.box, number.box) > 0;
 }
 
+/** Whether two lines have several values at the same positions, as the items of an invoice do. */
+function isNextItem(line, previousItem) {
+  const listValues = ({ phrases }) => phrases.filter(({ text }) => isValue(text));
+  const hasValueAbove = ({ box }) =>
+    listValues(previousItem).some((other) => getOverlapX(other.box, box) > 0);
+  const values = listValues(line);
+  return hasAmount(line) && countMatches(values, hasValueAbove) >= Math.max(3, 0.6 * values.length);
+}
+
 /** Whether a row belongs to the table although other lines, or a gap, lie between them. */
 function isConnectedRow(line, pendingLines, lastRow, model) {
-  const isDetached = listPairs([lastRow, ...pendingLines, line]).some(
-    (pair) => getExcessGap(...pair, model) > MAX_ROW_GAP,
+  const gap = Math.max(
+    ...listPairs([lastRow, ...pendingLines, line]).map((pair) => getExcessGap(...pair, model)),
   );
+  // A note or a wide gap ends a table, unless it is part of an item's description.
+  if (
+    gap > MAX_SECTION_GAP ||
+    pendingLines.some((other) => classifyLine(other, model) === "note")
+  ) {
+    return isNextItem(line, lastRow) && pendingLines.every(({ phrases }) => phrases.length <= 2);
+  }
+  const isDetached = gap > MAX_ROW_GAP;
   const { alignedCount, bridgingCount, fittingCount, strayCount } = compareLine(line, model);
-  // A note ends a table, unless it is part of an item's description.
-  const followsNote = pendingLines.some((other) => classifyLine(other, model) === "note");
-  if (followsNote && alignedCount < Math.max(3, 0.7 * model.strips.length)) return false;
 
   // Text in the value columns is a row only within an unbroken body. Otherwise it is a header.
   const textLines = pendingLines.filter((other) => classifyLine(other, model) === "header");
@@ -84,7 +99,7 @@ function countBodyLines(bodyLines, edgeLine, candidates) {
         : classifyLine(line, model);
     const isEnd =
       kind === "foreign" ||
-      getExcessGap(previous, line, model) > MAX_SECTION_GAP ||
+      getExcessGap(previous, line, model) > MAX_ITEM_GAP ||
       pendingLines.length > MAX_PENDING_LINE_COUNT ||
       countMatches(pendingLines, (other) => classifyLine(other, model) === "spanning") > 2;
     if (isEnd) break;

@@ -98,6 +98,16 @@ function flowsPastRows(text, table, page) {
   return countMatches(paragraphs, spansRows) >= minCount;
 }
 
+/** Whether `side` is a few lines beside the rulings of `table`, such as its caption. */
+function isMarginNote(side, table, rulings, page) {
+  return (
+    side.strips.length === 0 &&
+    side.lines.length < table.lines.length / 2 &&
+    !rulings.some(({ start, end }) => start < side.box.right && end > side.box.left) &&
+    countRulingsAlong(expandBox(table.box, -page.textHeight), rulings) > 1
+  );
+}
+
 function areIndependent(sides, rulings, lineAbove, page) {
   const [left, right] = sides;
   const gap = { ...left.box, left: left.box.right, right: right.box.left };
@@ -109,6 +119,8 @@ function areIndependent(sides, rulings, lineAbove, page) {
   const hasOwnCaption = (side) => isCaption(findTitle(side, lineAbove, page)?.text ?? "");
   if (sides.every(hasOwnRulings) || sides.every(hasOwnCaption)) return true;
   if (sharedCount > 0) return false;
+  if (isMarginNote(left, right, rulings, page) || isMarginNote(right, left, rulings, page))
+    return true;
   if (sides.every((side) => isTextColumn(side) && isList(side.lines))) return true;
 
   const [other, table] = isTextColumn(right) ? [right, left] : [left, right];

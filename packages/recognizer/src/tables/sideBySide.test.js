@@ -110,3 +110,19 @@ test("keeps a column of wrapped remarks in its table", () => {
   ];
   assert.deepEqual(tables, expected);
 });
+
+test("leaves a caption beside the rulings of its table out of it", () => {
+  const [rows] = readTables(`
+    Table 4 All of
+                       ------------------------
+    the runs, in       Run    Acidity   Removal
+                       ------------------------
+    their order        1      8.0       84.90
+                       2      6.5       89.31
+                       3      6.0       90.71
+                       4      4.5       91.09
+                       ------------------------
+  `);
+
+  assert.deepEqual(rows[1], ["1", "8.0", "84.90"]);
+});

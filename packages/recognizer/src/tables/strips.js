@@ -1,4 +1,4 @@
-import { compareLeftEdges, getBounds, getCenterX, getOverlapX } from "../image/box.js";
+import { compareLeftEdges, getBounds, getCenterX, getOverlapX, getOverlapY } from "../image/box.js";
 import { findMaximum, getFraction, getMedian, getSum } from "../image/statistics.js";
 import { hasWordAt, splitPhrase } from "../layout/lines.js";
 import { countMatches, groupConsecutive, listPairs } from "../layout/sequences.js";
@@ -21,6 +21,17 @@ const EDGE_GETTERS = [(box) => box.left, getCenterX, (box) => box.right];
 export function createStrip(phrases) {
   const hasValues = getFraction(phrases, ({ text }) => isValue(text)) > 0.5;
   return { phrases, box: getBounds(phrases), hasValues };
+}
+
+/** @returns {Strip} */
+export function joinStrips(strips) {
+  return createStrip(strips.flatMap((strip) => strip.phrases));
+}
+
+export function countSharedLines(first, second) {
+  return countMatches(first.phrases, ({ box }) =>
+    second.phrases.some((other) => getOverlapY(box, other.box) > 0.5 * (box.bottom - box.top)),
+  );
 }
 
 /**

@@ -26,6 +26,16 @@ export function hasValues(line, columns) {
   return listValues(line, columns).some(({ column }) => column > 0);
 }
 
+/** Whether text runs into the column of a value, so that in one row they would become one cell. */
+export function coversValue(lines, columns) {
+  const spanners = lines.flatMap(({ fragments }) =>
+    fragments.filter(({ columnSpan }) => columnSpan > 1),
+  );
+  const isCovered = (value) =>
+    spanners.some((spanner) => spanner.column < value.column && sharesColumn(spanner, value));
+  return spanners.length > 0 && lines.some((line) => listValues(line, columns).some(isCovered));
+}
+
 export function hasValueConflict(upperLines, lowerLines, columns) {
   const [upper, lower] = [upperLines, lowerLines].map((lines) =>
     lines.flatMap((line) => listValues(line, columns)),

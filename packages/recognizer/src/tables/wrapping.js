@@ -1,5 +1,5 @@
 import { createRange, listPairs, sortBy } from "../layout/sequences.js";
-import { GAP_ERROR, getGap, hasValueConflict, hasValues } from "./tableLines.js";
+import { coversValue, GAP_ERROR, getGap, hasValueConflict, hasValues } from "./tableLines.js";
 import { scoreLink } from "./wrapEvidence.js";
 
 /**
@@ -21,6 +21,7 @@ export function groupWrappedLines(lines, table) {
       gap > table.rowGap - GAP_ERROR &&
       [upperRow, lowerRow].every((row) => row.some((line) => hasValues(line, table.columns)));
     if (areRecords || hasValueConflict(upperRow, lowerRow, table.columns)) continue;
+    if (coversValue([...upperRow, ...lowerRow], table.columns)) continue;
     upperRow.push(...lowerRow);
     rowByLine.fill(upperRow, index + 1, index + 1 + lowerRow.length);
   }

@@ -227,3 +227,19 @@ test("keeps the rows of one-word cells apart between the rulings of their group"
 
   assert.equal(table.length, 9);
 });
+
+test("keeps a price out of the description that runs below it", () => {
+  const [rows] = readTables(`
+    Service       Price    Amount
+    -----------------------------
+    Rental        86.55    173.10
+    with unlimited use
+    -----------------------------
+    Navigation     5.04     10.08
+    -----------------------------
+    Insurance     23.10     46.20
+    -----------------------------
+  `);
+
+  assert.deepEqual(rows[1], ["Rental", "86.55", "173.10"]);
+});
