@@ -10,11 +10,13 @@ import {
 } from "../image/box.js";
 import { createBoxIndex } from "../image/boxIndex.js";
 import { findMaximum, getFraction } from "../image/statistics.js";
+import { groupConsecutive, sortBy } from "../layout/sequences.js";
 
 const MIN_TICK_COUNT = 4;
 // In text heights.
 const MAX_TICK_SPACING = 12;
 const MAX_AXIS_DISTANCE = 2;
+const MAX_BAR_WIDTH = 7;
 
 function parseTick(text) {
   const digits = text
@@ -40,7 +42,7 @@ function findScales(ticks, getSearchBox, getPosition) {
   );
   const scales = [];
   const usedTicks = new Set();
-  for (const first of ticks.toSorted((a, b) => getPosition(a.box) - getPosition(b.box))) {
+  for (const first of sortBy(ticks, ({ box }) => getPosition(box))) {
     const second = successors.get(first);
     if (!second || usedTicks.has(first)) continue;
     const step = second.value - first.value;
@@ -62,9 +64,24 @@ function findScales(ticks, getSearchBox, getPosition) {
   return scales;
 }
 
+/** The lines that are level with a tick, from the axis across the bars that interrupt them. */
+function followGridLine(tickBox, graphics, textHeight) {
+  const levelLines = graphics.filter(
+    (box) =>
+      getHeight(box) < 0.3 * textHeight &&
+      Math.abs(getCenterY(box) - getCenterY(tickBox)) < 0.25 * getHeight(tickBox) &&
+      box.left > getCenterX(tickBox),
+  );
+  const [run] = groupConsecutive(
+    [tickBox, ...sortBy(levelLines, ({ left }) => left)],
+    (box, boxes) => box.left - boxes.at(-1).right < MAX_BAR_WIDTH * textHeight,
+  );
+  return run.slice(1);
+}
+
 /**
  * Finds the plot areas of charts by their value axis. Unlike the numbered rows or columns of a
- * table, the labels of an axis have no text in line with them.
+ * table, the labels of an axis have grid lines, or no text, in line with them.
  *
  * @param {import("./labels.js").Label[]} labels
  * @param {import("../pageContent.js").Box[]} graphics Rulings and drawings.
@@ -93,13 +110,15 @@ export function findPlotAreas(labels, graphics, textHeight) {
         box.left > getCenterX(axis) &&
         getOverlapY(box, axis) > 0,
     );
-    const area = uniteBoxes([axis, ...lines]);
+    const gridLines = scale.map(({ box }) => followGridLine(box, graphics, textHeight));
+    const hasGrid = getFraction(gridLines, (pieces) => pieces.length > 0) > 0.7;
+    const area = uniteBoxes([axis, ...lines, ...gridLines.flat()]);
     const getTrack = (box) => ({
       ...expandBox(box, 0, -0.4 * getHeight(box)),
       left: axis.right + 1,
       right: area.right - 1,
     });
-    return { scale, area, getTrack };
+    return { scale, area, getTrack, hasGrid };
   });
   const aboveHorizontalAxes = findScales(
     ticks,
@@ -111,7 +130,7 @@ export function findPlotAreas(labels, graphics, textHeight) {
       (box) =>
         Math.abs(box.bottom - axis.top) < reach &&
         box.bottom < getCenterY(axis) &&
-        getOverlapX(box, axis) > 0,
+        getOverlapX(box, axis) > -reach,
     );
     const area = uniteBoxes([axis, ...lines]);
     const getTrack = (box) => ({
@@ -124,9 +143,9 @@ export function findPlotAreas(labels, graphics, textHeight) {
 
   return [...besideVerticalAxes, ...aboveHorizontalAxes]
     .filter(
-      ({ scale, area, getTrack }) =>
+      ({ scale, area, getTrack, hasGrid }) =>
         Math.min(getWidth(area), getHeight(area)) > 3 * reach &&
-        getFraction(scale, ({ box }) => findLabels(getTrack(box)).length > 0) <= 0.6,
+        (hasGrid || getFraction(scale, ({ box }) => findLabels(getTrack(box)).length > 0) <= 0.6),
     )
     .map(({ area }) => area);
 }

@@ -12,16 +12,22 @@ const CAPTION = drawText("Figure 2", 100, 385, { size: 16 });
 const LOGO = '<circle cx="600" cy="90" r="45" fill="#d00000"/>';
 const LETTER = drawText("Thank you for your order", 60, 100);
 
-function drawChart() {
-  const gridLines = [0, 1, 2, 3, 4].flatMap((index) => [
+const listOuterTexts = (content, figure) =>
+  content.words.filter(({ box }) => !containsPoint(figure, getCenter(box))).map(({ text }) => text);
+
+function drawGridLines() {
+  return [0, 1, 2, 3, 4].flatMap((index) => [
     drawText(50 * index, 92, 305 - 60 * index, { size: 16, anchor: "end" }),
     drawLine(100, 300 - 60 * index, 560, 300 - 60 * index, { width: 1, color: "#888" }),
   ]);
+}
+
+function drawChart() {
   const bars = ["North", "South", "West"].flatMap((label, index) => [
     drawRectangle(140 + 140 * index, 220 - 65 * index, 70, 80 + 65 * index, "#47a"),
     drawText(label, 175 + 140 * index, 322, { size: 16, anchor: "middle" }),
   ]);
-  return [...gridLines, ...bars, drawLine(100, 60, 100, 300)].join("");
+  return [...drawGridLines(), ...bars, drawLine(100, 60, 100, 300)].join("");
 }
 
 test("a chart with grid lines holds its labels, but not its caption", async () => {
@@ -29,11 +35,7 @@ test("a chart with grid lines holds its labels, but not its caption", async () =
 
   const [figure] = detectFigures(content);
 
-  const outerWords = content.words.filter(({ box }) => !containsPoint(figure, getCenter(box)));
-  assert.deepEqual(
-    outerWords.map(({ text }) => text),
-    ["Figure", "2"],
-  );
+  assert.deepEqual(listOuterTexts(content, figure), ["Figure", "2"]);
 });
 
 test("a signature is a figure", async () => {
@@ -95,4 +97,32 @@ test("a chart of thin bars without an axis is a figure", async () => {
   ]);
 
   assert.equal(detectFigures(await readElements(bars)).length, 1);
+});
+
+test("a chart whose labelled bars interrupt its grid lines is one figure", async () => {
+  const bars = [0, 1, 2].flatMap((index) => [
+    drawRectangle(140 + 140 * index, 60, 70, 240, "#9bd"),
+    ...[0, 1, 2, 3].map((row) =>
+      drawText(31 + index + 7 * row, 163 + 140 * index, 74 + 56 * row, { size: 16 }),
+    ),
+  ]);
+  const content = await readElements([...drawGridLines(), ...bars, CAPTION]);
+
+  const figures = detectFigures(content);
+
+  assert.deepEqual(
+    figures.map((figure) => listOuterTexts(content, figure)),
+    [["Figure", "2"]],
+  );
+});
+
+test("a picture leaves the end of the list above it as text", async () => {
+  const items = ["Beaker", "Funnel", "Tongs", "Ruler", "Spatula", "Flask", "Gloves", "Paper"];
+  const list = items.map((item, index) => drawText(item, 150, 40 + 26 * index));
+  const picture = '<circle cx="190" cy="345" r="105" fill="#47a"/>';
+  const content = await readElements([...list, picture], { height: 500 });
+
+  const [figure] = detectFigures(content);
+
+  assert.deepEqual(listOuterTexts(content, figure), items);
 });

@@ -12,6 +12,8 @@ import {
 } from "../image/box.js";
 import { groupNeighbors } from "../image/boxIndex.js";
 import { getFraction, getMean, groupBy } from "../image/statistics.js";
+import { countMatches, excludeItems } from "../layout/sequences.js";
+import { countAlphabeticWords, startsInLowerCase } from "../layout/tokens.js";
 
 /**
  * The words of one segment.
@@ -23,6 +25,8 @@ import { getFraction, getMean, groupBy } from "../image/statistics.js";
 // All in text heights.
 const MAX_LABEL_GAP = 1.2;
 const MAX_LABEL_OVERHANG = 9;
+const MAX_LABEL_DEPTH = 7;
+const MAX_LINE_GAP = 1.5;
 const MIN_SIGNATURE_HEIGHT = 2;
 // Illegible "text" of this height is a curve or a picture that the detector mistook.
 const MIN_PICTURE_HEIGHT = 5;
@@ -106,15 +110,37 @@ export function findScatteredInk(labels, rulingBoxes, textHeight) {
     .map(getBounds);
 }
 
+/** The labels of the paragraphs beside a figure, and of the lists that run far above or below it. */
+function findRunningText(figure, labels, textHeight) {
+  const areAligned = ({ box: first }, { box: second }) =>
+    getOverlapY(first, second) > textHeight / 2 ||
+    ["left", "right"].some((side) => Math.abs(first[side] - second[side]) < textHeight / 2);
+  const blocks = groupNeighbors(
+    labels.filter(
+      ({ text, box }) => countAlphabeticWords(text) > 0 && !containsPoint(figure, getCenter(box)),
+    ),
+    ({ box }) => expandBox(box, MAX_LINE_GAP * textHeight),
+    areAligned,
+  );
+  const isLineOfProse = ({ text }) => startsInLowerCase(text) && countAlphabeticWords(text) > 4;
+  const isDistant = ({ box }) => -getOverlapY(box, figure) > MAX_LABEL_DEPTH * textHeight;
+  return blocks
+    .filter((block) => countMatches(block, isLineOfProse) > 1 || block.some(isDistant))
+    .flat();
+}
+
 /**
  * Extends a figure over its tick labels, axis titles and legend, but not its caption. A frame
  * without tick labels around it already encloses all of them.
  */
 export function includeLabels(figure, labels, textHeight, isFramed) {
   const limit = expandBox(figure, MAX_LABEL_OVERHANG * textHeight, 0);
-  const candidates = labels.filter(
-    ({ text, box }) =>
-      !CAPTION_PATTERN.test(text) &&
+  const otherLabels = labels.filter(({ text }) => !CAPTION_PATTERN.test(text));
+  const candidates = excludeItems(
+    otherLabels,
+    findRunningText(figure, otherLabels, textHeight),
+  ).filter(
+    ({ box }) =>
       getOverlapX(box, limit) >= getWidth(box) &&
       getWidth(box) < Math.min(0.7 * getWidth(figure), 2 * MAX_LABEL_OVERHANG * textHeight),
   );
