@@ -2,7 +2,7 @@ import { getBounds, getCenterY, getHeight, getOverlapY, getWidth } from "../imag
 import { findMaximum, getFraction, getMedian, getQuantile } from "../image/statistics.js";
 import { groupLines, splitAtBlankBands } from "./lines.js";
 import { countMatches, excludeItems, groupConsecutive, sortBy } from "./sequences.js";
-import { countAlphabeticWords, isListMarker, startsInLowerCase } from "./tokens.js";
+import { countAlphabeticWords, isListMarker, isValue, startsInLowerCase } from "./tokens.js";
 
 /**
  * A part of the page that is read from top to bottom.
@@ -18,6 +18,15 @@ const MIN_PROSE_WIDTH = 10;
 const MIN_PROSE_LINE_COUNT = 4;
 
 const isWord = (item) => "text" in item;
+const startsMidSentence = ({ text }) => startsInLowerCase(text);
+
+/** Most lines of a list of references start with a name, but all end at the margin. */
+function isJustified(lines, page) {
+  const right = getMedian(lines.map(({ box }) => box.right));
+  const isFlush = ({ box, words }) =>
+    Math.abs(box.right - right) < 0.3 * page.textHeight && !isValue(words.at(-1).text);
+  return countMatches(lines, isFlush) >= Math.max(2 * MIN_PROSE_LINE_COUNT, 0.7 * lines.length);
+}
 
 /** The lines of running text among `phrases`; none unless they form a column of prose. */
 function selectProse(phrases, page) {
@@ -30,7 +39,8 @@ function selectProse(phrases, page) {
     0.8,
   );
   const fullLines = sentences.filter(({ box }) => getWidth(box) > 0.8 * columnWidth);
-  const isRunningText = getFraction(fullLines, ({ text }) => startsInLowerCase(text)) >= 0.4;
+  const isRunningText =
+    getFraction(fullLines, startsMidSentence) >= 0.4 || isJustified(fullLines, page);
   return fullLines.length >= MIN_PROSE_LINE_COUNT && isRunningText ? fullLines : [];
 }
 
@@ -58,13 +68,16 @@ function isIndependentOfProse(side, { prose, lines }) {
   if (side.hasFloat) return true;
   const isTextColumn =
     prose.length >= 0.5 * lines.length && getMedian(prose.map(({ words }) => words.length)) >= 5;
-  if (side.tabularLines.length < 3 || !isTextColumn) return false;
-  const tableBox = getBounds(side.tabularLines);
+  const isSidebar =
+    countMatches(side.lines, startsMidSentence) >=
+    Math.max(2 * MIN_PROSE_LINE_COUNT, 0.75 * side.lines.length);
+  const sideLines = isSidebar ? side.lines : side.tabularLines;
+  if (sideLines.length < 3 || !isTextColumn) return false;
+  const sideBox = getBounds(sideLines);
   const continuations = prose.filter(
-    ({ text, box }) => startsInLowerCase(text) && getOverlapY(box, tableBox) > 0,
+    (line) => startsMidSentence(line) && getOverlapY(line.box, sideBox) > 0,
   );
-  const hasNeighbour = ({ box }) =>
-    side.tabularLines.some((line) => getOverlapY(line.box, box) > 0);
+  const hasNeighbour = ({ box }) => sideLines.some((line) => getOverlapY(line.box, box) > 0);
   return getFraction(continuations, hasNeighbour) > 0.6;
 }
 

@@ -1,8 +1,8 @@
-import { getBounds } from "../image/box.js";
+import { getBounds, getHeight, getOverlapX } from "../image/box.js";
 import { getFraction, groupBy } from "../image/statistics.js";
 import { isAddress } from "../layout/addresses.js";
 import { groupLines, joinLines } from "../layout/lines.js";
-import { countMatches } from "../layout/sequences.js";
+import { countMatches, listPairs } from "../layout/sequences.js";
 import {
   countAlphabeticWords,
   isAmount,
@@ -81,15 +81,42 @@ function isNumberedProse(records) {
   );
 }
 
+/** Justification widens all spaces of a line alike, except for those after punctuation. */
+function isEvenlySpaced({ words, phrases, box }) {
+  const gaps = listPairs(words)
+    .filter(([first]) => !/[.,:;!?]$/.test(first.text))
+    .map(([first, second]) => -getOverlapX(first.box, second.box));
+  const spread = Math.max(...gaps) - Math.min(...gaps);
+  return phrases.length === 1 || (words.length > 2 && spread < 0.35 * getHeight(box));
+}
+
 /** In a narrow column, justification makes spaces as wide as the gaps of a table. */
 function isJustifiedProse({ words, cells }, page) {
   const fragments = cells.flatMap((cell) => cell.fragments);
-  if (getFraction(fragments, ({ text }) => startsInLowerCase(text)) < 0.5) return false;
+  if (getFraction(fragments, ({ text }) => isValue(text)) > 0.3) return false;
+  const lines = groupLines(words, page);
   const { left, right } = getBounds(words);
-  const isJustified = ({ box, phrases }) =>
-    Math.max(box.left - left, right - box.right) < 0.5 * page.textHeight &&
-    !/\d\P{P}*$/u.test(phrases.at(-1).text);
-  return getFraction(groupLines(words, page), isJustified) > 0.7;
+  const justifiedFraction = getFraction(
+    lines,
+    ({ box, words: lineWords }) =>
+      Math.max(box.left - left, right - box.right) < 0.5 * page.textHeight &&
+      !/\d\P{P}*$/u.test(lineWords.at(-1).text),
+  );
+  if (lines.every(isEvenlySpaced)) return justifiedFraction > 0.5;
+  return (
+    justifiedFraction > 0.7 && getFraction(fragments, ({ text }) => startsInLowerCase(text)) >= 0.5
+  );
+}
+
+/** Displayed formulas line up by their fractions and their equation numbers. */
+function isFormula(records) {
+  const isEquationNumber = (text) => /^\(\d+(?:\.\d+)?[a-z]?\)$/.test(text);
+  const hasOperator = (texts) => /(?:^| )[=×] /.test(texts.join(" "));
+  return (
+    records.some(hasOperator) &&
+    getFraction(records, (texts) => hasOperator(texts) || isEquationNumber(texts.at(-1))) >= 0.5 &&
+    !hasValues(records, (text) => isValue(text) && !isEquationNumber(text))
+  );
 }
 
 function isForm(records) {
@@ -141,6 +168,7 @@ export function isPlausibleAlignedTable(table, page) {
     !hasMarkerColumn(records) &&
     !isNumberedProse(records) &&
     !isJustifiedProse(table, page) &&
+    !isFormula(records) &&
     !isForm(records) &&
     !isReceiptHead(records, columnCount) &&
     (hasRulings || !isLetterhead(records, table))

@@ -115,3 +115,24 @@ test("does not take the head of a receipt for a table", () => {
 
   assert.deepEqual(tables, []);
 });
+
+test("does not take justified lines of names for a table", () => {
+  const tables = readTables(`
+    Rosa    Abel,    Kenji    Ito,   Jon
+    Baker,   Ana   Ruiz,   Benny   Cole,
+    Uma    Rao,    Kirsty    Dunn    and
+    Leon    Marx    wrote    the    book
+  `);
+
+  assert.deepEqual(tables, []);
+});
+
+test("does not take numbered equations for a table", () => {
+  const tables = readTables(`
+    F = m a + k x        (3.1)
+    E = m c c            (3.2)
+    p = m v              (3.3)
+  `);
+
+  assert.deepEqual(tables, []);
+});
