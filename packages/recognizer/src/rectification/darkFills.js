@@ -20,6 +20,8 @@ const MAX_TRIMMED_FRACTION = 0.25;
 // A row or column of a fill that passes through text still shows this fraction of fill pixels.
 const MIN_FILL_FRACTION = { horizontal: 0.35, vertical: 0.3 };
 
+const getTextLength = (regions) => getSum(regions.map(({ box }) => getWidth(box)));
+
 /** The gray levels below which the `fractions` of the pixels of a box lie. */
 function measureLevels(luma, box, fractions) {
   const { left, top, right, bottom } = clipBox(box, luma);
@@ -80,8 +82,7 @@ function findLightText(luma, regions) {
 
 /** Whether most text is lighter than its background, as in a screenshot in dark mode. */
 export function isDarkPage(luma, regions) {
-  const getLength = (items) => getSum(items.map(({ box }) => getWidth(box)));
-  return getLength(findLightText(luma, regions)) > 0.6 * getLength(regions);
+  return getTextLength(findLightText(luma, regions)) > 0.6 * getTextLength(regions);
 }
 
 /**
@@ -158,7 +159,12 @@ export function findDarkFills(luma, regions) {
     const surroundsText =
       (box.top < text.box.top - 1 && box.bottom > text.box.bottom + 1) ||
       getWidth(box) > getWidth(text.box) + 2 * text.textHeight;
-    if (surroundsText) fills.push({ ...text, box });
+    if (!surroundsText) continue;
+    // Around a light heading on a mid-tone page, the rest of the text is dark.
+    const getInnerLength = (items) =>
+      getTextLength(items.filter((item) => containsPoint(box, getCenter(item.box))));
+    const isPage = getInnerLength(regions) > 5 * getInnerLength(texts);
+    fills.push({ ...text, box: isPage ? expandBox(text.box, text.textHeight / 5) : box });
   }
   return fills;
 }

@@ -17,3 +17,25 @@ test("ends a fill at its edge although the region of its text reaches beyond it"
 
   assert.deepEqual([box.top, box.bottom], [100, 124]);
 });
+
+test("ends the fill of a light heading before the dark text on the same page", async () => {
+  const lines = [0, 1, 2, 3].map((index) =>
+    drawText("The river rose during the night", 60, 200 + 30 * index),
+  );
+  const page = await renderPage([drawText("News", 60, 80, { color: "#fff" }), ...lines], {
+    paper: "#999",
+  });
+  const regions = [
+    { left: 58, top: 62, right: 116, bottom: 84 },
+    ...[0, 1, 2, 3].map((index) => ({
+      left: 58,
+      top: 182 + 30 * index,
+      right: 370,
+      bottom: 204 + 30 * index,
+    })),
+  ].map((box) => ({ box, textHeight: 20 }));
+
+  const [{ box }] = findDarkFills(convertToLuma(await decodeImage(page)), regions);
+
+  assert.ok(box.bottom < 100, `box.bottom is ${box.bottom}`);
+});

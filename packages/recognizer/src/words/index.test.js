@@ -185,3 +185,13 @@ test("flags a number whose minus sign a crease hides", async () => {
 
   assert.equal(isLowConfidence(words.find(({ text }) => text.includes("18"))), true);
 });
+
+test("drops the triangle that a spreadsheet program draws in the corner of a cell", async () => {
+  const triangles = [100, 140, 180].map((y) => `<path d="M240 ${y}h9l-9 9z" fill="#060"/>`);
+  const table = drawTable(PRICE_ROWS, {
+    anchors: ["start", "end", "end"],
+    lineStyle: { width: 1 },
+  });
+
+  assert.deepEqual(getRows(await readElements([table, ...triangles])), PRICE_ROWS);
+});

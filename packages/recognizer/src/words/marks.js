@@ -1,10 +1,12 @@
 /** What the shape and position of the ink tell more reliably than the network does. */
-import { getArea, getCenterX, getCenterY, getHeight, getWidth } from "../image/box.js";
+import { getArea, getCenterX, getCenterY, getHeight, getWidth, uniteBoxes } from "../image/box.js";
 import { createGroup } from "./inkGroups.js";
 import { findGaps } from "./splitting.js";
 
 const SUPERSCRIPT_DIGITS = "⁰¹²³⁴⁵⁶⁷⁸⁹";
 const NUMBER_PATTERN = /^[\d\s.,:/$€£()-]+$/;
+// Words whose letters have one shape in both cases.
+const CASELESS_SHAPE_PATTERN = /^\p{P}*([cosuvwxz]+)[cosuvwxz\p{P}]*$/iu;
 // A disc covers 79% of its box, and a small letter at most about 65%.
 const MIN_BULLET_COVERAGE = 0.74;
 // All in font sizes.
@@ -74,13 +76,30 @@ export function isIncompleteNumber(text, { components, fontSize, lineBox }) {
   );
 }
 
-/** The x from which a word's ink is small and raised; Infinity if it ends on its baseline. */
-function findSuperscriptStart({ left, right }, { components, fontSize }) {
-  const boxes = components
+/** The boxes of a word's ink without its points and dashes, from left to right. */
+function listGlyphBoxes({ left, right }, { components, fontSize }) {
+  return components
     .map(({ box }) => box)
     .filter((box) => getCenterX(box) > left && getCenterX(box) < right)
     .filter((box) => getHeight(box) >= MIN_SUPERSCRIPT_HEIGHT * fontSize)
     .sort((first, second) => first.left - second.left);
+}
+
+/** Whether the network cannot tell a word's case, and no letter has the height of a capital. */
+function isLowerCaseByHeight(text, word, segment) {
+  const letters = text.match(CASELESS_SHAPE_PATTERN)?.[1].toLowerCase();
+  const hasLetters = (alternative) => alternative.text.includes(letters);
+  if (!letters || (text.length > 1 && !word.characters[0].alternatives.some(hasLetters)))
+    return false;
+  // Brackets and slashes are narrower.
+  const boxes = listGlyphBoxes(word, segment).filter(
+    (box) => getWidth(box) > 0.55 * getHeight(box),
+  );
+  return boxes.length > 0 && getHeight(uniteBoxes(boxes)) < MIN_CAPITAL_HEIGHT * segment.fontSize;
+}
+
+/** The x from which a word's ink is small and raised; Infinity if it ends on its baseline. */
+function findSuperscriptStart(boxes, fontSize) {
   const mark = boxes.at(-1);
   const base = boxes.findLast((box) => box.bottom > mark.bottom + MIN_SUPERSCRIPT_RISE * fontSize);
   const isRaised =
@@ -98,16 +117,15 @@ export function joinCharacters(characters) {
 }
 
 /**
- * The text of a printed word, corrected by the size of its ink: a lone small x is no capital, and
+ * The text of a printed word, corrected by the size of its ink: a small "so" is no "SO", and
  * a footnote mark is no digit of the number that it annotates.
  */
 export function spellWord(word, segment) {
-  const text = joinCharacters(word.characters);
-  if (/^[CSVWXZ]$/.test(text) && getHeight(segment.box) < MIN_CAPITAL_HEIGHT * segment.fontSize) {
-    return text.toLowerCase();
-  }
+  // The network reads two slashes that touch as one.
+  const text = joinCharacters(word.characters).replace(/\b(https?:\/)(?!\/|$)/, "$1/");
+  if (isLowerCaseByHeight(text, word, segment)) return text.toLowerCase();
   if (!/.\d$/.test(text)) return text;
-  const start = findSuperscriptStart(word, segment);
+  const start = findSuperscriptStart(listGlyphBoxes(word, segment), segment.fontSize);
   const baseText = joinCharacters(word.characters.filter(({ x }) => x <= start));
   const markText = text.slice(baseText.length);
   const isFootnote = /^\d{1,2}$/.test(markText) && /[\p{L}\d%).]$/u.test(baseText);

@@ -40,7 +40,7 @@ function isCornerMark(box, { findHorizontal, findVertical, textHeight }) {
   return (
     Math.max(getWidth(box), getHeight(box)) <= MAX_CORNER_MARK_SIZE * textHeight &&
     findVertical(expandBox(box, 2.5)).some(isDrawn) &&
-    findHorizontal({ ...box, top: box.top - 2.5, bottom: box.top }).some(isDrawn)
+    findHorizontal({ ...box, top: box.top - 2.5, bottom: box.top + 2.5 }).some(isDrawn)
   );
 }
 
