@@ -79,7 +79,10 @@ function lacksRuling(rows, bands, textHeight) {
     index === 0 ||
     (lines.some(({ fragments }) => fragments[0].column === 0) &&
       !lines[0].fragments.some(({ text }) => startsInLowerCase(text)));
-  return rows.every(startsRow) && listPitches(rows).every((pitch) => pitch > minPitch);
+  const endsWithLabel = rows.at(-1).every(({ fragments }) => fragments.at(-1).column === 0);
+  return (
+    !endsWithLabel && rows.every(startsRow) && listPitches(rows).every((pitch) => pitch > minPitch)
+  );
 }
 
 /** Where rulings separate most rows, the lines between two rulings are one row. */

@@ -267,3 +267,23 @@ test("keeps blank columns apart where only some have a ruling", () => {
 
   assert.deepEqual(rows[1], ["Food", "", "", "113.03"]);
 });
+
+test("separates row labels without a header from the values before the first ruling", () => {
+  const tables = readTables(`
+    ------------------+---------
+               Small  |  Large
+    ------------------+---------
+    Permits      784  |  1,693
+    Fines        154  |    622
+    Audits        20  |     37
+    ------------------+---------
+  `);
+
+  const expected = [
+    ["", "Small", "Large"],
+    ["Permits", "784", "1,693"],
+    ["Fines", "154", "622"],
+    ["Audits", "20", "37"],
+  ];
+  assert.deepEqual(tables, [expected]);
+});

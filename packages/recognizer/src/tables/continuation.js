@@ -1,5 +1,5 @@
 import { isBoldText } from "../formatting/fontWeight.js";
-import { getBounds, getHeight, getOverlapX, getWidth, uniteBoxes } from "../image/box.js";
+import { getBounds, getOverlapX, getWidth, uniteBoxes } from "../image/box.js";
 import { getFraction } from "../image/statistics.js";
 import { groupLines, listWords, selectWords } from "../layout/lines.js";
 import { excludeItems, sortBy } from "../layout/sequences.js";
@@ -50,18 +50,18 @@ function isHeaderOf(upper, lower) {
 
 /** The table that `upper` and `lower` are parts of, or null if they are separate tables. */
 function joinTables(upper, lower, words, page) {
-  const gapBox = {
-    ...uniteBoxes([upper.box, lower.box]),
-    top: upper.box.bottom,
-    bottom: lower.box.top,
-  };
-  const gap = getHeight(gapBox) / page.textHeight;
+  const gap = (lower.box.top - upper.box.bottom) / page.textHeight;
   const maxGap = upper.frame && lower.frame ? MAX_CONTINUATION_GAP / 2 : MAX_CONTINUATION_GAP;
   if (gap < -1 || gap > maxGap || hasDistinctHeader(lower)) return null;
   if (!isHeaderOf(upper, lower) && !hasSameColumns(upper, lower, page)) return null;
 
   const ownWords = listWords([upper, lower]);
-  const gapWords = selectWords(excludeItems(words, ownWords), gapBox);
+  // Between the texts, since a table's box reaches to a ruling beyond a line that it left out.
+  const gapWords = selectWords(excludeItems(words, ownWords), {
+    ...getBounds([upper, lower]),
+    top: getBounds(upper.words).bottom,
+    bottom: getBounds(lower.words).top,
+  });
   const gapLines = groupLines(gapWords, page);
   const isSentence = ({ text }) => isCaption(text) || countAlphabeticWords(text) > 6;
   if (gapLines.length > MAX_INTERVENING_LINE_COUNT || gapLines.some(isSentence)) return null;

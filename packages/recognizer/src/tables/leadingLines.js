@@ -1,7 +1,14 @@
 import { isBoldText } from "../formatting/fontWeight.js";
-import { getCenterX, getCenterY, getOverlapX } from "../image/box.js";
+import { getCenterX, getCenterY, getHeight, getOverlapX } from "../image/box.js";
 import { getLineGap } from "../layout/lines.js";
-import { countAlphabeticWords, isCaption, isReference, isValue } from "../layout/tokens.js";
+import {
+  countAlphabeticWords,
+  hasOpenEnding,
+  isCaption,
+  isReference,
+  isValue,
+  startsInLowerCase,
+} from "../layout/tokens.js";
 import { isLabelSequence, MAX_HEADER_LINE_COUNT } from "./headerLines.js";
 import {
   classifyLine,
@@ -49,7 +56,21 @@ function isSentence({ phrases: [first] }, { strips }) {
 
 function isOutsideHeader(line, model) {
   const overhang = Math.max(model.box.left - line.box.left, line.box.right - model.box.right);
-  return isCaption(line.text) || isSentence(line, model) || overhang > 12 * model.textHeight;
+  const isTooWide =
+    overhang > 12 * model.textHeight &&
+    compareLine(line, model).alignedCount < Math.max(2, line.phrases.length);
+  return isCaption(line.text) || isSentence(line, model) || isTooWide;
+}
+
+/** The first row of a table of words passes for its header, unless a ruling has labels above it. */
+function labelsTextColumns(line, firstRow, { hasRulingBelow, hasCloseRulingAbove }, model) {
+  return (
+    !model.hasValues &&
+    hasRulingBelow &&
+    line.phrases.length >= Math.max(hasCloseRulingAbove ? 2 : 3, model.strips.length - 1) &&
+    compareLine(line, model).fittingCount === line.phrases.length &&
+    !isBoldText(firstRow.words)
+  );
 }
 
 /** Whether a long line is the first section label: a ruling parts it from a header, not from the body. */
@@ -62,6 +83,18 @@ function isSectionLabel(line, lineAbove, { hasCloseRulingAbove, hasRulingBelow, 
     isClose &&
     lineAbove?.phrases.length > model.strips.length / 2 &&
     !isRowOfOtherTable(lineAbove, model)
+  );
+}
+
+/** @param {import("../layout/lines.js").Line[]} lines The line in question, then those above it. */
+function continuesCaption([line, ...linesAbove]) {
+  const [above] = linesAbove;
+  return (
+    above !== undefined &&
+    line.phrases.length === 1 &&
+    (startsInLowerCase(line.text) || hasOpenEnding(above.text)) &&
+    getLineGap(above, line) < 0.7 * getHeight(line.box) &&
+    (isCaption(above.text) || continuesCaption(linesAbove))
   );
 }
 
@@ -154,9 +187,13 @@ export function countLeadingLines(bodyLines, candidates, page) {
 
     const traits = describeLine(line, lineBelow, candidates[index + 1], model, page);
     if (!hasHeader && isSectionLabel(line, candidates[index + 1], traits, model)) continue;
-    const isCertain = traits.isInGrid || (!hasHeader && traits.isAboveHeaderRuling);
+    const isCertain =
+      traits.isInGrid ||
+      (!hasHeader && traits.isAboveHeaderRuling) ||
+      (index === 0 && labelsTextColumns(line, lineBelow, traits, model));
     if (isOutsideHeader(line, model) || (isLargeText(line, model.textHeight) && !isCertain)) break;
     if (hasHeader && isRowOfOtherTable(line, model)) break;
+    if (!traits.hasCloseRulingAbove && continuesCaption(candidates.slice(index))) break;
     const isBolderHeader =
       index === 0 && traits.coversColumns && isBoldText(line.words) && !isBoldText(lineBelow.words);
     const canExtend = isCertain || canExtendHeader(traits) || (isBolderHeader && traits.isClose);

@@ -54,12 +54,24 @@ function findValueStrips(strips, headerLines, page) {
   return headers.map((header) => listOverlappedStrips(header, strips)[0] ?? header);
 }
 
+/** Whether values have the only header, beside row labels that have none. */
+function followsRowLabels(strip, before, headerLines) {
+  const isLabelled = ({ box }) => headerLines.some((line) => getOverlapX(line.box, box) > 0);
+  return (
+    strip.hasValues &&
+    isLabelled(strip) &&
+    !isLabelled(before) &&
+    getFraction(before.phrases, ({ text }) => /\p{Ll}{3}/u.test(text)) > 0.5
+  );
+}
+
 /** Groups the strips between which too few of `lineCount` lines have a gap. */
 function groupStrips(strips, lineCount, headerLines, page) {
   const hasSplitHeader = headerLines.some((line) => line.phrases.length > 1);
   const minCount = hasSplitHeader ? Math.max(2, 0.3 * lineCount) : Math.max(4, 0.6 * lineCount);
   function startsColumn(strip, before) {
     const count = countSharedLines(strip, before);
+    if (count >= 2 && followsRowLabels(strip, before, headerLines)) return true;
     if (count >= minCount && (strip.hasValues || hasSplitHeader)) return true;
     return (
       count >= MIN_CERTAIN_LINE_COUNT &&
