@@ -1,6 +1,6 @@
 // The cells of a column mostly share one format: one decimal, dd.mm.yy, capitals. That decides
 // between readings that the ink alone does not, such as "119", "11.9" and "1l,9".
-import { findMaximum } from "../image/statistics.js";
+import { findMaximum, getFraction } from "../image/statistics.js";
 import { SUPERSCRIPTS } from "./alphabet.js";
 import { getReadingKey, normalizeScores } from "./tokens.js";
 
@@ -15,6 +15,8 @@ const ITERATION_COUNT = 3;
 const SWAPPED_SEPARATOR_SCORE = 0.003;
 // Higher would flag a column of codes, such as IP addresses, that look like malformed numbers.
 const REGROUPED_SCORE = 0.15;
+// In a serif face, only its column tells "25l" from 251. The result stays flagged.
+const LOOKALIKE_SCORE = 0.15;
 // Not part of a format, so that a column can neither drop a minus nor make a digit of a mark.
 const SIGN_OR_FOOTNOTE_MARK = new RegExp(
   `^[-+](?=.?\\d)|(?<=.)[*†‡${Object.values(SUPERSCRIPTS).join("")}]+$`,
@@ -23,7 +25,8 @@ const SIGN_OR_FOOTNOTE_MARK = new RegExp(
 
 /** "1,234.50" and "12.99" have the format "9.00"; "03.08.25" has "9.00.00"; "Oak Rd" has "Aa". */
 function getFormat(text) {
-  return getReadingKey(text)
+  // Accounts print a detached currency sign in only some rows.
+  return getReadingKey(text.replace(/^\p{Sc} /u, ""))
     .replace(SIGN_OR_FOOTNOTE_MARK, "")
     .replace(/\d/g, "0")
     .replace(/0+(([,.' ])000(?=\2[0]00|(?!\2)[,.' ]0))*/, "9")
@@ -31,6 +34,8 @@ function getFormat(text) {
     .replace(/\p{Lu}+( \p{Lu}+)*/gu, "A")
     .replace(/\p{Ll}+( \p{Ll}+)*/gu, "a");
 }
+
+const isNumber = (text) => /^\P{L}*\d\P{L}*$/u.test(text);
 
 function swapSeparators(text) {
   return text.replace(/(?<=\d)[.,](?=\d)/g, (separator) => (separator === "." ? "," : "."));
@@ -45,7 +50,7 @@ function swapGroupSeparators(text) {
  * Returns the cell's text and its variants with one token replaced, or null if its words do not
  * spell their best alternatives, as after a correction by another stage.
  */
-function listAlternatives({ text, words }) {
+function listAlternatives({ text, words }, isNumberColumn) {
   if (words.length > MAX_WORD_COUNT) return null;
   const tokens = [];
   for (let index = 0; index < words.length; index += tokens.at(-1)[0].text.split(" ").length) {
@@ -67,6 +72,10 @@ function listAlternatives({ text, words }) {
   }
   const regroupedText = swapGroupSeparators(text);
   if (regroupedText !== text) variants.push({ text: regroupedText, score: REGROUPED_SCORE });
+  const digitText = text.replace(/[Il]/g, "1");
+  if (isNumberColumn && digitText !== text && /\d/.test(text) && isNumber(digitText)) {
+    variants.push({ text: digitText, score: LOOKALIKE_SCORE });
+  }
   return normalizeScores([{ text, score: 1 }, ...variants]);
 }
 
@@ -106,7 +115,8 @@ function updateEstimates(estimates, { counts, cellCount }, isHandwritten) {
 export function decodeColumn(cells) {
   if (cells.length < MIN_CELL_COUNT)
     return cells.map(({ text, confidence }) => ({ text, confidence }));
-  const cellAlternatives = cells.map(listAlternatives);
+  const isNumberColumn = getFraction(cells, ({ text }) => isNumber(text)) > 0.6;
+  const cellAlternatives = cells.map((cell) => listAlternatives(cell, isNumberColumn));
   const cellEstimates = cells.map(({ text }, index) =>
     (cellAlternatives[index] ?? [{ text, probability: 1 }]).map(createEstimate),
   );

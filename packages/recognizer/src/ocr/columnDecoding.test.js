@@ -142,3 +142,17 @@ test("trusts a code with several points in a column of such codes", () => {
 
   assert.equal(isLowConfidence(decodeAmong(addresses, cell)), false);
 });
+
+const createPrintedCell = (entries) => createCell(entries, { isHandwritten: false });
+
+test("reads an l among digits as 1 in a column of numbers", () => {
+  assert.equal(decodeAmong(WEIGHTS, createPrintedCell([["2l.5", 1]])).text, "21.5");
+});
+
+test("flags a number in which an l became 1", () => {
+  assert.equal(isLowConfidence(decodeAmong(WEIGHTS, createPrintedCell([["2l.5", 1]]))), true);
+});
+
+test("keeps a Roman numeral in a column of numbers", () => {
+  assert.equal(decodeAmong(["1", "2", "3", "4"], createPrintedCell([["II", 1]])).text, "II");
+});

@@ -42,10 +42,11 @@ export function findTokenRanges(steps, lineWidth) {
 
 /**
  * Texts that differ only in a leader's length or in spaces around punctuation are one reading.
- * Inside a number or a date, a space does make a difference.
+ * Inside a number or a date, a space does make a difference, except between a comma and a year.
  */
 export function getReadingKey(text) {
   return text
+    .replace(/, (?=(?:19|20)\d\d\b)/g, ",")
     .replace(/(?<=\d) ?[-.,:/] ?(?=\d)/g, (separator) => separator.replaceAll(" ", "_"))
     .replace(/(?<![\p{L}\d]) | (?![\p{L}\d])/gu, "")
     .replace(/\.{3,}/g, "...");
