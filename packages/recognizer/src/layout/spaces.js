@@ -28,7 +28,7 @@ function hasRulingBetween(first, second, page) {
 function startsNextAmount(text, phraseWords) {
   const previousText = phraseWords.at(-1).text;
   if (isCurrencySign(text))
-    return phraseWords[0].text.startsWith(text) && /[\d)]$/.test(previousText);
+    return phraseWords[0].text.startsWith(text) && /[-–—\d)]$/.test(previousText);
   return isAmount(previousText) && isAmount(text) && !/^[([±]/.test(text);
 }
 
@@ -38,7 +38,7 @@ function continuesPhrase(word, phraseWords, page) {
   const gap = (word.box.left - previous.box.right) / height;
   if (phraseWords.length === 1) {
     // Accounting formats put the sign at the left edge of the cell.
-    if (isCurrencySign(previous.text) && /^[-(]?\d/.test(word.text)) return gap < 14;
+    if (isCurrencySign(previous.text) && /^(?:[-(]?\d|[-–—]$)/.test(word.text)) return gap < 14;
     if (isBullet(previous.text) && /\p{L}/u.test(word.text)) return gap < 3;
   }
   const maxGap =

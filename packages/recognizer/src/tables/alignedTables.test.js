@@ -263,3 +263,32 @@ test("continues a table at the next item after a wide gap", () => {
 
   assert.deepEqual(rows.at(-1), ["2", "Breakfast", "1", "11.76", "11.76"]);
 });
+
+test("keeps a total's label apart where the line above it runs only under the values", () => {
+  const [rows] = readTables(`
+    Item        2021      2022      2023      2024
+    Gains      26.00     93.00     14.00     33.00
+    Fees       28.00     19.00      7.00     11.00
+              ------------------------------------
+    Total      54.00    112.00     21.00     44.00^
+  `);
+
+  assert.deepEqual(
+    rows.map(([label]) => label),
+    ["Item", "Gains", "Fees", "Total"],
+  );
+});
+
+test("leaves a running footer with its page number out of the table", () => {
+  const [rows] = readTables(`
+    Item             2022      2023      2024
+    Basic           4,182     4,100     4,168
+    Diluted         4,196     4,100     4,120
+
+
+    See the notes.
+    Report                                  4
+  `);
+
+  assert.equal(rows.at(-1)[0], "Diluted");
+});

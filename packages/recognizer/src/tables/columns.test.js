@@ -287,3 +287,14 @@ test("separates row labels without a header from the values before the first rul
   ];
   assert.deepEqual(tables, [expected]);
 });
+
+test("keeps a detached currency sign with the dash that stands for its amount", () => {
+  const [rows] = readTables(`
+    Item           Cost       Gains
+    Cash      $  18,546    $      —
+    Funds         2,929           —
+    Bonds     $  25,134    $      —
+  `);
+
+  assert.deepEqual(rows[1], ["Cash", "$ 18,546", "$ —"]);
+});

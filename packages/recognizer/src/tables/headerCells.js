@@ -7,8 +7,10 @@ import { groupRulings, listRulingsBetween } from "./rulingCoverage.js";
 
 function createHeaderFragments(lines, columns, page) {
   const words = listWords(lines);
-  function isCellBoundary({ phrase, gap, alignedCount, leftColumn, rightColumn }) {
+  function isCellBoundary({ phrase, right, gap, alignedCount, leftColumn, rightColumn }) {
     if (gap > page.spaceWidth + 0.25) return true;
+    const isInParentheses = /^[^(]*\)/.test(right.text) && phrase.text.includes("(");
+    if (isInParentheses) return false;
     const hasHeaderBelow = ({ box }) =>
       words.some((word) => word.box.top > getCenterY(phrase.box) && getOverlapX(word.box, box) > 0);
     const isSpanner =

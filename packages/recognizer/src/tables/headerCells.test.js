@@ -251,3 +251,40 @@ test("keeps the header above a long first section label", () => {
     ["Dose", "Mean level in plasma", "3 g", "4 g", "6 g"],
   );
 });
+
+test("keeps a unit in parentheses whole across two columns", () => {
+  const [rows] = readTables(`
+    Region     North    South
+               -----    -----
+                  (In millions)
+    Sales      6,043    1,988
+    Costs      2,839    1,204
+  `);
+
+  assert.deepEqual(rows[1], [null, "(In millions)", null]);
+});
+
+test("keeps a header line of dates and years out of the body", () => {
+  const [[header]] = readTables(`
+                                  January 29,
+    Notes      July 30, 2023             2023
+    Short              1,250            1,250
+    Long               1,000            2,000
+  `);
+
+  assert.deepEqual(header, ["Notes", "July 30, 2023", "January 29, 2023"]);
+});
+
+test("joins the two lines of a spanning header that is aligned right", () => {
+  const [[header]] = readTables(`
+                Three Months Ended     Nine Months Ended
+                         March 31,             March 31,
+    ----------------------------------------------------
+                  2023        2022       2023       2022
+    Sales       15,588      17,366     47,846     54,776
+    Costs        3,941       4,584     13,933     14,707
+  `);
+
+  const expected = ["", "Three Months Ended March 31,", null, "Nine Months Ended March 31,", null];
+  assert.deepEqual(header, expected);
+});

@@ -36,7 +36,10 @@ function canBeLabels(phrases) {
   const texts = phrases.map(({ text }) => text);
   return (
     isLabelSequence(texts) ||
-    getFraction(texts, (text) => isDate(text) || THOUSANDS_PATTERN.test(text)) > 0.7
+    getFraction(
+      texts,
+      (text) => isDate(text) || PERIOD_PATTERN.test(text) || THOUSANDS_PATTERN.test(text),
+    ) > 0.7
   );
 }
 
@@ -138,7 +141,9 @@ function countLinesAboveData(lines, strips, page) {
   return (
     lines
       .slice(0, findRowStart(lines, dataIndex, valueStrips))
-      .findLastIndex((line, index) => !isBodyText(line) || isWrapped(index)) + 1
+      .findLastIndex(
+        (line, index) => !isBodyText(line) || (isWrapped(index) && !line.text.endsWith(":")),
+      ) + 1
   );
 }
 

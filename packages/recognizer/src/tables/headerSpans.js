@@ -4,6 +4,7 @@ import {
   getCenterY,
   getHeight,
   getOverlapX,
+  getOverlapY,
   getWidth,
 } from "../image/box.js";
 import { findMaximum } from "../image/statistics.js";
@@ -84,6 +85,23 @@ function findCenteredRange(fragment, free, lowerFragments, columns) {
   });
 }
 
+/** The spanning header of which `fragment` is the next line. */
+function findWrappedSpanner(fragment, fragments, page) {
+  const { box } = fragment;
+  const above = fragments.findLast(
+    (other) => other.box.bottom < getCenterY(box) && getOverlapX(other.box, box) > 0,
+  );
+  const isBesideFragment = (other) =>
+    other !== fragment && getOverlapY(other.box, box) > 0.5 * getHeight(box);
+  const isWrapped =
+    above?.columnSpan > 1 &&
+    box.top - above.box.bottom < 0.35 * getHeight(box) &&
+    sharesEdge(above.box, box, 0.3 * getHeight(box)) &&
+    !isSeparated(above, fragment, page) &&
+    !fragments.some((other) => isBesideFragment(other) && sharesColumn(other, above));
+  return isWrapped ? above : null;
+}
+
 /** The columns that a header labels, from `start` up to, but excluding, `end`. */
 export function findSpannedRange(fragment, fragments, columns, page) {
   const free = findFreeRange(fragment, fragments, columns);
@@ -96,6 +114,8 @@ export function findSpannedRange(fragment, fragments, columns, page) {
   const lower = fragments.filter((other) => other.box.top > getCenterY(fragment.box));
   const below = lower.find((other) => sharesColumn(other, fragment));
   if (!below) return own;
+  const spanner = findWrappedSpanner(fragment, fragments, page);
+  if (spanner) return { start: spanner.column, end: spanner.column + spanner.columnSpan };
   const hasSpannerAbove = fragments.some(
     (other) =>
       other.box.bottom < getCenterY(fragment.box) &&

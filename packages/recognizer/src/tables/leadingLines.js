@@ -5,6 +5,7 @@ import {
   countAlphabeticWords,
   hasOpenEnding,
   isCaption,
+  isListMarker,
   isReference,
   isValue,
   startsInLowerCase,
@@ -46,7 +47,8 @@ function startsWithHeader(lines, model) {
   return classifyLine(firstFullLine, model) === "header";
 }
 
-function isSentence({ phrases: [first] }, { strips }) {
+function isSentence({ phrases }, { strips }) {
+  const first = phrases.find(({ text }) => !isListMarker(text)) ?? phrases[0];
   return (
     countAlphabeticWords(first.text) > 3 &&
     getOverlapX(first.box, strips[0].box) > 0 &&

@@ -2,7 +2,7 @@ import { getBounds, getCenterX, getCenterY, getHeight } from "../image/box.js";
 import { findMaximum } from "../image/statistics.js";
 import { getLineGap } from "../layout/lines.js";
 import { createRange, listPairs } from "../layout/sequences.js";
-import { isValue, startsInLowerCase } from "../layout/tokens.js";
+import { hasOpenEnding, isValue, startsInLowerCase } from "../layout/tokens.js";
 import { getEdgeIndex } from "./grid.js";
 
 // A side is open below this ruled fraction. It is low, as a faint ruling is found only in parts.
@@ -38,11 +38,15 @@ function findOpenRange(grid, cell, sides, edgeIndexes, isAllowed = () => true) {
   return range;
 }
 
-/** Whether cells that stand above each other are the lines of one wrapped text. */
-function isOneText(cells) {
+/**
+ * Whether cells that stand above each other are the lines of one wrapped text. Outside a grid, a
+ * ruling that leaves out the labels is most often the line above a total.
+ */
+function isOneText(cells, hasColumnRulings) {
   return listPairs(cells).every(([upper, lower]) => {
     const [last, next] = [upper.fragments.at(-1), lower.fragments[0]];
     return (
+      (hasColumnRulings || startsInLowerCase(next.text) || hasOpenEnding(last.text)) &&
       upper.column === lower.column &&
       upper.columnSpan === lower.columnSpan &&
       getLineGap(last, next) < (startsInLowerCase(next.text) ? 1.2 : 0.7) * getHeight(last.box) &&
@@ -96,7 +100,8 @@ export function mergeCells(grid, headerRowCount) {
     (column) =>
       grid.getRuledFraction({ row: 0, rowSpan: rowCount, column, columnSpan: 1 }, "left") > 0.4,
   );
-  const minRowCoverage = ruledColumnEdges.length > 0 ? 0.15 : 0.5;
+  const hasColumnRulings = ruledColumnEdges.length > 0;
+  const minRowCoverage = hasColumnRulings ? 0.15 : 0.5;
   const ruledRowEdges = createRange(headerRowCount + 1, rowCount).filter(
     (row) =>
       grid.getRuledFraction({ row, rowSpan: 1, column: 0, columnSpan: columnCount }, "top") >
@@ -107,7 +112,9 @@ export function mergeCells(grid, headerRowCount) {
     mergeRange(grid, cell, findOpenRange(grid, cell, ["left", "right"], ruledColumnEdges));
   }
   for (const cell of grid.listCells()) {
-    mergeRange(grid, cell, findOpenRange(grid, cell, ["top", "bottom"], ruledRowEdges), isOneText);
+    mergeRange(grid, cell, findOpenRange(grid, cell, ["top", "bottom"], ruledRowEdges), (cells) =>
+      isOneText(cells, hasColumnRulings),
+    );
   }
   const bodyRowEdges = createRange(headerRowCount + 1, rowCount);
   for (const cell of grid.listCells()) {

@@ -18,6 +18,7 @@ import { hasFullRulingBetween } from "./rulingCoverage.js";
 const MAX_PENDING_LINE_COUNT = 8;
 // In text heights, beyond the table's usual gap between lines.
 const MAX_ROW_GAP = 0.5;
+const MIN_FOOTER_GAP = 1.5;
 const MAX_ITEM_GAP = 7;
 
 /** Cells that are centred vertically share no line with the wrapped cells beside them. */
@@ -42,6 +43,16 @@ function isNextItem(line, previousItem) {
     listValues(previousItem).some((other) => getOverlapX(other.box, box) > 0);
   const values = listValues(line);
   return hasAmount(line) && countMatches(values, hasValueAbove) >= Math.max(3, 0.6 * values.length);
+}
+
+/** A running footer has one small number, where a row of a wide table has several values. */
+function endsWithPageNumber({ phrases }, { strips }) {
+  return (
+    countMatches(strips, ({ hasValues }) => hasValues) > 2 &&
+    countMatches(phrases, ({ text }) => isValue(text)) === 1 &&
+    /^\d{1,3}$/.test(phrases.at(-1).text) &&
+    !/total|sum/i.test(phrases.at(-2)?.text)
+  );
 }
 
 /** Whether a row belongs to the table although other lines, or a gap, lie between them. */
@@ -73,6 +84,7 @@ function isConnectedRow(line, pendingLines, lastRow, model) {
     );
   }
   if (!isDetached) return true;
+  if (gap > MIN_FOOTER_GAP && endsWithPageNumber(line, model)) return false;
   const minAlignedCount =
     model.hasValues || line.phrases.length === 1 ? 1 : 0.6 * model.strips.length;
   return (

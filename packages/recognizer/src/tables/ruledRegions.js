@@ -1,8 +1,9 @@
 import { containsPoint, expandBox, getOverlapX, getOverlapY, uniteBoxes } from "../image/box.js";
 import { getFraction } from "../image/statistics.js";
-import { groupLines, selectWords } from "../layout/lines.js";
+import { groupLines, hasWordAt, selectWords } from "../layout/lines.js";
 import { groupConnected, sortBy } from "../layout/sequences.js";
-import { isCaption } from "../layout/tokens.js";
+import { isCaption, isValue } from "../layout/tokens.js";
+import { isLabelSequence } from "./headerLines.js";
 import { getCoverage } from "./rulingCoverage.js";
 
 // In text heights: how far a ruling may stop short of the ruling that it meets.
@@ -37,12 +38,27 @@ function findDividedBox(vertical, words, page) {
   return sides.every((side) => selectWords(words, side).length > 0) ? box : null;
 }
 
+function listDividers(box, page) {
+  return page.rulings.vertical.filter(({ position, start, end }) =>
+    containsPoint(expandBox(box, -page.textHeight, 0), [position, (start + end) / 2]),
+  );
+}
+
+/** Whether `lines` are rows of a grid whose pale rulings vanish on their fill. */
+function areShadedRows(lines, dividers) {
+  const isRow = ({ phrases }) => {
+    const values = phrases.map(({ text }) => text).filter(isValue);
+    return values.length > 2 && !isLabelSequence(values);
+  };
+  const isCrossed = ({ position }) => lines.some((line) => hasWordAt(line, position));
+  return lines.some(isRow) && getFraction(dividers, isCrossed) < 0.2;
+}
+
 function sharesDividers(upper, lower, page) {
-  const listDividers = (box) =>
-    page.rulings.vertical.filter(({ position, start, end }) =>
-      containsPoint(expandBox(box, -page.textHeight, 0), [position, (start + end) / 2]),
-    );
-  const [fewer, more] = sortBy([upper, lower].map(listDividers), (dividers) => dividers.length);
+  const [fewer, more] = sortBy(
+    [upper, lower].map((box) => listDividers(box, page)),
+    (dividers) => dividers.length,
+  );
   const hasPartner = ({ position }) =>
     more.some(
       (other) => Math.abs(other.position - position) < JUNCTION_TOLERANCE * page.textHeight,
@@ -63,10 +79,13 @@ function continuesGrid(upper, lower, words, page) {
   const borders = page.rulings.vertical.filter(
     ({ position }) => Math.abs(position - gap.left) < tolerance,
   );
+  if (lines.some(({ text }) => isCaption(text))) return false;
+  const borderCoverage = getCoverage(borders, gap.top, gap.bottom);
   return (
-    lines.length <= 2 &&
-    !lines.some(({ text }) => isCaption(text)) &&
-    getCoverage(borders, gap.top, gap.bottom) > 0.9
+    (lines.length <= 2 && borderCoverage > 0.9) ||
+    (borderCoverage > 0.45 &&
+      listDividers(gap, page).length < listDividers(upper, page).length / 2 &&
+      areShadedRows(lines, listDividers(upper, page)))
   );
 }
 

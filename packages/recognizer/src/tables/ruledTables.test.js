@@ -344,3 +344,26 @@ test("spans a centred label over the unruled rows of its group", () => {
     ["Group", "East", null, null],
   );
 });
+
+test("continues a grid across a shaded row that hides its vertical rulings", () => {
+  const tables = readTables(`
+    +--------------+------+------+------+
+    | Measure      | Low  | Mean | High |
+    +--------------+------+------+------+
+    | Share of                          |
+    | staff in       71%    72%    74%  |
+    | training                          |
+    +--------------+------+------+------+
+    | Share of     |      |      |      |
+    | staff who    | 63%  | 64%  | 66%  |
+    | cycle        |      |      |      |
+    +--------------+------+------+------+
+  `);
+
+  const expected = [
+    ["Measure", "Low", "Mean", "High"],
+    ["Share of staff in training", "71%", "72%", "74%"],
+    ["Share of staff who cycle", "63%", "64%", "66%"],
+  ];
+  assert.deepEqual(tables, [expected]);
+});
