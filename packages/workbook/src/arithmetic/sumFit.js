@@ -8,7 +8,7 @@ import { isParsed } from "./terms.js";
  *
  * - `exact`: the total equals the sum.
  * - `near`: rounding of the printed values can explain the difference.
- * - `consistent`: a label, such as "Discount", or a footnote mark explains the difference.
+ * - `consistent`: a label such as "Discount", a footnote mark or a rate explains the difference.
  * - `misread`: one misread character can explain the difference.
  * - `plausible`: the total is meant as a sum, and more than one character is wrong.
  * - `unrelated`: the cell is something else, such as a mean.
@@ -64,12 +64,22 @@ function canBeSum({ result, operands, computed }, { labels }) {
   return isClose || hasBareLabel || operands.some(({ isUnparsed }) => isUnparsed);
 }
 
+/** The rate of a total, such as its growth or margin, lies among the rates of its parts. */
+function isOverallRate({ result, operands }) {
+  const values = operands.filter(isParsed).map(({ value }) => value);
+  return (
+    result.unit === "percent" &&
+    result.value >= Math.min(...values) &&
+    result.value <= Math.max(...values)
+  );
+}
+
 function classifyFit(equation, totalLine, operandLines) {
   if (equation.isExact) return "exact";
   const difference = Math.abs(equation.computed - equation.result.value);
   if (difference <= computeRoundingTolerance(equation)) return "near";
   if (isExplainedByLabels(equation, totalLine, operandLines)) return "consistent";
-  if (isExplainedByFootnotes(equation)) return "consistent";
+  if (isExplainedByFootnotes(equation) || isOverallRate(equation)) return "consistent";
   if (listMisreadCandidates(equation).length > 0) return "misread";
   return canBeSum(equation, totalLine) ? "plausible" : "unrelated";
 }

@@ -221,6 +221,18 @@ for (const [kind, rows] of NON_TOTALS) {
   });
 }
 
+test("does not flag rates of change beside a column that adds up", () => {
+  const sheet = buildSheet([
+    ["Region", "Sales", "Change"],
+    ["North", "37784", "-8%"],
+    ["South", "23945", "3%"],
+    ["West", "17812", "-4%"],
+    ["Total", "79541", "-3%"],
+  ]);
+
+  assert.deepEqual(collectFlags(sheet), {});
+});
+
 test("writes only formulas that evaluate to the printed value, in any table", () => {
   const texts = fc.constantFrom("11", "22", "33", "0", "", "-", "11%", "1O", "06:30", "2026-03-04");
   const rows = fc.array(fc.tuple(fc.constantFrom("Item", "Total", ""), texts, texts, texts), {
