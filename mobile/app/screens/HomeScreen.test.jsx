@@ -1,6 +1,7 @@
 import { createFakeServices } from "@quadrille/dev-mobile/testing/fakeServices";
 import { act, fireEvent, screen, within } from "@testing-library/react-native";
 import { Image } from "expo-image";
+import EmptyLibraryIllustration from "../components/EmptyLibraryIllustration";
 import { storeDocument } from "../testing/documentFixtures";
 import { renderApp } from "../testing/renderApp";
 import {
@@ -38,6 +39,13 @@ test("lists title, page count, date and status, newest first", async () => {
   const [first, second] = screen.getAllByRole("button", { name: /2024/ });
   expect(first).toHaveTextContent(/^Timetable1 page · 1 Apr 2024.*Done/);
   expect(second).toHaveTextContent(/^Invoice2 pages · 12 Mar 2024.*Done/);
+});
+
+test("shows an illustration and an invitation in an empty library", async () => {
+  await renderApp(createFakeServices());
+
+  expect(screen.UNSAFE_queryAllByType(EmptyLibraryIllustration)).toHaveLength(1);
+  expect(screen.getByText("Scan your first document")).toBeOnTheScreen();
 });
 
 test("shows page 1 as a row's thumbnail", async () => {
