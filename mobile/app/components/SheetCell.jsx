@@ -14,13 +14,14 @@ const BORDER_STYLES = {
 
 /** `scale` converts workbook points to screen points, and includes the system's text scale. */
 function SheetCell({ cell, cellStyle, row, column, scale, left, top, width, height, onPress }) {
-  const { align, bold, borders, color, fill } = cellStyle;
+  const { align, bold, borders, color, fill, indent = 0 } = cellStyle;
   const text = getCellText(cell);
   const isNumber = typeof cell.v === "number";
   const fontSize = (cellStyle.fontSize ?? DEFAULT_FONT_SIZE) * scale;
   const textStyle = {
     fontSize,
     lineHeight: fontSize * LINE_HEIGHT_FACTOR,
+    paddingLeft: indent * fontSize,
     textAlign: align ?? (isNumber ? "right" : "left"),
     // The tint replaces the fill, on which a light text colour relies.
     color: cell.lowConf ? colors.paperText : (color ?? colors.paperText),

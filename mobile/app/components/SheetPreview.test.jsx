@@ -1,6 +1,7 @@
 import { buildWorkbook } from "@quadrille/workbook";
 import { createTableBlock, createTextBlock } from "@quadrille/workbook/testing";
 import { fireEvent, render, screen } from "@testing-library/react-native";
+import { StyleSheet } from "react-native";
 import { colors } from "../theme";
 import SheetPreview from "./SheetPreview";
 
@@ -56,6 +57,12 @@ test("keeps the fill and the font of a cell", () => {
   renderPreview([TABLE]);
   expect(screen.getByLabelText("A1, Prices")).toHaveStyle({ backgroundColor: "#203040" });
   expect(screen.getByText("Prices")).toHaveStyle({ color: "#ffffff", fontWeight: "700" });
+});
+
+test("indents a label by one font size a step", () => {
+  renderPreview([createTableBlock([[{ text: "Fruit", style: { align: "left", indent: 2 } }]])]);
+  const { paddingLeft, fontSize } = StyleSheet.flatten(screen.getByText("Fruit").props.style);
+  expect(paddingLeft / fontSize).toBe(2);
 });
 
 test("tints a flagged cell", () => {

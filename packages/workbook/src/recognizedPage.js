@@ -21,6 +21,7 @@
  * @property {string} [color] Text colour as `#rrggbb`.
  * @property {string} [fill] Background colour as `#rrggbb`.
  * @property {"left" | "center" | "right"} [align]
+ * @property {number} [indent] Of left-aligned text, in steps of about one font size.
  * @property {boolean} [wrap] The printed text has more than one line.
  * @property {Array<"top" | "right" | "bottom" | "left">} [borders]
  */

@@ -5,6 +5,7 @@ import { listPairs } from "../layout/sequences.js";
 import { measureAlignments } from "./alignment.js";
 import { findCaption, isHeading } from "./captions.js";
 import { countWordOccurrences, joinProseLines } from "./hyphenation.js";
+import { measureIndents } from "./indentation.js";
 import { createReading, readCells } from "./readings.js";
 import { createRecognizedText, mapCorners } from "./recognizedText.js";
 
@@ -22,6 +23,7 @@ function createTableBlock(table, texts, caption, content) {
   const measureSizes = (edges) =>
     listPairs(edges).map(([start, end]) => (end - start) / textHeight);
   const alignments = measureAlignments(table);
+  const indents = measureIndents(table, alignments);
   return {
     type: "table",
     caption,
@@ -33,7 +35,15 @@ function createTableBlock(table, texts, caption, content) {
       const { text, flag, corners } = texts[index];
       // A sheet has one font size, as the measured sizes of short cells scatter.
       const { bold, color, fill, wrap } = texts[index].style;
-      const style = { bold, color, fill, wrap, align: alignments[index], borders };
+      const style = {
+        bold,
+        color,
+        fill,
+        wrap,
+        align: alignments[index],
+        indent: indents[index],
+        borders,
+      };
       return { text, flag, corners, style, row, column, rowSpan, columnSpan };
     }),
   };

@@ -15,6 +15,8 @@ const MAX_UNWRAPPED_WIDTH = 60;
 /** Room for a substituted font, which would otherwise show a number as "###". */
 const WIDTH_SAFETY_FACTOR = 1.08;
 const HORIZONTAL_PADDING = 1.5;
+/** Spreadsheet programs indent by 1.3 to 2 digit widths a step, and the app by one font size. */
+const INDENT_WIDTH = 2.1;
 const VERTICAL_PADDING = 3.5;
 const LINE_HEIGHT_FACTOR = 1.3;
 /** A wrapped cell widens its column to stay near this line count, well within MAX_ROW_HEIGHT. */
@@ -22,6 +24,8 @@ const MAX_LINE_COUNT = 20;
 /** A wrapped cell is this many digits wide for each of its lines, up to MAX_BLOCK_WIDTH. */
 const MIN_WIDTH_PER_LINE = 6;
 const MAX_BLOCK_WIDTH = 28;
+
+const getPadding = ({ indent = 0 }) => HORIZONTAL_PADDING + indent * INDENT_WIDTH;
 
 /** Enlarges `sizes[start]` to `sizes[start + count - 1]` equally, until they add up to `total`. */
 function growSpan(sizes, start, count, total, maxSize) {
@@ -72,7 +76,7 @@ function fitColumnWidths(minWidths, contents, maxLineCount) {
   const columnWidths = [...minWidths];
   for (const { area, text, style } of contents) {
     const width =
-      measureMinWidth(text, style, maxLineCount) * WIDTH_SAFETY_FACTOR + HORIZONTAL_PADDING;
+      measureMinWidth(text, style, maxLineCount) * WIDTH_SAFETY_FACTOR + getPadding(style);
     growSpan(columnWidths, area.column, area.columnSpan, width, MAX_COLUMN_WIDTH);
   }
   return columnWidths;
@@ -82,7 +86,7 @@ function fitRowHeights(minHeights, columnWidths, contents, maxHeight) {
   const rowHeights = [...minHeights];
   for (const { area, text, style } of contents) {
     const width = sumValues(columnWidths.slice(area.column, area.column + area.columnSpan));
-    const lineCount = style.wrap ? countLines(text, style, width - HORIZONTAL_PADDING) : 1;
+    const lineCount = style.wrap ? countLines(text, style, width - getPadding(style)) : 1;
     const lineHeight = (style.fontSize ?? DEFAULT_FONT_SIZE) * LINE_HEIGHT_FACTOR;
     growSpan(
       rowHeights,

@@ -22,6 +22,12 @@ test("widens a column for its longest number", () => {
   assert.deepEqual(buildSheet([["X"], ["123456789.25"]]).columnWidths, [14]);
 });
 
+test("widens a column for the indent of its label", () => {
+  const getWidth = (indent) =>
+    buildSheet([[{ text: "Interest and other income", style: { indent } }]]).columnWidths[0];
+  assert.ok(getWidth(2) >= getWidth(0) + 4);
+});
+
 test("wraps long text in a higher row instead of widening its column", () => {
   const sheet = buildSheet([["Work"], [SENTENCE.repeat(2)]]);
   assert.equal(getCellStyle(sheet, sheet.rows[1][0]).wrap, true);

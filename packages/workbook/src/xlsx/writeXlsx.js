@@ -28,13 +28,14 @@ const POINTS_PER_INCH = 72;
 /** A higher frozen header, in points, would leave a small window no room to scroll. */
 const MAX_FROZEN_HEIGHT = 200;
 
-function convertStyle({ bold, fontSize, color, fill, align, wrap, borders = [] }, sheet) {
+function convertStyle({ bold, fontSize, color, fill, align, indent, wrap, borders = [] }, sheet) {
   const properties = {
     fontWeight: bold ? "bold" : undefined,
     fontSize,
     textColor: color,
     backgroundColor: fill,
     align,
+    indent,
     alignVertical: sheet.kind === "text" ? "top" : "center",
     wrap,
   };

@@ -99,6 +99,11 @@ test("writes the style of a cell", async () => {
   );
 });
 
+test("writes the indent of a label", async () => {
+  const sheet = await readBackTable([[{ text: "Fruit", style: { align: "left", indent: 2 } }]]);
+  assert.equal(sheet.getCell("A1").alignment.indent, 2);
+});
+
 test("writes widths and heights", async () => {
   const sheet = await readBackTable([["X"], ["123456789.25"]]);
   assert.deepEqual([sheet.getColumn(1).width, sheet.getRow(2).height], [14, 18]);
