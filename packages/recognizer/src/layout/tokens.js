@@ -11,7 +11,8 @@ const DATE_PATTERN = new RegExp(
   `^(?=.*\\d)(?:\\p{L}{2,9},? (?=\\d))?\\P{L}*${MONTH}\\P{L}*$`,
   "iu",
 );
-const PLACEHOLDER_PATTERN = /^(?:[-–—−:.…*†‡#✓✔✗×]{1,3}|n[./]?a\.?|x|\p{Sc} ?[-–—]|[-–—] ?%)$/iu;
+const PLACEHOLDER_PATTERN =
+  /^(?:[-–—−:.…*†‡#✓✔✗×]{1,3}|n[./]?a[.*†‡]*|x|\p{Sc} ?[-–—]|[-–—] ?%)$/iu;
 const BULLET_PATTERN = /^[•·▪■□◦○●◆♦❖➢➤►▶‣]$/;
 const ENUMERATOR_PATTERN =
   /^(?:\(?(?:\d{1,3}|[a-z]|[ivx]{1,4})[.)]|\d{1,2}(?:\.\d{1,2})+\.|[⁰¹²³⁴-⁹]+)$/i;

@@ -48,7 +48,7 @@ function countMatchingPhrases(upper, lower) {
 
 /** Whether two lines have phrases of the same kinds above each other, one to one. */
 function isSimilarRow(upper, lower) {
-  if (isLargeTitle(upper, getHeight(lower.box))) return false;
+  if (isCaption(upper.text) || isLargeTitle(upper, getHeight(lower.box))) return false;
   const hasValue = ({ phrases }) => phrases.some(({ text }) => isValue(text));
   const isNextHeader =
     lower.phrases.some((phrase) => listPartners(phrase, upper).length === 0) &&

@@ -292,3 +292,41 @@ test("leaves a running footer with its page number out of the table", () => {
 
   assert.equal(rows.at(-1)[0], "Diluted");
 });
+
+test("keeps a last item whose price is on the next line", () => {
+  const [rows] = readTables(`
+    Samosas              4,90
+    Lamb curry          15,90
+    Draught beer
+                         4,50
+  `);
+
+  assert.deepEqual(rows.at(-1), ["Draught beer", "4,50"]);
+});
+
+test("keeps rows of negative amounts apart where the ruling between them has faded", () => {
+  const [rows] = readTables(`
+    Item             2022      2023
+    -------------------------------
+    Dividends       (368)     (363)
+    -------------------------------
+    Withheld        (152)     (190)
+    Repurchased     (192)     (229)
+    -------------------------------
+    Income            241       250
+    -------------------------------
+    Balance           433       127
+  `);
+
+  assert.deepEqual(rows[2], ["Withheld", "(152)", "(190)"]);
+});
+
+test("finds the rows below a caption that lines up with them", () => {
+  const [rows] = readTables(`
+    Table 12            2024   2025
+    Lager               3,30   6,60
+    Lemonade            4,30   4,30
+  `);
+
+  assert.deepEqual(rows.at(-1), ["Lemonade", "4,30", "4,30"]);
+});

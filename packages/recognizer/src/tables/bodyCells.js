@@ -5,7 +5,7 @@ import { countMatches, groupConnected, listPairs, sortBy } from "../layout/seque
 import { isAmount, isListMarker, startsInLowerCase } from "../layout/tokens.js";
 import { createFragments, sharesColumn } from "./fragments.js";
 import { getCoverage, groupRulings, listRulingsInBox } from "./rulingCoverage.js";
-import { coversValue, listValues, measureRowGap } from "./tableLines.js";
+import { coversValue, isBracketed, listValues, measureRowGap } from "./tableLines.js";
 import { groupWrappedLines } from "./wrapping.js";
 
 // In text heights: the largest distance between the lines of a wrapped cell in a ruled table.
@@ -45,12 +45,20 @@ function divideLines(lines, positions) {
   return bands;
 }
 
+/** A value in brackets annotates the one above it, but is negative in a column where it comes first. */
+function findSignedColumns(bands, columns) {
+  const firstValues = bands.flatMap((lines) => {
+    const values = lines.flatMap((line) => listValues(line, columns));
+    return Array.from(groupBy(values, ({ column }) => column).values(), ([first]) => first);
+  });
+  return new Set(firstValues.filter(isBracketed).map(({ column }) => column));
+}
+
 /** A row that is evidently complete: it has a label and a value, an amount, or several values. */
-function isRecord(rowLines, columns) {
-  // A value in brackets annotates the value above it.
+function isRecord(rowLines, columns, signedColumns) {
   const values = rowLines
     .flatMap((line) => listValues(line, columns))
-    .filter(({ text }) => !/^[([]/.test(text));
+    .filter((value) => !isBracketed(value) || signedColumns.has(value.column));
   const usedColumns = new Set(
     rowLines.flatMap((line) => line.fragments.map(({ column }) => column)),
   );
@@ -88,8 +96,10 @@ function lacksRuling(rows, bands, textHeight) {
 /** Where rulings separate most rows, the lines between two rulings are one row. */
 function groupRows(bands, table) {
   const rowsByBand = bands.map((lines) => groupWrappedLines(lines, table));
+  const signedColumns = findSignedColumns(bands, table.columns);
   const hasRecords = (rows) =>
-    isKeyedList(rows) || countMatches(rows, (row) => isRecord(row, table.columns)) > 1;
+    isKeyedList(rows) ||
+    countMatches(rows, (row) => isRecord(row, table.columns, signedColumns)) > 1;
   const unruledRowCount = getSum(rowsByBand.filter(hasRecords).map((rows) => rows.length));
   const filledBands = bands.filter((lines) => lines.length > 0);
   const minBandCount = hasColumnRulings(table.columns) ? 2 : 3;

@@ -298,3 +298,20 @@ test("keeps a detached currency sign with the dash that stands for its amount", 
 
   assert.deepEqual(rows[1], ["Cash", "$ 18,546", "$ —"]);
 });
+
+test("separates columns of values between two rulings beside wrapped text", () => {
+  const [rows] = readTables(`
+    ---------------------------+-------
+    Share of       71%    72%  |  74%
+    staff who walk             |
+    ---------------------------+-------
+    Share of       63%    64%  |  66%
+    staff who ride             |
+    ---------------------------+-------
+    Share of       12%    15%  |  16%
+    staff who run              |
+    ---------------------------+-------
+  `);
+
+  assert.deepEqual(rows.at(-1).slice(1), ["12%", "15%", "16%"]);
+});

@@ -143,9 +143,9 @@ function describeLine(line, lineBelow, lineAbove, model, page) {
     coversColumns:
       line.phrases.length > 1 &&
       (line.phrases.length > model.strips.length / 2 ||
-        model.strips.every((strip) =>
-          line.words.some(({ box }) => getOverlapX(box, strip.box) > 0),
-        )),
+        model.strips
+          .slice(model.strips.length > 3 ? 1 : 0)
+          .every((strip) => line.words.some(({ box }) => getOverlapX(box, strip.box) > 0))),
   };
 }
 

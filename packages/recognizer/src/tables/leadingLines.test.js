@@ -41,3 +41,14 @@ test("takes the labels above the first ruling as the header of a table of words"
 
   assert.deepEqual(firstRow, ["", "Basic", "Plus", "Premium"]);
 });
+
+test("takes close periods above every column of values as the header", () => {
+  const firstRow = readFirstRow(`
+           2000-2004 2004-2009 2009-2014   Inflow
+    ---------------------------------------------
+    Laos         7.5       0.7      50.6    1,272
+    Mali         9.4      29.5       4.7    9,651
+  `);
+
+  assert.deepEqual(firstRow, ["", "2000-2004", "2004-2009", "2009-2014", "Inflow"]);
+});

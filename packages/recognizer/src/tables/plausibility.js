@@ -35,7 +35,7 @@ function isLegible(table) {
   const isFragment = (word) =>
     /^[^\dx✓✗]{0,2}$/iu.test(word.text) &&
     !word.isHandwritten &&
-    word.confidence < MIN_LEGIBLE_CONFIDENCE;
+    (word.confidence < MIN_LEGIBLE_CONFIDENCE || /^[Il|]$/.test(word.text));
   const isStrayRow = (texts) =>
     !/[\p{L}\p{N}].*[\p{L}\p{N}]/u.test(texts.join("")) &&
     !isNextNumber(texts[0], rows[rows.indexOf(texts) - 1]?.[0]);
@@ -120,7 +120,7 @@ function isFormula(records) {
 }
 
 function isForm(records) {
-  const isLabel = (text) => /\p{L} ?:( |$)/u.test(text);
+  const isLabel = (text) => /(?:\p{L} ?:(?: |$)|^: \S)/u.test(text);
   return (
     getFraction(records, (texts) => texts.some(isLabel)) >= 0.5 && !hasValues(records, isAmount)
   );

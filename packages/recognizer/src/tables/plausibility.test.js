@@ -136,3 +136,13 @@ test("does not take numbered equations for a table", () => {
 
   assert.deepEqual(tables, []);
 });
+
+test("does not take fields whose colons line up for a table", () => {
+  const tables = readTables(`
+    Terminal      : 05048702
+    Batch         : 668
+    Sequence      : 02
+  `);
+
+  assert.deepEqual(tables, []);
+});

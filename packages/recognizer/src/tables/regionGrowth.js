@@ -2,8 +2,9 @@ import { isBoldText } from "../formatting/fontWeight.js";
 import { getOverlapX } from "../image/box.js";
 import { getLineGap, MIN_LINE_GAP } from "../layout/lines.js";
 import { countMatches, listPairs } from "../layout/sequences.js";
-import { isNextNumber, isValue, startsInLowerCase } from "../layout/tokens.js";
+import { isAmount, isNextNumber, isValue, startsInLowerCase } from "../layout/tokens.js";
 import { countLeadingLines } from "./leadingLines.js";
+import { countReceiptHeadLines } from "./receiptHead.js";
 import {
   classifyLine,
   compareLine,
@@ -34,6 +35,14 @@ function isBesideLine(line, neighbour, model) {
 function continuesNumbering(line, previous) {
   const [number] = previous.phrases;
   return isNextNumber(line.text, number.text) && getOverlapX(line.box, number.box) > 0;
+}
+
+/** The price of a long item, and a total without a label, have a line of their own. */
+function isLoneAmount(line, previous, model) {
+  if (line.box.top < previous.box.top || line.phrases.length > 1 || !isAmount(line.text))
+    return false;
+  const { alignedCount, valueCount } = compareLine(line, model);
+  return alignedCount === 1 && valueCount === 1;
 }
 
 /** Whether two lines have several values at the same positions, as the items of an invoice do. */
@@ -106,7 +115,9 @@ function countBodyLines(bodyLines, edgeLine, candidates) {
     const previous = candidates[index - 1] ?? edgeLine;
     const pendingLines = candidates.slice(acceptedCount, index);
     const kind =
-      isBesideLine(line, previous, model) || continuesNumbering(line, previous)
+      isBesideLine(line, previous, model) ||
+      continuesNumbering(line, previous) ||
+      isLoneAmount(line, previous, model)
         ? "row"
         : classifyLine(line, model);
     const isEnd =
@@ -187,5 +198,6 @@ export function growTable(seedLines, lines, page) {
   let run = growDownward(seedLines, listBelow(seedLines));
   run = prependLines(run, countBodyLines(run, run[0], listAbove(run)));
   run = [...run, ...listBelow(run).slice(0, countTrailingLines(run, listBelow(run), page))];
-  return prependLines(run, countLeadingLines(run, listAbove(run), page));
+  run = prependLines(run, countLeadingLines(run, listAbove(run), page));
+  return run.slice(countReceiptHeadLines(run));
 }

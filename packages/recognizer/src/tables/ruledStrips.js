@@ -10,10 +10,12 @@ import {
   listOverlappedStrips,
   projectStrips,
 } from "./strips.js";
+import { isBracketed } from "./tableLines.js";
 import { findUnruledStrips } from "./unruledStrips.js";
 
 // A wide gap in this many lines separates columns, even if the others are wrapped or blank there.
 const MIN_CERTAIN_LINE_COUNT = 8;
+const MIN_VALUE_LINE_COUNT = 3;
 
 function holdsListMarkers({ phrases }) {
   return getFraction(phrases, ({ text }) => isListMarker(text) || /^\W$/.test(text)) > 0.5;
@@ -73,8 +75,9 @@ function groupStrips(strips, lineCount, headerLines, page) {
     const count = countSharedLines(strip, before);
     if (count >= 2 && followsRowLabels(strip, before, headerLines)) return true;
     if (count >= minCount && (strip.hasValues || hasSplitHeader)) return true;
+    const holdsOwnValues = strip.hasValues && getFraction(strip.phrases, isBracketed) < 0.5;
     return (
-      count >= MIN_CERTAIN_LINE_COUNT &&
+      count >= (holdsOwnValues ? MIN_VALUE_LINE_COUNT : MIN_CERTAIN_LINE_COUNT) &&
       getGap(before, strip, page) > 1 &&
       !holdsListMarkers(before)
     );

@@ -61,3 +61,7 @@ export function measureRowGap(lines, columns, textHeight) {
   const rowGap = getQuantile(listGaps(rowPairs), 0.3) ?? getQuantile(lineGaps, 0.85) ?? 0;
   return { rowGap, isRowGapCertain: rowPairs.length > 0 };
 }
+
+export function isBracketed({ text }) {
+  return /^[([]/.test(text);
+}
