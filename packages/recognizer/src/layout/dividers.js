@@ -29,7 +29,7 @@ function measureStrokeHeight(box, gray) {
  */
 export function findMisreadDividers({ words, gray, textHeight }) {
   const candidates = words.filter(
-    ({ text, box }) => getWidth(box) <= MAX_WIDTH * textHeight && /^[Il|]$/.test(text),
+    ({ text, box }) => getWidth(box) <= MAX_WIDTH * textHeight && /^[Iil!|]$/.test(text),
   );
   const otherWords = excludeItems(words, candidates);
   return candidates.filter(({ text, box }) => {

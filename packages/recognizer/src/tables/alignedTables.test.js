@@ -330,3 +330,18 @@ test("finds the rows below a caption that lines up with them", () => {
 
   assert.deepEqual(rows.at(-1), ["Lemonade", "4,30", "4,30"]);
 });
+
+test("continues a table of words after a cell of many lines", () => {
+  const [rows] = readTables(`
+    ---------------------------------
+    Measure       Satisfaction
+    ---------------------------------
+    Source        Customer survey
+    ---------------------------------
+    Definition    The mean of scores
+${"                  from each office\n".repeat(10)}    ---------------------------------
+    Limits        None known
+  `);
+
+  assert.deepEqual(rows.at(-1), ["Limits", "None known"]);
+});

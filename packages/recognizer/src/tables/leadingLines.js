@@ -189,15 +189,15 @@ export function countLeadingLines(bodyLines, candidates, page) {
 
     const traits = describeLine(line, lineBelow, candidates[index + 1], model, page);
     if (!hasHeader && isSectionLabel(line, candidates[index + 1], traits, model)) continue;
+    const isBolder = isBoldText(line.words) && !isBoldText(lineBelow.words);
     const isCertain =
       traits.isInGrid ||
-      (!hasHeader && traits.isAboveHeaderRuling) ||
+      ((!hasHeader || isBolder) && traits.isAboveHeaderRuling) ||
       (index === 0 && labelsTextColumns(line, lineBelow, traits, model));
     if (isOutsideHeader(line, model) || (isLargeText(line, model.textHeight) && !isCertain)) break;
     if (hasHeader && isRowOfOtherTable(line, model)) break;
     if (!traits.hasCloseRulingAbove && continuesCaption(candidates.slice(index))) break;
-    const isBolderHeader =
-      index === 0 && traits.coversColumns && isBoldText(line.words) && !isBoldText(lineBelow.words);
+    const isBolderHeader = index === 0 && traits.coversColumns && isBolder;
     const canExtend = isCertain || canExtendHeader(traits) || (isBolderHeader && traits.isClose);
     if (hasHeader && !canExtend) break;
     if (!hasHeader && line.phrases.length > 1) {

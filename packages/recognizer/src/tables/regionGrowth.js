@@ -45,6 +45,11 @@ function isLoneAmount(line, previous, model) {
   return alignedCount === 1 && valueCount === 1;
 }
 
+/** In a table of words, a cell beside the labels can hold several paragraphs. */
+function continuesTextCell({ phrases, box }, { strips, hasValues }) {
+  return !hasValues && phrases.length === 1 && box.left > strips[0].box.right;
+}
+
 /** Whether two lines have several values at the same positions, as the items of an invoice do. */
 function isNextItem(line, previousItem) {
   const listValues = ({ phrases }) => phrases.filter(({ text }) => isValue(text));
@@ -123,7 +128,8 @@ function countBodyLines(bodyLines, edgeLine, candidates) {
     const isEnd =
       kind === "foreign" ||
       getExcessGap(previous, line, model) > MAX_ITEM_GAP ||
-      pendingLines.length > MAX_PENDING_LINE_COUNT ||
+      countMatches(pendingLines, (other) => !continuesTextCell(other, model)) >
+        MAX_PENDING_LINE_COUNT ||
       countMatches(pendingLines, (other) => classifyLine(other, model) === "spanning") > 2;
     if (isEnd) break;
     if (kind !== "row") continue;
@@ -185,8 +191,16 @@ function countTrailingLines(bodyLines, candidates, page) {
  * @param {import("../layout/lines.js").Line[]} lines At least one has two phrases.
  * @param {import("../layout/lines.js").Line[]} linesBelow From top to bottom.
  */
-export function growDownward(lines, linesBelow) {
+function growDownward(lines, linesBelow) {
   return [...lines, ...linesBelow.slice(0, countBodyLines(lines, lines.at(-1), linesBelow))];
+}
+
+/** Extends the lines of a grid over the rows below it, with the wrapped lines of the last one. */
+export function growBelowGrid(lines, linesBelow, page) {
+  const run = growDownward(lines, linesBelow);
+  if (run.length === lines.length) return run;
+  const candidates = linesBelow.slice(run.length - lines.length);
+  return [...run, ...candidates.slice(0, countTrailingLines(run, candidates, page))];
 }
 
 /** Extends `seedLines`, a run within `lines`, to the whole table with its header. */

@@ -6,7 +6,7 @@ import { countAlphabeticWords } from "../layout/tokens.js";
 import { buildTable } from "./buildTable.js";
 import { countLeadingLines } from "./leadingLines.js";
 import { isPlausibleRuledTable } from "./plausibility.js";
-import { growDownward } from "./regionGrowth.js";
+import { growBelowGrid } from "./regionGrowth.js";
 import { findRuledRegions } from "./ruledRegions.js";
 import { splitSideBySide } from "./sideBySide.js";
 
@@ -54,7 +54,7 @@ function extendRuledRegion({ words, frame }, freeWords, page) {
   const linesAbove = freeLines.filter(({ box }) => getCenterY(box) < frame.top).reverse();
   const candidates = takeWholeLines(linesAbove, excludeItems(freeWords, innerWords));
   const leadingLines = candidates.slice(0, countLeadingLines(lines, candidates, page));
-  const bodyLines = growDownward(lines, excludeItems(freeLines, linesAbove));
+  const bodyLines = growBelowGrid(lines, excludeItems(freeLines, linesAbove), page);
   return { words: listWords([...leadingLines, ...bodyLines]), frame };
 }
 

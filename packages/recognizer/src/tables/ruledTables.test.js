@@ -367,3 +367,17 @@ test("continues a grid across a shaded row that hides its vertical rulings", () 
   ];
   assert.deepEqual(tables, [expected]);
 });
+
+test("keeps the wrapped end of a row below a ruled header", () => {
+  const [rows] = readTables(`
+    +----------------+------+------+
+    | Measure        | 2019 | 2020 |
+    +----------------+------+------+
+    | Calls answered | 4.10 | 4.30 |
+    +----------------+------+------+
+      Mean score of    4.63   3.99
+      all employees
+  `);
+
+  assert.deepEqual(rows.at(-1), ["Mean score of all employees", "4.63", "3.99"]);
+});

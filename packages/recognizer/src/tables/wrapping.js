@@ -1,6 +1,20 @@
-import { createRange, listPairs, sortBy } from "../layout/sequences.js";
+import { countMatches, createRange, listPairs, sortBy } from "../layout/sequences.js";
+import { sharesColumn } from "./fragments.js";
 import { coversValue, GAP_ERROR, getGap, hasValueConflict, hasValues } from "./tableLines.js";
 import { scoreLink } from "./wrapEvidence.js";
+
+// In text heights: more than one blank line.
+const MAX_WRAP_GAP = 1.8;
+
+/** Whether several cells would go on after blank lines, as wrapped text never does. */
+function resumesCells(upperRow, lowerRow, textHeight) {
+  const upperFragments = upperRow.flatMap((line) => line.fragments);
+  const isDetached = (fragment) => {
+    const above = upperFragments.findLast((other) => sharesColumn(other, fragment));
+    return above !== undefined && getGap(above, fragment, textHeight) > MAX_WRAP_GAP;
+  };
+  return countMatches(lowerRow[0].fragments, isDetached) > 1;
+}
 
 /**
  * Groups lines into rows, joining the pairs with the strongest evidence first.
@@ -22,6 +36,7 @@ export function groupWrappedLines(lines, table) {
       [upperRow, lowerRow].every((row) => row.some((line) => hasValues(line, table.columns)));
     if (areRecords || hasValueConflict(upperRow, lowerRow, table.columns)) continue;
     if (coversValue([...upperRow, ...lowerRow], table.columns)) continue;
+    if (resumesCells(upperRow, lowerRow, table.textHeight)) continue;
     upperRow.push(...lowerRow);
     rowByLine.fill(upperRow, index + 1, index + 1 + lowerRow.length);
   }

@@ -243,3 +243,23 @@ test("keeps a price out of the description that runs below it", () => {
 
   assert.deepEqual(rows[1], ["Rental", "86.55", "173.10"]);
 });
+
+test("starts a row where cells resume below the last line of a long one", () => {
+  const [rows] = readTables(`
+    Patient   Dose   Reactions     Outcome
+
+    Ames      Low    Fever, aches  Stable
+                     in the joints
+                     and a rash,
+    Bell      Low    Negative      Stable
+
+    Cole      High   Negative      Better
+
+    Dunn      High   Negative      Worse
+  `);
+
+  assert.deepEqual(
+    rows.map(([name]) => name),
+    ["Patient", "Ames", "Bell", "Cole", "Dunn"],
+  );
+});
