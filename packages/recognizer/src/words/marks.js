@@ -17,6 +17,7 @@ const MAX_BULLET_SIZE = 0.55;
 const MAX_COLON_WIDTH = 0.3;
 const MIN_COLON_HEIGHT = 0.4;
 const MIN_CAPITAL_HEIGHT = 0.62;
+const MIN_MARK_GAP = 0.2;
 const MIN_SUPERSCRIPT_HEIGHT = 0.28;
 const MAX_SUPERSCRIPT_HEIGHT = 0.56;
 const MIN_SUPERSCRIPT_RISE = 0.22;
@@ -76,13 +77,38 @@ export function isIncompleteNumber(text, { components, fontSize, lineBox }) {
   );
 }
 
-/** The boxes of a word's ink without its points and dashes, from left to right. */
-function listGlyphBoxes({ left, right }, { components, fontSize }) {
+/** The boxes of a word's ink, from left to right. */
+function listInkBoxes({ left, right }, { components }) {
   return components
     .map(({ box }) => box)
     .filter((box) => getCenterX(box) > left && getCenterX(box) < right)
-    .filter((box) => getHeight(box) >= MIN_SUPERSCRIPT_HEIGHT * fontSize)
     .sort((first, second) => first.left - second.left);
+}
+
+/** The same without points and dashes. */
+function listGlyphBoxes(word, segment) {
+  return listInkBoxes(word, segment).filter(
+    (box) => getHeight(box) >= MIN_SUPERSCRIPT_HEIGHT * segment.fontSize,
+  );
+}
+
+/** Whether a word that was read as digits only has a smaller mark, such as `.` or `^`, between two. */
+export function hasUnreadMark(text, word, segment) {
+  if (!/^\d{2,}$/.test(text)) return false;
+  const { fontSize } = segment;
+  const boxes = listInkBoxes(word, segment);
+  const isDigit = (box) => box && getHeight(box) >= MIN_CAPITAL_HEIGHT * fontSize;
+  return boxes.some((box, index) => {
+    const [before, after] = [boxes[index - 1], boxes[index + 1]];
+    return (
+      !isDigit(box) &&
+      isDigit(before) &&
+      isDigit(after) &&
+      after.left - before.right > MIN_MARK_GAP * fontSize &&
+      getCenterX(box) > before.right &&
+      getCenterX(box) < after.left
+    );
+  });
 }
 
 /** Whether the network cannot tell a word's case, and no letter has the height of a capital. */

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
-import { spellWord } from "./marks.js";
+import { hasUnreadMark, spellWord } from "./marks.js";
 
 const FONT_SIZE = 20;
 const GLYPH_WIDTH = 10;
@@ -35,4 +35,23 @@ test("keeps small capitals that the network does not doubt", () => {
 
 test("restores the second slash of a web address", () => {
   assert.equal(spellReading(["https:/example.org"], 15), "https://example.org");
+});
+
+function hasMarkAmongDigits(markBox) {
+  const digitBoxes = [0, 16].map((left) => ({
+    left,
+    right: left + GLYPH_WIDTH,
+    top: -15,
+    bottom: 0,
+  }));
+  const components = [...digitBoxes, markBox].map((box) => ({ box }));
+  return hasUnreadMark("25", { left: 0, right: 26 }, { components, fontSize: FONT_SIZE });
+}
+
+test("finds a point between two digits that the reading lacks", () => {
+  assert.equal(hasMarkAmongDigits({ left: 12, right: 14, top: -2, bottom: 0 }), true);
+});
+
+test("takes a speck above a digit for no mark", () => {
+  assert.equal(hasMarkAmongDigits({ left: 4, right: 6, top: -19, bottom: -17 }), false);
 });

@@ -1,4 +1,11 @@
-import { isIncompleteNumber, isNumber, joinCharacters, readLoneMark, spellWord } from "./marks.js";
+import {
+  hasUnreadMark,
+  isIncompleteNumber,
+  isNumber,
+  joinCharacters,
+  readLoneMark,
+  spellWord,
+} from "./marks.js";
 import { splitIntoWords } from "./wordBoundaries.js";
 
 // The network merges narrow, repeated characters, and keeps them apart in a wider crop.
@@ -32,10 +39,12 @@ async function rereadNumber(reading, segment, cropSegment, ocr) {
 
 function createWord(word, { isHandwritten, isUnsupportedScript, isIncomplete }, segment) {
   const { characters, left, right } = word;
-  let confidence = isIncomplete ? MAX_INCOMPLETE_CONFIDENCE : 1;
+  const text = isHandwritten ? joinCharacters(characters) : spellWord(word, segment);
+  let confidence =
+    isIncomplete || hasUnreadMark(text, word, segment) ? MAX_INCOMPLETE_CONFIDENCE : 1;
   for (const { probability } of characters) confidence = Math.min(confidence, probability);
   return {
-    text: isHandwritten ? joinCharacters(characters) : spellWord(word, segment),
+    text,
     confidence: characters.length === 0 || isUnsupportedScript ? 0 : confidence,
     isHandwritten,
     alternatives: characters[0]?.alternatives,
