@@ -14,6 +14,8 @@ const MAX_ERROR = 18;
 const NEAR_DISTANCES = [7, 5, 4, 3];
 // In text heights: about the middle of the neighbouring row.
 const FAR_DISTANCES = [0.6, 0.75, 0.45, 0.9, 0.3, 0.15];
+// In text heights. No text fits between closer rulings.
+const MAX_EDGE_SPREAD = 0.45;
 const SAMPLE_OFFSETS = [-7, 0, 7];
 const MIN_BLANK_LEVEL = 244;
 // Positions at which a box is probed, as fractions of its width.
@@ -51,7 +53,10 @@ function measureStep({ position, thickness }, x, content) {
   return hasStep ? sampleSides(sampleBackground, NEAR_DISTANCES) : null;
 }
 
-function applyStep(previous, [before, after]) {
+/** `paperSample` is the photo's colour where the paper last showed. */
+function applyStep(previous, [before, after], paperSample) {
+  // This keeps the error of one step out of all later rows.
+  if (after.every((value, channel) => value > paperSample[channel] - MIN_STEP)) return PAPER_COLOR;
   const fill = previous.map((value, channel) =>
     Math.min(WHITE, (value * (after[channel] + 1)) / (before[channel] + 1)),
   );
@@ -62,13 +67,30 @@ function applyStep(previous, [before, after]) {
 /** The fill before and after each of the steps `[colorBefore, colorAfter]`, starting on paper. */
 function accumulateSteps(steps) {
   const fills = [PAPER_COLOR];
-  for (const step of steps) fills.push(step ? applyStep(fills.at(-1), step) : fills.at(-1));
+  let paperSample;
+  for (const step of steps) {
+    const previous = fills.at(-1);
+    if (step && previous === PAPER_COLOR) [paperSample] = step;
+    fills.push(step ? applyStep(previous, step, paperSample) : previous);
+  }
   return fills;
+}
+
+/** The rulings that cross `x`. A line on the edge of a fill is one step, not two. */
+function listCrossedRulings(x, { rulings, textHeight }) {
+  const crossed = rulings.horizontal.filter(({ start, end }) => start <= x && x <= end);
+  const isLineNear = (other, { position }) =>
+    other?.kind === "stroke" && Math.abs(other.position - position) < MAX_EDGE_SPREAD * textHeight;
+  return crossed.filter(
+    (ruling, index) =>
+      ruling.kind !== "fill_edge" ||
+      !(isLineNear(crossed[index - 1], ruling) || isLineNear(crossed[index + 1], ruling)),
+  );
 }
 
 /** Returns the fill at each y of the vertical line through `x`. */
 function scanColumn(x, content) {
-  const rulings = content.rulings.horizontal.filter(({ start, end }) => start <= x && x <= end);
+  const rulings = listCrossedRulings(x, content);
   const steps = [];
   for (const ruling of rulings) steps.push(measureStep(ruling, x, content));
   if (!steps.some(Boolean)) return () => PAPER_COLOR;
