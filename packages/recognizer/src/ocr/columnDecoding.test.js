@@ -156,3 +156,13 @@ test("flags a number in which an l became 1", () => {
 test("keeps a Roman numeral in a column of numbers", () => {
   assert.equal(decodeAmong(["1", "2", "3", "4"], createPrintedCell([["II", 1]])).text, "II");
 });
+
+test("trusts a detached currency sign that only some rows have", () => {
+  const sign = createPrintedCell([
+    ["$", 0.97],
+    ["S$", 0.03],
+  ]);
+  const words = [...sign.words, ...createPrintedCell([["12.9", 1]]).words];
+
+  assert.equal(isLowConfidence(decodeAmong(WEIGHTS, { ...sign, text: "$ 12.9", words })), false);
+});

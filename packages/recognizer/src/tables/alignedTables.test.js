@@ -345,3 +345,16 @@ ${"                  from each office\n".repeat(10)}    ------------------------
 
   assert.deepEqual(rows.at(-1), ["Limits", "None known"]);
 });
+
+test("keeps a section label right below the header out of it", () => {
+  const [rows] = readTables(`
+    Region        2022      2023
+    Revenue:
+
+    Europe       6,043     1,988
+
+    Taiwan       2,839     1,204
+  `);
+
+  assert.deepEqual(rows[1], ["Revenue:", "", ""]);
+});
