@@ -90,6 +90,18 @@ function isEvenlySpaced({ words, phrases, box }) {
   return phrases.length === 1 || (words.length > 2 && spread < 0.35 * getHeight(box));
 }
 
+/** Entries of equal width are evenly spaced too, but start above each other. */
+function sharesLeftEdges([firstLine, ...otherLines]) {
+  const isAligned = ({ box }) =>
+    firstLine.phrases.some((other) => Math.abs(other.box.left - box.left) < 0.3 * getHeight(box));
+  return (
+    getFraction(
+      otherLines.flatMap(({ phrases }) => phrases.slice(1)),
+      isAligned,
+    ) > 0.8
+  );
+}
+
 /** In a narrow column, justification makes spaces as wide as the gaps of a table. */
 function isJustifiedProse({ words, cells }, page) {
   const fragments = cells.flatMap((cell) => cell.fragments);
@@ -102,7 +114,7 @@ function isJustifiedProse({ words, cells }, page) {
       Math.max(box.left - left, right - box.right) < 0.5 * page.textHeight &&
       !/\d\P{P}*$/u.test(lineWords.at(-1).text),
   );
-  if (lines.every(isEvenlySpaced)) return justifiedFraction > 0.5;
+  if (lines.every(isEvenlySpaced) && !sharesLeftEdges(lines)) return justifiedFraction > 0.5;
   return (
     justifiedFraction > 0.7 && getFraction(fragments, ({ text }) => startsInLowerCase(text)) >= 0.5
   );
@@ -111,10 +123,11 @@ function isJustifiedProse({ words, cells }, page) {
 /** Displayed formulas line up by their fractions and their equation numbers. */
 function isFormula(records) {
   const isEquationNumber = (text) => /^\(\d+(?:\.\d+)?[a-z]?\)$/.test(text);
-  const hasOperator = (texts) => /(?:^| )[=×] /.test(texts.join(" "));
+  const hasEqualsSign = (texts) => /(?:^| )= /.test(texts.join(" "));
   return (
-    records.some(hasOperator) &&
-    getFraction(records, (texts) => hasOperator(texts) || isEquationNumber(texts.at(-1))) >= 0.5 &&
+    records.some(hasEqualsSign) &&
+    getFraction(records, (texts) => hasEqualsSign(texts) || isEquationNumber(texts.at(-1))) >=
+      0.5 &&
     !hasValues(records, (text) => isValue(text) && !isEquationNumber(text))
   );
 }

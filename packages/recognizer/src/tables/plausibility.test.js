@@ -146,3 +146,25 @@ test("does not take fields whose colons line up for a table", () => {
 
   assert.deepEqual(tables, []);
 });
+
+test("keeps a rota whose names have equal widths", () => {
+  const tables = readTables(`
+    Mon    Tue    Wed    Thu
+    Ann    Bob    Eve    Joe
+    Bob    Eve    Joe    Ann
+    Eve    Joe    Ann    Bob
+  `);
+
+  assert.equal(tables.length, 1);
+});
+
+test("keeps a table of words whose items have dimensions", () => {
+  const tables = readTables(`
+    Part              Material    Finish
+    Screw M4 × 20     Steel       Zinc
+    Bolt M8 × 40      Brass       Polished
+    Rod M6 × 100      Steel       Black
+  `);
+
+  assert.equal(tables.length, 1);
+});

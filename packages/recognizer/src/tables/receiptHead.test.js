@@ -27,3 +27,14 @@ test("keeps the first row of a log whose rows all have a time", () => {
 
   assert.equal(rows.length, 4);
 });
+
+test("keeps a header of times above decimal readings", () => {
+  const [[header]] = readTables(`
+    Gauge     08:00    12:00
+    ------------------------
+    Upper     12.50    13.75
+    Lower     11.20    12.05
+  `);
+
+  assert.deepEqual(header, ["Gauge", "08:00", "12:00"]);
+});
