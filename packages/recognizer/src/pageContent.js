@@ -20,7 +20,8 @@
 
 /**
  * @typedef {object} Raster
- * @property {Uint8Array} data Row-major, with interleaved channels.
+ * @property {Uint8Array} data Row-major, with interleaved channels. Filters read up to a pack beyond
+ *   its end, for which `createRaster` leaves room.
  * @property {number} width
  * @property {number} height
  * @property {1 | 3} channels

@@ -1,3 +1,7 @@
+import { pixelMath } from "./pixelMath.js";
+
+const { PACK_SIZE, createPackView, readPack } = pixelMath;
+
 /** @typedef {{runs: Run[], box: import("../pageContent.js").Box, area: number}} Component */
 
 /**
@@ -14,27 +18,32 @@ class Run {
 
 /** @returns {Component} */
 export function createComponent(runs) {
-  const box = { left: runs[0].left, top: runs[0].y, right: runs[0].right, bottom: runs[0].y + 1 };
+  let { left, right, y: top, y: lastY } = runs[0];
   let area = 0;
-  for (const { y, left, right } of runs) {
-    box.left = Math.min(box.left, left);
-    box.top = Math.min(box.top, y);
-    box.right = Math.max(box.right, right);
-    box.bottom = Math.max(box.bottom, y + 1);
-    area += right - left;
+  for (const run of runs) {
+    left = Math.min(left, run.left);
+    top = Math.min(top, run.y);
+    right = Math.max(right, run.right);
+    lastY = Math.max(lastY, run.y);
+    area += run.right - run.left;
   }
-  return { runs, box, area };
+  return { runs, box: { left, top, right, bottom: lastY + 1 }, area };
 }
 
-function findRuns({ data, width }) {
-  const runs = [];
-  for (let index = data.indexOf(1); index >= 0; index = data.indexOf(1, index)) {
-    const y = Math.floor(index / width);
-    const left = index - y * width;
-    let right = left;
-    for (; right < width && data[index] === 1; right++) index++;
-    runs.push(new Run(y, left, right));
+function addRowRuns(runs, view, width, y) {
+  const start = y * width;
+  for (let x = 0; x < width; x++) {
+    while (x + PACK_SIZE < width && readPack(view, start + x) === 0) x += PACK_SIZE;
+    const left = x;
+    while (x < width && view.getUint8(start + x) === 1) x++;
+    if (x > left) runs.push(new Run(y, left, x));
   }
+}
+
+function findRuns({ data, width, height }) {
+  const view = createPackView(data);
+  const runs = [];
+  for (let y = 0; y < height; y++) addRowRuns(runs, view, width, y);
   return runs;
 }
 

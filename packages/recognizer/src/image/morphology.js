@@ -1,42 +1,21 @@
+import { pixelMath } from "./pixelMath.js";
 import { createRaster, cropRaster, getRasterBox, pasteRaster, WHITE } from "./raster.js";
 
-const HIGH_BITS = 0x80808080 | 0;
+const { PACK_SIZE, createPackView, getMaxima, getMinima, readPack, writePack } = pixelMath;
 
-/** Branch-free, because comparisons of noisy pixels defeat branch prediction. */
-export function getMaximum(first, second) {
-  const difference = first - second;
-  return first - (difference & (difference >> 31));
-}
-
-export function getMinimum(first, second) {
-  const difference = first - second;
-  return second + (difference & (difference >> 31));
-}
-
-/** Compares the four bytes of two integers: 0xff in each byte in which `first` >= `second`. */
-function compareBytes(first, second) {
-  // The set high bits keep a borrow from crossing into the next byte.
-  const lowBitsResult = (first | HIGH_BITS) - (second & ~HIGH_BITS);
-  const result = ((first & ~second) | (~(first ^ second) & lowBitsResult)) & HIGH_BITS;
-  return Math.imul(result >>> 7, 0xff);
-}
-
-/** Replaces each pixel by the larger or smaller of it and the one `offset` later, four at a time. */
+/** Replaces each pixel by the larger or smaller of it and the one `offset` later. */
 function spreadExtremes(data, offset, isMaximum) {
-  const view = new DataView(data.buffer);
-  const inversionMask = isMaximum ? 0 : -1;
-  for (let index = 0, end = data.length - offset - 3; index < end; index += 4) {
-    const first = view.getInt32(index, true);
-    const second = view.getInt32(index + offset, true);
-    const firstMask = compareBytes(first, second) ^ inversionMask;
-    view.setInt32(index, (first & firstMask) | (second & ~firstMask), true);
+  const view = createPackView(data);
+  for (let index = 0, end = data.length - offset; index < end; index += PACK_SIZE) {
+    const first = readPack(view, index);
+    const second = readPack(view, index + offset);
+    writePack(view, index, isMaximum ? getMaxima(first, second) : getMinima(first, second));
   }
 }
 
 /** Doubles the window in each pass, so the time is logarithmic in `radius`. */
 function filterExtremes(raster, radius, isMaximum) {
-  // `spreadExtremes` leaves out up to three pixels at the end.
-  const padded = createRaster(raster.width + 2 * radius + 3, raster.height + 2 * radius);
+  const padded = createRaster(raster.width + 2 * radius, raster.height + 2 * radius);
   padded.data.fill(isMaximum ? 0 : WHITE);
   pasteRaster(padded, raster, { left: radius, top: radius });
   for (let size = 1; size < 2 * radius + 1; size *= 2) {

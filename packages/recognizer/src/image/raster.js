@@ -1,10 +1,16 @@
+import { pixelMath } from "./pixelMath.js";
+
+const { PACK_SIZE, createPack, createPackView, readPack, sumPairs, writePack } = pixelMath;
+
 /** @typedef {import("../pageContent.js").Raster} Raster */
 
 export const WHITE = 255;
 
-/** @returns {Raster} A raster of zeros. */
+/** @returns {Raster} A raster of zeros. Its buffer has room for a pack after the last pixel. */
 export function createRaster(width, height, channels = 1) {
-  return { data: new Uint8Array(width * height * channels), width, height, channels };
+  const length = width * height * channels;
+  const data = new Uint8Array(new ArrayBuffer(length + PACK_SIZE), 0, length);
+  return { data, width, height, channels };
 }
 
 function getPixelIndex({ width, height }, x, y) {
@@ -24,19 +30,42 @@ export function getColorPixel(raster, x, y) {
   return [raster.data[index], raster.data[index + 1], raster.data[index + 2]];
 }
 
+/** (77 red + 150 green + 29 blue) / 256 of a pack's first three values, in the top byte of a sum. */
+const getLuma = (pack) =>
+  (Math.imul(pack & 0xff00ff, (77 << 16) | 29) + Math.imul(pack & 0xff00, 150 << 8)) >>> 24;
+
 /** BT.601 luma, from 0 to 255. */
 export function convertToLuma({ data, width, height }) {
-  const luma = new Uint8Array(width * height);
-  for (let index = 0, offset = 0, end = luma.length; index < end; index++, offset += 3) {
-    luma[index] = (77 * data[offset] + 150 * data[offset + 1] + 29 * data[offset + 2]) >> 8;
+  const luma = createRaster(width, height);
+  const view = createPackView(data);
+  const output = createPackView(luma.data);
+  const pixelCount = width * height;
+  const packedCount = pixelCount - (pixelCount % PACK_SIZE);
+  for (let index = packedCount; index < pixelCount; index++) {
+    luma.data[index] = getLuma(createPack(...data.subarray(3 * index, 3 * index + 3), 0));
   }
-  return { data: luma, width, height, channels: 1 };
+  for (let index = 0, offset = 0; index < packedCount; index += PACK_SIZE, offset += 12) {
+    const pack = createPack(
+      getLuma(readPack(view, offset)),
+      getLuma(readPack(view, offset + 3)),
+      getLuma(readPack(view, offset + 6)),
+      getLuma(readPack(view, offset + 8) >> 8),
+    );
+    writePack(output, index, pack);
+  }
+  return luma;
 }
 
-export function invertRaster(raster) {
-  const data = new Uint8Array(raster.data.length);
-  for (let index = 0; index < data.length; index++) data[index] = WHITE - raster.data[index];
-  return { ...raster, data };
+export function invertRaster({ data, width, height, channels }) {
+  const inverted = createRaster(width, height, channels);
+  for (let index = 0; index < data.length; index++) inverted.data[index] = WHITE - data[index];
+  return inverted;
+}
+
+export function copyRaster({ data, width, height, channels }) {
+  const copy = createRaster(width, height, channels);
+  copy.data.set(data);
+  return copy;
 }
 
 export function getRasterBox({ width, height }) {
@@ -83,15 +112,19 @@ export function pasteRaster(target, patch, { left, top }) {
 /** Averages blocks of 2×2 pixels of a 1-channel raster. An odd size is rounded up. */
 export function halveRaster({ data, width, height }) {
   const half = createRaster(Math.ceil(width / 2), Math.ceil(height / 2));
+  const view = createPackView(data);
   const output = half.data;
-  let index = 0;
-  for (let y = 0; y < height; y += 2) {
-    const upper = y * width;
-    const lower = Math.min(y + 1, height - 1) * width;
-    for (let x = 0; x < width; x += 2) {
-      const next = x + 1 < width ? x + 1 : x;
-      output[index++] =
-        (data[upper + x] + data[upper + next] + data[lower + x] + data[lower + next] + 2) >> 2;
+  for (let y = 0; y < half.height; y++) {
+    const upper = 2 * y * width;
+    const lower = Math.min(2 * y + 1, height - 1) * width;
+    for (let x = 0, index = y * half.width; x < width; x += PACK_SIZE) {
+      const sums = sumPairs(readPack(view, upper + x)) + sumPairs(readPack(view, lower + x));
+      output[index++] = ((sums & 0xffff) + 2) >> 2;
+      output[index++] = ((sums >> 16) + 2) >> 2;
+    }
+    if (width % 2 === 1) {
+      output[(y + 1) * half.width - 1] =
+        (data[upper + width - 1] + data[lower + width - 1] + 1) >> 1;
     }
   }
   return half;

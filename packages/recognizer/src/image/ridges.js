@@ -5,8 +5,11 @@
  * @typedef {"horizontal" | "vertical"} Axis
  * @typedef {{along: number, across: number}} RidgePoint
  */
-import { getMaximum } from "./morphology.js";
+import { pixelMath } from "./pixelMath.js";
 import { WHITE } from "./raster.js";
+
+const { PACK_SIZE, createPackView, getEvenPixels, getMaximum, getOddPixels, readPack, sumPixels } =
+  pixelMath;
 
 /** Pixels averaged along a line. Wider strips suppress more noise and follow less slope. */
 export const STRIP_WIDTH = 4;
@@ -29,12 +32,15 @@ export function getAxisLayout({ data, width, height }, axis) {
 
 /** The highest value within `radius` of `index` toward `step`, before the next valley begins. */
 function findRim(profile, index, step, radius) {
-  let rim = profile[index];
-  for (let offset = 1; offset <= radius; offset++) {
-    const cursor = index + step * offset;
-    if (cursor < 0 || cursor >= profile.length || profile[cursor] < profile[index]) break;
-    rim = getMaximum(rim, profile[cursor]);
-    if (profile[cursor] < (rim + profile[index]) / 2 && rim - profile[index] > NOISE_DEPTH) break;
+  const floor = profile[index];
+  const end =
+    step < 0 ? Math.max(-1, index - radius - 1) : Math.min(profile.length, index + radius + 1);
+  let rim = floor;
+  for (let cursor = index + step; cursor !== end; cursor += step) {
+    const value = profile[cursor];
+    if (value < floor) break;
+    rim = getMaximum(rim, value);
+    if (2 * value < rim + floor && rim - floor > NOISE_DEPTH) break;
   }
   return rim;
 }
@@ -67,15 +73,28 @@ function findValleys(profile, radius, minDepth) {
   return positions;
 }
 
-/** Sets `profile` to the sum of each `across` position's pixels in the strip from `start`. */
-function sumStrip({ data, alongStride, acrossStride }, start, profile) {
-  for (let across = 0, index = start * alongStride; across < profile.length; across++) {
-    profile[across] =
-      data[index] +
-      data[index + alongStride] +
-      data[index + 2 * alongStride] +
-      data[index + 3 * alongStride];
-    index += acrossStride;
+/** Sets `profile` to the sum of each row's pixels in the strip from column `start`. */
+function sumRows(view, width, start, profile) {
+  for (let y = 0, index = start, { length } = profile; y < length; y++, index += width) {
+    profile[y] = sumPixels(readPack(view, index));
+  }
+}
+
+/** The same for each column in the strip from row `start`. Each sum takes half of an integer. */
+function sumColumns(view, width, start, profile) {
+  const end = (start + STRIP_WIDTH) * width;
+  for (let x = 0; x < width; x += PACK_SIZE) {
+    let evenSums = 0;
+    let oddSums = 0;
+    for (let index = start * width + x; index < end; index += width) {
+      const pack = readPack(view, index);
+      evenSums += getEvenPixels(pack);
+      oddSums += getOddPixels(pack);
+    }
+    profile[x] = evenSums;
+    profile[x + 1] = oddSums;
+    profile[x + 2] = evenSums >> 16;
+    profile[x + 3] = oddSums >> 16;
   }
 }
 
@@ -108,11 +127,13 @@ export function traceRidges(raster, axis, limits) {
   const { minContrast, maxThickness, minLength } = limits;
   const layout = getAxisLayout(raster, axis);
   const profile = new Int16Array(layout.acrossSize);
+  const view = createPackView(raster.data);
+  const sumStrip = axis === "horizontal" ? sumRows : sumColumns;
   const ridges = [];
   // The ridge that most recently passed through each `across` pixel.
   const latestRidges = new Array(layout.acrossSize + 2).fill(null);
   for (let start = 0; start + STRIP_WIDTH <= layout.alongSize; start += STRIP_WIDTH) {
-    sumStrip(layout, start, profile);
+    sumStrip(view, raster.width, start, profile);
     for (const across of findValleys(profile, maxThickness, minContrast * STRIP_WIDTH)) {
       const point = { along: start + STRIP_WIDTH / 2, across };
       let ridge = findPredecessor(point, latestRidges, limits);

@@ -92,6 +92,13 @@ export function groupBy(items, getKey) {
   return groups;
 }
 
+/** The values at the multiples of `interval`. */
+export function sampleAtInterval(values, interval) {
+  const samples = [];
+  for (let index = 0; index < values.length; index += interval) samples.push(values[index]);
+  return samples;
+}
+
 /** At most `count` items, from the middles of equal parts of the list. */
 export function sampleEvenly(items, count) {
   const length = Math.min(Math.ceil(count), items.length);

@@ -1,5 +1,8 @@
 import { getCorners } from "./box.js";
+import { pixelMath } from "./pixelMath.js";
 import { createRaster, cropRaster, getRasterBox, WHITE } from "./raster.js";
+
+const { WHITE_PACK, clampLevel, createPackView, readPack, unpackPixel } = pixelMath;
 
 // The mapping is evaluated at the corners of tiles of this size and interpolated inside them.
 const TILE_SIZE = 32;
@@ -33,7 +36,7 @@ function sampleNearest({ data, width, height, channels }, channel, output, span)
     const column = (x + HALF) >> 16;
     const row = (y + HALF) >> 16;
     if (column >= 0 && row >= 0 && column < width && row < height) {
-      output[index + channel] = data[(row * width + column) * channels + channel];
+      output[index + channel] = data[Math.imul(Math.imul(row, width) + column, channels) + channel];
     }
   }
 }
@@ -54,7 +57,7 @@ function interpolatePixel(data, topLeft, channels, stride, x, y) {
       fourth * data[index + 2 * channels];
     sum += Math.imul(WEIGHTS[weightsY + tap], row);
   }
-  return sum >> 16;
+  return clampLevel(sum >> 16);
 }
 
 function sampleCubic(source, channel, output, span) {
@@ -74,12 +77,12 @@ function sampleCubic(source, channel, output, span) {
       sampleNearest(source, channel, output, { index, count: 1, x, y, stepX, stepY });
       continue;
     }
-    const topLeft = row * stride + column * channels + channel;
+    const topLeft = Math.imul(row, stride) + Math.imul(column, channels) + channel;
     const value = data[topLeft];
     const inner = value - data[topLeft + stride + channels];
     const outer = value - data[topLeft - channels];
     output[index + channel] =
-      inner * inner + outer * outer < FLAT_DIFFERENCE * FLAT_DIFFERENCE
+      Math.imul(inner, inner) + Math.imul(outer, outer) < FLAT_DIFFERENCE * FLAT_DIFFERENCE
         ? value - (inner >> 1)
         : interpolatePixel(data, topLeft, channels, stride, x, y);
   }
@@ -130,15 +133,15 @@ function renderView(source, view, outsideValue, sampleSpan) {
   const copiedBox = source.channels === 1 && findCopiedBox(source, view);
   if (copiedBox) return cropRaster(source, copiedBox);
 
-  const warped = createRaster(view.width, view.height, source.channels);
-  const output = { ...warped, data: new Uint8ClampedArray(warped.data.buffer).fill(outsideValue) };
+  const output = createRaster(view.width, view.height, source.channels);
+  output.data.fill(outsideValue);
   let upper = mapTileCorners(view, 0);
   for (let top = 0; top < view.height; top += TILE_SIZE) {
     const lower = mapTileCorners(view, top + TILE_SIZE);
     renderTileRow(source, output, top, [upper, lower], sampleSpan);
     upper = lower;
   }
-  return warped;
+  return output;
 }
 
 /**
@@ -158,7 +161,8 @@ export function warpMask(mask, view) {
 /** Resamples each row from `start` to `end` into `size` values, transposed for the second pass. */
 function resampleRowsAndTranspose({ data, width, height }, start, end, size) {
   const resampled = createRaster(height, size);
-  const output = new Uint8ClampedArray(resampled.data.buffer).fill(WHITE);
+  const view = createPackView(data);
+  const output = resampled.data.fill(WHITE);
   for (let index = 0; index < size; index++) {
     const x = convertToFixed(start + ((index + 0.5) * (end - start)) / size - 0.5);
     const column = x >> 16;
@@ -168,13 +172,16 @@ function resampleRowsAndTranspose({ data, width, height }, start, end, size) {
     const second = WEIGHTS[weightIndex + 1];
     const third = WEIGHTS[weightIndex + 2];
     const fourth = WEIGHTS[weightIndex + 3];
-    for (let y = 0, offset = column; y < height; y++, offset += width) {
+    const rowStart = index * height;
+    for (let y = 0, offset = column - 1; y < height; y++, offset += width) {
+      const pack = readPack(view, offset);
+      if (pack === WHITE_PACK) continue;
       const sum =
-        first * data[offset - 1] +
-        second * data[offset] +
-        third * data[offset + 1] +
-        fourth * data[offset + 2];
-      output[index * height + y] = (sum + 128) >> 8;
+        Math.imul(first, unpackPixel(pack, 0)) +
+        Math.imul(second, unpackPixel(pack, 1)) +
+        Math.imul(third, unpackPixel(pack, 2)) +
+        Math.imul(fourth, unpackPixel(pack, 3));
+      output[rowStart + y] = clampLevel((sum + 128) >> 8);
     }
   }
   return resampled;

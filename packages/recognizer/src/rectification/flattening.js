@@ -1,5 +1,6 @@
 import { expandBox, scaleBox } from "../image/box.js";
-import { dilateRaster, erodeRaster, getMinimum } from "../image/morphology.js";
+import { dilateRaster, erodeRaster } from "../image/morphology.js";
+import { pixelMath } from "../image/pixelMath.js";
 import {
   clipBox,
   createRaster,
@@ -12,6 +13,18 @@ import {
   WHITE,
 } from "../image/raster.js";
 import { findDarkFills } from "./darkFills.js";
+
+const {
+  PACK_SIZE,
+  WHITE_PACK,
+  clampLevel,
+  createPack,
+  createPackView,
+  getMinima,
+  readPack,
+  unpackPixel,
+  writePack,
+} = pixelMath;
 
 /** Page pixels per pixel of the background. */
 export const BACKGROUND_STEP = 2;
@@ -34,40 +47,62 @@ function removeStrokes(halfLuma, textHeight) {
   return erodeRaster(dilateRaster(halfLuma, radius), radius);
 }
 
-/** Row `y` of the background, with the darker side at a fill's edge, which would else become ink. */
-function readBackgroundRow({ data, width, height }, y, levels) {
-  const above = Math.max(0, y - 1) * width;
-  const below = Math.min(height - 1, y + 1) * width;
-  for (let x = 0, index = y * width; x < width; x++, index++) {
-    const beside = getMinimum(
-      data[x > 0 ? index - 1 : index],
-      data[x < width - 1 ? index + 1 : index],
-    );
-    levels[x] = getMinimum(getMinimum(data[above + x], data[below + x]), beside);
+/** The background with the darker side at a fill's edge, which would else become ink. */
+function darkenFillEdges({ data, width, height }) {
+  const levels = createRaster(width, height);
+  // One row, with its first and last pixel repeated.
+  const row = createRaster(width + 2, 1).data;
+  const [view, rowView, output] = [data, row, levels.data].map(createPackView);
+  for (let y = 0; y < height; y++) {
+    row.set(data.subarray(y * width, (y + 1) * width), 1);
+    row[0] = row[1];
+    row[width + 1] = row[width];
+    const above = Math.max(0, y - 1) * width;
+    const below = Math.min(height - 1, y + 1) * width;
+    for (let x = 0; x < width; x += PACK_SIZE) {
+      const horizontal = getMinima(readPack(rowView, x), readPack(rowView, x + 2));
+      const vertical = getMinima(readPack(view, above + x), readPack(view, below + x));
+      writePack(output, y * width + x, getMinima(horizontal, vertical));
+    }
   }
+  return levels;
 }
 
-/** `output` clamps, and each level serves two pixels. */
-function divideRow(data, output, offset, width, levels, gains) {
-  for (let x = 0; x < width; x++) {
-    const level = levels[x >> 1];
-    output[offset + x] = 255 - (Math.imul(level - data[offset + x], gains[level]) >> 8);
+const dividePixel = (value, level, gain) => clampLevel(255 - (Math.imul(level - value, gain) >> 8));
+
+/** Each of the `levels` serves 2×2 pixels. */
+function divideRow(view, output, y, width, { data: levels, width: levelCount }, gains) {
+  const offset = y * width;
+  const levelOffset = (y >> 1) * levelCount;
+  for (let x = 0; x < width; x += PACK_SIZE) {
+    const pack = readPack(view, offset + x);
+    if (pack === WHITE_PACK) {
+      writePack(output, offset + x, pack);
+      continue;
+    }
+    const first = levels[levelOffset + (x >> 1)];
+    const second = levels[levelOffset + (x >> 1) + 1];
+    const quotients = createPack(
+      dividePixel(unpackPixel(pack, 0), first, gains[first]),
+      dividePixel(unpackPixel(pack, 1), first, gains[first]),
+      dividePixel(unpackPixel(pack, 2), second, gains[second]),
+      dividePixel(unpackPixel(pack, 3), second, gains[second]),
+    );
+    writePack(output, offset + x, quotients);
   }
 }
 
 /** Maps the background to white and `inkLevel` to black. */
 function divideByBackground({ data, width, height }, background, inkLevel = 0) {
-  const gains = Int32Array.from(
-    { length: WHITE + 1 },
-    (_, level) => (WHITE << 8) / Math.max(MIN_BACKGROUND_LEVEL, level - inkLevel),
-  );
-  const levels = new Uint8Array(background.width);
-  const gray = createRaster(width, height);
-  const output = new Uint8ClampedArray(gray.data.buffer);
-  for (let y = 0; y < height; y++) {
-    if (y % BACKGROUND_STEP === 0) readBackgroundRow(background, y / BACKGROUND_STEP, levels);
-    divideRow(data, output, y * width, width, levels, gains);
+  const gains = new Int32Array(WHITE + 1);
+  for (let level = 0; level <= WHITE; level++) {
+    gains[level] = (WHITE << 8) / Math.max(MIN_BACKGROUND_LEVEL, level - inkLevel);
   }
+  const levels = darkenFillEdges(background);
+  const gray = createRaster(width, height);
+  const view = createPackView(data);
+  const output = createPackView(gray.data);
+  for (let y = 0; y < height; y++) divideRow(view, output, y, width, levels, gains);
   return gray;
 }
 

@@ -1,4 +1,4 @@
-import { WHITE } from "../image/raster.js";
+import { copyRaster, WHITE } from "../image/raster.js";
 import { getAxisLayout } from "../image/ridges.js";
 import { readDarkness } from "./lines.js";
 
@@ -69,7 +69,7 @@ function restoreContacts({ axis, start, path, extent }, step, gray, output) {
 
 /** A copy of `gray` without the lines from `findStrokes`. Writing that touches them stays whole. */
 export function eraseStrokes(gray, { horizontal, vertical }) {
-  const output = { ...gray, data: gray.data.slice() };
+  const output = copyRaster(gray);
   for (const line of [...horizontal, ...vertical]) eraseLine(line, gray, output);
   for (const line of horizontal) {
     for (const step of [1, -1]) restoreContacts(line, step, gray, output);

@@ -1,8 +1,10 @@
-import { getMaximum, getMinimum } from "../image/morphology.js";
+import { pixelMath } from "../image/pixelMath.js";
 import { createRaster, getPixel, WHITE } from "../image/raster.js";
 import { getAxisLayout, orientPoint, STRIP_WIDTH, traceRidges } from "../image/ridges.js";
 import { getMedian, getQuantile, sampleEvenly } from "../image/statistics.js";
 import { BACKGROUND_STEP } from "../rectification/flattening.js";
+
+const { PACK_SIZE, createPackView, getMaxima, getMinima, readPack, writePack } = pixelMath;
 
 // In gray levels. Lower values find paler fills, and the blur around columns of text.
 const MIN_STEP = { horizontal: 5, vertical: 9 };
@@ -20,16 +22,18 @@ function renderSteps(background, axis) {
   const { data, width, height } = background;
   const { acrossStride } = getAxisLayout(background, axis);
   const steps = createRaster(width, height);
-  const output = steps.data.fill(WHITE);
-  for (let y = 1; y < height - 1; y++) {
-    for (let index = y * width + 1; index < (y + 1) * width - 1; index++) {
-      const before = data[index - acrossStride];
-      const after = data[index + acrossStride];
-      // Including the middle pixel joins the two edges of a thin white line.
-      output[index] =
-        WHITE - (getMaximum(data[index], getMaximum(before, after)) - getMinimum(before, after));
-    }
+  const view = createPackView(data);
+  const output = createPackView(steps.data.fill(WHITE));
+  for (let index = width; index < data.length - width; index += PACK_SIZE) {
+    const before = readPack(view, index - acrossStride);
+    const after = readPack(view, index + acrossStride);
+    // Including the middle pixel joins the two edges of a thin white line.
+    const maxima = getMaxima(readPack(view, index), getMaxima(before, after));
+    writePack(output, index, ~(maxima - getMinima(before, after)));
   }
+  // The pixels at the border lack a neighbour.
+  for (let y = 1; y < height; y++) steps.data[y * width - 1] = steps.data[y * width] = WHITE;
+  steps.data.fill(WHITE, -width);
   return steps;
 }
 
