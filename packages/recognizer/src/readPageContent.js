@@ -1,6 +1,6 @@
 import { findShapes } from "./figures/shapes.js";
 import { addFontWeights } from "./formatting/fontWeight.js";
-import { getHeight } from "./image/box.js";
+import { getItemHeight } from "./image/box.js";
 import { decodeImage } from "./image/codec.js";
 import { getColorPixel } from "./image/raster.js";
 import { getMedian } from "./image/statistics.js";
@@ -23,7 +23,7 @@ export async function readPageContent(jpegBytes, ocr) {
   const page = await rectifyPage(photo, ocr);
   const extraction = extractRulings(page);
   const { words, drawings } = await readWords(page, extraction, ocr);
-  const textHeight = getMedian(words.map(({ box }) => getHeight(box))) ?? page.textHeight;
+  const textHeight = getMedian(words.map(getItemHeight)) ?? page.textHeight;
   const { width, height, mapPoint } = page.view;
   return {
     width,

@@ -1,7 +1,7 @@
 import { isBoldText } from "../formatting/fontWeight.js";
 import { getBounds, getCenterY, getOverlapX, getOverlapY } from "../image/box.js";
+import { sortBy } from "../image/statistics.js";
 import { getTextHeight, joinLines, listWords } from "../layout/lines.js";
-import { sortBy } from "../layout/sequences.js";
 import { countAlphabeticWords, isCaption } from "../layout/tokens.js";
 
 // In text heights.

@@ -1,5 +1,6 @@
+import { sortBy } from "../image/statistics.js";
 import { getTextHeight } from "../layout/lines.js";
-import { groupConsecutive, sortBy } from "../layout/sequences.js";
+import { groupConsecutive } from "../layout/sequences.js";
 
 // In text heights. Closer edges are one level, so the drift of a curved page is no indent.
 const MIN_LEVEL_GAP = 0.45;

@@ -1,4 +1,5 @@
 import { containsPoint, getArea, getCenter, getOverlapArea } from "../image/box.js";
+import { selectWords } from "../layout/lines.js";
 import { excludeItems } from "../layout/sequences.js";
 
 const MAX_ILLEGIBLE_CONFIDENCE = 0.7;
@@ -11,9 +12,7 @@ const MIN_COVERED_FRACTION = 0.25;
  * @param {import("../tables/index.js").Table} table
  */
 export function findObscuredCells({ cells, words, box }, pageWords) {
-  const figureWords = excludeItems(pageWords, words).filter((word) =>
-    containsPoint(box, getCenter(word.box)),
-  );
+  const figureWords = selectWords(excludeItems(pageWords, words), box);
   const illegibleWords = words.filter(({ confidence }) => confidence < MAX_ILLEGIBLE_CONFIDENCE);
   const isObscured = (cell) =>
     figureWords.some((word) => containsPoint(cell.box, getCenter(word.box))) ||

@@ -9,8 +9,8 @@ import {
   uniteBoxes,
 } from "../image/box.js";
 import { createBoxIndex } from "../image/boxIndex.js";
-import { findMaximum, getFraction } from "../image/statistics.js";
-import { groupConsecutive, sortBy } from "../layout/sequences.js";
+import { findMaximum, getFraction, sortBy } from "../image/statistics.js";
+import { groupConsecutive } from "../layout/sequences.js";
 
 const MIN_TICK_COUNT = 4;
 // In text heights.

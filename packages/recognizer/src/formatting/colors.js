@@ -16,8 +16,14 @@ export function getColorDistance(first, second) {
   return Math.max(getDifference(0), getDifference(1), getDifference(2));
 }
 
+function getMedianLevel(colors, channel) {
+  const levels = [];
+  for (const color of colors) levels.push(color[channel]);
+  return getMedian(levels);
+}
+
 export function getMedianColor(colors) {
-  return PAPER_COLOR.map((_, channel) => getMedian(colors.map((color) => color[channel])));
+  return [getMedianLevel(colors, 0), getMedianLevel(colors, 1), getMedianLevel(colors, 2)];
 }
 
 export function formatColor(color) {

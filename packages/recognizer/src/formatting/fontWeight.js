@@ -1,4 +1,4 @@
-import { expandBox, getHeight, getWidth } from "../image/box.js";
+import { expandBox, getHeight, getItemWidth } from "../image/box.js";
 import { createBoxIndex } from "../image/boxIndex.js";
 import { getQuantile, getSum } from "../image/statistics.js";
 import { findStems } from "../image/stems.js";
@@ -77,6 +77,6 @@ export function addFontWeights(words, gray, textHeight) {
 /** Whether most of the letters and digits of the words are bold. */
 export function isBoldText(words) {
   const letters = words.filter(hasLetters);
-  const getLength = (items) => getSum(items.map(({ box }) => getWidth(box)));
+  const getLength = (items) => getSum(items.map(getItemWidth));
   return getLength(letters.filter((word) => word.isBold)) > getLength(letters) / 2;
 }

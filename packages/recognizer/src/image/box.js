@@ -68,6 +68,8 @@ export function uniteBoxes(boxes) {
 
 export const getBox = (item) => item.box;
 export const getItemHeight = (item) => getHeight(item.box);
+export const getItemWidth = (item) => getWidth(item.box);
+export const getItemCenterY = (item) => getCenterY(item.box);
 export const compareLeftEdges = (first, second) => first.box.left - second.box.left;
 export const compareTopEdges = (first, second) => first.box.top - second.box.top;
 

@@ -2,6 +2,16 @@ import quickselect from "quickselect";
 
 export const compareNumbers = (first, second) => first - second;
 
+const compareKeys = (first, second) =>
+  first.key < second.key ? -1 : Number(first.key > second.key);
+
+/** A copy of `items` in ascending order of `getKey`, which is called once for each item. */
+export function sortBy(items, getKey) {
+  const entries = [];
+  for (const item of items) entries.push({ item, key: getKey(item) });
+  return entries.sort(compareKeys).map(({ item }) => item);
+}
+
 export function getSum(values) {
   let sum = 0;
   for (let index = 0; index < values.length; index++) sum += values[index];
@@ -33,7 +43,7 @@ export function getMedian(values) {
 /** The value at which half of the items' total weight is reached; undefined without items. */
 export function getWeightedMedian(items, getValue, getWeight) {
   let remainingWeight = getSum(items.map(getWeight)) / 2;
-  for (const item of items.toSorted((first, second) => getValue(first) - getValue(second))) {
+  for (const item of sortBy(items, getValue)) {
     remainingWeight -= getWeight(item);
     if (remainingWeight <= 0) return getValue(item);
   }

@@ -1,10 +1,11 @@
 import { containsPoint, getCenterY, getCorners, getOverlapX, getOverlapY } from "../image/box.js";
+import { sortBy } from "../image/statistics.js";
 import { getRulingBox } from "../rulings/lines.js";
 import { findAlignedTables, findRuledTables, joinContinuedTables } from "../tables/index.js";
 import { findMisreadDividers } from "./dividers.js";
 import { groupLines, listWords, selectWords } from "./lines.js";
 import { groupTextRows } from "./paragraphs.js";
-import { excludeItems, groupConsecutive, sortBy } from "./sequences.js";
+import { excludeItems, groupConsecutive } from "./sequences.js";
 import { measureSpaceWidth } from "./spaces.js";
 import { findTextBlocks } from "./textBlocks.js";
 import { splitZones } from "./zones.js";

@@ -4,15 +4,15 @@ import {
   containsPoint,
   getBounds,
   getCenter,
-  getCenterY,
   getHeight,
+  getItemCenterY,
   getItemHeight,
   getOverlapX,
   getOverlapY,
   getWidth,
 } from "../image/box.js";
-import { findMaximum, getMedian } from "../image/statistics.js";
-import { groupConsecutive, sortBy } from "./sequences.js";
+import { findMaximum, getMedian, sortBy } from "../image/statistics.js";
+import { groupConsecutive } from "./sequences.js";
 import { splitAtGaps } from "./spaces.js";
 import { isAmount, isValue } from "./tokens.js";
 
@@ -144,7 +144,7 @@ export function groupLines(words, page) {
   const lines = splitAtBlankBands(words, 0)
     .flatMap(chainWords)
     .map((lineWords) => createLine(lineWords, page));
-  return sortBy(lines, ({ box }) => getCenterY(box)).map(detachAmount);
+  return sortBy(lines, getItemCenterY).map(detachAmount);
 }
 
 /** Joins wrapped lines. A hyphen at the end of a line stays, as it may belong to the word. */

@@ -21,12 +21,6 @@ export function groupConsecutive(items, isInGroup) {
   return groups;
 }
 
-/** A copy of `items` in ascending order of `getKey`. */
-export function sortBy(items, getKey) {
-  if (items.length < 2) return [...items];
-  return items.toSorted((first, second) => getKey(first) - getKey(second));
-}
-
 export function countMatches(items, predicate) {
   return items.filter(predicate).length;
 }

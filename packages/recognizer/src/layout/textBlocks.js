@@ -1,9 +1,9 @@
 import { getBounds } from "../image/box.js";
-import { getFraction } from "../image/statistics.js";
+import { getFraction, sortBy } from "../image/statistics.js";
 import { isAddress } from "./addresses.js";
 import { groupLines, listWords, splitAtBlankBands } from "./lines.js";
 import { groupTextRows, isList } from "./paragraphs.js";
-import { groupConsecutive, sortBy } from "./sequences.js";
+import { groupConsecutive } from "./sequences.js";
 
 // In text heights.
 const MIN_BLOCK_GAP = 2;

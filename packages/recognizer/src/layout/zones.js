@@ -1,7 +1,15 @@
-import { getBounds, getCenterY, getHeight, getOverlapY, getWidth } from "../image/box.js";
-import { findMaximum, getFraction, getMedian, getQuantile } from "../image/statistics.js";
+import {
+  getBounds,
+  getCenterY,
+  getHeight,
+  getItemCenterY,
+  getItemWidth,
+  getOverlapY,
+  getWidth,
+} from "../image/box.js";
+import { findMaximum, getFraction, getMedian, getQuantile, sortBy } from "../image/statistics.js";
 import { groupLines, splitAtBlankBands } from "./lines.js";
-import { countMatches, excludeItems, groupConsecutive, sortBy } from "./sequences.js";
+import { countMatches, excludeItems, groupConsecutive } from "./sequences.js";
 import { countAlphabeticWords, isListMarker, isValue, startsInLowerCase } from "./tokens.js";
 
 /**
@@ -34,10 +42,7 @@ function selectProse(phrases, page) {
     ({ text, box }) =>
       countAlphabeticWords(text) >= 3 && getWidth(box) > MIN_PROSE_WIDTH * page.textHeight,
   );
-  const columnWidth = getQuantile(
-    sentences.map(({ box }) => getWidth(box)),
-    0.8,
-  );
+  const columnWidth = getQuantile(sentences.map(getItemWidth), 0.8);
   const fullLines = sentences.filter(({ box }) => getWidth(box) > 0.8 * columnWidth);
   const isRunningText =
     getFraction(fullLines, startsMidSentence) >= 0.4 || isJustified(fullLines, page);
@@ -115,7 +120,7 @@ function listGutters(items, x, page) {
     }))
     .filter(crossesStrip);
   return groupConsecutive(
-    sortBy([...items, ...rulings], ({ box }) => getCenterY(box)),
+    sortBy([...items, ...rulings], getItemCenterY),
     (item, group) => crossesStrip(item) === crossesStrip(group[0]),
   )
     .filter((group) => !crossesStrip(group[0]) && group.length > 3 * MIN_PROSE_LINE_COUNT)
@@ -153,7 +158,7 @@ function listGutterPositions(items, page) {
 function splitItems(items, page) {
   if (!canHoldProse(items)) return items.length > 0 ? [items] : [];
   // Sorted once, so that the sort for each gutter has little to do.
-  const sortedItems = sortBy(items, ({ box }) => getCenterY(box));
+  const sortedItems = sortBy(items, getItemCenterY);
   const gutters = listGutterPositions(items, page)
     .flatMap((x) => listGutters(sortedItems, x, page))
     .filter((gutter) => separatesTextColumns(gutter, page));

@@ -14,20 +14,47 @@ const WORD_BOUNDARY = " ";
 const ROOT_NODE = 0;
 
 const foldText = (text) => text.toLowerCase().replace(/\d/g, "0");
-const isUpperCase = (character = "") => character !== character.toLowerCase();
-const isLowerCase = (character = "") => character !== character.toUpperCase();
+
+const traitsByCharacter = new Map();
+
+/** The code of the character's folded form, and its case. Cached, as a search asks for few. */
+function getTraits(character = WORD_BOUNDARY) {
+  let traits = traitsByCharacter.get(character);
+  if (!traits) {
+    traits = {
+      symbolCode: foldText(character).charCodeAt(0),
+      isDigit: /\d/.test(character),
+      isUpperCase: character !== character.toLowerCase(),
+      isLowerCase: character !== character.toUpperCase(),
+    };
+    traitsByCharacter.set(character, traits);
+  }
+  return traits;
+}
+
+/** The symbol codes at the end of `prefix`, backward as far as the boundary before its last word. */
+function listHistory(prefix) {
+  const history = [];
+  for (let index = prefix.length - 1; history.length < MAX_CONTEXT_LENGTH; index--) {
+    const character = index < 0 ? WORD_BOUNDARY : prefix[index];
+    history.push(getTraits(character).symbolCode);
+    if (character === WORD_BOUNDARY) break;
+  }
+  return history;
+}
 
 function getCapitalProbability(prefix) {
-  if (isLowerCase(prefix.at(-1))) return 0.003;
-  if (isUpperCase(prefix.at(-1))) return isUpperCase(prefix.at(-2)) ? 0.99 : 0.25;
+  const { isLowerCase, isUpperCase } = getTraits(prefix.at(-1));
+  if (isLowerCase) return 0.003;
+  if (isUpperCase) return getTraits(prefix.at(-2)).isUpperCase ? 0.99 : 0.25;
   return 0.4;
 }
 
-/** The probability of `character` among the characters that fold to the same one. */
-function getUnfoldingProbability(prefix, character) {
-  if (/\d/.test(character)) return 0.1;
-  if (isUpperCase(character)) return getCapitalProbability(prefix);
-  return isLowerCase(character) ? 1 - getCapitalProbability(prefix) : 1;
+/** The probability of a character among the characters that fold to the same one. */
+function getUnfoldingProbability(prefix, { isDigit, isUpperCase, isLowerCase }) {
+  if (isDigit) return 0.1;
+  if (isUpperCase) return getCapitalProbability(prefix);
+  return isLowerCase ? 1 - getCapitalProbability(prefix) : 1;
 }
 
 function countNgrams(wordCounts) {
@@ -89,26 +116,25 @@ export function decodeLanguageModel(bytes) {
     return null;
   }
 
-  function findContext(history, start) {
+  function findContext(history, length) {
     let node = ROOT_NODE;
-    for (let index = start; index < history.length && node !== null; index++) {
-      node = findChild(node, history.charCodeAt(index));
+    for (let index = length - 1; index >= 0 && node !== null; index--) {
+      node = findChild(node, history[index]);
     }
     return node;
   }
 
   return function getProbability(prefix, character) {
-    const word = prefix.slice(prefix.lastIndexOf(WORD_BOUNDARY) + 1);
-    const history = foldText((WORD_BOUNDARY + word).slice(-MAX_CONTEXT_LENGTH));
-    const symbolCode = foldText(character).charCodeAt(0);
+    const history = listHistory(prefix);
+    const traits = getTraits(character);
     let probability = 1 / CLASS_COUNT;
-    for (let start = history.length; start >= 0; start--) {
-      const context = findContext(history, start);
+    for (let length = 0; length <= history.length; length++) {
+      const context = findContext(history, length);
       if (context === null || counts[context] < MIN_CONTEXT_COUNT) break;
-      const child = findChild(context, symbolCode);
+      const child = findChild(context, traits.symbolCode);
       const count = child === null ? 0 : counts[child];
       probability = (count + SMOOTHING_COUNT * probability) / (counts[context] + SMOOTHING_COUNT);
     }
-    return probability * getUnfoldingProbability(word, character);
+    return probability * getUnfoldingProbability(prefix, traits);
   };
 }

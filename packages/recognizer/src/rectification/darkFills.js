@@ -1,4 +1,11 @@
-import { containsPoint, expandBox, getCenter, getCenterX, getWidth } from "../image/box.js";
+import {
+  containsPoint,
+  expandBox,
+  getCenter,
+  getCenterX,
+  getItemWidth,
+  getWidth,
+} from "../image/box.js";
 import { clipBox, WHITE } from "../image/raster.js";
 import { getAxisLayout } from "../image/ridges.js";
 import { getSum } from "../image/statistics.js";
@@ -20,7 +27,7 @@ const MAX_TRIMMED_FRACTION = 0.25;
 // A row or column of a fill that passes through text still shows this fraction of fill pixels.
 const MIN_FILL_FRACTION = { horizontal: 0.35, vertical: 0.3 };
 
-const getTextLength = (regions) => getSum(regions.map(({ box }) => getWidth(box)));
+const getTextLength = (regions) => getSum(regions.map(getItemWidth));
 
 /** The gray levels below which the `fractions` of the pixels of a box lie. */
 function measureLevels(luma, box, fractions) {

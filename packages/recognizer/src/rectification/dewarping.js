@@ -4,7 +4,7 @@ import { getQuantile } from "../image/statistics.js";
 import { createBoxView } from "../image/views.js";
 import { traceBaseline } from "./baselines.js";
 import { findContentBox } from "./contentBox.js";
-import { getLoss, refitField, ZERO_FIELD } from "./displacementField.js";
+import { createPenaltyMatrix, getLoss, refitField, ZERO_FIELD } from "./displacementField.js";
 import { findColumnGuides, findRowGuides, findRulingGuides, getBaselineGuides } from "./guides.js";
 import { fitRegionToStrokes } from "./textRegions.js";
 
@@ -17,7 +17,7 @@ const ITERATIONS = [
   { tolerance: 1, maxRowGap: 60 },
 ];
 // Paper mostly curls around a vertical axis, which bends the rows and leaves the columns straight.
-const STIFFNESS = { horizontal: 0.02, vertical: 0.2 };
+const PENALTIES = { horizontal: createPenaltyMatrix(0.02), vertical: createPenaltyMatrix(0.2) };
 // A field is noise unless it lowers the loss by this fraction and straightens guides by this many
 // preview pixels. Without a field, a scan keeps its pixels exactly.
 const MIN_LOSS_REDUCTION = 0.15;
@@ -26,10 +26,11 @@ const INVERSION_STEP_COUNT = 3;
 
 /** By how many pixels the field straightens the more crooked guides. */
 function getCorrection(guides, field) {
-  const corrections = guides.map(({ points }) => {
+  const corrections = [];
+  for (const { points } of guides) {
     const shifts = points.map(({ along, across }) => field(along, across));
-    return Math.max(...shifts) - Math.min(...shifts);
-  });
+    corrections.push(Math.max(...shifts) - Math.min(...shifts));
+  }
   return getQuantile(corrections, 0.9) ?? 0;
 }
 
@@ -41,7 +42,7 @@ function fitField(axis, { luma, regions, isOnPaper }, findTextGuides) {
   let field = ZERO_FIELD;
   for (const [index, { tolerance, maxRowGap }] of ITERATIONS.entries()) {
     const guides = [...rulingGuides, ...findTextGuides(field, maxRowGap)];
-    field = refitField(guides, field, { size, stiffness: STIFFNESS[axis], tolerance });
+    field = refitField(guides, field, { size, penalties: PENALTIES[axis], tolerance });
     if (index > 0 && getCorrection(guides, field) < MIN_CORRECTION) return ZERO_FIELD;
     const isLast = index === ITERATIONS.length - 1;
     if (isLast && getLoss(guides, field) > (1 - MIN_LOSS_REDUCTION) * getLoss(guides, ZERO_FIELD))

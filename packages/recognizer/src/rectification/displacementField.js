@@ -39,22 +39,29 @@ function getSplineWeight(index, fraction) {
     : (remainder * remainder * remainder) / 6;
 }
 
-/** The `indices` of the 16 coefficients that affect a point, and their weights as `values`. */
+// Reused, because a page evaluates its fields about 10,000 times.
+const basis = { indices: new Int32Array(16), values: new Float64Array(16) };
+const rowWeights = new Float64Array(4);
+
+/**
+ * The `indices` of the 16 coefficients that affect a point, and their weights as `values`. The next
+ * call overwrites them.
+ */
 function getBasis(along, across, { alongSize, acrossSize }) {
-  const indices = new Array(16);
-  const values = new Array(16);
+  const { indices, values } = basis;
   const x = clamp(along / alongSize, 0, 0.999999) * ALONG_INTERVAL_COUNT;
   const y = clamp(across / acrossSize, 0, 0.999999) * ACROSS_INTERVAL_COUNT;
   const firstColumn = Math.floor(x);
   const firstRow = Math.floor(y);
-  for (let row = 0; row < 4; row++) {
-    const rowWeight = getSplineWeight(row, y - firstRow);
-    for (let column = 0; column < 4; column++) {
+  for (let row = 0; row < 4; row++) rowWeights[row] = getSplineWeight(row, y - firstRow);
+  for (let column = 0; column < 4; column++) {
+    const columnWeight = getSplineWeight(column, x - firstColumn);
+    for (let row = 0; row < 4; row++) {
       indices[4 * row + column] = (firstRow + row) * ROW_LENGTH + firstColumn + column;
-      values[4 * row + column] = rowWeight * getSplineWeight(column, x - firstColumn);
+      values[4 * row + column] = rowWeights[row] * columnWeight;
     }
   }
-  return { indices, values };
+  return basis;
 }
 
 function evaluateField(coefficients, size, along, across) {
@@ -68,29 +75,33 @@ function evaluateField(coefficients, size, along, across) {
 /** Adds `weight * v * vᵀ` for the sparse vector v, each pair on one side of the diagonal only. */
 function addOuterProduct(matrix, indices, values, weight) {
   for (let row = 0; row < indices.length; row++) {
-    const entries = matrix[indices[row]];
+    const offset = indices[row] * COEFFICIENT_COUNT;
     const factor = weight * values[row];
     for (let column = 0; column <= row; column++)
-      entries[indices[column]] += factor * values[column];
+      matrix[offset + indices[column]] += factor * values[column];
   }
 }
 
-function symmetrizeMatrix(matrix) {
-  for (let row = 0; row < matrix.length; row++) {
-    for (let column = 0; column < row; column++) {
-      matrix[row][column] += matrix[column][row];
-      matrix[column][row] = matrix[row][column];
+function createSymmetricMatrix(entries) {
+  const matrix = new Matrix(COEFFICIENT_COUNT, COEFFICIENT_COUNT);
+  for (let row = 0; row < COEFFICIENT_COUNT; row++) {
+    for (let column = 0; column < COEFFICIENT_COUNT; column++) {
+      const mirrored = row === column ? 0 : entries[column * COEFFICIENT_COUNT + row];
+      matrix.set(row, column, entries[row * COEFFICIENT_COUNT + column] + mirrored);
     }
   }
+  return matrix;
 }
 
 /** Penalizes the differences of the given orders between neighbouring coefficients. */
 function addPenalty(matrix, alongOrder, acrossOrder, weight) {
   const [alongFactors, acrossFactors] = [DIFFERENCES[alongOrder], DIFFERENCES[acrossOrder]];
-  const offsets = acrossFactors.flatMap((_, row) =>
-    alongFactors.map((__, column) => row * ROW_LENGTH + column),
+  const offsets = Int32Array.from(
+    acrossFactors.flatMap((_, row) => alongFactors.map((__, column) => row * ROW_LENGTH + column)),
   );
-  const values = acrossFactors.flatMap((factor) => alongFactors.map((value) => factor * value));
+  const values = Float64Array.from(
+    acrossFactors.flatMap((factor) => alongFactors.map((value) => factor * value)),
+  );
   for (let row = 0; row + acrossOrder < ROW_COUNT; row++) {
     for (let column = 0; column + alongOrder < ROW_LENGTH; column++) {
       const indices = offsets.map((offset) => row * ROW_LENGTH + column + offset);
@@ -99,11 +110,9 @@ function addPenalty(matrix, alongOrder, acrossOrder, weight) {
   }
 }
 
-function createPenaltyMatrix(stiffness) {
-  const matrix = Array.from(
-    { length: COEFFICIENT_COUNT },
-    () => new Float64Array(COEFFICIENT_COUNT),
-  );
+/** Row-major. `stiffness` is the penalty on bending along the guides. */
+export function createPenaltyMatrix(stiffness) {
+  const matrix = new Float64Array(COEFFICIENT_COUNT * COEFFICIENT_COUNT);
   addPenalty(matrix, 2, 0, stiffness);
   addPenalty(matrix, 2, 1, 4 * stiffness);
   addPenalty(matrix, 0, 2, ACROSS_STIFFNESS);
@@ -143,17 +152,15 @@ function addGuide(matrix, vector, { points, deviation }, residuals, { size, tole
     }
     addOuterProduct(matrix, indices, values, weight);
   }
-  addOuterProduct(
-    matrix,
-    usedIndices,
-    usedIndices.map((index) => sums[index]),
-    -1 / totalWeight,
-  );
+  const usedSums = new Float64Array(usedIndices.map((index) => sums[index]));
+  addOuterProduct(matrix, new Int32Array(usedIndices), usedSums, -1 / totalWeight);
 }
 
 /** Guides stay straight under any stretch across them, so the field is pinned along their middle. */
 function addAnchors(matrix, guides, size) {
-  const along = getMedian(guides.flatMap(({ points }) => points.map((point) => point.along))) ?? 0;
+  const positions = [];
+  for (const { points } of guides) for (const { along } of points) positions.push(along);
+  const along = getMedian(positions) ?? 0;
   for (let step = 0; step <= ROW_COUNT; step++) {
     const { indices, values } = getBasis(along, (step * size.acrossSize) / ROW_COUNT, size);
     addOuterProduct(matrix, indices, values, ANCHOR_WEIGHT);
@@ -177,19 +184,18 @@ export function getLoss(guides, field) {
  *
  * @param {Guide[]} guides
  * @param {Field} previousField
- * @param {object} options `size` of the page along and across the guides; `stiffness`, the penalty
- *   on bending along them; `tolerance`, a factor on the outlier scale for early iterations.
+ * @param {object} options `size` of the page along and across the guides; `penalties`, from
+ *   `createPenaltyMatrix`; `tolerance`, a factor on the outlier scale for early iterations.
  * @returns {Field}
  */
-export function refitField(guides, previousField, { size, stiffness, tolerance }) {
-  const matrix = createPenaltyMatrix(stiffness);
+export function refitField(guides, previousField, { size, penalties, tolerance }) {
+  const matrix = penalties.slice();
   addAnchors(matrix, guides, size);
   const vector = new Float64Array(COEFFICIENT_COUNT);
   for (const guide of guides) {
     addGuide(matrix, vector, guide, getResiduals(guide, previousField), { size, tolerance });
   }
-  symmetrizeMatrix(matrix);
-  const coefficients = new CholeskyDecomposition(new Matrix(matrix))
+  const coefficients = new CholeskyDecomposition(createSymmetricMatrix(matrix))
     .solve(Matrix.columnVector(vector))
     .to1DArray();
   return evaluateField.bind(null, coefficients, size);

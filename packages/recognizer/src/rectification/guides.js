@@ -1,7 +1,7 @@
 import { expandBox, createPointBox, getCenterX, getCenterY } from "../image/box.js";
 import { createBoxIndex } from "../image/boxIndex.js";
 import { orientPoint, STRIP_WIDTH, traceRidges } from "../image/ridges.js";
-import { findMaximum, getFraction, getMean, sampleEvenly } from "../image/statistics.js";
+import { findMaximum, getMean, sampleEvenly, sortBy } from "../image/statistics.js";
 
 /** @typedef {import("./displacementField.js").Guide} Guide */
 
@@ -80,20 +80,26 @@ export function getBaselineGuides(baselines) {
     .map(({ points, textHeight }) => ({ points, deviation: BASELINE_DEVIATION * textHeight }));
 }
 
+const getStart = ({ points }) => points[0].along;
+
+function getShiftedBox({ along, across }, field) {
+  return createPointBox([along, across + field(along, across)]);
+}
+
 /**
  * Chains items `{points, textHeight}` that continue each other along the axis once `field` is
  * applied. `maxGap` is in text heights.
  */
 function linkItems(items, field, maxGap) {
-  const getPointBox = ({ along, across }) => createPointBox([along, across + field(along, across)]);
-  const nodes = items
-    .map((item) => ({ item, box: getPointBox(item.points.at(-1)), chain: null }))
-    .sort((first, second) => first.item.points[0].along - second.item.points[0].along);
+  const nodes = [];
+  for (const item of sortBy(items, getStart)) {
+    nodes.push({ item, box: getShiftedBox(item.points.at(-1), field), chain: null });
+  }
   const findNodes = createBoxIndex(nodes);
   const chains = [];
   for (const node of nodes) {
     const { points, textHeight } = node.item;
-    const searchBox = expandBox(getPointBox(points[0]), 0, LINK_TOLERANCE * textHeight);
+    const searchBox = expandBox(getShiftedBox(points[0], field), 0, LINK_TOLERANCE * textHeight);
     searchBox.left -= maxGap * textHeight;
     searchBox.right -= textHeight / 2;
     const predecessor = findMaximum(findNodes(searchBox), ({ box }) => box.right);
@@ -125,27 +131,34 @@ const ANCHOR_GETTERS = [
   ({ box }) => ({ along: getCenterY(box), across: getCenterX(box) }),
 ];
 
+function linkAnchors(regions, getAnchor, field) {
+  const items = [];
+  for (const region of regions) {
+    items.push({ region, points: [getAnchor(region)], textHeight: region.textHeight });
+  }
+  return linkItems(items, field, MAX_COLUMN_GAP).filter(
+    ({ length }) => length >= MIN_COLUMN_LENGTH,
+  );
+}
+
+/** A column has one alignment. Where its ragged side lines up for a few rows, that is chance. */
+function isColumnAlignment(chain, maxLengthByRegion) {
+  let rivalCount = 0;
+  for (const { region } of chain) if (maxLengthByRegion.get(region) > chain.length) rivalCount++;
+  return rivalCount < chain.length / 2 || chain.length >= 3 * MIN_COLUMN_LENGTH;
+}
+
 /** @returns {Guide[]} Left edges, right edges and centers of text that line up vertically. */
 export function findColumnGuides(regions, field) {
-  const chains = ANCHOR_GETTERS.flatMap((getAnchor) => {
-    const items = regions.map((region) => ({
-      region,
-      points: [getAnchor(region)],
-      textHeight: region.textHeight,
-    }));
-    return linkItems(items, field, MAX_COLUMN_GAP);
-  })
-    .filter((chain) => chain.length >= MIN_COLUMN_LENGTH)
-    .sort((first, second) => first.length - second.length);
-  // A column has one alignment. Where its ragged side lines up for a few rows, that is chance.
-  const longestLengths = new Map(
-    chains.flatMap((chain) => chain.map(({ region }) => [region, chain.length])),
+  const chains = sortBy(
+    ANCHOR_GETTERS.flatMap((getAnchor) => linkAnchors(regions, getAnchor, field)),
+    ({ length }) => length,
   );
+  const maxLengthByRegion = new Map();
+  for (const chain of chains) {
+    for (const { region } of chain) maxLengthByRegion.set(region, chain.length);
+  }
   return chains
-    .filter(
-      (chain) =>
-        getFraction(chain, ({ region }) => longestLengths.get(region) > chain.length) < 0.5 ||
-        chain.length >= 3 * MIN_COLUMN_LENGTH,
-    )
+    .filter((chain) => isColumnAlignment(chain, maxLengthByRegion))
     .map((chain) => createChainGuide(chain, COLUMN_DEVIATION));
 }

@@ -1,6 +1,12 @@
 import { getCenterX, getWidth } from "../image/box.js";
 import { invertRaster, WHITE } from "../image/raster.js";
-import { getMean, getQuantile, getSum, getWeightedMedian } from "../image/statistics.js";
+import {
+  getMean,
+  getQuantile,
+  getSum,
+  getWeightedMedian,
+  sampleAtInterval,
+} from "../image/statistics.js";
 import {
   createRotatedImageView,
   createRotatedView,
@@ -27,6 +33,9 @@ const UPRIGHT_BONUS = 0.3;
 const MIN_HORIZONTAL_FRACTION = 0.8;
 // Turned column headers can be longer than all the upright text of a small table.
 const HORIZONTAL_PREFERENCE = 6;
+
+const compareLongestFirst = (first, second) => second.length - first.length;
+const getWeight = ({ length, thickness }) => length - thickness;
 
 /** The center, direction and size of a core, from its second moments. */
 function measureCore({ runs, area }) {
@@ -71,9 +80,8 @@ async function detectLines(preview, baseAngle, ocr) {
       ...line,
       angle: line.angle + Math.PI * Math.round((baseAngle - line.angle) / Math.PI),
     }))
-    .sort((first, second) => second.length - first.length);
+    .sort(compareLongestFirst);
   const lines = allLines.filter(({ angle }) => Math.abs(angle - baseAngle) <= QUARTER_TURN / 2);
-  const getWeight = ({ length, thickness }) => length - thickness;
   return {
     textMap,
     cores,
@@ -85,12 +93,14 @@ async function detectLines(preview, baseAngle, ocr) {
 
 /** Dark text on white, whatever the lighting and the polarity. */
 function normalizeProbe(probe) {
-  const samples = probe.data.filter((_, index) => index % 13 === 0);
+  const samples = sampleAtInterval(probe.data, 13);
   const [dark, median, light] = [0.03, 0.5, 0.97].map((rank) => getQuantile(samples, rank));
   const isLightText = light - median > 1.5 * (median - dark);
   const { data } = isLightText ? invertRaster(probe) : probe;
   const gain = WHITE / Math.max(1, isLightText ? WHITE - dark : light);
-  return { ...probe, data: data.map((value) => Math.min(WHITE, gain * value)) };
+  for (let index = 0; index < data.length; index++)
+    data[index] = Math.min(WHITE, gain * data[index]);
+  return { ...probe, data };
 }
 
 /** About the number of letters and digits that are read with certainty along `angle`. */

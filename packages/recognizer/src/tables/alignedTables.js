@@ -1,8 +1,8 @@
 import { isBoldText } from "../formatting/fontWeight.js";
 import { getHeight, getOverlapX } from "../image/box.js";
-import { getSum } from "../image/statistics.js";
+import { getSum, sortBy } from "../image/statistics.js";
 import { getLineGap, groupLines, listWords } from "../layout/lines.js";
-import { countMatches, excludeItems, groupConsecutive, sortBy } from "../layout/sequences.js";
+import { countMatches, excludeItems, groupConsecutive } from "../layout/sequences.js";
 import { isAmount, isCaption, isReference, isValue } from "../layout/tokens.js";
 import { buildTable } from "./buildTable.js";
 import { isPlausibleAlignedTable } from "./plausibility.js";

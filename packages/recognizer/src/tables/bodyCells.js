@@ -1,7 +1,7 @@
 import { expandBox, getBounds, getCenterY, getOverlapY } from "../image/box.js";
-import { getMedian, getSum, groupBy } from "../image/statistics.js";
+import { getMedian, getSum, groupBy, sortBy } from "../image/statistics.js";
 import { createPhrase, getTextHeight, listWords } from "../layout/lines.js";
-import { countMatches, groupConnected, listPairs, sortBy } from "../layout/sequences.js";
+import { countMatches, groupConnected, listPairs } from "../layout/sequences.js";
 import { isAmount, isListMarker, startsInLowerCase } from "../layout/tokens.js";
 import { createFragments, sharesColumn } from "./fragments.js";
 import { getCoverage, groupRulings, listRulingsInBox } from "./rulingCoverage.js";

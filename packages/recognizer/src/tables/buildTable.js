@@ -1,4 +1,4 @@
-import { expandBox, getBounds, getCenterY, uniteBoxes } from "../image/box.js";
+import { expandBox, getBounds, getCenterY, getItemCenterY, uniteBoxes } from "../image/box.js";
 import { getTextHeight, groupLines, listWords } from "../layout/lines.js";
 import { excludeItems } from "../layout/sequences.js";
 import { buildBody } from "./bodyCells.js";
@@ -24,7 +24,7 @@ function listRulingPositions(top, bottom, box, page) {
 function findOuterBox(lines, frame, page) {
   const textHeight = getTextHeight(lines);
   const text = getBounds(lines);
-  const [firstY, lastY] = [lines[0], lines.at(-1)].map(({ box }) => getCenterY(box));
+  const [firstY, lastY] = [lines[0], lines.at(-1)].map(getItemCenterY);
   const rulingsAbove = listRulingPositions(text.top - 1.5 * textHeight, firstY, text, page);
   const rulingsBelow = listRulingPositions(lastY, text.bottom + 1.5 * textHeight, text, page);
   const padded = expandBox(text, frame ? 0 : 0.3 * textHeight);

@@ -1,4 +1,4 @@
-import { getBounds, getCenterY, getOverlapX } from "../image/box.js";
+import { getBounds, getCenterY, getItemCenterY, getOverlapX } from "../image/box.js";
 import { getFraction } from "../image/statistics.js";
 import { getTextHeight, hasWordAt, listWords, selectWords } from "../layout/lines.js";
 import { listPairs } from "../layout/sequences.js";
@@ -29,7 +29,7 @@ function findColumnRulings({ headerLines, bodyLines, box }, page) {
     (group) =>
       getFraction(lines, (line) => hasWordAt(line, group.position)) < measureCoverage(group),
   );
-  const headerYs = [lines[0], ...headerLines].map((line) => getCenterY(line.box));
+  const headerYs = [lines[0], ...headerLines].map(getItemCenterY);
   const dividesHeader = ({ rulings }) =>
     rulings.some(({ start, end }) => headerYs.some((y) => start < y && end > y));
   const dividers = groups.filter((group) => measureCoverage(group) > 0.3 || dividesHeader(group));

@@ -1,8 +1,8 @@
 import { isBoldText } from "../formatting/fontWeight.js";
 import { getBounds, getOverlapX, getWidth, uniteBoxes } from "../image/box.js";
-import { getFraction } from "../image/statistics.js";
+import { getFraction, sortBy } from "../image/statistics.js";
 import { groupLines, listWords, selectWords } from "../layout/lines.js";
-import { excludeItems, sortBy } from "../layout/sequences.js";
+import { excludeItems } from "../layout/sequences.js";
 import { countAlphabeticWords, isAmount, isCaption, isValue } from "../layout/tokens.js";
 import { buildTable } from "./buildTable.js";
 import { findStrips, listOverlappedStrips } from "./strips.js";

@@ -1,6 +1,7 @@
 import { getBounds, getCenterY, getOverlapX } from "../image/box.js";
+import { sortBy } from "../image/statistics.js";
 import { getTextHeight, listWords } from "../layout/lines.js";
-import { countMatches, sortBy } from "../layout/sequences.js";
+import { countMatches } from "../layout/sequences.js";
 import { createFragments, sharesColumn } from "./fragments.js";
 import { findSpannedRange, isSeparated } from "./headerSpans.js";
 import { groupRulings, listRulingsBetween } from "./rulingCoverage.js";

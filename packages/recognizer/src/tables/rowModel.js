@@ -1,7 +1,7 @@
 import { getBounds, getHeight, getWidth } from "../image/box.js";
-import { getFraction, getMedian } from "../image/statistics.js";
+import { getFraction, getMedian, sortBy } from "../image/statistics.js";
 import { getLineGap, getTextHeight, MIN_LINE_GAP } from "../layout/lines.js";
-import { countMatches, listPairs, sortBy } from "../layout/sequences.js";
+import { countMatches, listPairs } from "../layout/sequences.js";
 import {
   countAlphabeticWords,
   isAmount,

@@ -1,7 +1,7 @@
 import { containsPoint, expandBox, getOverlapX, getOverlapY, uniteBoxes } from "../image/box.js";
-import { getFraction } from "../image/statistics.js";
+import { getFraction, sortBy } from "../image/statistics.js";
 import { groupLines, hasWordAt, selectWords } from "../layout/lines.js";
-import { groupConnected, sortBy } from "../layout/sequences.js";
+import { groupConnected } from "../layout/sequences.js";
 import { isCaption, isValue } from "../layout/tokens.js";
 import { isLabelSequence } from "./headerLines.js";
 import { getCoverage } from "./rulingCoverage.js";

@@ -1,7 +1,7 @@
 import { getCenterY, getHeight, getOverlapY, uniteBoxes } from "../image/box.js";
-import { getFraction } from "../image/statistics.js";
+import { getFraction, sortBy } from "../image/statistics.js";
 import { groupLines, listWords, selectWords } from "../layout/lines.js";
-import { excludeItems, sortBy } from "../layout/sequences.js";
+import { excludeItems } from "../layout/sequences.js";
 import { countAlphabeticWords } from "../layout/tokens.js";
 import { buildTable } from "./buildTable.js";
 import { countLeadingLines } from "./leadingLines.js";

@@ -1,6 +1,6 @@
 import { getCenterY, getWidth } from "../image/box.js";
-import { getWeightedMedian } from "../image/statistics.js";
-import { groupConsecutive, sortBy } from "../layout/sequences.js";
+import { getWeightedMedian, sortBy } from "../image/statistics.js";
+import { groupConsecutive } from "../layout/sequences.js";
 
 /**
  * Collinear rulings: the pieces of a broken line, or the strokes of a double line.

@@ -1,5 +1,6 @@
 import { getOverlapX, getOverlapY } from "../image/box.js";
-import { groupConsecutive, sortBy } from "../layout/sequences.js";
+import { sortBy } from "../image/statistics.js";
+import { groupConsecutive } from "../layout/sequences.js";
 import { isValue } from "../layout/tokens.js";
 import { splitAtAlignedSpaces } from "./narrowGaps.js";
 import {

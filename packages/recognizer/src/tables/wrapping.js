@@ -1,4 +1,5 @@
-import { countMatches, createRange, listPairs, sortBy } from "../layout/sequences.js";
+import { sortBy } from "../image/statistics.js";
+import { countMatches, createRange, listPairs } from "../layout/sequences.js";
 import { sharesColumn } from "./fragments.js";
 import { coversValue, GAP_ERROR, getGap, hasValueConflict, hasValues } from "./tableLines.js";
 import { scoreLink } from "./wrapEvidence.js";

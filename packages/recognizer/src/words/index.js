@@ -1,4 +1,4 @@
-import { getHeight, getOverlapY, getWidth } from "../image/box.js";
+import { getHeight, getItemWidth, getOverlapY, getWidth } from "../image/box.js";
 import { getSum, groupBy } from "../image/statistics.js";
 import { assignInkToRegions } from "./assignment.js";
 import { createCropper } from "./crops.js";
@@ -21,7 +21,7 @@ const MIN_SUCCESS_CONFIDENCE = 0.5;
 const MAX_CROSSED_CONFIDENCE = 0.95;
 
 function assertSupportedScript(segments) {
-  const getLength = (items) => getSum(items.map(({ box }) => getWidth(box)));
+  const getLength = (items) => getSum(items.map(getItemWidth));
   const fraction =
     getLength(segments.filter((segment) => segment.isUnsupportedScript)) / getLength(segments);
   if (fraction > MAX_UNSUPPORTED_FRACTION) {

@@ -1,4 +1,11 @@
-import { compareLeftEdges, getCenterX, getCenterY, getHeight, getWidth } from "../image/box.js";
+import {
+  compareLeftEdges,
+  getCenterX,
+  getCenterY,
+  getHeight,
+  getItemHeight,
+  getWidth,
+} from "../image/box.js";
 import { findMaximum, findRanges } from "../image/statistics.js";
 import { cutComponent, divideGroup, removeComponents } from "./inkGroups.js";
 
@@ -38,7 +45,7 @@ export function splitRows(group, textHeight) {
 
   const y = group.box.top + index;
   // The accents and descenders of large text also lie beyond a valley, but hold no whole letter.
-  const tallest = Math.max(...group.components.map(({ box }) => getHeight(box)));
+  const tallest = Math.max(...group.components.map(getItemHeight));
   const letters = group.components.filter(
     ({ box }) => getHeight(box) >= Math.max(0.8 * minHeight, 0.35 * tallest),
   );
