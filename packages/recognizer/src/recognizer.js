@@ -1,5 +1,6 @@
 import { createBlocks } from "./blocks/index.js";
 import { detectFigures } from "./figures/index.js";
+import { runWithArena } from "./image/arena.js";
 import { analyzeLayout } from "./layout/index.js";
 import { createOcr } from "./ocr/index.js";
 import { readPageContent } from "./readPageContent.js";
@@ -24,11 +25,14 @@ export async function createRecognizer({ modelDirectory, visionModel, networks }
    * @returns {Promise<import("@quadrille/workbook").RecognizedPage>}
    * @throws {Error} With `code` "invalid_image" or "unsupported_script".
    */
-  async function recognizePage(jpegBytes, { useAllCores = false } = {}) {
+  function recognizePage(jpegBytes, { useAllCores = false } = {}) {
     const readLines = useAllCores ? ocr.readLinesInParallel : ocr.readLines;
-    const content = await readPageContent(jpegBytes, { ...ocr, readLines });
-    if (rereadWords) content.words = await rereadWords(content);
-    return { blocks: await createBlocks(analyzeLayout(content, detectFigures(content)), content) };
+    return runWithArena(async () => {
+      const content = await readPageContent(jpegBytes, { ...ocr, readLines });
+      if (rereadWords) content.words = await rereadWords(content);
+      const elements = analyzeLayout(content, detectFigures(content));
+      return { blocks: await createBlocks(elements, content) };
+    });
   }
 
   return { recognizePage };

@@ -1,5 +1,7 @@
 import sharp from "sharp";
 
+import { copyRaster } from "./raster.js";
+
 // The app's High quality. Larger pages cost time and memory, and read no better.
 const MAX_LONG_SIDE = 2400;
 const JPEG_QUALITY = 85;
@@ -11,13 +13,8 @@ sharp.concurrency(1);
 
 async function readRaster(pipeline) {
   const { data, info } = await pipeline.raw().toBuffer({ resolveWithObject: true });
-  return {
-    // A plain view keeps the pixel loops monomorphic: a Buffer has another hidden class.
-    data: new Uint8Array(data.buffer, data.byteOffset, data.length),
-    width: info.width,
-    height: info.height,
-    channels: info.channels,
-  };
+  // The copy lets a minor collection free sharp's buffer.
+  return copyRaster({ ...info, data });
 }
 
 function createPipeline({ data, width, height, channels }) {

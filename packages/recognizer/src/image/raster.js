@@ -1,3 +1,4 @@
+import { allocateBytes } from "./arena.js";
 import { pixelMath } from "./pixelMath.js";
 
 const { PACK_SIZE, createPack, createPackView, readPack, sumPairs, writePack } = pixelMath;
@@ -6,10 +7,13 @@ const { PACK_SIZE, createPack, createPackView, readPack, sumPairs, writePack } =
 
 export const WHITE = 255;
 
+// One pack would do, but Node 24 deoptimizes a loop that comes that close to a buffer's end.
+const PADDING_LENGTH = 2 * PACK_SIZE;
+
 /** @returns {Raster} A raster of zeros. Its buffer has room for a pack after the last pixel. */
 export function createRaster(width, height, channels = 1) {
   const length = width * height * channels;
-  const data = new Uint8Array(new ArrayBuffer(length + PACK_SIZE), 0, length);
+  const data = allocateBytes(length + PADDING_LENGTH).subarray(0, length);
   return { data, width, height, channels };
 }
 
