@@ -14,7 +14,9 @@ const PADDING_LENGTH = 2 * PACK_SIZE;
 export function createRaster(width, height, channels = 1) {
   const length = width * height * channels;
   const data = allocateBytes(length + PADDING_LENGTH).subarray(0, length);
-  return { data, width, height, channels };
+  // A size that comes from a box is a float to V8. One such raster would make the sizes of all
+  // rasters floats, and with them the indices in every pixel loop.
+  return { data, width: width | 0, height: height | 0, channels };
 }
 
 function getPixelIndex({ width, height }, x, y) {
@@ -80,12 +82,10 @@ export function getRasterBox({ width, height }) {
 export function clipBox(box, { width, height }) {
   const left = Math.min(width - 1, Math.max(0, Math.floor(box.left)));
   const top = Math.min(height - 1, Math.max(0, Math.floor(box.top)));
-  return {
-    left,
-    top,
-    right: Math.max(left + 1, Math.min(width, Math.ceil(box.right))),
-    bottom: Math.max(top + 1, Math.min(height, Math.ceil(box.bottom))),
-  };
+  const right = Math.max(left + 1, Math.min(width, Math.ceil(box.right)));
+  const bottom = Math.max(top + 1, Math.min(height, Math.ceil(box.bottom)));
+  // In this order, the keys get a hidden class apart from that of boxes with fractions.
+  return { top: top | 0, bottom: bottom | 0, left: left | 0, right: right | 0 };
 }
 
 /** Copies a box from `clipBox` out of a 1-channel raster. */

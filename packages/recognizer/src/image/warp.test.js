@@ -1,9 +1,12 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
-import { getPixel } from "./raster.js";
+import fc from "fast-check";
+
+import { createRaster, getPixel, WHITE } from "./raster.js";
+import { resampleBox } from "./sampling.js";
 import { createBoxView, createRotatedImageView, QUARTER_TURN } from "./views.js";
-import { resampleBox, warpRaster } from "./warp.js";
+import { warpRaster } from "./warp.js";
 
 const RAMP = {
   data: Uint8Array.from({ length: 64 }, (_, index) => 20 * (index % 8)),
@@ -30,6 +33,23 @@ test("shows white beyond the source", () => {
   const outside = warpRaster(RAMP, createBoxView({ left: -2, top: 0, right: 1, bottom: 1 }));
 
   assert.deepEqual([...outside.data], [255, 255, 0]);
+});
+
+test("keeps a lone dark pixel anywhere on blank paper", () => {
+  const coordinates = fc.integer({ min: 24, max: 72 });
+  const property = fc.property(coordinates, coordinates, (x, y) => {
+    const page = createRaster(100, 100);
+    page.data.fill(WHITE)[y * page.width + x] = 0;
+
+    const shifted = warpRaster(
+      page,
+      createBoxView({ left: 0.5, top: 0.5, right: 96.5, bottom: 96.5 }),
+    );
+
+    assert.deepEqual([getPixel(shifted, x - 1, y - 1), getPixel(shifted, x, y)], [174, 174]);
+  });
+
+  fc.assert(property, { seed: 1 });
 });
 
 test("enlarges a box around the centers of its pixels", () => {

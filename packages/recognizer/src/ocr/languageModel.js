@@ -32,17 +32,6 @@ function getTraits(character = WORD_BOUNDARY) {
   return traits;
 }
 
-/** The symbol codes at the end of `prefix`, backward as far as the boundary before its last word. */
-function listHistory(prefix) {
-  const history = [];
-  for (let index = prefix.length - 1; history.length < MAX_CONTEXT_LENGTH; index--) {
-    const character = index < 0 ? WORD_BOUNDARY : prefix[index];
-    history.push(getTraits(character).symbolCode);
-    if (character === WORD_BOUNDARY) break;
-  }
-  return history;
-}
-
 function getCapitalProbability(prefix) {
   const { isLowerCase, isUpperCase } = getTraits(prefix.at(-1));
   if (isLowerCase) return 0.003;
@@ -51,10 +40,10 @@ function getCapitalProbability(prefix) {
 }
 
 /** The probability of a character among the characters that fold to the same one. */
-function getUnfoldingProbability(prefix, { isDigit, isUpperCase, isLowerCase }) {
+function getUnfoldingProbability({ isDigit, isUpperCase, isLowerCase }, capitalProbability) {
   if (isDigit) return 0.1;
-  if (isUpperCase) return getCapitalProbability(prefix);
-  return isLowerCase ? 1 - getCapitalProbability(prefix) : 1;
+  if (isUpperCase) return capitalProbability;
+  return isLowerCase ? 1 - capitalProbability : 1;
 }
 
 function countNgrams(wordCounts) {
@@ -116,25 +105,39 @@ export function decodeLanguageModel(bytes) {
     return null;
   }
 
-  function findContext(history, length) {
+  function findContext(history, start) {
     let node = ROOT_NODE;
-    for (let index = length - 1; index >= 0 && node !== null; index--) {
-      node = findChild(node, history[index]);
+    for (let index = start; index < history.length && node !== null; index++) {
+      node = findChild(node, history.charCodeAt(index));
     }
     return node;
   }
 
+  /** `contexts` are the nodes of the known endings of the prefix's last word, shortest first. */
+  function analyzePrefix(prefix) {
+    const word = prefix.slice(prefix.lastIndexOf(WORD_BOUNDARY) + 1);
+    const history = foldText((WORD_BOUNDARY + word).slice(-MAX_CONTEXT_LENGTH));
+    const contexts = [];
+    for (let start = history.length; start >= 0; start--) {
+      const context = findContext(history, start);
+      if (context === null || counts[context] < MIN_CONTEXT_COUNT) break;
+      contexts.push(context);
+    }
+    return { prefix, contexts, capitalProbability: getCapitalProbability(word) };
+  }
+
+  // A search asks for several characters after each prefix.
+  let analysis = analyzePrefix("");
+
   return function getProbability(prefix, character) {
-    const history = listHistory(prefix);
+    if (analysis.prefix !== prefix) analysis = analyzePrefix(prefix);
     const traits = getTraits(character);
     let probability = 1 / CLASS_COUNT;
-    for (let length = 0; length <= history.length; length++) {
-      const context = findContext(history, length);
-      if (context === null || counts[context] < MIN_CONTEXT_COUNT) break;
+    for (const context of analysis.contexts) {
       const child = findChild(context, traits.symbolCode);
       const count = child === null ? 0 : counts[child];
       probability = (count + SMOOTHING_COUNT * probability) / (counts[context] + SMOOTHING_COUNT);
     }
-    return probability * getUnfoldingProbability(prefix, traits);
+    return probability * getUnfoldingProbability(traits, analysis.capitalProbability);
   };
 }

@@ -2,8 +2,8 @@
 // samples are rendered the same way.
 import { expandBox, getHeight, scaleBox } from "../image/box.js";
 import { halveRaster } from "../image/raster.js";
+import { resampleBox } from "../image/sampling.js";
 import { groupBy } from "../image/statistics.js";
-import { resampleBox } from "../image/warp.js";
 import { FRAME_WIDTH } from "./recognitionGraph.js";
 
 /** The height of a line crop whose font size is 33 px. Widths and positions are at this scale. */

@@ -16,7 +16,6 @@ import { findDarkFills } from "./darkFills.js";
 
 const {
   PACK_SIZE,
-  WHITE_PACK,
   clampLevel,
   createPack,
   createPackView,
@@ -68,41 +67,48 @@ function darkenFillEdges({ data, width, height }) {
   return levels;
 }
 
-const dividePixel = (value, level, gain) => clampLevel(255 - (Math.imul(level - value, gain) >> 8));
+/** The result for each background level (the index's high byte) and pixel (its low byte). */
+function createQuotientTable(inkLevel) {
+  const table = createRaster(WHITE + 1, WHITE + 1).data.fill(WHITE);
+  for (let level = 0; level <= WHITE; level++) {
+    const gain = Math.floor((WHITE << 8) / Math.max(MIN_BACKGROUND_LEVEL, level - inkLevel));
+    for (let value = 0; value < level; value++) {
+      table[(level << 8) | value] = clampLevel(WHITE - (((level - value) * gain) >> 8));
+    }
+  }
+  return table;
+}
 
 /** Each of the `levels` serves 2×2 pixels. */
-function divideRow(view, output, y, width, { data: levels, width: levelCount }, gains) {
-  const offset = y * width;
-  const levelOffset = (y >> 1) * levelCount;
-  for (let x = 0; x < width; x += PACK_SIZE) {
-    const pack = readPack(view, offset + x);
-    if (pack === WHITE_PACK) {
-      writePack(output, offset + x, pack);
-      continue;
-    }
-    const first = levels[levelOffset + (x >> 1)];
-    const second = levels[levelOffset + (x >> 1) + 1];
+function divideRow(view, output, y, width, levels, table) {
+  const { data } = levels;
+  const end = (y + 1) * width;
+  for (
+    let index = y * width, levelIndex = (y >> 1) * levels.width;
+    index < end;
+    index += PACK_SIZE
+  ) {
+    const pack = readPack(view, index);
+    const first = data[levelIndex++] << 8;
+    const second = data[levelIndex++] << 8;
     const quotients = createPack(
-      dividePixel(unpackPixel(pack, 0), first, gains[first]),
-      dividePixel(unpackPixel(pack, 1), first, gains[first]),
-      dividePixel(unpackPixel(pack, 2), second, gains[second]),
-      dividePixel(unpackPixel(pack, 3), second, gains[second]),
+      table[first | unpackPixel(pack, 0)],
+      table[first | unpackPixel(pack, 1)],
+      table[second | unpackPixel(pack, 2)],
+      table[second | unpackPixel(pack, 3)],
     );
-    writePack(output, offset + x, quotients);
+    writePack(output, index, quotients);
   }
 }
 
 /** Maps the background to white and `inkLevel` to black. */
 function divideByBackground({ data, width, height }, background, inkLevel = 0) {
-  const gains = new Int32Array(WHITE + 1);
-  for (let level = 0; level <= WHITE; level++) {
-    gains[level] = (WHITE << 8) / Math.max(MIN_BACKGROUND_LEVEL, level - inkLevel);
-  }
+  const table = createQuotientTable(inkLevel);
   const levels = darkenFillEdges(background);
   const gray = createRaster(width, height);
   const view = createPackView(data);
   const output = createPackView(gray.data);
-  for (let y = 0; y < height; y++) divideRow(view, output, y, width, levels, gains);
+  for (let y = 0; y < height; y++) divideRow(view, output, y, width, levels, table);
   return gray;
 }
 

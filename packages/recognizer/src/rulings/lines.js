@@ -40,12 +40,12 @@ export function createLine(ridge, axis, raster) {
     path.fill(position, filledLength, length);
     filledLength = length;
   }
-  return { axis, start, path };
+  return { axis, start: start | 0, path };
 }
 
 /** @returns {Line} The part of a line in a range of its path's indices. */
 export function sliceLine(line, { start, end }) {
-  return { ...line, start: line.start + start, path: line.path.subarray(start, end) };
+  return { ...line, start: (line.start + start) | 0, path: line.path.subarray(start, end) };
 }
 
 /** The [x, y] of the pixel at an index of the path. */
