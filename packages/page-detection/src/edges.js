@@ -150,7 +150,10 @@ function isAmidPrint({ print, closedLuma, width }, { x, y, normalX, normalY }) {
  */
 export function findEdgePoints(planes) {
   const { luma, chroma, width, height } = planes;
-  return findGradientPeaks(luma, width, 1)
-    .concat(findGradientPeaks(halvePlane(chroma, width, height), Math.floor(width / 2), 2))
-    .filter((point) => !isAmidPrint(planes, point));
+  const peaks = findGradientPeaks(luma, width, 1).concat(
+    findGradientPeaks(halvePlane(chroma, width, height), Math.floor(width / 2), 2),
+  );
+  const points = [];
+  for (const peak of peaks) if (!isAmidPrint(planes, peak)) points.push(peak);
+  return points;
 }

@@ -71,23 +71,25 @@ function findCorner(first, second, { width, height }) {
   return distanceOutside > MAX_DISTANCE_OUTSIDE_FRAME * Math.max(width, height) ? null : point;
 }
 
-/** Adds each line's prefix sums, and its corner with every other line, by that line's index. */
-function indexLines(lines, size) {
+/** Adds the line's prefix sums, and its corner with each of `lines`, by that line's index. */
+function indexLine(line, index, lines, size) {
   const longSide = Math.max(size.width, size.height);
   const origin = 2 * longSide;
-  return lines.map((line, index) => {
-    const corners = lines.map((other) => findCorner(line, other, size));
-    return {
-      ...line,
-      ...accumulateSupport(line, origin),
-      index,
-      corners,
-      cornerPositions: corners.map(
-        (point) => point && Math.round(projectOntoLine(line, point[0], point[1])) + origin,
-      ),
-      minSideLength: MIN_SIDE_LENGTH * longSide,
-    };
-  });
+  const corners = [];
+  const cornerPositions = [];
+  for (const other of lines) {
+    const point = findCorner(line, other, size);
+    corners.push(point);
+    cornerPositions.push(point && Math.round(projectOntoLine(line, point[0], point[1])) + origin);
+  }
+  return {
+    ...line,
+    ...accumulateSupport(line, origin),
+    index,
+    corners,
+    cornerPositions,
+    minSideLength: MIN_SIDE_LENGTH * longSide,
+  };
 }
 
 /** Whether `line` meets both other lines, with enough length and support between them. */
@@ -176,7 +178,8 @@ function scoreSides(sides, overshootLength) {
 export function findQuadrilaterals(lines, size, maxCount) {
   const overshootLength = Math.ceil(OVERSHOOT_LENGTH * Math.max(size.width, size.height));
   const scoredCycles = [];
-  for (const cycle of findCycles(indexLines(lines, size))) {
+  const indexedLines = lines.map((line, index) => indexLine(line, index, lines, size));
+  for (const cycle of findCycles(indexedLines)) {
     const sides = [];
     for (let index = 0; index < 4; index++) sides.push(measureSide(cycle, index, overshootLength));
     scoredCycles.push({ cycle, sides, score: scoreSides(sides, overshootLength) });

@@ -4,7 +4,7 @@ import { getItemHeight } from "./image/box.js";
 import { decodeImage } from "./image/codec.js";
 import { getColorPixel } from "./image/raster.js";
 import { getMedian } from "./image/statistics.js";
-import { createBoxView, scaleView } from "./image/views.js";
+import { createBoxView, createViewReader, scaleView } from "./image/views.js";
 import { warpRaster } from "./image/warp.js";
 import { rectifyPage } from "./rectification/index.js";
 import { extractRulings } from "./rulings/index.js";
@@ -32,7 +32,7 @@ export async function readPageContent(jpegBytes, ocr) {
     textHeight,
     words: addFontWeights(words, page.gray, textHeight),
     drawings: [...drawings, ...findShapes(page, extraction.rulings)],
-    getColor: (x, y) => getColorPixel(photo, ...mapPoint(x, y)),
+    getColor: createViewReader(page.view, getColorPixel.bind(null, photo)),
     rulings: extraction.rulings,
     cropColor: (box, scale = 1) =>
       warpRaster(photo, scaleView(createBoxView(box, mapPoint), scale)),

@@ -26,6 +26,17 @@ function parseTick(text) {
   return /^-?\d+(\.\d+)?$/.test(digits) ? Number(digits) : NaN;
 }
 
+function listTicks(label) {
+  // Close ticks are read as one label.
+  const isOneTick = label.words.length <= 3 && !Number.isNaN(parseTick(label.text));
+  const ticks = [];
+  for (const { box, text } of isOneTick ? [label] : label.words) {
+    const value = parseTick(text);
+    if (!Number.isNaN(value)) ticks.push({ box, value });
+  }
+  return ticks;
+}
+
 /** Runs of evenly spaced labels whose values rise in equal steps toward `getSearchBox`. */
 function findScales(ticks, getSearchBox, getPosition) {
   const findTicks = createBoxIndex(ticks);
@@ -87,13 +98,7 @@ function followGridLine(tickBox, graphics, textHeight) {
  * @param {import("../pageContent.js").Box[]} graphics Rulings and drawings.
  */
 export function findPlotAreas(labels, graphics, textHeight) {
-  const ticks = labels
-    // Close ticks are read as one label.
-    .flatMap((label) =>
-      label.words.length > 3 || Number.isNaN(parseTick(label.text)) ? label.words : [label],
-    )
-    .map(({ box, text }) => ({ box, value: parseTick(text) }))
-    .filter(({ value }) => !Number.isNaN(value));
+  const ticks = labels.flatMap(listTicks);
   const findLabels = createBoxIndex(labels.filter(({ isLegible }) => isLegible));
   const spacing = MAX_TICK_SPACING * textHeight;
   const reach = MAX_AXIS_DISTANCE * textHeight;

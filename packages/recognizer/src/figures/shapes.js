@@ -1,7 +1,6 @@
 import { expandBox, getCorners, getHeight, getWidth, scaleBox } from "../image/box.js";
 import { findComponents } from "../image/components.js";
 import { createRaster, fillBox } from "../image/raster.js";
-import { getSum } from "../image/statistics.js";
 import { getRulingBoxes } from "../rulings/lines.js";
 import { BACKGROUND_STEP } from "../rectification/flattening.js";
 
@@ -25,6 +24,14 @@ function findSharpEdges({ data, width, height }) {
   return edges;
 }
 
+/** Judges each run of a component by its middle pixel in the mask. */
+function countSetPixels({ runs }, { data, width }) {
+  let count = 0;
+  for (const { y, left, right } of runs)
+    count += (right - left) * data[y * width + ((left + right) >> 1)];
+  return count;
+}
+
 /**
  * Finds solid shapes and pictures, which are too thick to count as ink: the sharp edges of the
  * background that no ruling, fill or text explains.
@@ -38,19 +45,12 @@ export function findShapes({ background, regions, textHeight, isOnPaper }, rulin
   for (const box of [...getRulingBoxes(rulings), ...regions.map((region) => region.box)]) {
     fillBox(edges, expandBox(scaleBox(box, 1 / BACKGROUND_STEP), 2), 0);
   }
-  const countUnexplained = ({ runs }) =>
-    getSum(
-      runs.map(
-        ({ y, left, right }) =>
-          (right - left) * edges.data[y * edges.width + ((left + right) >> 1)],
-      ),
-    );
   return outlines
     .filter(
       ({ box }) =>
         BACKGROUND_STEP * Math.min(getWidth(box), getHeight(box)) >= MIN_SIZE * textHeight,
     )
-    .filter((outline) => countUnexplained(outline) >= MIN_UNEXPLAINED_FRACTION * outline.area)
+    .filter((outline) => countSetPixels(outline, edges) >= MIN_UNEXPLAINED_FRACTION * outline.area)
     .map(({ box }) => scaleBox(box, BACKGROUND_STEP))
     .filter((box) => getCorners(expandBox(box, 4)).every((corner) => isOnPaper(...corner)));
 }

@@ -27,18 +27,25 @@ function measureTextHeight(words) {
 
 /** The size of each item in points, or null for body text. Similar sizes become the commonest one. */
 function measureFontSizes(items, textHeight) {
-  const sizes = items.map(({ words }) =>
-    Math.round((BODY_FONT_SIZE * (measureTextHeight(words) ?? textHeight)) / textHeight),
-  );
+  const sizes = [];
+  for (const { words } of items) {
+    sizes.push(
+      Math.round((BODY_FONT_SIZE * (measureTextHeight(words) ?? textHeight)) / textHeight),
+    );
+  }
   const isSimilar = (first, second) => Math.max(first / second, second / first) < SIZE_TOLERANCE;
   const distinctSizes = [BODY_FONT_SIZE];
   const groups = [...groupBy(sizes, (size) => size).values()];
   for (const [size] of groups.sort((first, second) => second.length - first.length)) {
     if (!distinctSizes.some((other) => isSimilar(size, other))) distinctSizes.push(size);
   }
-  return sizes
-    .map((size) => findMaximum(distinctSizes, (other) => -Math.abs(other - size)))
-    .map((size) => (size === BODY_FONT_SIZE ? null : clamp(size, MIN_FONT_SIZE, MAX_FONT_SIZE)));
+  const fontSizeBySize = new Map();
+  for (const [size] of groups) {
+    const nearestSize = findMaximum(distinctSizes, (other) => -Math.abs(other - size));
+    if (nearestSize === BODY_FONT_SIZE) continue;
+    fontSizeBySize.set(size, clamp(nearestSize, MIN_FONT_SIZE, MAX_FONT_SIZE));
+  }
+  return sizes.map((size) => fontSizeBySize.get(size) ?? null);
 }
 
 /**

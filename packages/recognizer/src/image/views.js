@@ -14,25 +14,35 @@ export const QUARTER_TURN = Math.PI / 2;
 // In pixels. Interpolating over this distance is exact to 0.1 px on a curled page.
 const TABLE_STEP = 32;
 
+// The mappings are bound functions, because V8 would compile a closure again for each page.
+
+function mapScaledPoint(mapPoint, viewScale, sourceScale, x, y) {
+  const point = mapPoint(x / viewScale, y / viewScale);
+  return [point[0] * sourceScale, point[1] * sourceScale];
+}
+
 /** The same view with `viewScale` times its size, of a source with `sourceScale` times its size. */
 export function scaleView({ width, height, mapPoint }, viewScale, sourceScale = 1) {
   return {
     width: Math.max(1, Math.round(width * viewScale)),
     height: Math.max(1, Math.round(height * viewScale)),
-    mapPoint(x, y) {
-      const point = mapPoint(x / viewScale, y / viewScale);
-      return [point[0] * sourceScale, point[1] * sourceScale];
-    },
+    mapPoint: mapScaledPoint.bind(null, mapPoint, viewScale, sourceScale),
   };
+}
+
+function readMappedPoint(mapPoint, readPoint, x, y) {
+  const point = mapPoint(x, y);
+  return readPoint(point[0], point[1]);
+}
+
+/** Converts a function of the source's (x, y) to one of the view's. */
+export function createViewReader({ mapPoint }, readSourcePoint) {
+  return readMappedPoint.bind(null, mapPoint, readSourcePoint);
 }
 
 /** The view that `outer` has of the source of `inner`. */
 export function chainViews(outer, inner) {
-  function mapPoint(x, y) {
-    const point = outer.mapPoint(x, y);
-    return inner.mapPoint(point[0], point[1]);
-  }
-  return { ...outer, mapPoint };
+  return { ...outer, mapPoint: createViewReader(outer, inner.mapPoint) };
 }
 
 function interpolateTable({ nodes, columnCount, rowCount }, x, y) {
@@ -63,27 +73,36 @@ export function tabulateView({ width, height, mapPoint }) {
   return { width, height, mapPoint: interpolateTable.bind(null, { nodes, columnCount, rowCount }) };
 }
 
+const createPoint = (x, y) => [x, y];
+const mapShiftedPoint = (mapPoint, left, top, x, y) => mapPoint(left + x, top + y);
+
 /** The view of `box`, in the coordinates that `mapPoint` takes. */
-export function createBoxView({ left, top, right, bottom }, mapPoint = (x, y) => [x, y]) {
+export function createBoxView({ left, top, right, bottom }, mapPoint = createPoint) {
   return {
     width: Math.max(1, Math.round(right - left)),
     height: Math.max(1, Math.round(bottom - top)),
-    mapPoint: (x, y) => mapPoint(left + x, top + y),
+    mapPoint: mapShiftedPoint.bind(null, mapPoint, left, top),
   };
+}
+
+function mapRotatedPoint({ centerX, centerY, cosine, sine, width, height }, x, y) {
+  return [
+    centerX + (x - width / 2) * cosine - (y - height / 2) * sine,
+    centerY + (x - width / 2) * sine + (y - height / 2) * cosine,
+  ];
 }
 
 /** A view around `center` whose x axis points along `angle`, in radians clockwise. */
 export function createRotatedView([centerX, centerY], angle, width, height) {
-  const cosine = Math.cos(angle);
-  const sine = Math.sin(angle);
-  return {
+  const rotation = {
+    centerX,
+    centerY,
+    cosine: Math.cos(angle),
+    sine: Math.sin(angle),
     width,
     height,
-    mapPoint: (x, y) => [
-      centerX + (x - width / 2) * cosine - (y - height / 2) * sine,
-      centerY + (x - width / 2) * sine + (y - height / 2) * cosine,
-    ],
   };
+  return { width, height, mapPoint: mapRotatedPoint.bind(null, rotation) };
 }
 
 /** The smallest view that shows all of an image with its x axis along `angle`. */

@@ -9,6 +9,8 @@ const MAX_LETTER_HEIGHT = 1;
 const MAX_BAR_HEIGHT = 1.2;
 const MAX_INK_LEVEL = 200;
 
+const isBarCharacter = ({ text }) => /^[Iil!|]$/.test(text);
+
 /** The height of the unbroken ink through the middle of `box`. */
 function measureStrokeHeight(box, gray) {
   const xs = createRange(box.left, box.right);
@@ -28,9 +30,9 @@ function measureStrokeHeight(box, gray) {
  * @returns {import("../pageContent.js").Word[]}
  */
 export function findMisreadDividers({ words, gray, textHeight }) {
-  const candidates = words.filter(
-    ({ text, box }) => getWidth(box) <= MAX_WIDTH * textHeight && /^[Iil!|]$/.test(text),
-  );
+  const candidates = words
+    .filter(isBarCharacter)
+    .filter(({ box }) => getWidth(box) <= MAX_WIDTH * textHeight);
   const otherWords = excludeItems(words, candidates);
   return candidates.filter(({ text, box }) => {
     const neighbour = findMaximum(otherWords, (word) => -getDistance(word.box, box));

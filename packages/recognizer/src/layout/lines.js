@@ -12,7 +12,6 @@ import {
   getWidth,
 } from "../image/box.js";
 import { findMaximum, getMedian, sortBy } from "../image/statistics.js";
-import { groupConsecutive } from "./sequences.js";
 import { splitAtGaps } from "./spaces.js";
 import { isAmount, isValue } from "./tokens.js";
 
@@ -112,11 +111,14 @@ function chainWords(words) {
 
 /** Splits items, from top to bottom, at each blank horizontal band of at least `minGap` pixels. */
 export function splitAtBlankBands(items, minGap) {
+  const bands = [];
   let bottom = -Infinity;
-  return groupConsecutive(items.toSorted(compareTopEdges), (item, band) => {
-    bottom = Math.max(bottom, band.at(-1).box.bottom);
-    return item.box.top - bottom < minGap;
-  });
+  for (const item of items.toSorted(compareTopEdges)) {
+    if (item.box.top - bottom < minGap) bands.at(-1).push(item);
+    else bands.push([item]);
+    bottom = Math.max(bottom, item.box.bottom);
+  }
+  return bands;
 }
 
 /** Separates a long label from its amount, if the lines around it end with an amount there too. */
@@ -141,9 +143,10 @@ function detachAmount(line, index, lines) {
 
 /** @returns {Line[]} From top to bottom. */
 export function groupLines(words, page) {
-  const lines = splitAtBlankBands(words, 0)
-    .flatMap(chainWords)
-    .map((lineWords) => createLine(lineWords, page));
+  const lines = [];
+  for (const band of splitAtBlankBands(words, 0)) {
+    for (const lineWords of chainWords(band)) lines.push(createLine(lineWords, page));
+  }
   return sortBy(lines, getItemCenterY).map(detachAmount);
 }
 

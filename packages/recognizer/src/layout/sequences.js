@@ -7,7 +7,9 @@ export function createRange(start, end) {
 
 /** Each pair of consecutive items. */
 export function listPairs(items) {
-  return items.slice(1).map((item, index) => [items[index], item]);
+  const pairs = [];
+  for (let index = 1; index < items.length; index++) pairs.push([items[index - 1], items[index]]);
+  return pairs;
 }
 
 /** Splits `items` into consecutive groups. An item joins the last group if `isInGroup` holds. */

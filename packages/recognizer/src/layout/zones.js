@@ -27,6 +27,7 @@ const MIN_PROSE_LINE_COUNT = 4;
 
 const isWord = (item) => "text" in item;
 const startsMidSentence = ({ text }) => startsInLowerCase(text);
+const isLowerCaseWord = (item) => isWord(item) && startsInLowerCase(item.text);
 
 /** Most lines of a list of references start with a name, but all end at the margin. */
 function isJustified(lines, page) {
@@ -87,7 +88,6 @@ function isIndependentOfProse(side, { prose, lines }) {
 }
 
 function canHoldProse(items) {
-  const isLowerCaseWord = (item) => isWord(item) && startsInLowerCase(item.text);
   return countMatches(items, isLowerCaseWord) >= 2 * MIN_PROSE_LINE_COUNT;
 }
 
@@ -110,20 +110,28 @@ function trimMargins(items, page) {
   return bands.slice(bands.findIndex(isTall), bands.findLastIndex(isTall) + 1).flat();
 }
 
+const crossesStrip = ({ box }, { left, right }) => box.left < right && box.right > left;
+
+/** The runs of consecutive items that do not cross `strip`. */
+function splitAtCrossings(items, strip) {
+  const groups = [[]];
+  for (const item of items) {
+    if (crossesStrip(item, strip)) groups.push([]);
+    else groups.at(-1).push(item);
+  }
+  return groups;
+}
+
 /** The stretches of the vertical strip to the left of `x` that no item or ruling crosses. */
 function listGutters(items, x, page) {
-  const crossesStrip = ({ box }) =>
-    box.left < x && box.right > x - MIN_GUTTER_WIDTH * page.textHeight;
+  const strip = { left: x - MIN_GUTTER_WIDTH * page.textHeight, right: x };
   const rulings = page.rulings.horizontal
     .map(({ position, start, end }) => ({
       box: { left: start, right: end, top: position, bottom: position },
     }))
-    .filter(crossesStrip);
-  return groupConsecutive(
-    sortBy([...items, ...rulings], getItemCenterY),
-    (item, group) => crossesStrip(item) === crossesStrip(group[0]),
-  )
-    .filter((group) => !crossesStrip(group[0]) && group.length > 3 * MIN_PROSE_LINE_COUNT)
+    .filter((ruling) => crossesStrip(ruling, strip));
+  return splitAtCrossings(sortBy([...items, ...rulings], getItemCenterY), strip)
+    .filter((group) => group.length > 3 * MIN_PROSE_LINE_COUNT)
     .map((group) => trimMargins(group, page))
     .map((group) => ({
       items: group,

@@ -84,6 +84,8 @@ function renderColumns({ raster, box, width }, format, scale, left = 0, right = 
   return renderView(raster, viewBox, scale * (right - left), format);
 }
 
+const renderFirstView = (crop) => renderColumns(crop, LOW_FORMAT, FIRST_VIEW_SCALE);
+
 /** @returns {(crops: LineCrop[]) => Promise<Reading[]>} */
 export function createLineReader(recognizeText, getLanguageProbability) {
   const printSettings = createSearchSettings("printed", getLanguageProbability);
@@ -131,7 +133,7 @@ export function createLineReader(recognizeText, getLanguageProbability) {
 
   return async function readLines(lineCrops) {
     const crops = lineCrops.map(addDefaults);
-    const views = crops.map((crop) => renderColumns(crop, LOW_FORMAT, FIRST_VIEW_SCALE));
+    const views = crops.map(renderFirstView);
     const readings = new Array(crops.length);
     for (const batch of listBatches(views)) {
       const probabilities = await recognizeText(stackViews(batch));

@@ -1,6 +1,6 @@
 // A token is the part of a line between two certain spaces. The language model has no context
 // beyond a word, so tokens are decoded independently, each with its own list of alternatives.
-import { findMaximum, findRanges, getMean, getSum, groupBy } from "../image/statistics.js";
+import { findMaximum, findRanges, getSum, groupBy } from "../image/statistics.js";
 import { searchBeam } from "./beamSearch.js";
 
 /**
@@ -16,6 +16,7 @@ const MIN_CERTAIN_SPACE_PROBABILITY = 0.95;
 const MIN_GAP_PROBABILITY = 0.9;
 
 const getNeutralPrior = () => 1;
+const compareProbabilities = (first, second) => second.probability - first.probability;
 const hasManyCandidates = ({ candidates }) => candidates.length > 2;
 
 function getSpaceProbability({ candidates }) {
@@ -57,7 +58,7 @@ export function normalizeScores(items) {
   const totalScore = getSum(items.map(({ score }) => score));
   return items
     .map(({ score, ...item }) => ({ ...item, probability: score / totalScore }))
-    .sort((first, second) => second.probability - first.probability);
+    .sort(compareProbabilities);
 }
 
 function mergeAlternatives(alternatives, combineProbabilities) {
@@ -95,6 +96,14 @@ export function decodeToken({ left, right }, steps, searchSettings) {
   return { left, right, alternatives };
 }
 
+/** Of `count` values: the `probabilities`, and `absentProbability` for the rest. */
+function getGeometricMean(count, absentProbability, probabilities) {
+  let sum = 0;
+  for (let index = 0; index < count; index++)
+    sum += Math.log(probabilities[index] ?? absentProbability);
+  return Math.exp(sum / count);
+}
+
 /**
  * Combines the tokens that several views give for one range, by the geometric mean of each text's
  * probabilities.
@@ -104,10 +113,7 @@ export function decodeToken({ left, right }, steps, searchSettings) {
 export function combineTokens(tokens, { minRelativeScore }) {
   // A text that one view did not propose was under that search's limit.
   const absentProbability = minRelativeScore / 2;
-  const getGeometricMean = (probabilities) =>
-    Math.exp(
-      getMean(tokens.map((_, index) => Math.log(probabilities[index] ?? absentProbability))),
-    );
+  const combineProbabilities = getGeometricMean.bind(null, tokens.length, absentProbability);
   const alternatives = tokens.flatMap((token) => token.alternatives);
-  return { ...tokens[0], alternatives: mergeAlternatives(alternatives, getGeometricMean) };
+  return { ...tokens[0], alternatives: mergeAlternatives(alternatives, combineProbabilities) };
 }

@@ -1,7 +1,7 @@
 import { containsPoint } from "../image/box.js";
 import { resizeColorRaster } from "../image/codec.js";
 import { convertToLuma, getRasterBox, invertRaster } from "../image/raster.js";
-import { chainViews, scaleView, tabulateView } from "../image/views.js";
+import { chainViews, createViewReader, scaleView, tabulateView } from "../image/views.js";
 import { warpMask, warpRaster } from "../image/warp.js";
 import { isDarkPage } from "./darkFills.js";
 import { findDewarpingView } from "./dewarping.js";
@@ -70,6 +70,15 @@ function getEnlargement({ width, height }, { textHeight = Infinity, scale }) {
   return enlargement >= MIN_ENLARGEMENT ? enlargement : 1;
 }
 
+function findFittedRegions(textMap, coreScale, luma) {
+  const regions = [];
+  for (const detectedRegion of createTextRegions(findTextCores(textMap), 1 / coreScale)) {
+    const region = fitRegionToStrokes(detectedRegion, luma);
+    if (!isDashedLine(region, luma)) regions.push(region);
+  }
+  return regions;
+}
+
 /**
  * Turns a photo into an upright, flat and evenly lit page. The geometry is estimated on a small
  * preview and composed into one view, so the photo is resampled once.
@@ -82,12 +91,8 @@ export async function rectifyPage(color, ocr) {
   const text = await detectOrientedText(original, ocr);
   const photo = normalizePolarity(original, text.cores);
   const plane = findPagePlane(photo, text);
-  const createPaperTest =
-    ({ mapPoint }) =>
-    (x, y) => {
-      const [photoX, photoY] = mapPoint(x, y);
-      return plane.isOnPaper(photoX * photo.previewScale, photoY * photo.previewScale);
-    };
+  const createPaperTest = (view) =>
+    createViewReader(scaleView(view, 1, photo.previewScale), plane.isOnPaper);
   const preview = await createPlanarPreview(photo, plane.view, text, ocr);
   const isOnPlanarPaper = createPaperTest(scaleView(plane.view, preview.scale));
   const dewarping = tabulateView(findDewarpingView(preview, isOnPlanarPaper));
@@ -97,9 +102,7 @@ export async function rectifyPage(color, ocr) {
   const luma = warpRaster(photo.luma, view);
   const textMap = warpMask(preview.textMap, scaleView(dewarping, preview.scale, preview.scale));
   const coreScale = preview.scale / enlargement;
-  const regions = createTextRegions(findTextCores(textMap), 1 / coreScale)
-    .map((region) => fitRegionToStrokes(region, luma))
-    .filter((region) => !isDashedLine(region, luma));
+  const regions = findFittedRegions(textMap, coreScale, luma);
   const textHeight =
     getDominantTextHeight(regions) ?? DEFAULT_TEXT_HEIGHT * Math.max(view.width, view.height);
   return {

@@ -1,5 +1,5 @@
 import { containsPoint, getCenter } from "../image/box.js";
-import { findComponents, paintComponent } from "../image/components.js";
+import { findComponents } from "../image/components.js";
 import { dilateRaster, erodeRaster } from "../image/morphology.js";
 import { createRaster, getPixel, getRasterBox } from "../image/raster.js";
 import { getFraction, getQuantile, getSum } from "../image/statistics.js";
@@ -52,17 +52,21 @@ function countTextPixels({ runs }, textMap) {
   return count;
 }
 
-/** The range from the first to the last set pixel of each row and each column. */
-function findSpans({ data, width, height }) {
-  const rows = Array.from({ length: height }, () => ({ start: width, end: 0 }));
-  const columns = Array.from({ length: width }, () => ({ start: height, end: 0 }));
-  for (let y = 0; y < height; y++) {
-    for (let x = 0; x < width; x++) {
-      if (data[y * width + x] === 0) continue;
-      rows[y].start = Math.min(rows[y].start, x);
-      rows[y].end = x + 1;
-      columns[x].start = Math.min(columns[x].start, y);
-      columns[x].end = y + 1;
+const createEmptySpan = () => ({ start: Infinity, end: 0 });
+
+function extendSpan(span, start, end) {
+  if (start < span.start) span.start = start;
+  if (end > span.end) span.end = end;
+}
+
+/** The range from the first to the last pixel of the surfaces in each row and each column. */
+function findSpans(surfaces, { width, height }) {
+  const rows = Array.from({ length: height }, createEmptySpan);
+  const columns = Array.from({ length: width }, createEmptySpan);
+  for (const { runs } of surfaces) {
+    for (const { y, left, right } of runs) {
+      extendSpan(rows[y], left, right);
+      for (let x = left; x < right; x++) extendSpan(columns[x], y, y + 1);
     }
   }
   return { rows, columns };
@@ -89,7 +93,6 @@ export function createPaperTest(preview, { textMap, cores }) {
   const surfaces = findSmoothSurfaces(closed);
   const textCounts = surfaces.map((surface) => countTextPixels(surface, textMap));
   const minTextCount = MIN_TEXT_FRACTION * getSum(textCounts);
-  const mask = createRaster(closed.width, closed.height);
   const getLevel = ({ runs }) => {
     const { y, left, right } = runs[runs.length >> 1];
     return getPixel(closed, (left + right) / 2, y);
@@ -99,11 +102,11 @@ export function createPaperTest(preview, { textMap, cores }) {
   // If all text is on fills, the paper is the lighter surface around them.
   const lighterSurfaces = surfaces.filter(
     (surface) =>
-      surface.area >= MIN_MARGIN_AREA * mask.data.length && getLevel(surface) >= 0.97 * paperLevel,
+      surface.area >= MIN_MARGIN_AREA * closed.data.length &&
+      getLevel(surface) >= 0.97 * paperLevel,
   );
-  for (const surface of new Set([...textSurfaces, ...lighterSurfaces]))
-    paintComponent(mask, surface, 1);
-  const isOnPaper = isInSpans.bind(null, findSpans(mask));
+  const spans = findSpans(new Set([...textSurfaces, ...lighterSurfaces]), closed);
+  const isOnPaper = isInSpans.bind(null, spans);
   // Many small surfaces, such as the filled rows of a screenshot, leave no paper to single out.
   const coveredFraction = getFraction(cores, ({ box }) => isOnPaper(...getCenter(box)));
   return coveredFraction >= MIN_COVERED_FRACTION

@@ -66,13 +66,23 @@ export function joinDashes(dashes, maxGap) {
 
 /** Digits that touch the rulings of tight rows form a line too, but an uneven one with ink beside it. */
 function isRagged({ start, path }, layout) {
-  const readAt = (index, offset) => readDarkness(layout, start + index, path[index] + offset);
-  const indices = sampleIndices({ path }, SAMPLE_COUNT);
-  const masses = indices.map((index) => readAt(index, -1) + readAt(index, 0) + readAt(index, 1));
-  const hasInkBeside = (index) =>
-    Math.max(readAt(index, -3), readAt(index, 3)) > readAt(index, 0) / 2;
+  const masses = [];
+  let flankedCount = 0;
+  for (const index of sampleIndices({ path }, SAMPLE_COUNT)) {
+    const along = start + index;
+    const across = path[index];
+    const darkness = readDarkness(layout, along, across);
+    masses.push(
+      readDarkness(layout, along, across - 1) + darkness + readDarkness(layout, along, across + 1),
+    );
+    const darknessBeside = Math.max(
+      readDarkness(layout, along, across - 3),
+      readDarkness(layout, along, across + 3),
+    );
+    if (darknessBeside > darkness / 2) flankedCount++;
+  }
   const evenness = getQuantile(masses, 0.15) / getQuantile(masses, 0.6);
-  return evenness < (getFraction(indices, hasInkBeside) > 0.4 ? 0.75 : 0.45);
+  return evenness < (flankedCount / masses.length > 0.4 ? 0.75 : 0.45);
 }
 
 /** The detector often stops short of the first or last stem of a heading. */

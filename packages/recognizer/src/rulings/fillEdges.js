@@ -37,15 +37,22 @@ function renderSteps(background, axis) {
   return steps;
 }
 
+function readBesidePoints(background, points, axis, offset) {
+  const levels = [];
+  for (const { along, across } of points) {
+    levels.push(getPixel(background, ...orientPoint(axis, along, across + offset)));
+  }
+  return levels;
+}
+
+function getDifference(firstLevels, secondLevels) {
+  return getMedian(firstLevels.map((level, index) => level - secondLevels[index]));
+}
+
 /** Whether the background changes for good at an edge, unlike at the halo of a camera's sharpening. */
 function isFillBoundary(ridge, axis, { background, textHeight }) {
   const points = sampleEvenly(ridge, 15);
-  const getLevels = (offset) =>
-    points.map(({ along, across }) =>
-      getPixel(background, ...orientPoint(axis, along, across + offset)),
-    );
-  const getDifference = (first, second) =>
-    getMedian(first.map((level, index) => level - second[index]));
+  const getLevels = (offset) => readBesidePoints(background, points, axis, offset);
   const sides = SIDE_DISTANCES.map((distance) =>
     [-1, 1].map((side) => getLevels((side * distance * textHeight) / BACKGROUND_STEP)),
   );

@@ -48,11 +48,15 @@ function mergeRulings(rulings, textHeight) {
 
 /** The rim of the sheet, and lines on the desk, lack paper on one side. */
 function isLineOnPaper(line, { isOnPaper }) {
-  const hasPaperAt = (index, offset) =>
-    isOnPaper(...orientPoint(line.axis, line.start + index, line.path[index] + offset));
   const reach = line.thickness + 3;
-  const isInside = (index) => hasPaperAt(index, -reach) && hasPaperAt(index, reach);
-  return getFraction(sampleIndices(line, 7), isInside) > 0.5;
+  const indices = sampleIndices(line, 7);
+  let insideCount = 0;
+  for (const index of indices) {
+    const before = orientPoint(line.axis, line.start + index, line.path[index] - reach);
+    const after = orientPoint(line.axis, line.start + index, line.path[index] + reach);
+    if (isOnPaper(...before) && isOnPaper(...after)) insideCount++;
+  }
+  return insideCount > indices.length / 2;
 }
 
 function measurePaperLength({ position }, axis, { gray, isOnPaper }) {

@@ -28,10 +28,15 @@ export function joinStrips(strips) {
   return createStrip(strips.flatMap((strip) => strip.phrases));
 }
 
+function sharesLine({ box }, phrases) {
+  for (const other of phrases) {
+    if (getOverlapY(box, other.box) > 0.5 * (box.bottom - box.top)) return true;
+  }
+  return false;
+}
+
 export function countSharedLines(first, second) {
-  return countMatches(first.phrases, ({ box }) =>
-    second.phrases.some((other) => getOverlapY(box, other.box) > 0.5 * (box.bottom - box.top)),
-  );
+  return countMatches(first.phrases, (phrase) => sharesLine(phrase, second.phrases));
 }
 
 /**

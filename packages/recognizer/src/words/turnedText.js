@@ -73,7 +73,8 @@ function isWordShaped(stack, textHeight) {
 }
 
 function selectTurnedWords(stacks, { groups, undetectedComponents }, textHeight) {
-  const candidates = stacks.filter((stack) => isWordShaped(stack, textHeight));
+  const candidates = [];
+  for (const stack of stacks) if (isWordShaped(stack, textHeight)) candidates.push(stack);
   if (candidates.length === 0) return [];
   const findComponents = createBoxIndex([...listComponents(groups), ...undetectedComponents]);
   return candidates.filter(
@@ -82,6 +83,14 @@ function selectTurnedWords(stacks, { groups, undetectedComponents }, textHeight)
         hasNeighborBeside(letter, stack.box, findComponents, textHeight),
       ) < 0.35,
   );
+}
+
+const isInTrack = (box, tracks) => tracks.some((track) => getOverlapX(track, box) >= getWidth(box));
+
+/** The stacks in line with `words`. Words too short to show their direction continue those. */
+function selectAlignedStacks(stacks, words, textHeight) {
+  const tracks = words.map(({ box }) => expandBox(box, 0.3 * textHeight));
+  return stacks.filter(({ box }) => isInTrack(box, tracks));
 }
 
 /** Groups the items that are at most `maxGap` pixels above each other. */
@@ -109,10 +118,7 @@ export function findTurnedSegments(ink, textHeight, rulingIndex) {
   const stacks = stackItems(letters, MAX_LETTER_GAP * textHeight, rulingIndex).map(createStack);
   const words = selectTurnedWords(stacks, ink, textHeight);
   if (words.length === 0) return [];
-  // Words that are too short to show their direction continue those that do.
-  const continuations = stacks.filter(({ box }) =>
-    words.some((word) => getOverlapX(expandBox(word.box, 0.3 * textHeight), box) >= getWidth(box)),
-  );
+  const continuations = selectAlignedStacks(stacks, words, textHeight);
   return stackItems(continuations, MAX_WORD_GAP * textHeight, rulingIndex)
     .filter((line) => line.some((stack) => words.includes(stack)))
     .flatMap((line) => {
