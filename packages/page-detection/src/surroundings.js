@@ -160,12 +160,14 @@ function measureSide(planes, start, end, paper) {
   const deltaX = end[0] - start[0];
   const deltaY = end[1] - start[1];
   const length = computeDistance(start, end);
-  const samples = Array.from({ length: SAMPLES_PER_SIDE }, (_, index) => {
-    const fraction = (index + 1) / (SAMPLES_PER_SIDE + 1);
+  const samples = [];
+  for (let index = 1; index <= SAMPLES_PER_SIDE; index++) {
+    const fraction = index / (SAMPLES_PER_SIDE + 1);
     const x = start[0] + fraction * deltaX;
     const y = start[1] + fraction * deltaY;
-    return measureRay(planes, { x, y, normalX: deltaY / length, normalY: -deltaX / length }, paper);
-  });
+    const ray = { x, y, normalX: deltaY / length, normalY: -deltaX / length };
+    samples.push(measureRay(planes, ray, paper));
+  }
   return Object.fromEntries(
     Object.keys(samples[0]).map((name) => [
       name,

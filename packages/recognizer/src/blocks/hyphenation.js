@@ -9,7 +9,8 @@ const COMPOUND_PREFIXES = ["non", "self", "well"];
 /** How often each word occurs on a page, by its lower-case form. */
 export function countWordOccurrences(words) {
   const counts = new Map();
-  for (const part of words.flatMap(({ text }) => text.toLowerCase().match(/\p{L}+/gu) ?? [])) {
+  const pageText = words.map(({ text }) => text).join(" ");
+  for (const part of pageText.toLowerCase().match(/\p{L}+/gu) ?? []) {
     counts.set(part, (counts.get(part) ?? 0) + 1);
   }
   return counts;

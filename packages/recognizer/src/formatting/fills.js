@@ -38,19 +38,26 @@ function sampleBackground(x, ys, content) {
   return getMedianColor(SAMPLE_OFFSETS.map((offset) => samplePoint(x + offset, ys, content)));
 }
 
+/** The colours that `sample` finds at `distances` above and below a ruling. */
+function sampleSides(sample, { position, thickness }, x, distances, content) {
+  const above = [];
+  const below = [];
+  for (const distance of distances) {
+    above.push(position - (thickness / 2 + distance));
+    below.push(position + (thickness / 2 + distance));
+  }
+  return [sample(x, above, content), sample(x, below, content)];
+}
+
 /** The colours above and below a ruling; null unless they differ farther away too. */
-function measureStep({ position, thickness }, x, content) {
-  const sampleSides = (sample, distances) =>
-    [-1, 1].map((side) => {
-      const ys = distances.map((distance) => position + side * (thickness / 2 + distance));
-      return sample(x, ys, content);
-    });
+function measureStep(ruling, x, content) {
   const farDistances = FAR_DISTANCES.map((distance) => distance * content.textHeight);
   // Most rulings have paper on both sides, which one point on each side shows.
-  const hasStep = [samplePoint, sampleBackground].every(
-    (sample) => getColorDistance(...sampleSides(sample, farDistances)) >= MIN_STEP,
-  );
-  return hasStep ? sampleSides(sampleBackground, NEAR_DISTANCES) : null;
+  for (const sample of [samplePoint, sampleBackground]) {
+    if (getColorDistance(...sampleSides(sample, ruling, x, farDistances, content)) < MIN_STEP)
+      return null;
+  }
+  return sampleSides(sampleBackground, ruling, x, NEAR_DISTANCES, content);
 }
 
 /** `paperSample` is the photo's colour where the paper last showed. */

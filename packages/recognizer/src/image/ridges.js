@@ -142,5 +142,7 @@ export function traceRidges(raster, axis, limits) {
       latestRidges[Math.floor(across)] = ridge;
     }
   }
-  return ridges.filter((ridge) => ridge.at(-1).along - ridge[0].along + STRIP_WIDTH >= minLength);
+  return ridges.filter(
+    (ridge) => ridge[ridge.length - 1].along - ridge[0].along + STRIP_WIDTH >= minLength,
+  );
 }

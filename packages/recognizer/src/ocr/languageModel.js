@@ -92,15 +92,17 @@ export function encodeLanguageModel(wordCounts) {
  */
 export function decodeLanguageModel(bytes) {
   const trie = JSON.parse(gunzipSync(bytes));
-  const { symbols, childCounts } = trie;
+  const { childCounts } = trie;
   // The garbage collector does not scan a typed array.
+  const symbolCodes = Uint16Array.from(trie.symbols, (symbol) => symbol.charCodeAt(0));
   const counts = Uint32Array.from(trie.counts);
-  const firstChildren = new Uint32Array(counts.length + 1).fill(ROOT_NODE + 1);
+  const firstChildren = new Int32Array(counts.length + 1).fill(ROOT_NODE + 1);
   childCounts.forEach((count, node) => (firstChildren[node + 1] = firstChildren[node] + count));
 
   function findChild(node, symbolCode) {
-    for (let child = firstChildren[node]; child < firstChildren[node + 1]; child++) {
-      if (symbols.charCodeAt(child) === symbolCode) return child;
+    const end = firstChildren[node + 1];
+    for (let child = firstChildren[node]; child < end; child++) {
+      if (symbolCodes[child] === symbolCode) return child;
     }
     return null;
   }

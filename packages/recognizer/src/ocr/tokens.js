@@ -46,6 +46,7 @@ export function findTokenRanges(steps, lineWidth) {
  * Inside a number or a date, a space does make a difference, except between a comma and a year.
  */
 export function getReadingKey(text) {
+  if (!/ |\.{4}/.test(text)) return text;
   return text
     .replace(/, (?=(?:19|20)\d\d\b)/g, ",")
     .replace(/(?<=\d) ?[-.,:/] ?(?=\d)/g, (separator) => separator.replaceAll(" ", "_"))
@@ -57,18 +58,20 @@ export function getReadingKey(text) {
 export function normalizeScores(items) {
   const totalScore = getSum(items.map(({ score }) => score));
   return items
-    .map(({ score, ...item }) => ({ ...item, probability: score / totalScore }))
+    .map(({ score, ...item }) => ({ probability: score / totalScore, ...item }))
     .sort(compareProbabilities);
 }
 
+const getProbability = ({ probability }) => probability;
+const getAlternativeKey = ({ text }) => getReadingKey(text);
+
 function mergeAlternatives(alternatives, combineProbabilities) {
-  const groups = groupBy(alternatives, ({ text }) => getReadingKey(text));
-  return normalizeScores(
-    [...groups.values()].map((group) => ({
-      ...findMaximum(group, ({ probability }) => probability),
-      score: combineProbabilities(group.map(({ probability }) => probability)),
-    })),
-  );
+  const readings = [];
+  for (const group of groupBy(alternatives, getAlternativeKey).values()) {
+    const { text, positions } = findMaximum(group, getProbability);
+    readings.push({ text, score: combineProbabilities(group.map(getProbability)), positions });
+  }
+  return normalizeScores(readings);
 }
 
 /** The search result if the steps allow one text only, as most do. That needs no language model. */

@@ -62,6 +62,17 @@ function measureCore({ runs, area }) {
   return { center: [x, y], angle, length, thickness: area / length };
 }
 
+/** The measurements of the elongated cores, longest first, with angles within 90° of `baseAngle`. */
+function listLines(cores, baseAngle) {
+  const lines = [];
+  for (const core of cores) {
+    const line = measureCore(core);
+    line.angle += Math.PI * Math.round((baseAngle - line.angle) / Math.PI);
+    if (line.length >= MIN_ELONGATION * line.thickness) lines.push(line);
+  }
+  return lines.sort(compareLongestFirst);
+}
+
 /** Runs the detector on the page turned by `baseAngle`, and keeps the lines near that angle. */
 async function detectLines(preview, baseAngle, ocr) {
   const turnedPreview =
@@ -73,14 +84,7 @@ async function detectLines(preview, baseAngle, ocr) {
       : warpMask(turnedMap, createRotatedImageView(turnedMap, -baseAngle));
 
   const cores = findTextCores(textMap);
-  const allLines = cores
-    .map(measureCore)
-    .filter(({ length, thickness }) => length >= MIN_ELONGATION * thickness)
-    .map((line) => ({
-      ...line,
-      angle: line.angle + Math.PI * Math.round((baseAngle - line.angle) / Math.PI),
-    }))
-    .sort(compareLongestFirst);
+  const allLines = listLines(cores, baseAngle);
   const lines = allLines.filter(({ angle }) => Math.abs(angle - baseAngle) <= QUARTER_TURN / 2);
   return {
     textMap,

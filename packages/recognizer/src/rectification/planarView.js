@@ -79,6 +79,14 @@ function hasWhiteCorners(luma) {
   return getCorners(getRasterBox(luma)).every((corner) => getPixel(luma, ...corner) >= WHITE - 2);
 }
 
+function mapCoreBox({ runs }, homography) {
+  const points = [];
+  for (const { y, left, right } of runs) {
+    points.push(applyHomography(homography, [left, y]), applyHomography(homography, [right, y]));
+  }
+  return getBoundingBox(points);
+}
+
 function findOutlinedPlane({ preview, luma }, { cores, lines, angle }, isOnPaper) {
   const corners = hasWhiteCorners(luma) ? null : findUprightCorners(preview, angle);
   if (!corners || !isLighterThanSurroundings(corners, luma)) return null;
@@ -88,11 +96,7 @@ function findOutlinedPlane({ preview, luma }, { cores, lines, angle }, isOnPaper
   if (getResidualSkew(lines, mapToPage) > MAX_RESIDUAL_SKEW) return null;
 
   const pageBox = getBoundingBox(pageCorners);
-  const textBoxes = cores.map(({ runs }) =>
-    getBoundingBox(
-      runs.flatMap(({ y, left, right }) => [mapToPage([left, y]), mapToPage([right, y])]),
-    ),
-  );
+  const textBoxes = cores.map((core) => mapCoreBox(core, toPage));
   const outsideFraction = getFraction(textBoxes, (box) => !containsPoint(pageBox, getCenter(box)));
   const extent = uniteBoxes([pageBox, ...textBoxes.map((box) => expandBox(box, TEXT_MARGIN))]);
   if (

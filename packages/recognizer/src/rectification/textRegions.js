@@ -31,8 +31,10 @@ const MIN_LINE_LENGTH = 4;
 // Text changes at least as much along a row of pixels as down a column.
 const MIN_STEM_RATIO = 0.5;
 
+const hasCoreArea = ({ area }) => area >= MIN_CORE_AREA;
+
 export function findTextCores(textMap) {
-  return findComponents(textMap).filter(({ area }) => area >= MIN_CORE_AREA);
+  return findComponents(textMap).filter(hasCoreArea);
 }
 
 /** The distance from the edge of a core to the edge of its text. */
@@ -87,9 +89,9 @@ export function measureRowEnergies({ data, width }, { left, top, right, bottom }
   const energies = [];
   for (let y = top; y < bottom; y++) {
     let energy = 0;
-    for (let index = y * width + left; index < y * width + right - 2; index++) {
+    for (let index = y * width + left, end = y * width + right - 2; index < end; index++) {
       const difference = data[index + 2] - data[index];
-      energy += difference * difference;
+      energy += Math.imul(difference, difference);
     }
     energies.push(energy);
   }

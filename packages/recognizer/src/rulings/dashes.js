@@ -102,11 +102,15 @@ export function isLetterStroke(line, dash, { findRegions, layout, textHeight }) 
   const part = sliceLine(line, dash);
   if (line.axis === "vertical" && getLength(dash) > textHeight && isOuterStem(part, findRegions))
     return true;
-  const regionLists = sampleIndices(
-    part,
-    Math.min(SAMPLE_COUNT, Math.ceil(getLength(dash) / 6)),
-  ).map((index) => findRegionsAt(getLinePoint(part, index), findRegions));
-  const textFraction = getFraction(regionLists, (regions) => regions.length > 0);
+  const indices = sampleIndices(part, Math.min(SAMPLE_COUNT, Math.ceil(getLength(dash) / 6)));
+  let textCount = 0;
+  let maxTextHeight = 0;
+  for (const index of indices) {
+    const regions = findRegionsAt(getLinePoint(part, index), findRegions);
+    if (regions.length > 0) textCount++;
+    for (const region of regions) maxTextHeight = Math.max(maxTextHeight, region.textHeight);
+  }
+  const textFraction = textCount / indices.length;
   if (textFraction <= 0.4) {
     const isShortVertical =
       line.axis === "vertical" &&
@@ -114,8 +118,7 @@ export function isLetterStroke(line, dash, { findRegions, layout, textHeight }) 
       getLength(dash) < MAX_UNDETECTED_LENGTH * textHeight;
     return isShortVertical && isRagged(part, layout);
   }
-  const length =
-    getLength(dash) / Math.max(...regionLists.flat().map((region) => region.textHeight));
+  const length = getLength(dash) / maxTextHeight;
   if (line.axis === "vertical") return length < MAX_STEM_LENGTH || isRagged(part, layout);
   return length < MAX_FUSED_LENGTH && (1 - textFraction) * length < 1.5;
 }

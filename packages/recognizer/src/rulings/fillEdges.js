@@ -49,20 +49,24 @@ function getDifference(firstLevels, secondLevels) {
   return getMedian(firstLevels.map((level, index) => level - secondLevels[index]));
 }
 
+function isWhiteLine(levels, sides) {
+  for (const sideLevels of sides.flat()) {
+    if (getDifference(levels, sideLevels) < MIN_WHITE_LINE_CONTRAST) return false;
+  }
+  return true;
+}
+
 /** Whether the background changes for good at an edge, unlike at the halo of a camera's sharpening. */
 function isFillBoundary(ridge, axis, { background, textHeight }) {
   const points = sampleEvenly(ridge, 15);
-  const getLevels = (offset) => readBesidePoints(background, points, axis, offset);
-  const sides = SIDE_DISTANCES.map((distance) =>
-    [-1, 1].map((side) => getLevels((side * distance * textHeight) / BACKGROUND_STEP)),
-  );
+  const getLevels = readBesidePoints.bind(null, background, points, axis);
+  const sides = [];
+  for (const distance of SIDE_DISTANCES) {
+    const offset = (distance * textHeight) / BACKGROUND_STEP;
+    sides.push([getLevels(-offset), getLevels(offset)]);
+  }
   const isStep = sides.every((levels) => Math.abs(getDifference(...levels)) >= MIN_STEP[axis] - 1);
-  const isWhiteLine = [0, -1, 1].some((offset) =>
-    sides
-      .flat()
-      .every((levels) => getDifference(getLevels(offset), levels) >= MIN_WHITE_LINE_CONTRAST),
-  );
-  return isStep || isWhiteLine;
+  return isStep || [0, -1, 1].some((offset) => isWhiteLine(getLevels(offset), sides));
 }
 
 /**

@@ -42,12 +42,19 @@ function findHeaderBottom(headerLines, bodyLines, box, page) {
   return position ?? (upper.bottom + lower.top) / 2;
 }
 
+function listBorders(cell, grid) {
+  const borders = [];
+  for (const side of BORDER_SIDES)
+    if (grid.getStrokedFraction(cell, side) > 0.6) borders.push(side);
+  return borders;
+}
+
 function listAllCells(grid) {
   grid.addEmptyCells();
   const cells = [];
   for (const cell of grid.listCells()) {
     const { row, rowSpan, column, columnSpan, fragments } = cell;
-    const borders = BORDER_SIDES.filter((side) => grid.getStrokedFraction(cell, side) > 0.6);
+    const borders = listBorders(cell, grid);
     cells.push({ row, rowSpan, column, columnSpan, fragments, box: grid.getBox(cell), borders });
   }
   return cells;

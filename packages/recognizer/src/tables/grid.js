@@ -11,11 +11,68 @@ export function getEdgeIndex({ row, rowSpan, column, columnSpan }, side) {
   return { top: row, bottom: row + rowSpan, left: column, right: column + columnSpan }[side];
 }
 
-function measureSide(range, side, box, { rows, columns }) {
+function selectEdgeRulings(rulings, edge, textHeight) {
+  return rulings.filter(({ position }) => Math.abs(position - edge) < EDGE_TOLERANCE * textHeight);
+}
+
+function getBox({ columnEdges, rowEdges }, { row, rowSpan, column, columnSpan }) {
+  return {
+    left: columnEdges[column],
+    top: rowEdges[row],
+    right: columnEdges[column + columnSpan],
+    bottom: rowEdges[row + rowSpan],
+  };
+}
+
+/** The fraction of a side of a range along which one of the rulings runs. */
+function measureSide(edges, { rows, columns }, range, side) {
   const index = getEdgeIndex(range, side);
+  const box = getBox(edges, range);
   return side === "top" || side === "bottom"
     ? getCoverage(rows[index], box.left, box.right)
     : getCoverage(columns[index], box.top, box.bottom);
+}
+
+/** The distinct cells in a range, by default in the whole grid, in row order. */
+function listCells(slots, range = {}) {
+  const { row = 0, rowSpan = slots.length, column = 0, columnSpan = slots[0]?.length } = range;
+  const occupants = new Set();
+  for (let y = row; y < row + rowSpan; y++) {
+    for (let x = column; x < column + columnSpan; x++) {
+      if (slots[y][x]) occupants.add(slots[y][x]);
+    }
+  }
+  return [...occupants];
+}
+
+function fillSlots(slots, { row, rowSpan, column, columnSpan }, occupant) {
+  for (const line of slots.slice(row, row + rowSpan))
+    line.fill(occupant, column, column + columnSpan);
+}
+
+/** Adds a cell. It absorbs the cells that it overlaps, so that no text is lost. */
+function addCell(slots, cell) {
+  const overlapped = listCells(slots, cell);
+  if (overlapped.length === 0) return fillSlots(slots, cell, cell);
+  const parts = [...overlapped, cell];
+  const row = Math.min(...parts.map((part) => part.row));
+  const column = Math.min(...parts.map((part) => part.column));
+  const merged = {
+    row,
+    column,
+    rowSpan: Math.max(...parts.map((part) => part.row + part.rowSpan)) - row,
+    columnSpan: Math.max(...parts.map((part) => part.column + part.columnSpan)) - column,
+    fragments: parts.flatMap((part) => part.fragments),
+  };
+  for (const part of overlapped) fillSlots(slots, part, null);
+  return addCell(slots, merged);
+}
+
+function addEmptyCells(slots) {
+  slots.forEach((line, row) => {
+    for (let column = 0; column < line.length; column++)
+      line[column] ??= { row, rowSpan: 1, column, columnSpan: 1, fragments: [] };
+  });
 }
 
 /**
@@ -25,94 +82,26 @@ function measureSide(range, side, box, { rows, columns }) {
  * @param {number[]} rowEdges
  */
 export function createGrid(columnEdges, rowEdges, textHeight, page) {
+  const edges = { columnEdges, rowEdges };
   const rowCount = rowEdges.length - 1;
   const columnCount = columnEdges.length - 1;
   const slots = createRange(0, rowCount).map(() => new Array(columnCount).fill(null));
-  const selectRulings = (rulings, edge) =>
-    rulings.filter(({ position }) => Math.abs(position - edge) < EDGE_TOLERANCE * textHeight);
   const groupByEdge = (horizontal, vertical) => ({
-    rows: rowEdges.map((y) => selectRulings(horizontal, y)),
-    columns: columnEdges.map((x) => selectRulings(vertical, x)),
+    rows: rowEdges.map((y) => selectEdgeRulings(horizontal, y, textHeight)),
+    columns: columnEdges.map((x) => selectEdgeRulings(vertical, x, textHeight)),
   });
   const { horizontal, vertical } = page.rulings;
   const rulingsByEdge = groupByEdge(horizontal, vertical);
   const strokesByEdge = groupByEdge(horizontal.filter(isStroke), vertical.filter(isStroke));
-
-  function getBox({ row, rowSpan, column, columnSpan }) {
-    return {
-      left: columnEdges[column],
-      top: rowEdges[row],
-      right: columnEdges[column + columnSpan],
-      bottom: rowEdges[row + rowSpan],
-    };
-  }
-
-  /** The fraction of a side of a range along which a ruling runs. */
-  function getRuledFraction(range, side) {
-    return measureSide(range, side, getBox(range), rulingsByEdge);
-  }
-
-  /** The same, without the edges of fills. */
-  function getStrokedFraction(range, side) {
-    return measureSide(range, side, getBox(range), strokesByEdge);
-  }
-
-  /** The distinct cells in a range, in row order. */
-  function listCells(
-    { row, rowSpan, column, columnSpan } = {
-      row: 0,
-      rowSpan: rowCount,
-      column: 0,
-      columnSpan: columnCount,
-    },
-  ) {
-    const occupants = new Set();
-    for (let y = row; y < row + rowSpan; y++) {
-      for (let x = column; x < column + columnSpan; x++) {
-        if (slots[y][x]) occupants.add(slots[y][x]);
-      }
-    }
-    return [...occupants];
-  }
-
-  /** Adds a cell. It absorbs the cells that it overlaps, so that no text is lost. */
-  function addCell(cell) {
-    const overlapped = listCells(cell);
-    if (overlapped.length === 0) return fillSlots(cell, cell);
-    const parts = [...overlapped, cell];
-    const row = Math.min(...parts.map((part) => part.row));
-    const column = Math.min(...parts.map((part) => part.column));
-    const merged = {
-      row,
-      column,
-      rowSpan: Math.max(...parts.map((part) => part.row + part.rowSpan)) - row,
-      columnSpan: Math.max(...parts.map((part) => part.column + part.columnSpan)) - column,
-      fragments: parts.flatMap((part) => part.fragments),
-    };
-    for (const part of overlapped) fillSlots(part, null);
-    return addCell(merged);
-  }
-
-  function addEmptyCells() {
-    slots.forEach((line, row) => {
-      for (let column = 0; column < columnCount; column++)
-        line[column] ??= { row, rowSpan: 1, column, columnSpan: 1, fragments: [] };
-    });
-  }
-
-  function fillSlots({ row, rowSpan, column, columnSpan }, occupant) {
-    for (const line of slots.slice(row, row + rowSpan))
-      line.fill(occupant, column, column + columnSpan);
-  }
-
   return {
     rowCount,
     columnCount,
-    getBox,
-    getRuledFraction,
-    getStrokedFraction,
-    listCells,
-    addCell,
-    addEmptyCells,
+    getBox: getBox.bind(null, edges),
+    getRuledFraction: measureSide.bind(null, edges, rulingsByEdge),
+    // The same, without the edges of fills.
+    getStrokedFraction: measureSide.bind(null, edges, strokesByEdge),
+    listCells: listCells.bind(null, slots),
+    addCell: addCell.bind(null, slots),
+    addEmptyCells: addEmptyCells.bind(null, slots),
   };
 }

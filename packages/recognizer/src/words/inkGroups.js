@@ -17,7 +17,10 @@ export function createGroup(components, isDetected) {
 }
 
 export function listComponents(groups) {
-  return groups.flatMap(({ components }) => components);
+  // Several times as fast as flatMap.
+  const components = [];
+  for (const group of groups) for (const component of group.components) components.push(component);
+  return components;
 }
 
 /** @returns {InkGroup} */

@@ -85,7 +85,10 @@ function selectTurnedWords(stacks, { groups, undetectedComponents }, textHeight)
   );
 }
 
-const isInTrack = (box, tracks) => tracks.some((track) => getOverlapX(track, box) >= getWidth(box));
+function isInTrack(box, tracks) {
+  for (const track of tracks) if (getOverlapX(track, box) >= getWidth(box)) return true;
+  return false;
+}
 
 /** The stacks in line with `words`. Words too short to show their direction continue those. */
 function selectAlignedStacks(stacks, words, textHeight) {
