@@ -11,10 +11,16 @@ sharp.cache(false);
 // More threads would save a few milliseconds a page, for more CPU time and memory.
 sharp.concurrency(1);
 
+// Transferring a buffer to a closed port frees it. Node 20 lacks `ArrayBuffer.prototype.transfer`.
+const { port1: closedPort } = new MessageChannel();
+closedPort.close();
+
+/** Moves the pixels to the arena. Until freed, sharp's buffer counts toward a full collection. */
 async function readRaster(pipeline) {
-  const { data, info } = await pipeline.raw().toBuffer({ resolveWithObject: true });
-  // The copy lets a minor collection free sharp's buffer.
-  return copyRaster({ ...info, data });
+  const { data, info } = await pipeline.raw().toUint8Array();
+  const raster = copyRaster({ ...info, data });
+  closedPort.postMessage(null, [data.buffer]);
+  return raster;
 }
 
 function createPipeline({ data, width, height, channels }) {
