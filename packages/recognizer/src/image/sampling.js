@@ -25,20 +25,27 @@ const WEIGHTS = Int16Array.from(
 export const convertToFixed = (position) => Math.round(position * ONE) | 0;
 const getWeightIndex = (position) => ((position >> 11) & (PHASE_COUNT - 1)) << 2;
 
+/** The index of the pixel nearest to a position, or -1 if that lies outside the raster. */
+const findNearestPixel = (x, y, width, height) => {
+  const column = (x + HALF) >> 16;
+  const row = (y + HALF) >> 16;
+  return column >= 0 && row >= 0 && column < width && row < height
+    ? Math.imul(row, width) + column
+    : -1;
+};
+
 /** Copies the nearest pixels along a span `{index, count, x, y, stepX, stepY}` of one channel. */
 export function sampleNearest({ data, width, height, channels }, channel, output, span) {
   const { stepX, stepY } = span;
-  let { index, count, x, y } = span;
-  for (; count > 0; count--, index += channels, x += stepX, y += stepY) {
-    const column = (x + HALF) >> 16;
-    const row = (y + HALF) >> 16;
-    if (column >= 0 && row >= 0 && column < width && row < height) {
-      output[index + channel] = data[Math.imul(Math.imul(row, width) + column, channels) + channel];
-    }
+  const end = span.index + span.count * channels;
+  let { x, y } = span;
+  for (let index = span.index + channel; index < end; index += channels, x += stepX, y += stepY) {
+    const nearest = findNearestPixel(x, y, width, height);
+    if (nearest >= 0) output[index] = data[Math.imul(nearest, channels) + channel];
   }
 }
 
-function interpolatePixel(data, topLeft, channels, stride, x, y) {
+const interpolatePixel = (data, topLeft, channels, stride, x, y) => {
   const weightsX = getWeightIndex(x);
   const weightsY = getWeightIndex(y);
   const first = WEIGHTS[weightsX];
@@ -55,31 +62,33 @@ function interpolatePixel(data, topLeft, channels, stride, x, y) {
     sum += Math.imul(WEIGHTS[weightsY + tap], row);
   }
   return clampLevel(sum >> 16);
-}
+};
 
 /** As `sampleNearest`, with bicubic interpolation. */
 export function sampleCubic(source, channel, output, span) {
   const { data, width, height, channels } = source;
-  const stride = width * channels;
   const { stepX, stepY } = span;
-  let { index, count, x, y } = span;
+  let { x, y } = span;
   // A straight scan, also one that is turned by 90°, has nothing to interpolate.
   if (((x | y | stepX | stepY) & (ONE - 1)) === 0) {
     sampleNearest(source, channel, output, span);
     return;
   }
-  for (; count > 0; count--, index += channels, x += stepX, y += stepY) {
+  const stride = width * channels;
+  const end = span.index + span.count * channels;
+  for (let index = span.index + channel; index < end; index += channels, x += stepX, y += stepY) {
     const column = x >> 16;
     const row = y >> 16;
     if (column < 1 || row < 1 || column >= width - 2 || row >= height - 2) {
-      sampleNearest(source, channel, output, { index, count: 1, x, y, stepX, stepY });
+      const nearest = findNearestPixel(x, y, width, height);
+      if (nearest >= 0) output[index] = data[nearest * channels + channel];
       continue;
     }
     const topLeft = Math.imul(row, stride) + Math.imul(column, channels) + channel;
     const value = data[topLeft];
     const inner = value - data[topLeft + stride + channels];
     const outer = value - data[topLeft - channels];
-    output[index + channel] =
+    output[index] =
       Math.imul(inner, inner) + Math.imul(outer, outer) < FLAT_DIFFERENCE * FLAT_DIFFERENCE
         ? value - (inner >> 1)
         : interpolatePixel(data, topLeft, channels, stride, x, y);

@@ -54,22 +54,25 @@ function isBlank({ source, packView, outsideValue }, box) {
 
 const blend = (upper, lower, row) => (upper + ((lower - upper) * row) / TILE_SIZE) | 0;
 
-/** Renders the rows of the output from `top` that lie between two rows of tile corners. */
-function renderTileRow(warp, top, upper, lower) {
-  const { source, sampleSpan } = warp;
-  const { data, width, height, channels } = warp.output;
-  const span = { index: 0, count: 0, x: 0, y: 0, stepX: 0, stepY: 0 };
-  for (let tile = 0, left = 0; left < width; tile++, left += TILE_SIZE) {
-    if (isBlank(warp, getSourceBox(upper, lower, tile))) continue;
-    span.count = Math.min(TILE_SIZE, width - left);
-    for (let row = 0; row < Math.min(TILE_SIZE, height - top); row++) {
-      span.index = ((top + row) * width + left) * channels;
-      span.x = blend(upper.xs[tile], lower.xs[tile], row);
-      span.y = blend(upper.ys[tile], lower.ys[tile], row);
-      span.stepX = ((blend(upper.xs[tile + 1], lower.xs[tile + 1], row) - span.x) / TILE_SIZE) | 0;
-      span.stepY = ((blend(upper.ys[tile + 1], lower.ys[tile + 1], row) - span.y) / TILE_SIZE) | 0;
-      for (let channel = 0; channel < channels; channel++) sampleSpan(source, channel, data, span);
-    }
+/** Renders one tile of the output's rows from `top`, between two rows of tile corners. */
+function renderTile({ source, output, sampleSpan }, top, upper, lower, tile) {
+  const { data, width, height, channels } = output;
+  const left = tile * TILE_SIZE;
+  const span = {
+    index: 0,
+    count: Math.min(TILE_SIZE, width - left),
+    x: 0,
+    y: 0,
+    stepX: 0,
+    stepY: 0,
+  };
+  for (let row = 0; row < Math.min(TILE_SIZE, height - top); row++) {
+    span.index = ((top + row) * width + left) * channels;
+    span.x = blend(upper.xs[tile], lower.xs[tile], row);
+    span.y = blend(upper.ys[tile], lower.ys[tile], row);
+    span.stepX = ((blend(upper.xs[tile + 1], lower.xs[tile + 1], row) - span.x) / TILE_SIZE) | 0;
+    span.stepY = ((blend(upper.ys[tile + 1], lower.ys[tile + 1], row) - span.y) / TILE_SIZE) | 0;
+    for (let channel = 0; channel < channels; channel++) sampleSpan(source, channel, data, span);
   }
 }
 
@@ -96,7 +99,10 @@ function renderView(source, view, outsideValue, sampleSpan) {
   let upper = mapTileCorners(view, 0);
   for (let top = 0; top < view.height; top += TILE_SIZE) {
     const lower = mapTileCorners(view, top + TILE_SIZE);
-    renderTileRow(warp, top, upper, lower);
+    for (let tile = 0; tile * TILE_SIZE < view.width; tile++) {
+      if (!isBlank(warp, getSourceBox(upper, lower, tile)))
+        renderTile(warp, top, upper, lower, tile);
+    }
     upper = lower;
   }
   return output;

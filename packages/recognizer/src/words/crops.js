@@ -32,15 +32,15 @@ const FRINGE = 2;
 // Paler ink, such as pencil, is darkened to this distance from white.
 const MIN_DARKNESS = 150;
 
-/** Copies pixels of row `y` from `gray` to `patch`, which shows `box` of it. */
-function copyRun(gray, patch, box, { y, left, right }) {
-  const pageOffset = y * gray.width;
-  const patchOffset = (y - box.top) * patch.width - box.left;
-  for (let x = left; x < right; x++) patch.data[patchOffset + x] = gray.data[pageOffset + x];
+/** Copies pixels of row `y` from the page to `patch`, which shows `box` of it. */
+function copyRun({ data, width }, patch, box, y, left, right) {
+  const pageOffset = y * width;
+  const patchOffset = ((y - box.top) * patch.width - box.left) | 0;
+  for (let x = left; x < right; x++) patch.data[patchOffset + x] = data[pageOffset + x];
 }
 
 function copyBox(gray, patch, box, { left, top, right, bottom }) {
-  for (let y = top; y < bottom; y++) copyRun(gray, patch, box, { y, left, right });
+  for (let y = top; y < bottom; y++) copyRun(gray, patch, box, y, left, right);
 }
 
 /** Whitens a component and the pixels around it in `patch`, which shows `box` of the page. */
@@ -68,7 +68,7 @@ function isolateSegment(segment, box, underlines, { gray, textGray, findComponen
   for (const component of others) eraseComponent(patch, box, component);
   if (others.length > 0) {
     for (const { runs } of ownComponents)
-      for (const run of runs) copyRun(textGray, patch, box, run);
+      for (const { y, left, right } of runs) copyRun(textGray, patch, box, y, left, right);
   }
   for (const line of underlines) copyBox(gray, patch, box, clipBox(expandBox(line, 1), gray));
   return patch;
