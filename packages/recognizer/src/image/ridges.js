@@ -45,13 +45,23 @@ function findRim(profile, index, step, radius) {
   return rim;
 }
 
+/** The first index from `start` with a local minimum of at most `maxValue`, or -1. */
+function findNextMinimum(profile, start, maxValue) {
+  for (let index = start, end = profile.length - 1; index < end; index++) {
+    const value = profile[index];
+    if (value <= maxValue && value < profile[index - 1] && value <= profile[index + 1])
+      return index;
+  }
+  return -1;
+}
+
 /** Subpixel positions of the minima that are `minDepth` below both sides within `radius`. */
 function findValleys(profile, radius, minDepth) {
   const positions = [];
   const maxValue = STRIP_WIDTH * WHITE - minDepth;
-  for (let index = 1; index < profile.length - 1; index++) {
+  let index = 0;
+  while ((index = findNextMinimum(profile, index + 1, maxValue)) >= 0) {
     const value = profile[index];
-    if (value > maxValue || value >= profile[index - 1] || value > profile[index + 1]) continue;
     const before = findRim(profile, index, -1, radius);
     if (before - value < minDepth) continue;
     const after = findRim(profile, index, 1, radius);

@@ -13,7 +13,6 @@ const BEAM_WIDTH = 16;
  */
 
 const getScore = (entry) => entry.blankScore + entry.characterScore;
-const compareEntries = (first, second) => getScore(second) - getScore(first);
 
 /** `nextEntry` is the prefix's entry in the beam that is being built. */
 function createPrefix(parent, character, prior) {
@@ -35,15 +34,22 @@ function getNextEntry(prefix, nextBeam) {
   return prefix.nextEntry;
 }
 
+/** The best entries, in descending order. They are nearly sorted already, so insertion is fastest. */
 function pruneBeam(beam, minRelativeScore) {
-  let bestScore = 0;
-  for (const entry of beam) bestScore = Math.max(bestScore, getScore(entry));
   const prunedBeam = [];
   for (const entry of beam) {
     entry.prefix.nextEntry = null;
-    if (getScore(entry) >= minRelativeScore * bestScore) prunedBeam.push(entry);
+    const score = getScore(entry);
+    let index = prunedBeam.length;
+    for (; index > 0 && getScore(prunedBeam[index - 1]) < score; index--) {
+      prunedBeam[index] = prunedBeam[index - 1];
+    }
+    prunedBeam[index] = entry;
+    if (prunedBeam.length > BEAM_WIDTH) prunedBeam.pop();
   }
-  return prunedBeam.length > 1 ? prunedBeam.sort(compareEntries).slice(0, BEAM_WIDTH) : prunedBeam;
+  const minScore = minRelativeScore * getScore(prunedBeam[0]);
+  while (getScore(prunedBeam.at(-1)) < minScore) prunedBeam.pop();
+  return prunedBeam;
 }
 
 function advanceBeam(beam, step, { getPrior, minRelativeScore }) {
