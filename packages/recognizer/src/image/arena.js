@@ -2,8 +2,8 @@
 // such collections, so they are cut from one buffer that the next page uses again.
 import { AsyncLocalStorage } from "node:async_hooks";
 
-// In bytes: enough for most pages at High quality. Only the part that has been used is resident.
-const CAPACITY = 64 * 2 ** 20;
+// In bytes: enough for a page of 1600 px. More would speed up larger pages, and raise the peak memory.
+const CAPACITY = 40 * 2 ** 20;
 const ALIGNMENT = 8;
 
 const arenaStorage = new AsyncLocalStorage();
