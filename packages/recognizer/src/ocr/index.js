@@ -1,6 +1,7 @@
 import { decodeLanguageModel } from "./languageModel.js";
 import { createLineReader } from "./lineReader.js";
 import { loadNetworks } from "./networks.js";
+import { createTextMask } from "./textDetection.js";
 import { LANGUAGE_MODEL_FILE_NAME, readTrainedFile } from "./trainedFiles.js";
 
 export { decodeColumn } from "./columnDecoding.js";
@@ -28,10 +29,7 @@ export async function createOcr({ modelDirectory, networks } = {}) {
     networks ?? (await loadNetworks(modelDirectory));
   const languageModel = decodeLanguageModel(await readTrainedFile(LANGUAGE_MODEL_FILE_NAME));
   return {
-    async detectText(raster) {
-      const { width, height } = raster;
-      return { data: await detectText(raster), width, height, channels: 1 };
-    },
+    detectText: (raster) => createTextMask(detectText, raster),
     readLines: createLineReader(recognizeText, languageModel),
     readLinesInParallel: createLineReader(recognizeTextInParallel, languageModel),
   };
