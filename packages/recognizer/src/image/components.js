@@ -18,16 +18,17 @@ class Run {
 
 /** @returns {Component} */
 export function createComponent(runs) {
-  let { left, right, y: top, y: lastY } = runs[0];
+  let { left, right, y: top } = runs[0];
+  let bottom = top + 1;
   let area = 0;
   for (const run of runs) {
     left = Math.min(left, run.left);
     top = Math.min(top, run.y);
     right = Math.max(right, run.right);
-    lastY = Math.max(lastY, run.y);
+    bottom = Math.max(bottom, run.y + 1);
     area += run.right - run.left;
   }
-  return { runs, box: { left, top, right, bottom: lastY + 1 }, area };
+  return { runs, box: { left, top, right, bottom }, area };
 }
 
 function addRowRuns(runs, view, width, y) {

@@ -1,6 +1,7 @@
 // Arithmetic for the loops that visit every pixel. There, an array access or a mispredicted branch
 // costs more than several operations, so these functions are branch-free and work on packs. A pack
 // is four consecutive 8-bit pixels in one 32-bit integer, with the first in the lowest byte.
+// The last pack of a row may reach into the next one, so loops write rows from top to bottom.
 
 const PACK_SIZE = 4;
 const WHITE_PACK = -1;

@@ -23,7 +23,7 @@ import {
 const MIN_DETECTABLE_HEIGHT = 7.5;
 const MAX_DETECTABLE_SKEW = 0.2;
 const PREFERRED_HEIGHT = 11;
-// Bounds the detector's memory.
+// Bounds the detector's time.
 const MAX_DETECTION_AREA = 1_100_000;
 // A smaller enlargement is not worth a second run.
 const MIN_ENLARGEMENT = 1.2;

@@ -8,7 +8,8 @@ import { clamp, getMedian } from "../image/statistics.js";
  *
  * @typedef {object} Line
  * @property {import("../image/ridges.js").Axis} axis
- * @property {number} start The `along` coordinate of its first pixel.
+ * @property {number} start The `along` coordinate of its first pixel. It is cast to an integer,
+ *   because V8 would else compute the pixels' indices as floats.
  * @property {Int16Array} path The `across` pixel index at each `along` pixel from `start`.
  */
 
