@@ -1,6 +1,5 @@
-import { CholeskyDecomposition, Matrix } from "ml-matrix";
-
 import { clamp, getMedian, getSum } from "../image/statistics.js";
+import { solveLinearSystem } from "./cholesky.js";
 
 /**
  * Points that have the same `across` coordinate on the flat page.
@@ -40,8 +39,8 @@ function getSplineWeight(index, fraction) {
 }
 
 // Reused, because a page evaluates its fields about 10,000 times.
-const basis = { indices: new Int32Array(16), values: new Float64Array(16) };
-const rowWeights = new Float64Array(4);
+const basis = { indices: [], values: [] };
+const columnWeights = new Float64Array(4);
 
 /**
  * The `indices` of the 16 coefficients that affect a point, and their weights as `values`. The next
@@ -53,12 +52,14 @@ function getBasis(along, across, { alongSize, acrossSize }) {
   const y = clamp(across / acrossSize, 0, 0.999999) * ACROSS_INTERVAL_COUNT;
   const firstColumn = Math.floor(x);
   const firstRow = Math.floor(y);
-  for (let row = 0; row < 4; row++) rowWeights[row] = getSplineWeight(row, y - firstRow);
   for (let column = 0; column < 4; column++) {
-    const columnWeight = getSplineWeight(column, x - firstColumn);
-    for (let row = 0; row < 4; row++) {
+    columnWeights[column] = getSplineWeight(column, x - firstColumn);
+  }
+  for (let row = 0; row < 4; row++) {
+    const rowWeight = getSplineWeight(row, y - firstRow);
+    for (let column = 0; column < 4; column++) {
       indices[4 * row + column] = (firstRow + row) * ROW_LENGTH + firstColumn + column;
-      values[4 * row + column] = rowWeights[row] * columnWeight;
+      values[4 * row + column] = rowWeight * columnWeights[column];
     }
   }
   return basis;
@@ -72,7 +73,7 @@ function evaluateField(coefficients, size, along, across) {
   return shift;
 }
 
-/** Adds `weight * v * vᵀ` for the sparse vector v, each pair on one side of the diagonal only. */
+/** Adds the lower triangle of `weight * v * vᵀ`, for a sparse vector v with ascending `indices`. */
 function addOuterProduct(matrix, indices, values, weight) {
   for (let row = 0; row < indices.length; row++) {
     const offset = indices[row] * COEFFICIENT_COUNT;
@@ -82,26 +83,24 @@ function addOuterProduct(matrix, indices, values, weight) {
   }
 }
 
-function createSymmetricMatrix(entries) {
-  const matrix = new Matrix(COEFFICIENT_COUNT, COEFFICIENT_COUNT);
-  for (let row = 0; row < COEFFICIENT_COUNT; row++) {
-    for (let column = 0; column < COEFFICIENT_COUNT; column++) {
-      const mirrored = row === column ? 0 : entries[column * COEFFICIENT_COUNT + row];
-      matrix.set(row, column, entries[row * COEFFICIENT_COUNT + column] + mirrored);
-    }
+function createSparseVector(denseValues) {
+  const indices = [];
+  const values = [];
+  for (let index = 0; index < denseValues.length; index++) {
+    if (denseValues[index] === 0) continue;
+    indices.push(index);
+    values.push(denseValues[index]);
   }
-  return matrix;
+  return { indices, values };
 }
 
 /** Penalizes the differences of the given orders between neighbouring coefficients. */
 function addPenalty(matrix, alongOrder, acrossOrder, weight) {
   const [alongFactors, acrossFactors] = [DIFFERENCES[alongOrder], DIFFERENCES[acrossOrder]];
-  const offsets = Int32Array.from(
-    acrossFactors.flatMap((_, row) => alongFactors.map((__, column) => row * ROW_LENGTH + column)),
+  const offsets = acrossFactors.flatMap((_, row) =>
+    alongFactors.map((__, column) => row * ROW_LENGTH + column),
   );
-  const values = Float64Array.from(
-    acrossFactors.flatMap((factor) => alongFactors.map((value) => factor * value)),
-  );
+  const values = acrossFactors.flatMap((factor) => alongFactors.map((value) => factor * value));
   for (let row = 0; row + acrossOrder < ROW_COUNT; row++) {
     for (let column = 0; column + alongOrder < ROW_LENGTH; column++) {
       const indices = offsets.map((offset) => row * ROW_LENGTH + column + offset);
@@ -137,7 +136,6 @@ function addGuide(matrix, vector, { points, deviation }, residuals, { size, tole
   const totalWeight = getSum(weights);
   const mean = getSum(points.map(({ across }, index) => weights[index] * across)) / totalWeight;
   const sums = new Array(COEFFICIENT_COUNT).fill(0);
-  const usedIndices = [];
   for (let pointIndex = 0; pointIndex < points.length; pointIndex++) {
     const { along, across } = points[pointIndex];
     const weight = weights[pointIndex];
@@ -146,14 +144,13 @@ function addGuide(matrix, vector, { points, deviation }, residuals, { size, tole
     const { indices, values } = getBasis(along, across - residuals[pointIndex] * deviation, size);
     for (let term = 0; term < indices.length; term++) {
       const index = indices[term];
-      if (sums[index] === 0 && values[term] > 0) usedIndices.push(index);
       sums[index] += weight * values[term];
       vector[index] -= weight * values[term] * (across - mean);
     }
     addOuterProduct(matrix, indices, values, weight);
   }
-  const usedSums = new Float64Array(usedIndices.map((index) => sums[index]));
-  addOuterProduct(matrix, new Int32Array(usedIndices), usedSums, -1 / totalWeight);
+  const { indices, values } = createSparseVector(sums);
+  addOuterProduct(matrix, indices, values, -1 / totalWeight);
 }
 
 /** Guides stay straight under any stretch across them, so the field is pinned along their middle. */
@@ -195,8 +192,5 @@ export function refitField(guides, previousField, { size, penalties, tolerance }
   for (const guide of guides) {
     addGuide(matrix, vector, guide, getResiduals(guide, previousField), { size, tolerance });
   }
-  const coefficients = new CholeskyDecomposition(createSymmetricMatrix(matrix))
-    .solve(Matrix.columnVector(vector))
-    .to1DArray();
-  return evaluateField.bind(null, coefficients, size);
+  return evaluateField.bind(null, solveLinearSystem(matrix, vector), size);
 }
