@@ -126,6 +126,9 @@ function findPredecessor({ along, across }, latestRidges, { maxGap, isSlanted })
   return best;
 }
 
+const compareStarts = (first, second) =>
+  first[0].along - second[0].along || first[0].across - second[0].across;
+
 /**
  * @param {import("../pageContent.js").Raster} raster
  * @param {Axis} axis
@@ -139,7 +142,7 @@ export function traceRidges(raster, axis, limits) {
   const profile = new Int16Array(layout.acrossSize);
   const view = createPackView(raster.data);
   const sumStrip = axis === "horizontal" ? sumRows : sumColumns;
-  const ridges = [];
+  const ridges = new Set();
   // The ridge that most recently passed through each `across` pixel.
   const latestRidges = new Array(layout.acrossSize + 2).fill(null);
   for (let start = 0; start + STRIP_WIDTH <= layout.alongSize; start += STRIP_WIDTH) {
@@ -148,11 +151,11 @@ export function traceRidges(raster, axis, limits) {
       const point = { along: start + STRIP_WIDTH / 2, across };
       let ridge = findPredecessor(point, latestRidges, limits);
       if (ridge) ridge.push(point);
-      else ridges.push((ridge = [point]));
+      else ridge = [point];
+      // Most ridges are parts of letters. Unlisted, they are collected before they reach the old heap.
+      if (point.along - ridge[0].along + STRIP_WIDTH >= minLength) ridges.add(ridge);
       latestRidges[Math.floor(across)] = ridge;
     }
   }
-  return ridges.filter(
-    (ridge) => ridge[ridge.length - 1].along - ridge[0].along + STRIP_WIDTH >= minLength,
-  );
+  return [...ridges].sort(compareStarts);
 }
