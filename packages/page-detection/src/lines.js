@@ -154,7 +154,7 @@ export function findLines(edgePoints, size, maxLineCount) {
     const points = findInliers(pointsByAngle, angleBin, fitLine(seeds));
     if (points.length < MIN_POINT_COUNT) continue;
     removeInliers(unusedByAngle, angleBin, points);
-    const line = { ...fitLine(points), points };
+    const line = { points, ...fitLine(points) };
     const unusedFraction = Math.min(1, seeds.length / points.length);
     scoredLines.push({ line, score: unusedFraction * scoreBestRun(line) });
   }

@@ -83,12 +83,12 @@ function indexLine(line, index, lines, size) {
     cornerPositions.push(point && Math.round(projectOntoLine(line, point[0], point[1])) + origin);
   }
   return {
-    ...line,
-    ...accumulateSupport(line, origin),
     index,
     corners,
     cornerPositions,
     minSideLength: MIN_SIDE_LENGTH * longSide,
+    ...line,
+    ...accumulateSupport(line, origin),
   };
 }
 

@@ -11,7 +11,7 @@ import { createPageContext } from "./values/pageContext.js";
 
 /** Returns `page` with sanitized texts, and with `pageIndex` in each cell. */
 function preparePage(page, pageIndex) {
-  const prepareCell = (cell) => ({ ...cell, text: sanitizeText(cell.text), pageIndex });
+  const prepareCell = (cell) => ({ pageIndex, ...cell, text: sanitizeText(cell.text) });
   return {
     blocks: page.blocks.map((block) =>
       block.type === "figure" ? block : { ...block, cells: block.cells.map(prepareCell) },

@@ -51,7 +51,7 @@ export function parseCellAddress(address) {
 
 /** Returns a copy of `cell` that has exactly `flags`, and the `lowConf` that follows from them. */
 export function replaceFlags(cell, flags) {
-  const result = { ...cell, lowConf: flags.length > 0 };
+  const result = Object.assign({}, cell, { lowConf: flags.length > 0 });
   if (result.lowConf) result.flags = flags;
   else delete result.flags;
   return result;

@@ -18,6 +18,6 @@ export function createRecognizedText(reading, style, content) {
     text: reading.text,
     flag: getFlag(reading),
     corners: mapCorners(reading.box, content),
-    style: reading.lineCount > 1 ? { ...style, wrap: true } : style,
+    style: reading.lineCount > 1 ? { wrap: true, ...style } : style,
   };
 }

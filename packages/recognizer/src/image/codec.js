@@ -18,7 +18,7 @@ closedPort.close();
 /** Moves the pixels to the arena. Until freed, sharp's buffer counts toward a full collection. */
 async function readRaster(pipeline) {
   const { data, info } = await pipeline.raw().toUint8Array();
-  const raster = copyRaster({ ...info, data });
+  const raster = copyRaster({ data, ...info });
   closedPort.postMessage(null, [data.buffer]);
   return raster;
 }

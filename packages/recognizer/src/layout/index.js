@@ -28,13 +28,13 @@ function selectRulings({ rulings }, axis, figureBoxes) {
 function createPage(content, figureBoxes) {
   const figureWords = figureBoxes.flatMap((box) => selectWords(content.words, box));
   return {
+    spaceWidth: measureSpaceWidth(content.words),
     ...content,
     words: excludeItems(content.words, [...findMisreadDividers(content), ...figureWords]),
     rulings: {
       horizontal: selectRulings(content, "horizontal", figureBoxes),
       vertical: selectRulings(content, "vertical", figureBoxes),
     },
-    spaceWidth: measureSpaceWidth(content.words),
   };
 }
 

@@ -82,7 +82,7 @@ function findLightText(luma, regions) {
           expandBox(region.box, 0.12 * region.textHeight),
           [0.27, 0.98],
         );
-        return { ...region, fillLevel, textLevel };
+        return { fillLevel, textLevel, ...region };
       })
   );
 }

@@ -105,8 +105,10 @@ export async function rectifyPage(color, ocr) {
   const regions = findFittedRegions(textMap, coreScale, luma);
   const textHeight =
     getDominantTextHeight(regions) ?? DEFAULT_TEXT_HEIGHT * Math.max(view.width, view.height);
+  const { gray, background } = flattenPage(luma, regions, textHeight);
   return {
-    ...flattenPage(luma, regions, textHeight),
+    gray,
+    background,
     view,
     regions,
     coreScale,

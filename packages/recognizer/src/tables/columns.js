@@ -60,10 +60,10 @@ function createColumns(strips, headerLines, { start, end, rulings }) {
   const innerEdges = listPairs(strips).map((pair) => findEdge(pair, headerLines));
   const edges = [start, ...innerEdges, end];
   return strips.map((strip, index) => ({
-    ...strip,
     start: edges[index],
     end: edges[index + 1],
     rulings: index === 0 ? rulings : [],
+    ...strip,
   }));
 }
 

@@ -58,7 +58,7 @@ function cutPhrase(phrase, columns, isCellBoundary) {
   for (const [leftColumn, rightColumn] of listPairs(listOverlappedStrips(phrase, columns))) {
     const cut = findCut(phrase, leftColumn, rightColumn);
     if (!cut) continue;
-    if (!isCellBoundary({ ...cut, phrase, leftColumn, rightColumn })) break;
+    if (!isCellBoundary({ phrase, leftColumn, rightColumn, ...cut })) break;
     const remainingColumns = columns.slice(columns.indexOf(rightColumn));
     return [cut.left, ...cutPhrase(cut.right, remainingColumns, isCellBoundary)];
   }

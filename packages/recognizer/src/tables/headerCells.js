@@ -45,7 +45,7 @@ function stackFragments(fragments, page) {
       stacks.push({ column, columnSpan, fragments: [fragment] });
     }
   }
-  return stacks.map((stack) => ({ ...stack, box: getBounds(stack.fragments) }));
+  return stacks.map((stack) => ({ box: getBounds(stack.fragments), ...stack }));
 }
 
 /** The fewest edges that separate each header from the headers below it. */

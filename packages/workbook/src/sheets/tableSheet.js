@@ -23,7 +23,7 @@ function listTexts(cells) {
 
 function parseCells(cells, label, page) {
   const { notation, values } = parseColumn(listTexts(cells), label, page);
-  return { notation, entries: cells.map((cell, index) => ({ ...cell, ...values[index] })) };
+  return { notation, entries: cells.map((cell, index) => Object.assign({}, cell, values[index])) };
 }
 
 /** Returns the lowest header text above `column`. */

@@ -51,13 +51,13 @@ function convertRows(sheet) {
       const mustStayText =
         typeof v === "string" && (sheet.notations[column].isCode || CONVERTIBLE_TEXT.test(v));
       return {
-        ...(styles[styleIndex] ?? defaultStyle),
-        ...(v === null && lowConf && UNREADABLE_STYLE),
         value: v,
         type: typeof v === "number" ? Number : String,
         format: mustStayText ? TEXT_FORMAT : (CUSTOM_FORMATS[format] ?? format),
         formula,
         height: sheet.rowHeights[row],
+        ...(styles[styleIndex] ?? defaultStyle),
+        ...(v === null && lowConf && UNREADABLE_STYLE),
       };
     }),
   );
