@@ -9,6 +9,15 @@ const ALIGNMENT = 8;
 const arenaStorage = new AsyncLocalStorage();
 let idleBuffer = null;
 
+// Transferring a buffer to a closed port frees it. Node 20 lacks `ArrayBuffer.prototype.transfer`.
+const { port1: closedPort } = new MessageChannel();
+closedPort.close();
+
+/** Frees a buffer that a library has allocated, without waiting for a collection. */
+export function freeBuffer(buffer) {
+  closedPort.postMessage(null, [buffer]);
+}
+
 /** Zeros: from the arena inside `runWithArena` while it has room, and else in a new buffer. */
 export function allocateBytes(length) {
   const arena = arenaStorage.getStore();

@@ -1,5 +1,6 @@
 import sharp from "sharp";
 
+import { freeBuffer } from "./arena.js";
 import { copyRaster } from "./raster.js";
 
 // The app's High quality. Larger pages cost time and memory, and read no better.
@@ -11,15 +12,11 @@ sharp.cache(false);
 // More threads would save a few milliseconds a page, for more CPU time and memory.
 sharp.concurrency(1);
 
-// Transferring a buffer to a closed port frees it. Node 20 lacks `ArrayBuffer.prototype.transfer`.
-const { port1: closedPort } = new MessageChannel();
-closedPort.close();
-
-/** Moves the pixels to the arena. Until freed, sharp's buffer counts toward a full collection. */
+/** Moves the pixels to the arena. */
 async function readRaster(pipeline) {
   const { data, info } = await pipeline.raw().toUint8Array();
   const raster = copyRaster({ data, ...info });
-  closedPort.postMessage(null, [data.buffer]);
+  freeBuffer(data.buffer);
   return raster;
 }
 

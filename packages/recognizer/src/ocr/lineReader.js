@@ -1,3 +1,4 @@
+import { freeBuffer } from "../image/arena.js";
 import { getWidth } from "../image/box.js";
 import { getRasterBox } from "../image/raster.js";
 import { joinTokens } from "./characters.js";
@@ -91,9 +92,20 @@ export function createLineReader(recognizeText, getLanguageProbability) {
   const printSettings = createSearchSettings("printed", getLanguageProbability);
   const handwritingSettings = createSearchSettings("handwritten", getLanguageProbability);
 
+  /** The steps of each of the views, which have one size and show `ranges` of their lines. */
+  async function readViews(views, ranges) {
+    const probabilities = await recognizeText(stackViews(views));
+    const stepLists = ranges.map((range, index) =>
+      createSteps(selectLine(probabilities, index, views.length), range),
+    );
+    freeBuffer(probabilities.classProbabilities.buffer);
+    return stepLists;
+  }
+
   async function readFullView(crop, scale, left = 0, right = crop.width) {
     const view = renderColumns(crop, FULL_FORMAT, scale, left, right);
-    return createSteps(await recognizeText(view), { left, right });
+    const [steps] = await readViews([view], [{ left, right }]);
+    return steps;
   }
 
   async function rereadToken(crop, token) {
@@ -136,12 +148,11 @@ export function createLineReader(recognizeText, getLanguageProbability) {
     const views = crops.map(renderFirstView);
     const readings = new Array(crops.length);
     for (const batch of listBatches(views)) {
-      const probabilities = await recognizeText(stackViews(batch));
-      for (const [batchIndex, view] of batch.entries()) {
-        const index = views.indexOf(view);
-        const range = { left: 0, right: crops[index].width };
-        const steps = createSteps(selectLine(probabilities, batchIndex, batch.length), range);
-        readings[index] = await completeReading(crops[index], steps);
+      const indices = batch.map((view) => views.indexOf(view));
+      const ranges = indices.map((index) => ({ left: 0, right: crops[index].width }));
+      const stepLists = await readViews(batch, ranges);
+      for (const [batchIndex, index] of indices.entries()) {
+        readings[index] = await completeReading(crops[index], stepLists[batchIndex]);
       }
     }
     return readings;

@@ -1,5 +1,6 @@
 // A view is a line of text at one of the sizes at which the recognition network reads it. Training
 // samples are rendered the same way.
+import { allocateBytes } from "../image/arena.js";
 import { expandBox, getHeight, scaleBox } from "../image/box.js";
 import { halveRaster } from "../image/raster.js";
 import { resampleBox } from "../image/sampling.js";
@@ -48,7 +49,7 @@ export function listBatches(views) {
 
 /** The views of a batch as one raster, whose `data` holds the pixels of each in turn. */
 export function stackViews(views) {
-  const data = new Uint8Array(views.length * views[0].data.length);
+  const data = allocateBytes(views.length * views[0].data.length);
   views.forEach((view, index) => data.set(view.data, index * view.data.length));
   return { ...views[0], data };
 }
