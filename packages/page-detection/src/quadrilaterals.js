@@ -157,6 +157,12 @@ function measureSide(cycle, sideIndex, overshootLength) {
   };
 }
 
+function measureSides(cycle, overshootLength) {
+  const sides = [];
+  for (let index = 0; index < 4; index++) sides.push(measureSide(cycle, index, overshootLength));
+  return sides;
+}
+
 function scoreSides(sides, overshootLength) {
   let score = 0;
   let perimeter = 0;
@@ -180,19 +186,19 @@ export function findQuadrilaterals(lines, size, maxCount) {
   const scoredCycles = [];
   const indexedLines = lines.map((line, index) => indexLine(line, index, lines, size));
   for (const cycle of findCycles(indexedLines)) {
-    const sides = [];
-    for (let index = 0; index < 4; index++) sides.push(measureSide(cycle, index, overshootLength));
-    scoredCycles.push({ cycle, sides, score: scoreSides(sides, overshootLength) });
+    // Keeping the sides of thousands of cycles takes longer than measuring the best ones again.
+    const score = scoreSides(measureSides(cycle, overshootLength), overshootLength);
+    scoredCycles.push({ cycle, score });
   }
   scoredCycles.sort((first, second) => second.score - first.score);
 
   const quadrilaterals = [];
-  for (const { cycle, sides } of scoredCycles) {
+  for (const { cycle } of scoredCycles) {
     const points = cycle.map((line, index) => line.corners[cycle[(index + 1) % 4].index]);
     const area = computeArea(points);
     if (area < 0) points.reverse();
     if (Math.abs(area) >= MIN_AREA * size.width * size.height && isConvex(points)) {
-      quadrilaterals.push({ points, sides });
+      quadrilaterals.push({ points, sides: measureSides(cycle, overshootLength) });
     }
     if (quadrilaterals.length === maxCount) break;
   }

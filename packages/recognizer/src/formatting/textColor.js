@@ -12,10 +12,16 @@ const MAX_WORD_COUNT = 3;
 /** The colours of the darkest and the lightest pixel of `gray` along the middle of a word. */
 function sampleWord({ box }, { gray, getColor }) {
   const y = getCenterY(box);
-  let [inkX, backgroundX] = [box.left, box.left];
+  let inkX = box.left;
+  let backgroundX = box.left;
+  let minLevel = getPixel(gray, box.left, y);
+  let maxLevel = minLevel;
   for (let x = box.left - 3; x < box.right + 3; x++) {
-    if (getPixel(gray, x, y) < getPixel(gray, inkX, y)) inkX = x;
-    if (getPixel(gray, x, y) > getPixel(gray, backgroundX, y)) backgroundX = x;
+    const level = getPixel(gray, x, y);
+    if (level < minLevel) inkX = x;
+    if (level > maxLevel) backgroundX = x;
+    minLevel = Math.min(minLevel, level);
+    maxLevel = Math.max(maxLevel, level);
   }
   const getPixelColor = (x) => getColor(Math.floor(x) + 0.5, Math.floor(y) + 0.5);
   return { ink: getPixelColor(inkX), background: getPixelColor(backgroundX) };

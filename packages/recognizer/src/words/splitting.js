@@ -86,24 +86,26 @@ export function splitAtGaps(group, textHeight) {
   return splitAt(group, wideGaps.map(getCenterX));
 }
 
+/** Unlike a small letter, a dot has one run in each row. */
+function isDot({ box, runs }, textHeight) {
+  const size = Math.max(getWidth(box), getHeight(box));
+  return size <= MAX_DOT_SIZE * textHeight && runs.length === getHeight(box);
+}
+
+function continuesLeader(components, textHeight, component, index) {
+  if (index === 0 || !isDot(component, textHeight)) return false;
+  const previous = components[index - 1];
+  return (
+    isDot(previous, textHeight) &&
+    component.box.left - previous.box.right <= MAX_LEADER_GAP * textHeight &&
+    Math.abs(getCenterY(component.box) - getCenterY(previous.box)) <= 1.5
+  );
+}
+
 /** The group without its rows of dots, in a list that is empty if nothing else remains. */
 export function removeLeaders(group, textHeight) {
   const components = group.components.toSorted(compareLeftEdges);
-  // Unlike a small letter, a dot has one run in each row.
-  const isDot = ({ box, runs }) =>
-    Math.max(getWidth(box), getHeight(box)) <= MAX_DOT_SIZE * textHeight &&
-    runs.length === getHeight(box);
-  const continuesLeader = (component, index) => {
-    const previous = components[index - 1];
-    return (
-      index > 0 &&
-      isDot(component) &&
-      isDot(previous) &&
-      component.box.left - previous.box.right <= MAX_LEADER_GAP * textHeight &&
-      Math.abs(getCenterY(component.box) - getCenterY(previous.box)) <= 1.5
-    );
-  };
-  const leaders = findRanges(components, continuesLeader).filter(
+  const leaders = findRanges(components, continuesLeader.bind(null, components, textHeight)).filter(
     ({ start, end }) => end - start + 1 >= MIN_LEADER_DOT_COUNT,
   );
   const dots = leaders.flatMap(({ start, end }) => components.slice(start - 1, end));
