@@ -1,5 +1,11 @@
 /** @typedef {{runId: string, pageIndex: number}} PageKey */
 
+/**
+ * To receive a page as one bytea value, pg allocates about nine times its size, which doubles the
+ * number of full garbage collections.
+ */
+const READ_CHUNK_BYTES = 24 * 2 ** 10;
+
 /** @param {Buffer[]} jpegs */
 export async function insertPages(database, runId, jpegs) {
   for (const [pageIndex, jpeg] of jpegs.entries()) {
@@ -14,10 +20,15 @@ export async function insertPages(database, runId, jpegs) {
 /** @returns {Promise<Buffer | null>} Null if the page is recognized or its job has ended. */
 export async function findPageJpeg(database, { runId, pageIndex }) {
   const { rows } = await database.query(
-    "SELECT jpeg FROM job_pages WHERE run_id = $1 AND page_index = $2",
-    [runId, pageIndex],
+    `SELECT length(jpeg), start, encode(substring(jpeg FROM start + 1 FOR $3), 'base64') AS chunk
+     FROM job_pages, generate_series(0, length(jpeg) - 1, $3) AS start
+     WHERE run_id = $1 AND page_index = $2`,
+    [runId, pageIndex, READ_CHUNK_BYTES],
   );
-  return rows[0]?.jpeg ?? null;
+  if (rows.length === 0) return null;
+  const jpeg = Buffer.alloc(rows[0].length);
+  for (const { start, chunk } of rows) jpeg.write(chunk, start, "base64");
+  return jpeg;
 }
 
 /** @returns {Promise<number>} The pages of all jobs that are queued or being recognized. */
