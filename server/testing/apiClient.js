@@ -23,7 +23,7 @@ export function createApiClient(baseUrl) {
     return { status, headers, body: isJson ? JSON.parse(bytes) : bytes };
   }
 
-  const getJob = (jobId) => sendRequest(`/v1/conversions/${jobId}`);
+  const getJob = (jobId, headers) => sendRequest(`/v1/conversions/${jobId}`, { headers });
   const postConversion = (fields) =>
     sendRequest("/v1/conversions", { method: "POST", body: createForm(fields) });
 
@@ -42,11 +42,11 @@ export function createApiClient(baseUrl) {
     },
 
     /** Resolves to the job's first status other than processing. */
-    waitForJob(jobId, waitOptions) {
+    waitForJob(jobId) {
       return waitUntil(async () => {
         const { status, body } = await getJob(jobId);
         return status < 500 && body.status !== "processing" && body;
-      }, waitOptions);
+      });
     },
 
     async getNextFreeAt(deviceId) {

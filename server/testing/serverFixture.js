@@ -54,6 +54,7 @@ export async function createServerFixture() {
     return {
       app,
       url,
+      database: dependencies.database,
       api: createApiClient(url),
       logLines,
       startWorker: () => cleanups.push(startWorker(dependencies).stop),
@@ -87,12 +88,22 @@ export async function createServerFixture() {
     await database.query("UPDATE free_slots SET ends_at = ends_at - $1::interval", [interval]);
   }
 
+  /** The PostgreSQL processes on which a job watcher listens. */
+  async function listWatcherPids() {
+    const { rows } = await database.query(
+      `SELECT pid FROM pg_stat_activity
+       WHERE datname = current_database() AND query = 'LISTEN job_changes' AND state = 'idle'`,
+    );
+    return rows.map(({ pid }) => pid);
+  }
+
   return {
     database,
     databaseUrl,
     startServer,
     startProcess,
     advanceClock,
+    listWatcherPids,
     runSweep: () => sweepDatabase({ database, logger: silentLogger }),
     countRows: () => countStoredRows(databaseUrl),
   };

@@ -64,6 +64,26 @@ describe("responses", () => {
     expect(app.getStatus(id)).toBe("done");
   });
 
+  test("repeats a poll whose connection is closed, before it counts as offline", async () => {
+    jest.spyOn(app.api, "getJob").mockRejectedValueOnce(new ApiError("Network Error"));
+
+    const id = await app.convertPages();
+    await advanceTime(1100);
+
+    expect(app.getStatus(id)).toBe("done");
+  });
+
+  test("polls again if an earlier status arrives after the processing timeout", async () => {
+    const status = { status: "processing", nextFreeAt: null, completedPageCount: 0 };
+    const lateStatus = new Promise((resolve) => setTimeout(resolve, 300_000, status));
+    jest.spyOn(app.api, "getJob").mockReturnValueOnce(lateStatus);
+
+    const id = await app.convertPages();
+    await advanceTime(301_000);
+
+    expect(app.getStatus(id)).toBe("done");
+  });
+
   test.each([
     [429, "overloaded"],
     [503, "store_unavailable"],

@@ -3,8 +3,8 @@ import { MutationObserver } from "@tanstack/react-query";
 import { assertNotAborted, waitForDuration } from "../utils/abortSignals";
 import { ConversionError } from "./errors";
 
-// Shorter shows a finished job sooner; longer sends fewer requests.
-const POLL_INTERVAL_MS = 200;
+// Between the starts of two polls. Shorter shows a finished job sooner; longer sends fewer requests.
+const MIN_POLL_INTERVAL_MS = 200;
 const DOWNLOAD_TIMEOUT_MS = 60_000;
 const READ_RETRY_COUNT = 2;
 // With react-query's backoff, these retries span 7 s and 3 min.
@@ -68,7 +68,11 @@ export function createJobClient({ api, queryClient, quotaStore }) {
     return runQuery({
       queryKey: ["job", jobId],
       queryFn: () => trackQuota(api.getJob(jobId, { signal })),
-      retry: (retryCount, error) => error.status >= 500 && retryCount < READ_RETRY_COUNT,
+      // The system can close the connection of a waiting poll while the app is suspended.
+      retry: (retryCount, error) =>
+        error.isUnreachable
+          ? retryCount === 0 && !signal.aborted
+          : error.status >= 500 && retryCount < READ_RETRY_COUNT,
     });
   }
 
@@ -92,12 +96,15 @@ export function createJobClient({ api, queryClient, quotaStore }) {
       const deadline = Date.parse(acceptedAt) + PROCESSING_TIMEOUT_MS;
       while (true) {
         assertNotAborted(signal);
+        // A response can be minutes old when a suspended app receives it.
+        const startTime = Date.now();
+        const minInterval = waitForDuration(MIN_POLL_INTERVAL_MS, signal);
         const job = await getJob(jobId, signal);
         if (job.status === "done") return job;
         if (job.status === "failed") throw new ConversionError(job.errorCode);
-        if (Date.now() >= deadline) throw new ConversionError(ErrorCode.TIMEOUT);
+        if (startTime >= deadline) throw new ConversionError(ErrorCode.TIMEOUT);
         onProgress(job.completedPageCount);
-        await waitForDuration(POLL_INTERVAL_MS, signal);
+        await minInterval;
       }
     },
 

@@ -1,4 +1,4 @@
-import { ErrorCode } from "@quadrille/api-contract";
+import { ErrorCode, MAX_STATUS_WAIT_SECONDS } from "@quadrille/api-contract";
 import { create as createAxios } from "axios";
 import { ApiError } from "../conversion/errors";
 
@@ -59,8 +59,14 @@ export function createApi({ apiUrl, files, deviceIdentity }) {
       });
     },
 
+    /** The server delays the status of a running job until it changes. */
     getJob: (jobId, { signal }) =>
-      requestJson({ url: `/v1/conversions/${jobId}`, timeout: JOB_STATUS_TIMEOUT_MS, signal }),
+      requestJson({
+        url: `/v1/conversions/${jobId}`,
+        headers: { Prefer: `wait=${MAX_STATUS_WAIT_SECONDS}` },
+        timeout: JOB_STATUS_TIMEOUT_MS,
+        signal,
+      }),
 
     deleteJob: (jobId) => requestJson({ method: "delete", url: `/v1/conversions/${jobId}` }),
 

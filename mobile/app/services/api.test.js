@@ -90,3 +90,9 @@ test.each([
 ])("describes %s in its error", async (description, response, expected) => {
   await expect(createClient(response).getJob("job-1", {})).rejects.toMatchObject(expected);
 });
+
+test("asks the server to wait for a change of the job", async () => {
+  await createClient({ data: { nextFreeAt: null } }).getJob("job-1", {});
+
+  expect(requests[0].headers.get("Prefer")).toBe("wait=5");
+});

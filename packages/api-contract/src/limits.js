@@ -19,6 +19,9 @@ export const UPLOAD_TIMEOUT_MS = 60_000;
 /** Time limit from the acceptance of a job to its end. */
 export const PROCESSING_TIMEOUT_MS = 120_000;
 
+/** Maximum time for which a status request with `Prefer: wait` waits for a change of its job. */
+export const MAX_STATUS_WAIT_SECONDS = 5;
+
 /** Time after which the server deletes a result that the app has not deleted. */
 export const RESULT_RETENTION_MS = 10 * 60 * 1000;
 

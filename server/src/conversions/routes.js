@@ -1,10 +1,11 @@
 import { Readable } from "node:stream";
 import multipart from "@fastify/multipart";
-import { ErrorCode, XLSX_MEDIA_TYPE } from "@quadrille/api-contract";
+import { ErrorCode, MAX_STATUS_WAIT_SECONDS, XLSX_MEDIA_TYPE } from "@quadrille/api-contract";
 import { ApiError } from "../http/errors.js";
 import { getNextFreeAt } from "../quota/freeSlots.js";
 import { createJobSubmitter } from "./admission.js";
-import { deleteJob, finalizeCharge, findJobStatus, findXlsx } from "./jobs.js";
+import { deleteJob, finalizeCharge, findXlsx } from "./jobs.js";
+import { createJobWatcher } from "./jobWatcher.js";
 import {
   CREATE_CONVERSION_SCHEMA,
   DELETE_CONVERSION_SCHEMA,
@@ -22,14 +23,23 @@ function createNotFoundError() {
   return new ApiError(ErrorCode.NOT_FOUND, "jobId is unknown or expired, or has no such resource");
 }
 
+/** The `wait` preference of RFC 7240, within the limit; 0 without one. */
+function parseWaitMs({ prefer = "" }) {
+  const seconds = Number(/\bwait=(\d+)/.exec(prefer)?.[1] ?? 0);
+  return 1000 * Math.min(seconds, MAX_STATUS_WAIT_SECONDS);
+}
+
 /** Parsing and serializing a preview of megabytes would block the event loop. */
 function appendPreview(body, previewJson) {
   return `${JSON.stringify(body).slice(0, -1)},"preview":${previewJson}}`;
 }
 
 /** Fastify plugin. Its options are the server's dependencies. */
-export async function conversionRoutes(app, { config, database, verifyPurchase }) {
+export async function conversionRoutes(app, { config, database, logger, verifyPurchase }) {
   const submitJob = createJobSubmitter({ database, verifyPurchase });
+  const jobWatcher = createJobWatcher({ database, logger });
+  app.addHook("onListen", async () => jobWatcher.start());
+  app.addHook("preClose", async () => jobWatcher.stop());
 
   async function createConversion(request, reply) {
     const jobId = await submitJob(request.body);
@@ -39,7 +49,7 @@ export async function conversionRoutes(app, { config, database, verifyPurchase }
 
   async function getConversion(request, reply) {
     const { jobId } = request.params;
-    const job = await findJobStatus(database, jobId);
+    const job = await jobWatcher.waitForJobStatus(jobId, parseWaitMs(request.headers));
     if (!job) throw createNotFoundError();
     const { previewJson, ...body } = job;
     if (job.status !== "done") return body;

@@ -2,6 +2,7 @@ import {
   ACCEPTED_JOB_SCHEMA,
   CONVERSION_REQUEST_SCHEMA,
   JOB_STATUS_SCHEMA,
+  MAX_STATUS_WAIT_SECONDS,
   QUOTA_SCHEMA,
   UUID_SCHEMA,
   XLSX_MEDIA_TYPE,
@@ -35,6 +36,15 @@ export const GET_CONVERSION_SCHEMA = {
   operationId: "getConversion",
   summary: "Get a job's status and, when it is done, its preview",
   params: JOB_PARAMS,
+  headers: {
+    type: "object",
+    properties: {
+      prefer: {
+        description: `wait=SECONDS delays the status of a running job until it changes, for up to ${MAX_STATUS_WAIT_SECONDS} s.`,
+        type: "string",
+      },
+    },
+  },
   response: { 200: { description: "The job's status.", ...JOB_STATUS_SCHEMA }, ...JOB_ERRORS },
 };
 
