@@ -27,11 +27,17 @@ export function allocateBytes(length) {
   return bytes;
 }
 
+/** As `allocateBytes`, for any kind of typed array. */
+export function allocateArray(ArrayType, length) {
+  const { buffer, byteOffset } = allocateBytes(length * ArrayType.BYTES_PER_ELEMENT);
+  return new ArrayType(buffer, byteOffset, length);
+}
+
 /**
  * Runs `action`, and then erases all that it got from `allocateBytes`.
  *
  * @template T
- * @param {() => Promise<T>} action Its result must not refer to a raster.
+ * @param {() => Promise<T>} action Its result must not refer to a raster or a component.
  * @returns {Promise<T>}
  */
 export async function runWithArena(action) {

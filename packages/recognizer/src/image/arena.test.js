@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { setImmediate } from "node:timers/promises";
 
-import { allocateBytes, runWithArena } from "./arena.js";
+import { allocateArray, allocateBytes, freeBuffer, runWithArena } from "./arena.js";
 
 const allocateFilled = async (value) => allocateBytes(3).fill(value);
 
@@ -69,4 +69,21 @@ test("allocates beyond the arena's capacity", async () => {
   const length = await runWithArena(async () => allocateBytes(100_000_000).length);
 
   assert.equal(length, 100_000_000);
+});
+
+test("aligns an array that follows an odd number of bytes", async () => {
+  const values = await runWithArena(async () => {
+    await allocateFilled(1);
+    return [...allocateArray(Float64Array, 2)];
+  });
+
+  assert.deepEqual(values, [0, 0]);
+});
+
+test("frees a buffer at once", () => {
+  const buffer = new ArrayBuffer(8);
+
+  freeBuffer(buffer);
+
+  assert.equal(buffer.byteLength, 0);
 });

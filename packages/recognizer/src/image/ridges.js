@@ -5,18 +5,11 @@
  * @typedef {"horizontal" | "vertical"} Axis
  * @typedef {{along: number, across: number}} RidgePoint
  */
-import { pixelMath } from "./pixelMath.js";
-import { WHITE } from "./raster.js";
+import { allocateArray } from "./arena.js";
+import { findValleysByStrip, STRIP_WIDTH } from "./valleys.js";
 
-const { PACK_SIZE, createPackView, getEvenPixels, getMaximum, getOddPixels, readPack, sumPixels } =
-  pixelMath;
-
-/** Pixels averaged along a line. Wider strips suppress more noise and follow less slope. */
-export const STRIP_WIDTH = 4;
 // The farthest that a line moves sideways between two of its points, in pixels.
 const MAX_STEP = 1.3;
-// Ripples on the floor of a thick line, in summed gray levels of a strip.
-const NOISE_DEPTH = 80;
 
 /** Converts (along, across) to [x, y], and the reverse. */
 export function orientPoint(axis, along, across) {
@@ -30,132 +23,88 @@ export function getAxisLayout({ data, width, height }, axis) {
     : { data, alongSize: height, acrossSize: width, alongStride: width, acrossStride: 1 };
 }
 
-/** The highest value within `radius` of `index` toward `step`, before the next valley begins. */
-function findRim(profile, index, step, radius) {
-  const floor = profile[index];
-  const end =
-    step < 0 ? Math.max(-1, index - radius - 1) : Math.min(profile.length, index + radius + 1);
-  let rim = floor;
-  for (let cursor = index + step; cursor !== end; cursor += step) {
-    const value = profile[cursor];
-    if (value < floor) break;
-    rim = getMaximum(rim, value);
-    if (2 * value < rim + floor && rim - floor > NOISE_DEPTH) break;
+/** The `alongs` and `acrosses` of the valleys of all strips, in ascending order. */
+function createPoints(valleysByStrip) {
+  let pointCount = 0;
+  for (const valleys of valleysByStrip) pointCount += valleys.length;
+  const alongs = allocateArray(Int32Array, pointCount);
+  const acrosses = allocateArray(Float64Array, pointCount);
+  for (let strip = 0, point = 0; strip < valleysByStrip.length; strip++) {
+    const valleys = valleysByStrip[strip];
+    acrosses.set(valleys, point);
+    alongs.fill((strip + 0.5) * STRIP_WIDTH, point, point + valleys.length);
+    point += valleys.length;
   }
-  return rim;
+  return { alongs, acrosses };
 }
 
-/** The first index from `start` with a local minimum of at most `maxValue`, or -1. */
-function findNextMinimum(profile, start, maxValue) {
-  for (let index = start, end = profile.length - 1; index < end; index++) {
-    const value = profile[index];
-    if (value <= maxValue && value < profile[index - 1] && value <= profile[index + 1])
-      return index;
-  }
-  return -1;
-}
-
-/** Subpixel positions of the minima that are `minDepth` below both sides within `radius`. */
-function findValleys(profile, radius, minDepth) {
-  const positions = [];
-  const maxValue = STRIP_WIDTH * WHITE - minDepth;
-  let index = 0;
-  while ((index = findNextMinimum(profile, index + 1, maxValue)) >= 0) {
-    const value = profile[index];
-    const before = findRim(profile, index, -1, radius);
-    if (before - value < minDepth) continue;
-    const after = findRim(profile, index, 1, radius);
-    if (after - value < minDepth) continue;
-
-    // The centroid of the part below half depth is stable on the flat floor of a thick line.
-    const level = (value + Math.min(before, after)) / 2;
-    let cursor = index;
-    while (profile[cursor - 1] < level) cursor--;
-    let mass = 0;
-    let moment = 0;
-    for (; profile[cursor] < level; cursor++) {
-      mass += level - profile[cursor];
-      moment += (level - profile[cursor]) * (cursor + 0.5);
-    }
-    positions.push(moment / mass);
-    index = cursor - 1;
-  }
-  return positions;
-}
-
-/** Sets `profile` to the sum of each row's pixels in the strip from column `start`. */
-function sumRows(view, width, start, profile) {
-  for (let y = 0, index = start, { length } = profile; y < length; y++, index += width) {
-    profile[y] = sumPixels(readPack(view, index));
-  }
-}
-
-/** The same for each column in the strip from row `start`. Each sum takes half of an integer. */
-function sumColumns(view, width, start, profile) {
-  const end = (start + STRIP_WIDTH) * width;
-  for (let x = 0; x < width; x += PACK_SIZE) {
-    let evenSums = 0;
-    let oddSums = 0;
-    for (let index = start * width + x; index < end; index += width) {
-      const pack = readPack(view, index);
-      evenSums += getEvenPixels(pack);
-      oddSums += getOddPixels(pack);
-    }
-    profile[x] = evenSums;
-    profile[x + 1] = oddSums;
-    profile[x + 2] = evenSums >> 16;
-    profile[x + 3] = oddSums >> 16;
-  }
-}
-
-/** The longest of the ridges near a point that the point continues, or null. */
-function findPredecessor({ along, across }, latestRidges, { maxGap, isSlanted }) {
-  let best = null;
+/** The longest of the ridges near a point that the point continues, or else the point itself. */
+function findRidge(point, { alongs, acrosses }, links, { maxGap, isSlanted }) {
+  const { latestRidges, predecessors, lastPoints, pointCounts } = links;
+  const along = alongs[point];
+  const across = acrosses[point];
+  let best = point;
   for (let index = Math.max(0, Math.floor(across) - 1); index <= across + 1; index++) {
     const ridge = latestRidges[index];
-    if (!ridge) continue;
-    const end = ridge[ridge.length - 1];
+    if (ridge < 0) continue;
+    const last = lastPoints[ridge];
     // Comparing with an earlier point too keeps a ridge from drifting into touching text.
-    const earlier = isSlanted ? end : ridge[Math.max(0, ridge.length - 3)];
+    const earlier = isSlanted ? last : predecessors[predecessors[last]];
     const isContinued =
-      end.along < along &&
-      along - end.along <= maxGap + STRIP_WIDTH &&
-      Math.abs((end.across + earlier.across) / 2 - across) <= MAX_STEP;
-    if (isContinued && (!best || ridge.length > best.length)) best = ridge;
+      alongs[last] < along &&
+      along - alongs[last] <= maxGap + STRIP_WIDTH &&
+      Math.abs((acrosses[last] + acrosses[earlier]) / 2 - across) <= MAX_STEP;
+    if (isContinued && pointCounts[ridge] > pointCounts[best]) best = ridge;
   }
   return best;
 }
 
-const compareStarts = (first, second) =>
-  first[0].along - second[0].along || first[0].across - second[0].across;
+/**
+ * Chains the points into ridges. A page has too many for objects, so a point is an index, and a ridge
+ * is its first point, which is its own predecessor.
+ */
+function linkPoints(points, acrossSize, limits) {
+  const { length } = points.alongs;
+  const predecessors = allocateArray(Int32Array, length);
+  const lastPoints = allocateArray(Int32Array, length);
+  const pointCounts = allocateArray(Int32Array, length);
+  // The ridge that most recently passed through each `across` pixel.
+  const latestRidges = allocateArray(Int32Array, acrossSize + 2).fill(-1);
+  const links = { latestRidges, predecessors, lastPoints, pointCounts };
+  for (let point = 0; point < length; point++) {
+    const ridge = findRidge(point, points, links, limits);
+    predecessors[point] = ridge === point ? point : lastPoints[ridge];
+    lastPoints[ridge] = point;
+    pointCounts[ridge]++;
+    latestRidges[Math.floor(points.acrosses[point])] = ridge;
+  }
+  return links;
+}
+
+function listRidgePoints(ridge, { alongs, acrosses }, { predecessors, lastPoints, pointCounts }) {
+  const ridgePoints = [];
+  let point = lastPoints[ridge];
+  for (let count = pointCounts[ridge]; count > 0; count--, point = predecessors[point]) {
+    ridgePoints.push({ along: alongs[point], across: acrosses[point] });
+  }
+  return ridgePoints.reverse();
+}
 
 /**
  * @param {import("../pageContent.js").Raster} raster
  * @param {Axis} axis
  * @param {object} limits `minContrast` in gray levels, and the lengths in pixels. With
  *   `isSlanted`, slopes of up to 0.3 are followed instead of 0.15.
- * @returns {RidgePoint[][]} For each line, one point per strip in which it shows.
+ * @returns {Iterable<RidgePoint[]>} For each line, one point per strip in which it shows.
  */
-export function traceRidges(raster, axis, limits) {
-  const { minContrast, maxThickness, minLength } = limits;
-  const layout = getAxisLayout(raster, axis);
-  const profile = new Int16Array(layout.acrossSize);
-  const view = createPackView(raster.data);
-  const sumStrip = axis === "horizontal" ? sumRows : sumColumns;
-  const ridges = new Set();
-  // The ridge that most recently passed through each `across` pixel.
-  const latestRidges = new Array(layout.acrossSize + 2).fill(null);
-  for (let start = 0; start + STRIP_WIDTH <= layout.alongSize; start += STRIP_WIDTH) {
-    sumStrip(view, raster.width, start, profile);
-    for (const across of findValleys(profile, maxThickness, minContrast * STRIP_WIDTH)) {
-      const point = { along: start + STRIP_WIDTH / 2, across };
-      let ridge = findPredecessor(point, latestRidges, limits);
-      if (ridge) ridge.push(point);
-      else ridge = [point];
-      // Most ridges are parts of letters. Unlisted, they are collected before they reach the old heap.
-      if (point.along - ridge[0].along + STRIP_WIDTH >= minLength) ridges.add(ridge);
-      latestRidges[Math.floor(across)] = ridge;
-    }
+export function* traceRidges(raster, axis, limits) {
+  const points = createPoints(findValleysByStrip(raster, axis, limits));
+  const links = linkPoints(points, getAxisLayout(raster, axis).acrossSize, limits);
+  const { alongs } = points;
+  const { lastPoints, pointCounts } = links;
+  for (let ridge = 0; ridge < alongs.length; ridge++) {
+    if (pointCounts[ridge] === 0) continue;
+    const length = alongs[lastPoints[ridge]] - alongs[ridge] + STRIP_WIDTH;
+    if (length >= limits.minLength) yield listRidgePoints(ridge, points, links);
   }
-  return [...ridges].sort(compareStarts);
 }

@@ -1,7 +1,8 @@
 import { expandBox, createPointBox, getCenterX, getCenterY } from "../image/box.js";
 import { createBoxIndex } from "../image/boxIndex.js";
-import { orientPoint, STRIP_WIDTH, traceRidges } from "../image/ridges.js";
+import { orientPoint, traceRidges } from "../image/ridges.js";
 import { findMaximum, getMean, sampleEvenly, sortBy } from "../image/statistics.js";
+import { STRIP_WIDTH } from "../image/valleys.js";
 
 /** @typedef {import("./displacementField.js").Guide} Guide */
 

@@ -1,7 +1,8 @@
 import { pixelMath } from "../image/pixelMath.js";
 import { createRaster, getPixel, WHITE } from "../image/raster.js";
-import { getAxisLayout, orientPoint, STRIP_WIDTH, traceRidges } from "../image/ridges.js";
+import { getAxisLayout, orientPoint, traceRidges } from "../image/ridges.js";
 import { getMedian, getQuantile, sampleEvenly } from "../image/statistics.js";
+import { STRIP_WIDTH } from "../image/valleys.js";
 import { BACKGROUND_STEP } from "../rectification/flattening.js";
 
 const { PACK_SIZE, createPackView, getMaxima, getMinima, readPack, writePack } = pixelMath;
@@ -83,7 +84,7 @@ export function findFillEdges(page, axis) {
     maxGap: (MAX_GAP * textHeight) / BACKGROUND_STEP,
     minLength: (MIN_LENGTH[axis] * textHeight) / BACKGROUND_STEP,
   });
-  return ridges.flatMap((ridge) => {
+  return [...ridges].flatMap((ridge) => {
     const positions = ridge.map(({ across }) => BACKGROUND_STEP * across);
     const position = getMedian(positions);
     const start = BACKGROUND_STEP * (ridge[0].along - STRIP_WIDTH / 2);

@@ -1,7 +1,8 @@
 import { createBoxIndex } from "../image/boxIndex.js";
 import { WHITE } from "../image/raster.js";
-import { getAxisLayout, orientPoint, STRIP_WIDTH } from "../image/ridges.js";
+import { getAxisLayout, orientPoint } from "../image/ridges.js";
 import { clamp, getMedian } from "../image/statistics.js";
+import { STRIP_WIDTH } from "../image/valleys.js";
 
 /**
  * A traced line at full resolution.

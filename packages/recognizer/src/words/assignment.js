@@ -1,4 +1,4 @@
-import { allocateBytes } from "../image/arena.js";
+import { allocateArray } from "../image/arena.js";
 import { containsPoint, getBounds, getCenterX } from "../image/box.js";
 import { paintComponent } from "../image/components.js";
 import { WHITE } from "../image/raster.js";
@@ -19,8 +19,7 @@ const MIN_RELATIVE_DARKNESS = 0.35;
 function labelCores({ regions, coreScale, gray }) {
   const width = Math.ceil(gray.width * coreScale) + 1;
   const length = width * (Math.ceil(gray.height * coreScale) + 1);
-  const { buffer, byteOffset } = allocateBytes(length * Int32Array.BYTES_PER_ELEMENT);
-  const labels = { width, data: new Int32Array(buffer, byteOffset, length) };
+  const labels = { width, data: allocateArray(Int32Array, length) };
   for (const [index, { core }] of regions.entries()) paintComponent(labels, core, index + 1);
   return labels;
 }

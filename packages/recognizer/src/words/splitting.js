@@ -87,9 +87,10 @@ export function splitAtGaps(group, textHeight) {
 }
 
 /** Unlike a small letter, a dot has one run in each row. */
-function isDot({ box, runs }, textHeight) {
+function isDot(component, textHeight) {
+  const { box } = component;
   const size = Math.max(getWidth(box), getHeight(box));
-  return size <= MAX_DOT_SIZE * textHeight && runs.length === getHeight(box);
+  return size <= MAX_DOT_SIZE * textHeight && component.runs.length === getHeight(box);
 }
 
 function continuesLeader(components, textHeight, component, index) {
