@@ -121,9 +121,7 @@ function measureFeatures(planes, { points, sides }) {
  */
 export function computeConfidence(planes, quadrilateral) {
   const features = measureFeatures(planes, quadrilateral);
-  const logOdds = Object.keys(WEIGHTS).reduce(
-    (sum, name) => sum + WEIGHTS[name] * features[name],
-    BIAS,
-  );
+  let logOdds = BIAS;
+  for (const name of Object.keys(WEIGHTS)) logOdds += WEIGHTS[name] * features[name];
   return 1 / (1 + Math.exp(-logOdds));
 }

@@ -115,6 +115,8 @@ function removeInliers(pointsByAngle, angleBin, inliers) {
   }
 }
 
+const comparePositions = (first, second) => first.position - second.position;
+
 /** Returns the net votes of the line's best stretch, as a maximum subarray sum. */
 function scoreBestRun(line) {
   const votes = line.points
@@ -122,7 +124,7 @@ function scoreBestRun(line) {
       position: projectOntoLine(line, point.x, point.y),
       vote: computeVote(point),
     }))
-    .sort((first, second) => first.position - second.position);
+    .sort(comparePositions);
   let bestScore = 0;
   let score = 0;
   let previousPosition = -Infinity;

@@ -132,12 +132,15 @@ function searchForPrint(planes, { x, y, normalX, normalY }, paper) {
   return maxWeight * Math.min(1, printCount / CERTAIN_PRINT_COUNT);
 }
 
+function getRayPixelIndex(planes, { x, y, normalX, normalY }, distance) {
+  return getPixelIndex(planes, x + distance * normalX, y + distance * normalY);
+}
+
 /** Measures the surroundings at the origin of `ray`, whose normal points outward. */
 function measureRay(planes, ray, paper) {
   const { x, y, normalX, normalY } = ray;
   const { luma, print } = planes;
-  const getIndex = (distance) =>
-    getPixelIndex(planes, x + distance * normalX, y + distance * normalY);
+  const getIndex = getRayPixelIndex.bind(null, planes, ray);
   const inside = getColor(planes, getIndex(-SAMPLE_DISTANCE));
   const outside = getColor(planes, getIndex(SAMPLE_DISTANCE));
   const difference =

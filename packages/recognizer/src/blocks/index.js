@@ -18,6 +18,14 @@ function listReadings(element, pageWords, occurrenceCounts) {
   }));
 }
 
+function createTexts(readings, styleByReading, content) {
+  const texts = [];
+  for (const reading of readings) {
+    texts.push(createRecognizedText(reading, styleByReading.get(reading), content));
+  }
+  return texts;
+}
+
 function createTableBlock(table, texts, caption, content) {
   const textHeight = getTextHeight(table.words);
   const measureSizes = (edges) =>
@@ -71,9 +79,7 @@ export async function createBlocks(elements, content) {
 
   const blocks = [];
   for (const [index, element] of elements.entries()) {
-    const texts = readingsByElement[index].map((reading) =>
-      createRecognizedText(reading, styleByReading.get(reading), content),
-    );
+    const texts = createTexts(readingsByElement[index], styleByReading, content);
     if (element.type === "table") {
       const caption = findCaption(element, elements, content.textHeight);
       blocks.push(createTableBlock(element, texts, caption, content));

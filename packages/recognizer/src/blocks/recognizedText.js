@@ -1,8 +1,9 @@
 import { getCorners } from "../image/box.js";
 import { isLowConfidence } from "../ocr/index.js";
 
+const roundFraction = (fraction) => Math.round(fraction * 1e4) / 1e4;
+
 export function mapCorners(box, content) {
-  const roundFraction = (fraction) => Math.round(fraction * 1e4) / 1e4;
   return getCorners(box).map(([x, y]) => content.mapToSource(x, y).map(roundFraction));
 }
 

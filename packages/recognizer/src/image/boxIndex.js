@@ -1,18 +1,23 @@
 // In pixels: about two lines of text.
 const BAND_HEIGHT = 32;
+// Items have many shapes, and the search is several times faster in one list of their boxes' edges.
+const [LEFT, TOP, RIGHT, BOTTOM] = [0, 1, 2, 3];
+const EDGE_COUNT = 4;
 
 const getBandIndex = (y) => Math.max(0, Math.floor(y / BAND_HEIGHT));
 
-function findInBands(bands, { left, top, right, bottom }) {
+function findInBands({ items, edges, bands }, { left, top, right, bottom }) {
   const matches = [];
-  const firstIndex = getBandIndex(top);
-  const lastIndex = Math.min(bands.length - 1, getBandIndex(bottom));
-  for (let index = firstIndex; index <= lastIndex; index++) {
-    for (const entry of bands[index]) {
-      if (entry.right < left || entry.left > right || entry.bottom < top || entry.top > bottom)
-        continue;
-      const isFirstVisit = index === Math.max(firstIndex, getBandIndex(entry.top));
-      if (isFirstVisit) matches.push(entry.item);
+  const firstBand = getBandIndex(top);
+  const lastBand = Math.min(bands.length - 1, getBandIndex(bottom));
+  for (let band = firstBand; band <= lastBand; band++) {
+    const offsets = bands[band];
+    for (let index = 0; index < offsets.length; index++) {
+      const offset = offsets[index];
+      if (edges[offset + RIGHT] < left || edges[offset + LEFT] > right) continue;
+      if (edges[offset + BOTTOM] < top || edges[offset + TOP] > bottom) continue;
+      const isFirstVisit = band === Math.max(firstBand, getBandIndex(edges[offset + TOP]));
+      if (isFirstVisit) matches.push(items[offset / EDGE_COUNT]);
     }
   }
   return matches;
@@ -24,17 +29,17 @@ function findInBands(bands, { left, top, right, bottom }) {
  * @returns {(box: import("../pageContent.js").Box) => object[]} Finds the items that touch a box.
  */
 export function createBoxIndex(items) {
+  const edges = [];
   const bands = [];
   for (const item of items) {
-    // Items have many shapes, and the search is several times faster on entries of one.
     const { left, top, right, bottom } = item.box;
-    const entry = { left, top, right, bottom, item };
-    const lastIndex = getBandIndex(bottom);
-    while (bands.length <= lastIndex) bands.push([]);
-    for (let index = getBandIndex(top); index <= lastIndex; index++) bands[index].push(entry);
+    const lastBand = getBandIndex(bottom);
+    while (bands.length <= lastBand) bands.push([]);
+    for (let band = getBandIndex(top); band <= lastBand; band++) bands[band].push(edges.length);
+    edges.push(left, top, right, bottom);
   }
   // Unlike a closure, a bound function is not compiled again for each page.
-  return findInBands.bind(null, bands);
+  return findInBands.bind(null, { items: [...items], edges, bands });
 }
 
 /**

@@ -66,7 +66,7 @@ function arrangeText(words, floats, page) {
 }
 
 /** Text that runs up or down a side margin belongs to none of the lines beside it. */
-function isMarginText({ isTurned, box }, { words }) {
+function isMarginText({ words }, { isTurned, box }) {
   if (!isTurned) return false;
   const uprightBoxes = words.filter((word) => !word.isTurned).map((word) => word.box);
   return (
@@ -102,7 +102,7 @@ export function analyzeLayout(content, figureBoxes) {
   const figures = figureBoxes.map((box) => ({ type: "figure", box }));
   const ruledTables = findRuledTables(page.words, page);
   const otherWords = excludeItems(page.words, listWords(ruledTables));
-  const marginWords = otherWords.filter((word) => isMarginText(word, page));
+  const marginWords = otherWords.filter(isMarginText.bind(null, page));
   return [
     ...splitZones(excludeItems(otherWords, marginWords), [...ruledTables, ...figures], page),
     ...marginWords.map((word) => ({ words: [word], floats: [] })),

@@ -46,11 +46,13 @@ function continuesPhrase(word, phraseWords, page) {
   return gap < maxGap && !startsNextAmount(word.text, phraseWords);
 }
 
+function joinsPhrase(page, word, phraseWords) {
+  return (
+    continuesPhrase(word, phraseWords, page) && !hasRulingBetween(phraseWords.at(-1), word, page)
+  );
+}
+
 /** Splits the words of a line at each ruling, and at each gap that is wider than a space. */
 export function splitAtGaps(words, page) {
-  return groupConsecutive(
-    words,
-    (word, group) =>
-      continuesPhrase(word, group, page) && !hasRulingBetween(group.at(-1), word, page),
-  );
+  return groupConsecutive(words, joinsPhrase.bind(null, page));
 }

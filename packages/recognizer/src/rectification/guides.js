@@ -81,6 +81,7 @@ export function getBaselineGuides(baselines) {
     .map(({ points, textHeight }) => ({ points, deviation: BASELINE_DEVIATION * textHeight }));
 }
 
+const getPoints = ({ points }) => points;
 const getStart = ({ points }) => points[0].along;
 
 function getShiftedBox({ along, across }, field) {
@@ -105,16 +106,16 @@ function linkItems(items, field, maxGap) {
     searchBox.right -= textHeight / 2;
     const predecessor = findMaximum(findNodes(searchBox), ({ box }) => box.right);
     const isOpen = predecessor?.chain && predecessor.chain.at(-1) === predecessor.item;
-    node.chain = isOpen ? predecessor.chain : [];
-    if (!isOpen) chains.push(node.chain);
-    node.chain.push(node.item);
+    node.chain = isOpen ? predecessor.chain : [node.item];
+    if (isOpen) node.chain.push(node.item);
+    else chains.push(node.chain);
   }
   return chains;
 }
 
 function createChainGuide(chain, relativeDeviation) {
   return {
-    points: chain.flatMap(({ points }) => points),
+    points: chain.flatMap(getPoints),
     deviation: relativeDeviation * getMean(chain.map(({ textHeight }) => textHeight)),
   };
 }

@@ -151,12 +151,14 @@ export function isDashedLine({ isFlat, box, textHeight }, { data, width }) {
   return changeX < MIN_STEM_RATIO * changeY;
 }
 
+const getRegionWeight = ({ box, textHeight }) => Math.sqrt(getWidth(box) / textHeight);
+
 /** The text height of most characters. */
 export function getDominantTextHeight(regions) {
   return getWeightedMedian(
     regions.filter(({ isFlat }) => !isFlat),
     ({ textHeight }) => textHeight,
-    ({ box, textHeight }) => Math.sqrt(getWidth(box) / textHeight),
+    getRegionWeight,
   );
 }
 

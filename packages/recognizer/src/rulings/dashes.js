@@ -87,10 +87,11 @@ function isRagged({ start, path }, layout) {
 
 /** The detector often stops short of the first or last stem of a heading. */
 function isOuterStem(line, findRegions) {
-  const box = getBoundingBox([0, line.path.length - 1].map((index) => getLinePoint(line, index)));
-  return findRegions(expandBox(box, 0.4 * getHeight(box), 0)).some(
-    (region) => getOverlapY(region.box, box) > 0.85 * getHeight(box),
-  );
+  const box = getBoundingBox([getLinePoint(line, 0), getLinePoint(line, line.path.length - 1)]);
+  for (const region of findRegions(expandBox(box, 0.4 * getHeight(box), 0))) {
+    if (getOverlapY(region.box, box) > 0.85 * getHeight(box)) return true;
+  }
+  return false;
 }
 
 /** The fused serifs of bold capitals can lie just above their region. */

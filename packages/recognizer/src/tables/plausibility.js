@@ -16,13 +16,15 @@ import {
 
 const MIN_LEGIBLE_CONFIDENCE = 0.7;
 
+const getCellText = ({ fragments }) => joinLines(fragments);
+
 /** The non-empty texts of each row that has any. */
 function listRowTexts({ cells }) {
   const rows = groupBy(
     cells.filter((cell) => cell.fragments.length > 0),
     ({ row }) => row,
   );
-  return Array.from(rows.values(), (rowCells) => rowCells.map((cell) => joinLines(cell.fragments)));
+  return Array.from(rows.values(), (rowCells) => rowCells.map(getCellText));
 }
 
 function listRecords(table) {

@@ -17,9 +17,11 @@ import { isValue } from "../layout/tokens.js";
 const SPACE_CROSSING_WEIGHT = 0.2;
 const EDGE_GETTERS = [(box) => box.left, getCenterX, (box) => box.right];
 
+const isValuePhrase = ({ text }) => isValue(text);
+
 /** @returns {Strip} */
 export function createStrip(phrases) {
-  const hasValues = getFraction(phrases, ({ text }) => isValue(text)) > 0.5;
+  const hasValues = getFraction(phrases, isValuePhrase) > 0.5;
   return { phrases, box: getBounds(phrases), hasValues };
 }
 

@@ -64,6 +64,14 @@ async function readUndetectedSegments(segments, detectedSegments, cropSegment, o
   return results;
 }
 
+function listSegmentWords(segments) {
+  const pageWords = [];
+  for (const [segmentIndex, { words, isDetected }] of segments.entries()) {
+    for (const word of words) pageWords.push({ segmentIndex, isDetected, ...word });
+  }
+  return pageWords;
+}
+
 /**
  * Reads all ink of a page that is not a ruling.
  *
@@ -101,10 +109,7 @@ export async function readWords(page, extraction, ocr) {
     .filter(({ box }) => getHeight(box) > page.textHeight && getWidth(box) > page.textHeight / 5)
     .filter(({ box }) => getHeight(box) < MAX_SCRAWL_HEIGHT * page.textHeight)
     .map((drawing) => createUnreadableSegment(createGroup([drawing], false)));
-  const words = removeNoise([...readSegments, ...scrawls], page, extraction).flatMap(
-    (segment, segmentIndex) =>
-      segment.words.map((word) => ({ segmentIndex, isDetected: segment.isDetected, ...word })),
-  );
+  const words = listSegmentWords(removeNoise([...readSegments, ...scrawls], page, extraction));
   for (const word of words) {
     if (!word.isHandwritten && isCrossed(word.box, rulingIndex)) {
       word.confidence = Math.min(word.confidence, MAX_CROSSED_CONFIDENCE);

@@ -30,14 +30,21 @@ const hasWord = (segment, minConfidence) =>
   hasLegibleText(segment, /[\p{L}\p{N}]{2}/u, minConfidence);
 const hasCharacter = (segment) => hasLegibleText(segment, /./);
 
+const compareStarts = (first, second) => first.start - second.start;
+
 /** The segments beyond a blank vertical band near one side; `getDepth(x)` is the distance to it. */
 function findEdgeStrips(segments, getDepth, maxDepth, textHeight) {
-  const spans = segments
-    .map((segment) => {
-      const depths = [segment.box.left, segment.box.right].map(getDepth);
-      return { segment, start: Math.min(...depths), end: Math.max(...depths) };
-    })
-    .sort((first, second) => first.start - second.start);
+  const spans = [];
+  for (const segment of segments) {
+    const leftDepth = getDepth(segment.box.left);
+    const rightDepth = getDepth(segment.box.right);
+    spans.push({
+      segment,
+      start: Math.min(leftDepth, rightDepth),
+      end: Math.max(leftDepth, rightDepth),
+    });
+  }
+  spans.sort(compareStarts);
   const strips = [];
   let end = 0;
   for (const [index, span] of spans.entries()) {
@@ -107,6 +114,34 @@ function isBetweenRulings({ box }, { horizontal, vertical }) {
   return isEnclosed(horizontal, x, y) && isEnclosed(vertical, y, x);
 }
 
+function isText(segment, textHeight) {
+  return (
+    hasWord(segment) ||
+    (segment.isDetected &&
+      getHeight(segment.box) > 0.35 * textHeight &&
+      (hasCharacter(segment) || getWidth(segment.box) > textHeight))
+  );
+}
+
+function isContent({ textBoxes, textArea, rulings, textHeight }, segment) {
+  if (isText(segment, textHeight)) return true;
+  const { box } = segment;
+  const isInCell = isBetweenRulings(segment, rulings);
+  const minHeight =
+    (isInCell && getWidth(box) >= 0.25 * textHeight ? MAX_DASH_HEIGHT : 0.5) * textHeight;
+  if (getHeight(box) < minHeight && !hasCharacter(segment)) return false;
+  if (isInCell) return true;
+  const row = textBoxes.filter((other) => getOverlapY(other, box) > -0.3 * textHeight);
+  const isInColumn = textBoxes.some((other) => getOverlapX(other, box) > 0);
+  if (getHeight(box) >= MAX_DASH_HEIGHT * textHeight) {
+    const isAligned = row.length > 0 || isInColumn;
+    return getDistance(textArea, box) < 2 * textHeight || (isAligned && hasCharacter(segment));
+  }
+  // A dash outside every row of text is a piece of a ruling, or a scratch.
+  const isListMark = row.some(({ left }) => left > box.left && left < box.right + 3 * textHeight);
+  return row.length > 0 && (isListMark || getOverlapX(textArea, box) > 0);
+}
+
 /**
  * Drops what is not this page's text: the desk, specks in the margins and other pages.
  *
@@ -119,35 +154,15 @@ export function removeNoise(segments, page, { rulings, textGray }) {
     ...findFacingPage(segments, page),
     ...findShowThrough(segments, textGray),
   ]);
-  const candidates = segments.filter(
-    (segment) =>
-      !otherPages.has(segment) && (hasWord(segment) || isOnPaper(...getCenter(segment.box))),
-  );
-  const isText = (segment) =>
-    hasWord(segment) ||
-    (segment.isDetected &&
-      getHeight(segment.box) > 0.35 * textHeight &&
-      (hasCharacter(segment) || getWidth(segment.box) > textHeight));
-  const textBoxes = candidates.filter(isText).map(({ box }) => box);
-  if (textBoxes.length === 0) return [];
-  const textArea = uniteBoxes(textBoxes);
-
-  function isContent(segment) {
-    const { box } = segment;
-    const isInCell = isBetweenRulings(segment, rulings);
-    const minHeight =
-      (isInCell && getWidth(box) >= 0.25 * textHeight ? MAX_DASH_HEIGHT : 0.5) * textHeight;
-    if (getHeight(box) < minHeight && !hasCharacter(segment)) return false;
-    if (isInCell) return true;
-    const row = textBoxes.filter((other) => getOverlapY(other, box) > -0.3 * textHeight);
-    const isInColumn = textBoxes.some((other) => getOverlapX(other, box) > 0);
-    if (getHeight(box) >= MAX_DASH_HEIGHT * textHeight) {
-      const isAligned = row.length > 0 || isInColumn;
-      return getDistance(textArea, box) < 2 * textHeight || (isAligned && hasCharacter(segment));
-    }
-    // A dash outside every row of text is a piece of a ruling, or a scratch.
-    const isListMark = row.some(({ left }) => left > box.left && left < box.right + 3 * textHeight);
-    return row.length > 0 && (isListMark || getOverlapX(textArea, box) > 0);
+  const candidates = [];
+  const textBoxes = [];
+  for (const segment of segments) {
+    if (otherPages.has(segment)) continue;
+    if (!hasWord(segment) && !isOnPaper(...getCenter(segment.box))) continue;
+    candidates.push(segment);
+    if (isText(segment, textHeight)) textBoxes.push(segment.box);
   }
-  return candidates.filter((segment) => isText(segment) || isContent(segment));
+  if (textBoxes.length === 0) return [];
+  const context = { textBoxes, textArea: uniteBoxes(textBoxes), rulings, textHeight };
+  return candidates.filter(isContent.bind(null, context));
 }

@@ -43,11 +43,15 @@ function isContinuation({ box: first }, { box: second }, textHeight) {
   );
 }
 
+function getJoiningBox(textHeight, { box }) {
+  return expandBox(box, MAX_JOINED_GAP * Math.max(textHeight, getHeight(box)), 0);
+}
+
 /** Joins groups that continue each other on a line, such as a number and its undetected sign. */
 function joinGroups(groups, textHeight, rulingIndex) {
   return groupNeighbors(
     groups,
-    ({ box }) => expandBox(box, MAX_JOINED_GAP * Math.max(textHeight, getHeight(box)), 0),
+    getJoiningBox.bind(null, textHeight),
     (first, second) =>
       isContinuation(first, second, textHeight) && !isSeparated(first.box, second.box, rulingIndex),
   ).map(mergeGroups);

@@ -96,11 +96,14 @@ function selectAlignedStacks(stacks, words, textHeight) {
   return stacks.filter(({ box }) => isInTrack(box, tracks));
 }
 
+const getStackingBox = (maxGap, { box }) => expandBox(box, 0, maxGap);
+const isNarrow = (textHeight, { box }) => getWidth(box) <= MAX_THICKNESS * textHeight;
+
 /** Groups the items that are at most `maxGap` pixels above each other. */
 function stackItems(items, maxGap, rulingIndex) {
   return groupNeighbors(
     items,
-    ({ box }) => expandBox(box, 0, maxGap),
+    getStackingBox.bind(null, maxGap),
     (first, second) => isStacked(first, second) && !isSeparated(first.box, second.box, rulingIndex),
   );
 }
@@ -116,7 +119,7 @@ export function findTurnedSegments(ink, textHeight, rulingIndex) {
   const narrowComponents = [
     ...listComponents(ink.groups.filter((group) => !isLevelLine(group, textHeight))),
     ...ink.undetectedComponents,
-  ].filter(({ box }) => getWidth(box) <= MAX_THICKNESS * textHeight);
+  ].filter(isNarrow.bind(null, textHeight));
   const letters = removeRemnants(narrowComponents, rulingIndex);
   const stacks = stackItems(letters, MAX_LETTER_GAP * textHeight, rulingIndex).map(createStack);
   const words = selectTurnedWords(stacks, ink, textHeight);
