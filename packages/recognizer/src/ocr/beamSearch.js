@@ -9,6 +9,7 @@ const BEAM_WIDTH = 16;
  * @typedef {object} SearchSettings
  * @property {(prefix: string, character: string) => number} getPrior A factor for the score of a
  *   character after `prefix`. The end of the text is scored as a space.
+ * @property {number} [maxPrior] No result of `getPrior` is higher. The default is 1.
  * @property {number} minRelativeScore Prefixes under this fraction of the best score are dropped.
  */
 
@@ -20,66 +21,106 @@ function createPrefix(parent, character, prior) {
   return { parent, character, text, prior, x: 0, peakScore: 0, children: [], nextEntry: null };
 }
 
-function extendPrefix(prefix, character, getPrior) {
-  for (const child of prefix.children) if (child.character === character) return child;
-  prefix.children.push(createPrefix(prefix, character, getPrior(prefix.text, character)));
-  return prefix.children.at(-1);
+function findChild({ children }, character) {
+  for (const child of children) if (child.character === character) return child;
+  return null;
 }
 
-function getNextEntry(prefix, nextBeam) {
+function getNextEntry(prefix, entries) {
   if (!prefix.nextEntry) {
     prefix.nextEntry = { prefix, blankScore: 0, characterScore: 0 };
-    nextBeam.push(prefix.nextEntry);
+    entries.push(prefix.nextEntry);
   }
   return prefix.nextEntry;
 }
 
-/** The best entries, in descending order. They are nearly sorted already, so insertion is fastest. */
-function pruneBeam(beam, minRelativeScore) {
-  const prunedBeam = [];
-  for (const entry of beam) {
-    entry.prefix.nextEntry = null;
-    const score = getScore(entry);
-    let index = prunedBeam.length;
-    for (; index > 0 && getScore(prunedBeam[index - 1]) < score; index--) {
-      prunedBeam[index] = prunedBeam[index - 1];
-    }
-    prunedBeam[index] = entry;
-    if (prunedBeam.length > BEAM_WIDTH) prunedBeam.pop();
-  }
-  const minScore = minRelativeScore * getScore(prunedBeam[0]);
-  while (getScore(prunedBeam.at(-1)) < minScore) prunedBeam.pop();
-  return prunedBeam;
+/** Keeps the best entries, in descending order. They come nearly sorted, so insertion is fastest. */
+function insertEntry(beam, entry) {
+  const score = getScore(entry);
+  let index = beam.length;
+  for (; index > 0 && getScore(beam[index - 1]) < score; index--) beam[index] = beam[index - 1];
+  beam[index] = entry;
+  if (beam.length > BEAM_WIDTH) beam.pop();
 }
 
-function advanceBeam(beam, step, { getPrior, minRelativeScore }) {
-  const nextBeam = [];
-  // Scores are relative to the best one, so that a long line cannot underflow.
-  const scale = 1 / getScore(beam[0]);
+/** The score that an entry must exceed to stay in `beam`. */
+const getCutoff = (beam) => (beam.length < BEAM_WIDTH ? 0 : getScore(beam[BEAM_WIDTH - 1]));
+
+/** The part of an entry's score after which `character` is a new one. */
+function getExtensibleScore(entry, character) {
+  if (character !== entry.prefix.character) return getScore(entry);
+  // A repeat is a new character only after a blank, and never for a space.
+  return character === " " ? 0 : entry.blankScore;
+}
+
+/** A character's position is that of the step at which it is most probable. */
+function updatePosition(prefix, extensionScore, x) {
+  if (extensionScore <= prefix.peakScore) return;
+  prefix.peakScore = extensionScore;
+  prefix.x = x;
+}
+
+/** The next beam, without the prefixes that are not in the trie yet. */
+function advanceKnownPrefixes(beam, step, scale, minRelativeScore) {
+  const entries = [];
   for (const entry of beam) {
     const { prefix } = entry;
-    const blankScore = entry.blankScore * scale;
     const score = getScore(entry) * scale;
-    const unchangedEntry = getNextEntry(prefix, nextBeam);
+    const unchangedEntry = getNextEntry(prefix, entries);
     unchangedEntry.blankScore += score * step.blankProbability;
 
     for (const { character, probability } of step.candidates) {
-      const isRepeat = character === prefix.character;
-      // A repeat is a new character only after a blank, and never for a space.
-      const repeatScore = character === " " ? 0 : blankScore;
-      const extensionScore = probability * (isRepeat ? repeatScore : score);
-      if (isRepeat) unchangedEntry.characterScore += probability * score - extensionScore;
-      if (extensionScore < minRelativeScore) continue;
-
-      const child = extendPrefix(prefix, character, getPrior);
-      getNextEntry(child, nextBeam).characterScore += extensionScore * child.prior;
-      if (extensionScore > child.peakScore) {
-        child.peakScore = extensionScore;
-        child.x = step.x;
+      const extensionScore = probability * (getExtensibleScore(entry, character) * scale);
+      if (character === prefix.character) {
+        unchangedEntry.characterScore += probability * score - extensionScore;
       }
+      const child = extensionScore >= minRelativeScore && findChild(prefix, character);
+      if (!child) continue;
+      getNextEntry(child, entries).characterScore += extensionScore * child.prior;
+      updatePosition(child, extensionScore, step.x);
     }
   }
-  return pruneBeam(nextBeam, minRelativeScore);
+  const nextBeam = [];
+  for (const entry of entries) {
+    entry.prefix.nextEntry = null;
+    insertEntry(nextBeam, entry);
+  }
+  return nextBeam;
+}
+
+/** Most new prefixes cannot reach the cutoff with any prior, which spares the language model. */
+function addNewPrefixes(nextBeam, beam, step, scale, settings) {
+  const { getPrior, maxPrior = 1, minRelativeScore } = settings;
+  for (const { character, probability } of step.candidates) {
+    for (const entry of beam) {
+      const { prefix } = entry;
+      const extensionScore = probability * (getExtensibleScore(entry, character) * scale);
+      const cutoff = getCutoff(nextBeam);
+      if (extensionScore < minRelativeScore || extensionScore * maxPrior <= cutoff) continue;
+      if (findChild(prefix, character)) continue;
+      const prior = getPrior(prefix.text, character);
+      if (extensionScore * prior <= cutoff) continue;
+
+      const child = createPrefix(prefix, character, prior);
+      prefix.children.push(child);
+      updatePosition(child, extensionScore, step.x);
+      insertEntry(nextBeam, {
+        prefix: child,
+        blankScore: 0,
+        characterScore: extensionScore * prior,
+      });
+    }
+  }
+}
+
+function advanceBeam(beam, step, settings) {
+  // Scores are relative to the best one, so that a long line cannot underflow.
+  const scale = 1 / getScore(beam[0]);
+  const nextBeam = advanceKnownPrefixes(beam, step, scale, settings.minRelativeScore);
+  addNewPrefixes(nextBeam, beam, step, scale, settings);
+  const minScore = settings.minRelativeScore * getScore(nextBeam[0]);
+  while (getScore(nextBeam.at(-1)) < minScore) nextBeam.pop();
+  return nextBeam;
 }
 
 function listPositions(prefix) {

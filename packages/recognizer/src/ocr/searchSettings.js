@@ -19,14 +19,14 @@ const isInsideWord = (prefix, character) => /\p{Ll}\p{L}/u.test(prefix.slice(-1)
  */
 export function createSearchSettings(style, getLanguageProbability) {
   const { languageWeight, minRelativeScore } = STYLE_SETTINGS[style];
+  const convertToPrior = (probability) => (probability / NEUTRAL_PROBABILITY) ** languageWeight;
 
   function getPrior(prefix, character) {
     const minProbability = isInsideWord(prefix, character)
       ? MIN_SPELLING_PROBABILITY
       : MIN_OTHER_PROBABILITY;
-    const probability = getLanguageProbability(prefix, character) + minProbability;
-    return (probability / NEUTRAL_PROBABILITY) ** languageWeight;
+    return convertToPrior(getLanguageProbability(prefix, character) + minProbability);
   }
 
-  return { getPrior, minRelativeScore };
+  return { getPrior, maxPrior: convertToPrior(1 + MIN_OTHER_PROBABILITY), minRelativeScore };
 }

@@ -7,7 +7,8 @@ import { STEPS_PER_FRAME, STYLES } from "./outputLayerGraph.js";
  * @typedef {object} Step
  * @property {number} x
  * @property {number} blankProbability
- * @property {{character: string, probability: number}[]} candidates
+ * @property {{character: string, probability: number}[]} candidates Most probable first, which
+ *   speeds up the search.
  * @property {number} handwrittenProbability
  * @property {number} unsupportedProbability That the text is in another script or upside down.
  */
@@ -16,6 +17,8 @@ import { STEPS_PER_FRAME, STYLES } from "./outputLayerGraph.js";
 const MIN_CANDIDATE_PROBABILITY = 2e-4;
 const HANDWRITTEN_INDEX = STYLES.indexOf("handwritten");
 const UNSUPPORTED_INDEX = STYLES.indexOf("unsupported");
+
+export const compareProbabilities = (first, second) => second.probability - first.probability;
 
 function listCandidates(classProbabilities, offset) {
   const candidates = [];
@@ -28,7 +31,7 @@ function listCandidates(classProbabilities, offset) {
     }
     remainder -= probability;
   }
-  return candidates;
+  return candidates.length > 1 ? candidates.sort(compareProbabilities) : candidates;
 }
 
 /**

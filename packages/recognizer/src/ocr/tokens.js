@@ -2,6 +2,7 @@
 // beyond a word, so tokens are decoded independently, each with its own list of alternatives.
 import { findMaximum, findRanges, getSum, groupBy } from "../image/statistics.js";
 import { searchBeam } from "./beamSearch.js";
+import { compareProbabilities } from "./steps.js";
 
 /**
  * @typedef {object} Token
@@ -16,7 +17,6 @@ const MIN_CERTAIN_SPACE_PROBABILITY = 0.95;
 const MIN_GAP_PROBABILITY = 0.9;
 
 const getNeutralPrior = () => 1;
-const compareProbabilities = (first, second) => second.probability - first.probability;
 const hasManyCandidates = ({ candidates }) => candidates.length > 2;
 
 function getSpaceProbability({ candidates }) {
