@@ -57,15 +57,16 @@ export function computeArea(polygon) {
   return sum / 2;
 }
 
+function startsClockwiseTurn(corner, index, corners) {
+  return computeArea([corner, corners[(index + 1) % 4], corners[(index + 2) % 4]]) > 0;
+}
+
 /**
  * @param {Corners} corners
  * @returns {boolean} Whether the outline turns clockwise at every corner.
  */
 export function isConvex(corners) {
-  return corners.every(
-    (corner, index) =>
-      computeArea([corner, corners[(index + 1) % 4], corners[(index + 2) % 4]]) > 0,
-  );
+  return corners.every(startsClockwiseTurn);
 }
 
 /** Rotates clockwise `points` so that the side that points most nearly right comes first. */

@@ -37,10 +37,12 @@ function scoreAlignment(cells, alignment, column) {
   return score / cells.length;
 }
 
+const holdsAmount = ({ fragments }) => isAmount(joinLines(fragments));
+
 function measureColumn(columnCells, headerRowCount, textHeight) {
   const bodyCells = columnCells.filter((cell) => cell.row >= headerRowCount);
   // Labels among amounts, such as "Total", are often aligned differently.
-  const amountCells = bodyCells.filter((cell) => isAmount(joinLines(cell.fragments)));
+  const amountCells = bodyCells.filter(holdsAmount);
   const entryCells = amountCells.length > 1 ? amountCells : bodyCells;
   const cells = [...excludeItems(columnCells, bodyCells), ...entryCells];
   const lines = (entryCells.length > 0 ? entryCells : cells).flatMap((cell) => cell.fragments);

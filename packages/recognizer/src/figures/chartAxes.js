@@ -37,6 +37,13 @@ function listTicks(label) {
   return ticks;
 }
 
+const getUpwardPosition = (box) => -getCenterY(box);
+const getBoxAbove = (distance, box) => ({ ...box, top: box.top - distance });
+
+function getBoxToRight(distance, box) {
+  return { ...expandBox(box, 0, -0.4 * getHeight(box)), right: box.right + distance };
+}
+
 /** Runs of evenly spaced labels whose values rise in equal steps toward `getSearchBox`. */
 function findScales(ticks, getSearchBox, getPosition) {
   const findTicks = createBoxIndex(ticks);
@@ -105,8 +112,8 @@ export function findPlotAreas(labels, graphics, textHeight) {
 
   const besideVerticalAxes = findScales(
     ticks,
-    (box) => ({ ...box, top: box.top - spacing }),
-    (box) => -getCenterY(box),
+    getBoxAbove.bind(null, spacing),
+    getUpwardPosition,
   ).map((scale) => {
     const axis = uniteBoxes(scale.map(({ box }) => box));
     const lines = graphics.filter(
@@ -125,26 +132,24 @@ export function findPlotAreas(labels, graphics, textHeight) {
     });
     return { scale, area, getTrack, hasGrid };
   });
-  const aboveHorizontalAxes = findScales(
-    ticks,
-    (box) => ({ ...expandBox(box, 0, -0.4 * getHeight(box)), right: box.right + spacing }),
-    getCenterX,
-  ).map((scale) => {
-    const axis = uniteBoxes(scale.map(({ box }) => box));
-    const lines = graphics.filter(
-      (box) =>
-        Math.abs(box.bottom - axis.top) < reach &&
-        box.bottom < getCenterY(axis) &&
-        getOverlapX(box, axis) > -reach,
-    );
-    const area = uniteBoxes([axis, ...lines]);
-    const getTrack = (box) => ({
-      ...expandBox(box, -0.45 * getWidth(box), 0),
-      top: area.top + 1,
-      bottom: axis.top - 1,
-    });
-    return { scale, area, getTrack };
-  });
+  const aboveHorizontalAxes = findScales(ticks, getBoxToRight.bind(null, spacing), getCenterX).map(
+    (scale) => {
+      const axis = uniteBoxes(scale.map(({ box }) => box));
+      const lines = graphics.filter(
+        (box) =>
+          Math.abs(box.bottom - axis.top) < reach &&
+          box.bottom < getCenterY(axis) &&
+          getOverlapX(box, axis) > -reach,
+      );
+      const area = uniteBoxes([axis, ...lines]);
+      const getTrack = (box) => ({
+        ...expandBox(box, -0.45 * getWidth(box), 0),
+        top: area.top + 1,
+        bottom: axis.top - 1,
+      });
+      return { scale, area, getTrack };
+    },
+  );
 
   return [...besideVerticalAxes, ...aboveHorizontalAxes]
     .filter(

@@ -5,6 +5,8 @@ import { groupNeighbors } from "../image/boxIndex.js";
 const MAX_PIECE_SIZE = 6;
 const MAX_PIECE_GAP = 0.5;
 
+const isText = ({ isLegible, text, words }) => isLegible || words[0].isTurned || /\d\d/.test(text);
+
 /**
  * Finds the logos of a letterhead, which fall apart into illegible words, short rulings and shapes.
  * Only marks that start above all text count, as such marks lower down may be written entries.
@@ -14,8 +16,6 @@ const MAX_PIECE_GAP = 0.5;
  * @returns {import("../pageContent.js").Box[]}
  */
 export function findLogos(labels, graphics, textHeight) {
-  const isText = ({ isLegible, text, words }) =>
-    isLegible || words[0].isTurned || /\d\d/.test(text);
   const textBoxes = labels.filter(isText).map(({ box }) => box);
   const pieces = [
     ...labels.filter((label) => !isText(label)),

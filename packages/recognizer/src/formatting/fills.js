@@ -152,6 +152,17 @@ function hasStepBetween(leftBox, rightBox, content) {
   return false;
 }
 
+function continuesRow({ box }, row) {
+  return box.left === row.at(-1).box.right && box.top === row.at(-1).box.top;
+}
+
+/** The median fill of the cells, once for each of them; null for paper. */
+function unifyFills(cells) {
+  const fill = getMedianColor(cells.map((cell) => cell.fill));
+  const isPaper = getColorDistance(fill, PAPER_COLOR) < MIN_FILL_DISTANCE;
+  return new Array(cells.length).fill(isPaper ? null : fill);
+}
+
 /**
  * The background colours on white paper in even light. Only the changes of colour across rulings
  * and fill edges count, so lighting and shadows cancel.
@@ -164,17 +175,11 @@ export function measureFills(boxes, content) {
   const scans = new Map();
   const cells = [];
   for (const box of boxes) cells.push({ box, fill: measureFill(box, scans, content) });
-  const rows = groupConsecutive(
-    cells,
-    ({ box }, row) => box.left === row.at(-1).box.right && box.top === row.at(-1).box.top,
-  );
+  const rows = groupConsecutive(cells, continuesRow);
   // Each column has its own error, so the cells of a row that look alike get their median.
   const splitAtSteps = (row) =>
     row.every(({ fill }) => fill === PAPER_COLOR)
       ? [row]
       : groupConsecutive(row, ({ box }, run) => !hasStepBetween(run.at(-1).box, box, content));
-  return rows.flatMap(splitAtSteps).flatMap((run) => {
-    const fill = getMedianColor(run.map((cell) => cell.fill));
-    return run.map(() => (getColorDistance(fill, PAPER_COLOR) < MIN_FILL_DISTANCE ? null : fill));
-  });
+  return rows.flatMap(splitAtSteps).flatMap(unifyFills);
 }

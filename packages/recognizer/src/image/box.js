@@ -73,6 +73,15 @@ export const getItemCenterY = (item) => getCenterY(item.box);
 export const compareLeftEdges = (first, second) => first.box.left - second.box.left;
 export const compareTopEdges = (first, second) => first.box.top - second.box.top;
 
+/** The items for whose center `isInside(x, y)` holds. */
+export function selectByCenter(items, isInside) {
+  const selectedItems = [];
+  for (const item of items) {
+    if (isInside(getCenterX(item.box), getCenterY(item.box))) selectedItems.push(item);
+  }
+  return selectedItems;
+}
+
 /** The union of the items' boxes. */
 export function getBounds(items) {
   return uniteBoxes(items.map(getBox));

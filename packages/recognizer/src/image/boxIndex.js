@@ -7,7 +7,7 @@ const EDGE_COUNT = 4;
 const getBandIndex = (y) => Math.max(0, Math.floor(y / BAND_HEIGHT));
 
 function findInBands({ items, edges, bands }, { left, top, right, bottom }) {
-  const matches = [];
+  let matches = [];
   const firstBand = getBandIndex(top);
   const lastBand = Math.min(bands.length - 1, getBandIndex(bottom));
   for (let band = firstBand; band <= lastBand; band++) {
@@ -17,7 +17,10 @@ function findInBands({ items, edges, bands }, { left, top, right, bottom }) {
       if (edges[offset + RIGHT] < left || edges[offset + LEFT] > right) continue;
       if (edges[offset + BOTTOM] < top || edges[offset + TOP] > bottom) continue;
       const isFirstVisit = band === Math.max(firstBand, getBandIndex(edges[offset + TOP]));
-      if (isFirstVisit) matches.push(items[offset / EDGE_COUNT]);
+      if (!isFirstVisit) continue;
+      // Most searches have one match, and the first push would allocate room for 17.
+      if (matches.length === 0) matches = [items[offset / EDGE_COUNT]];
+      else matches.push(items[offset / EDGE_COUNT]);
     }
   }
   return matches;

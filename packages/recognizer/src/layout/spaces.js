@@ -9,10 +9,12 @@ const DEFAULT_SPACE_WIDTH = 0.35;
 
 /** The usual gap between words, in text heights. It depends on the typeface. */
 export function measureSpaceWidth(words) {
-  const spaceWidths = listPairs(words)
-    .filter(([first, second]) => first.segmentIndex === second.segmentIndex)
-    .filter(([first, second]) => /\p{L}$/u.test(first.text) && /^\p{L}/u.test(second.text))
-    .map(([first, second]) => -getOverlapX(first.box, second.box) / getHeight(first.box));
+  const spaceWidths = [];
+  for (const [first, second] of listPairs(words)) {
+    if (first.segmentIndex !== second.segmentIndex) continue;
+    if (!/\p{L}$/u.test(first.text) || !/^\p{L}/u.test(second.text)) continue;
+    spaceWidths.push(-getOverlapX(first.box, second.box) / getHeight(first.box));
+  }
   return spaceWidths.length < 3 ? DEFAULT_SPACE_WIDTH : getMedian(spaceWidths);
 }
 

@@ -1,3 +1,4 @@
+import { freeBuffer } from "../image/arena.js";
 import { createRaster } from "../image/raster.js";
 
 /** @typedef {import("../pageContent.js").Raster} Raster */
@@ -23,7 +24,9 @@ export async function createTextMask(detectText, raster) {
   const { width, height } = raster;
   const mask = createRaster(width, height);
   if (width * height <= MAX_INPUT_AREA || height < 4 * OVERLAP) {
-    mask.data.set(await detectText(raster));
+    const output = await detectText(raster);
+    mask.data.set(output);
+    freeBuffer(output.buffer);
     return mask;
   }
   const cutY = OVERLAP * Math.round(height / 2 / OVERLAP);

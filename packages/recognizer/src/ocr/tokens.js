@@ -54,12 +54,13 @@ export function getReadingKey(text) {
     .replace(/\.{3,}/g, "...");
 }
 
-/** Converts each item's `score` to a `probability`, and sorts the most probable first. */
+/** Adds each item's share of the total `score` as its `probability`, and sorts the most probable first. */
 export function normalizeScores(items) {
-  const totalScore = getSum(items.map(({ score }) => score));
-  return items
-    .map(({ score, ...item }) => ({ probability: score / totalScore, ...item }))
-    .sort(compareProbabilities);
+  let totalScore = 0;
+  for (const { score } of items) totalScore += score;
+  const results = [];
+  for (const item of items) results.push({ probability: item.score / totalScore, ...item });
+  return results.sort(compareProbabilities);
 }
 
 const getProbability = ({ probability }) => probability;

@@ -29,10 +29,13 @@ const MIN_FILL_FRACTION = { horizontal: 0.35, vertical: 0.3 };
 
 const getTextLength = (regions) => getSum(regions.map(getItemWidth));
 
+// Reused, because a page has about 500 boxes measured.
+const histogram = new Int32Array(WHITE + 1);
+
 /** The gray levels below which the `fractions` of the pixels of a box lie. */
 function measureLevels(luma, box, fractions) {
   const { left, top, right, bottom } = clipBox(box, luma);
-  const counts = new Array(WHITE + 1).fill(0);
+  const counts = histogram.fill(0);
   for (let y = top; y < bottom; y++) {
     for (let x = left; x < right; x += 2) counts[luma.data[y * luma.width + x]]++;
   }

@@ -1,4 +1,4 @@
-import { getBoundingBox, getCenter, getCorners, expandBox } from "../image/box.js";
+import { getBoundingBox, getCorners, expandBox, selectByCenter } from "../image/box.js";
 import { getAxisLayout } from "../image/ridges.js";
 import { getQuantile } from "../image/statistics.js";
 import { createBoxView } from "../image/views.js";
@@ -82,7 +82,7 @@ function mapToPlanarView({ getShiftX, getShiftY, scale }, flatX, flatY) {
  */
 export function findDewarpingView(preview, isOnPaper) {
   const { luma, scale } = preview;
-  const regions = preview.regions.filter(({ box }) => isOnPaper(...getCenter(box)));
+  const regions = selectByCenter(preview.regions, isOnPaper);
   const evidence = { luma, regions, isOnPaper };
   const baselines = regions
     .map((region) => ({ points: traceBaseline(region, luma), textHeight: region.textHeight }))

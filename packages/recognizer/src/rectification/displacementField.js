@@ -41,6 +41,7 @@ function getSplineWeight(index, fraction) {
 // Reused, because a page evaluates its fields about 10,000 times.
 const basis = { indices: [], values: [] };
 const columnWeights = new Float64Array(4);
+const guideSums = new Float64Array(COEFFICIENT_COUNT);
 
 /**
  * The `indices` of the 16 coefficients that affect a point, and their weights as `values`. The next
@@ -135,7 +136,7 @@ function addGuide(matrix, vector, { points, deviation }, residuals, { size, tole
   );
   const totalWeight = getSum(weights);
   const mean = getSum(points.map(({ across }, index) => weights[index] * across)) / totalWeight;
-  const sums = new Array(COEFFICIENT_COUNT).fill(0);
+  const sums = guideSums.fill(0);
   for (let pointIndex = 0; pointIndex < points.length; pointIndex++) {
     const { along, across } = points[pointIndex];
     const weight = weights[pointIndex];

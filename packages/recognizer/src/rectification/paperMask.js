@@ -1,8 +1,8 @@
-import { containsPoint, getCenter } from "../image/box.js";
+import { containsPoint, selectByCenter } from "../image/box.js";
 import { findComponents } from "../image/components.js";
 import { dilateRaster, erodeRaster } from "../image/morphology.js";
 import { createRaster, getPixel, getRasterBox } from "../image/raster.js";
-import { getFraction, getQuantile, getSum } from "../image/statistics.js";
+import { getQuantile, getSum } from "../image/statistics.js";
 
 // Preview pixels per mask pixel.
 const STEP = 3;
@@ -108,7 +108,7 @@ export function createPaperTest(preview, { textMap, cores }) {
   const spans = findSpans(new Set([...textSurfaces, ...lighterSurfaces]), closed);
   const isOnPaper = isInSpans.bind(null, spans);
   // Many small surfaces, such as the filled rows of a screenshot, leave no paper to single out.
-  const coveredFraction = getFraction(cores, ({ box }) => isOnPaper(...getCenter(box)));
+  const coveredFraction = selectByCenter(cores, isOnPaper).length / cores.length;
   return coveredFraction >= MIN_COVERED_FRACTION
     ? isOnPaper
     : (x, y) => containsPoint(getRasterBox(preview), [x, y]);

@@ -1,7 +1,8 @@
+import { allocateArray } from "../image/arena.js";
 import { expandBox, getHeight, getWidth, scaleBox } from "../image/box.js";
 import { findComponents } from "../image/components.js";
 import { clipBox } from "../image/raster.js";
-import { getMedian, getSum, getWeightedMedian } from "../image/statistics.js";
+import { getMedian, getWeightedMedian } from "../image/statistics.js";
 
 /**
  * A line of text, or part of one, according to the detector. The detector marks only a line's
@@ -42,25 +43,43 @@ export function getCoreMargin(length, thickness) {
   return (UNCLIP_RATIO * length * thickness) / (2 * (length + thickness));
 }
 
-function createTextRegion(core, scale) {
-  const width = getWidth(core.box);
-  const counts = new Array(width).fill(0);
-  const sums = new Array(width).fill(0);
-  for (const { y, left, right } of core.runs) {
-    for (let index = left - core.box.left; index < right - core.box.left; index++) {
+/** For each column of a core, its number of pixels and the sum of their y. */
+function measureColumns({ runs, box }) {
+  const counts = allocateArray(Int32Array, getWidth(box));
+  const sums = allocateArray(Int32Array, getWidth(box));
+  for (const { y, left, right } of runs) {
+    for (let index = (left - box.left) | 0, end = index + right - left; index < end; index++) {
       counts[index]++;
-      sums[index] += y + 0.5;
+      sums[index] += y;
     }
   }
+  return { counts, sums };
+}
+
+function getMeanY({ counts, sums }, start, end) {
+  let count = 0;
+  let sum = 0;
+  for (let index = start; index < end; index++) {
+    count += counts[index];
+    sum += sums[index];
+  }
+  return sum / count + 0.5;
+}
+
+function createTextRegion(core, scale) {
+  const width = getWidth(core.box);
+  const columns = measureColumns(core);
   const isVertical = getHeight(core.box) > 2 * width;
-  const thickness = isVertical ? core.area / getHeight(core.box) : getMedian(counts);
+  const thickness = isVertical ? core.area / getHeight(core.box) : getMedian(columns.counts);
   const pointCount = Math.max(1, Math.round(width / (CENTERLINE_SPACING * thickness)));
   const centerline = [];
   for (let index = 0; index < pointCount; index++) {
     const start = Math.floor((index * width) / pointCount);
     const end = Math.floor(((index + 1) * width) / pointCount);
-    const y = (scale * getSum(sums.slice(start, end))) / getSum(counts.slice(start, end));
-    centerline.push([scale * (core.box.left + (start + end) / 2), y]);
+    centerline.push([
+      scale * (core.box.left + (start + end) / 2),
+      scale * getMeanY(columns, start, end),
+    ]);
   }
   const margin = getCoreMargin(core.area / thickness, thickness);
   return {

@@ -75,7 +75,9 @@ export function getRulingBox({ position, start, end, thickness }, axis) {
 
 /** Returns a search for the rulings that touch a box, as `{ruling, box}` items. */
 export function createRulingIndex(rulings, axis) {
-  return createBoxIndex(rulings.map((ruling) => ({ ruling, box: getRulingBox(ruling, axis) })));
+  const items = [];
+  for (const ruling of rulings) items.push({ ruling, box: getRulingBox(ruling, axis) });
+  return createBoxIndex(items);
 }
 
 /** The boxes of a page's horizontal and vertical rulings that satisfy `predicate`. */

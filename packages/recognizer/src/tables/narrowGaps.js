@@ -72,6 +72,9 @@ function countSeparatePairs(strip, x, headerLines, page) {
   return getFraction(pairs, isSeparate) >= 0.7 ? pairs.length : 0;
 }
 
+const getSpace = ([first, second]) => ({ left: first.box.right, right: second.box.left });
+const listSpaces = ({ words }) => listPairs(words).map(getSpace);
+
 /**
  * Splits a strip into the columns that only a space separates.
  *
@@ -79,9 +82,7 @@ function countSeparatePairs(strip, x, headerLines, page) {
  */
 export function splitAtAlignedSpaces(strip, headerLines, page) {
   const minPairCount = Math.max(2, 0.25 * strip.phrases.length);
-  const spaces = strip.phrases.flatMap(({ words }) =>
-    listPairs(words).map(([first, second]) => ({ left: first.box.right, right: second.box.left })),
-  );
+  const spaces = strip.phrases.flatMap(listSpaces);
   const positions = [...new Set(spaces.map((space) => Math.round(getCenterX(space))))].filter(
     (x) => countMatches(spaces, ({ left, right }) => left <= x && right >= x) >= minPairCount,
   );

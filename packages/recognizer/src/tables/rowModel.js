@@ -1,7 +1,7 @@
 import { getBounds, getHeight, getWidth } from "../image/box.js";
 import { getFraction, getMedian, sortBy } from "../image/statistics.js";
 import { getLineGap, getTextHeight, MIN_LINE_GAP } from "../layout/lines.js";
-import { countMatches, listPairs } from "../layout/sequences.js";
+import { listPairs } from "../layout/sequences.js";
 import {
   countAlphabeticWords,
   isAmount,
@@ -52,26 +52,21 @@ export function getExcessGap(first, second, model) {
 
 /** Counts how the phrases of a line relate to the columns of the model. */
 export function compareLine(line, { strips, textHeight }) {
-  const matches = line.phrases.map((phrase) => ({
-    phrase,
-    strips: listOverlappedStrips(phrase, strips),
-  }));
-  const fitting = matches.filter((match) => match.strips.length === 1);
-  const aligned = fitting.filter((match) =>
-    isAlignedWithStrip(match.phrase, match.strips[0], textHeight),
-  );
-  const inValueColumns = fitting.filter((match) => match.strips[0].hasValues);
-  return {
-    fittingCount: new Set(fitting.map((match) => match.strips[0])).size,
-    alignedCount: aligned.length,
-    bridgingCount: countMatches(
-      matches,
-      (match) => match.strips.length > 1 && !isValue(match.phrase.text),
-    ),
-    strayCount: countMatches(matches, (match) => match.strips.length === 0),
-    valueCount: countMatches(inValueColumns, (match) => isValue(match.phrase.text)),
-    labelCount: countMatches(inValueColumns, (match) => !isValue(match.phrase.text)),
-  };
+  const fittedStrips = new Set();
+  const counts = { alignedCount: 0, bridgingCount: 0, strayCount: 0, valueCount: 0, labelCount: 0 };
+  for (const phrase of line.phrases) {
+    const overlapped = listOverlappedStrips(phrase, strips);
+    if (overlapped.length === 0) counts.strayCount++;
+    if (overlapped.length > 1 && !isValue(phrase.text)) counts.bridgingCount++;
+    if (overlapped.length !== 1) continue;
+    const strip = overlapped[0];
+    fittedStrips.add(strip);
+    if (isAlignedWithStrip(phrase, strip, textHeight)) counts.alignedCount++;
+    if (!strip.hasValues) continue;
+    if (isValue(phrase.text)) counts.valueCount++;
+    else counts.labelCount++;
+  }
+  return { fittingCount: fittedStrips.size, ...counts };
 }
 
 export function isLargeText({ box, phrases }, textHeight) {

@@ -124,6 +124,15 @@ function scoreIndent(upper, lower, [first, second], { columns, textHeight }) {
   return isWrapped ? WEIGHTS.indent : 0;
 }
 
+function listStackedPairs(upper, lower) {
+  const pairs = [];
+  for (const second of lower.fragments) {
+    for (const first of upper.fragments)
+      if (sharesColumn(first, second)) pairs.push([first, second]);
+  }
+  return pairs;
+}
+
 /**
  * The evidence that two consecutive lines belong to one row. They do if it is positive.
  *
@@ -132,9 +141,7 @@ function scoreIndent(upper, lower, [first, second], { columns, textHeight }) {
  */
 export function scoreLink(upper, lower, table) {
   const { columns, rowGap, textHeight } = table;
-  const stackedPairs = lower.fragments.flatMap((second) =>
-    upper.fragments.filter((first) => sharesColumn(first, second)).map((first) => [first, second]),
-  );
+  const stackedPairs = listStackedPairs(upper, lower);
   let score = WEIGHTS.prior + scoreSpacing(getGap(upper, lower, textHeight), rowGap);
   if (stackedPairs.length === 0) {
     const followsLabel =

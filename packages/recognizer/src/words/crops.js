@@ -39,8 +39,11 @@ function copyRun({ data, width }, patch, box, y, left, right) {
   for (let x = left; x < right; x++) patch.data[patchOffset + x] = data[pageOffset + x];
 }
 
-function copyBox(gray, patch, box, { left, top, right, bottom }) {
-  for (let y = top; y < bottom; y++) copyRun(gray, patch, box, y, left, right);
+function copyBox({ data, width }, patch, box, { left, top, right, bottom }) {
+  for (let y = top; y < bottom; y++) {
+    const row = data.subarray(y * width + left, y * width + right);
+    patch.data.set(row, (y - box.top) * patch.width + left - box.left);
+  }
 }
 
 /** Whitens a component and the pixels around it in `patch`, which shows `box` of the page. */

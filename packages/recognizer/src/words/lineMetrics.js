@@ -7,7 +7,7 @@ import {
   getWidth,
 } from "../image/box.js";
 import { createBoxIndex } from "../image/boxIndex.js";
-import { clamp, getMean, getQuantile, getWeightedMedian } from "../image/statistics.js";
+import { clamp, getQuantile, getWeightedMedian } from "../image/statistics.js";
 
 // In font sizes: the height of capitals, digits and ascenders, and the line box below the baseline.
 const ASCENT = 0.75;
@@ -25,23 +25,29 @@ const MIN_LETTER_HEIGHT = 0.3;
 // A line counts as slanted if straightening shrinks it to this fraction of its height.
 const MAX_SLANTED_HEIGHT = 0.88;
 
+function getShearedRow({ y, left, right }, slope, centerX) {
+  return slope === 0 ? y : Math.round(y - slope * ((left + right) / 2 - centerX));
+}
+
 /** The number of strokes in each row of the runs after a shear by `-slope`, and the first row's y. */
 function countStrokes(runs, slope, centerX) {
-  const getRow = ({ y, left, right }) => Math.round(y - slope * ((left + right) / 2 - centerX));
   let top = Infinity;
   let bottom = -Infinity;
   for (const run of runs) {
-    top = Math.min(top, getRow(run));
-    bottom = Math.max(bottom, getRow(run) + 1);
+    const row = getShearedRow(run, slope, centerX);
+    top = Math.min(top, row);
+    bottom = Math.max(bottom, row + 1);
   }
   const counts = new Array(bottom - top).fill(0);
-  for (const run of runs) counts[getRow(run) - top]++;
+  for (const run of runs) counts[getShearedRow(run, slope, centerX) - top]++;
   return { top, counts, slope };
 }
 
 /** The least-squares slope of the runs. */
 function fitSlope(runs) {
-  const meanX = getMean(runs.map(({ left }) => left));
+  let sumX = 0;
+  for (const { left } of runs) sumX += left;
+  const meanX = sumX / runs.length;
   let variance = 0;
   let covariance = 0;
   for (const { left, y } of runs) {

@@ -3,6 +3,20 @@ import { isParsed } from "./terms.js";
 /** Running sums differ by less than this where the printed numbers add up. */
 const MATCH_TOLERANCE = 1e-4;
 
+function measureRun({ terms }, start, runningSums) {
+  const before = runningSums[start];
+  const after = runningSums.at(-1);
+  const run = { start, numberCount: 0, exactCount: 0, error: 0 };
+  for (let index = 0; index < after.length; index += 1) {
+    if (!isParsed(terms[index])) continue;
+    const difference = Math.abs(after[index] - before[index] - terms[index].value);
+    run.numberCount += 1;
+    run.error += difference;
+    if (difference < MATCH_TOLERANCE) run.exactCount += 1;
+  }
+  return run;
+}
+
 /**
  * The lines that no total has covered yet. A total replaces its addends, so a grand total finds
  * the subtotals and never their items. With running sums, comparing a line with a run of lines
@@ -14,20 +28,6 @@ export function createOpenLines(termCount) {
   const lines = [];
   const runningSums = [Array(termCount).fill(0)];
   const sectionStarts = [];
-
-  function measureRun({ terms }, start) {
-    const before = runningSums[start];
-    const after = runningSums[lines.length];
-    const run = { start, numberCount: 0, exactCount: 0, error: 0 };
-    for (let index = 0; index < termCount; index += 1) {
-      if (!isParsed(terms[index])) continue;
-      const difference = Math.abs(after[index] - before[index] - terms[index].value);
-      run.numberCount += 1;
-      run.error += difference;
-      if (difference < MATCH_TOLERANCE) run.exactCount += 1;
-    }
-    return run;
-  }
 
   return {
     addLine(line, startsSection) {
@@ -54,7 +54,7 @@ export function createOpenLines(termCount) {
       if (lines.length === 0) return [];
       const starts = sectionStarts.slice(-sectionCount).reverse();
       if (starts.at(-1) !== 0) starts.push(0);
-      return starts.map((start) => measureRun(line, start));
+      return starts.map((start) => measureRun(line, start, runningSums));
     },
   };
 }

@@ -46,6 +46,12 @@ function listEmbeddedReadings(text) {
   return tokens.filter((token) => !EMBEDDED_CODE.test(token)).map(listReadings);
 }
 
+/** Returns the readings of `text` as one value, or else those of each value in it. */
+function listValueReadings(text) {
+  const readings = listReadings(text);
+  return readings.length > 0 ? [readings] : listEmbeddedReadings(text);
+}
+
 function isWeakEvidence(readingLists) {
   const votes = readingLists.filter((list) => list.length === 1 && list[0].decimalSeparator).flat();
   const hasUnit = ({ format }) => /[%"]/.test(format);
@@ -64,10 +70,7 @@ function isWeakEvidence(readingLists) {
  * @returns {PageContext}
  */
 export function createPageContext(texts) {
-  const readingLists = texts.flatMap((text) => {
-    const readings = listReadings(text);
-    return readings.length > 0 ? [readings] : listEmbeddedReadings(text);
-  });
+  const readingLists = texts.flatMap(listValueReadings);
   const evidence = findEvidence(readingLists);
   const pageText = texts.join(" ");
   const hasDollars = /(?:^|[^R])\$/.test(pageText);
