@@ -65,8 +65,11 @@ function computeGradients(plane, width) {
   return { gradientX, gradientY, energy };
 }
 
-/** Returns the sharp, locally straight gradient peaks of a plane whose pixels are `scale` wide. */
-function findGradientPeaks(plane, width, scale) {
+/**
+ * Returns the sharp, locally straight gradient peaks of a plane whose pixels are `scale` wide, except
+ * those amid the print of `planes`.
+ */
+function findGradientPeaks(plane, width, scale, planes) {
   const { gradientX, gradientY, energy } = computeGradients(plane, width);
   const coherenceDistance = Math.ceil(COHERENCE_DISTANCE / scale);
   const minSquaredCosine = MIN_COHERENCE_COSINE ** 2;
@@ -103,14 +106,15 @@ function findGradientPeaks(plane, width, scale) {
 
     const subpixelShift = (after - before) / (2 * (2 * peak - before - after));
     const column = index % width;
-    points.push({
+    const point = {
       x: scale * (column + 0.5 + (isVertical ? subpixelShift : 0)),
       y: scale * ((index - column) / width + 0.5 + (isVertical ? 0 : subpixelShift)),
       normalX,
       normalY,
       strength: magnitude / SOBEL_GAIN,
       length: scale,
-    });
+    };
+    if (!isAmidPrint(planes, point)) points.push(point);
   }
   return points;
 }
@@ -150,10 +154,7 @@ function isAmidPrint({ print, closedLuma, width }, { x, y, normalX, normalY }) {
  */
 export function findEdgePoints(planes) {
   const { luma, chroma, width, height } = planes;
-  const peaks = findGradientPeaks(luma, width, 1).concat(
-    findGradientPeaks(halvePlane(chroma, width, height), Math.floor(width / 2), 2),
+  return findGradientPeaks(luma, width, 1, planes).concat(
+    findGradientPeaks(halvePlane(chroma, width, height), Math.floor(width / 2), 2, planes),
   );
-  const points = [];
-  for (const peak of peaks) if (!isAmidPrint(planes, peak)) points.push(peak);
-  return points;
 }

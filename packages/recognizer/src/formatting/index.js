@@ -48,6 +48,23 @@ function measureFontSizes(items, textHeight) {
   return sizes.map((size) => fontSizeBySize.get(size) ?? null);
 }
 
+function measureTextColors(items, fills, content) {
+  // Some handwritten words pass for print, and would alone get the colour of the pen.
+  const isFilledByHand =
+    getFraction(content.words, (word) => word.isHandwritten) > MAX_HANDWRITING_FRACTION;
+  const colors = [];
+  for (const [index, { words }] of items.entries()) {
+    const fill = fills[index];
+    const isOnDarkFill = getColorLuma(fill ?? PAPER_COLOR) < MIN_LIGHT_FILL_LUMA;
+    colors.push(
+      isOnDarkFill
+        ? PAPER_COLOR
+        : measureTextColor(isFilledByHand && !fill ? [] : words, fill, content),
+    );
+  }
+  return colors;
+}
+
 /**
  * Measures how cells and lines of text are printed. Pass all items of a page in one call, so that
  * equal colours get equal values.
@@ -60,17 +77,7 @@ function measureFontSizes(items, textHeight) {
 export function measureStyles(content, items) {
   const boxes = items.map(({ box }) => box);
   const fills = unifyColors(measureFills(boxes, content), FILL_TOLERANCE);
-  // Some handwritten words pass for print, and would alone get the colour of the pen.
-  const isFilledByHand =
-    getFraction(content.words, (word) => word.isHandwritten) > MAX_HANDWRITING_FRACTION;
-  const colors = unifyColors(
-    items.map(({ words }, index) =>
-      getColorLuma(fills[index] ?? PAPER_COLOR) < MIN_LIGHT_FILL_LUMA
-        ? PAPER_COLOR
-        : measureTextColor(isFilledByHand && !fills[index] ? [] : words, fills[index], content),
-    ),
-    TEXT_COLOR_TOLERANCE,
-  );
+  const colors = unifyColors(measureTextColors(items, fills, content), TEXT_COLOR_TOLERANCE);
   const fontSizes = measureFontSizes(items, content.textHeight);
   return items.map(({ words }, index) => ({
     ...(isBoldText(words) && { bold: true }),

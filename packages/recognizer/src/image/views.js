@@ -45,18 +45,18 @@ export function chainViews(outer, inner) {
   return { ...outer, mapPoint: createViewReader(outer, inner.mapPoint) };
 }
 
-function interpolateTable({ nodes, columnCount, rowCount }, x, y) {
+function interpolateTable({ xs, ys, columnCount, rowCount }, x, y) {
   const gridX = (x - 0.5) / TABLE_STEP;
   const gridY = (y - 0.5) / TABLE_STEP;
   const column = clamp(Math.floor(gridX), 0, columnCount - 2);
   const row = clamp(Math.floor(gridY), 0, rowCount - 2);
   const point = [0, 0];
   for (let corner = 0; corner < 4; corner++) {
-    const node = nodes[(row + (corner >> 1)) * columnCount + column + (corner & 1)];
+    const node = (row + (corner >> 1)) * columnCount + column + (corner & 1);
     const weightX = corner & 1 ? gridX - column : column + 1 - gridX;
     const weightY = corner >> 1 ? gridY - row : row + 1 - gridY;
-    point[0] += weightX * weightY * node[0];
-    point[1] += weightX * weightY * node[1];
+    point[0] += weightX * weightY * xs[node];
+    point[1] += weightX * weightY * ys[node];
   }
   return point;
 }
@@ -64,13 +64,20 @@ function interpolateTable({ nodes, columnCount, rowCount }, x, y) {
 /** Replaces a costly mapping by interpolation in a table of its values. */
 export function tabulateView({ width, height, mapPoint }) {
   const [columnCount, rowCount] = [width, height].map((size) => Math.ceil(size / TABLE_STEP) + 1);
-  const nodes = [];
+  const xs = [];
+  const ys = [];
   for (let row = 0; row < rowCount; row++) {
     for (let column = 0; column < columnCount; column++) {
-      nodes.push(mapPoint(column * TABLE_STEP + 0.5, row * TABLE_STEP + 0.5));
+      const point = mapPoint(column * TABLE_STEP + 0.5, row * TABLE_STEP + 0.5);
+      xs.push(point[0]);
+      ys.push(point[1]);
     }
   }
-  return { width, height, mapPoint: interpolateTable.bind(null, { nodes, columnCount, rowCount }) };
+  return {
+    width,
+    height,
+    mapPoint: interpolateTable.bind(null, { xs, ys, columnCount, rowCount }),
+  };
 }
 
 const createPoint = (x, y) => [x, y];

@@ -52,12 +52,14 @@ function createWord(word, { isHandwritten, isUnsupportedScript, isIncomplete }, 
   };
 }
 
+const isNotLeaderRemnant = ({ text }) => !LEADER_REMNANT_PATTERN.test(text);
+
 function createWords(reading, segment) {
   const words = [];
   for (const word of splitIntoWords(segment, reading.characters, reading.isHandwritten)) {
     words.push(createWord(word, reading, segment));
   }
-  const remainingWords = words.filter(({ text }) => !LEADER_REMNANT_PATTERN.test(text));
+  const remainingWords = words.filter(isNotLeaderRemnant);
   return remainingWords.length > 0 ? remainingWords : words;
 }
 

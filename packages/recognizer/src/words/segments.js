@@ -119,7 +119,8 @@ function separatePhrases(groups, textHeight) {
  */
 export function findSegments(ink, turnedComponents, page, rulingIndex) {
   const { textHeight, isOnPaper } = page;
-  const uprightGroups = ink.groups.flatMap((group) => removeComponents(group, turnedComponents));
+  const uprightGroups = [];
+  for (const group of ink.groups) uprightGroups.push(...removeComponents(group, turnedComponents));
   const detectedGroups = separateCells(uprightGroups, textHeight, rulingIndex);
   const marks = removeRemnants(ink.undetectedComponents, rulingIndex).filter(
     (component) => !turnedComponents.has(component),

@@ -116,10 +116,11 @@ function stackItems(items, maxGap, rulingIndex) {
  * @returns {import("./segments.js").Segment[]} Candidates, which only a reading can confirm.
  */
 export function findTurnedSegments(ink, textHeight, rulingIndex) {
-  const narrowComponents = [
-    ...listComponents(ink.groups.filter((group) => !isLevelLine(group, textHeight))),
-    ...ink.undetectedComponents,
-  ].filter(isNarrow.bind(null, textHeight));
+  const groups = [];
+  for (const group of ink.groups) if (!isLevelLine(group, textHeight)) groups.push(group);
+  const narrowComponents = [...listComponents(groups), ...ink.undetectedComponents].filter(
+    isNarrow.bind(null, textHeight),
+  );
   const letters = removeRemnants(narrowComponents, rulingIndex);
   const stacks = stackItems(letters, MAX_LETTER_GAP * textHeight, rulingIndex).map(createStack);
   const words = selectTurnedWords(stacks, ink, textHeight);
