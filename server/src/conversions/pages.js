@@ -1,8 +1,8 @@
 /** @typedef {{runId: string, pageIndex: number}} PageKey */
 
 /**
- * To receive a page as one bytea value, pg allocates about nine times its size, which doubles the
- * number of full garbage collections.
+ * To receive a page as one bytea value, pg allocates about nine times its size, which nearly
+ * doubles the number of full garbage collections.
  */
 const READ_CHUNK_BYTES = 24 * 2 ** 10;
 

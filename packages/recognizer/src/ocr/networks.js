@@ -11,7 +11,7 @@ import { readTrainedFile, WEIGHT_FILE_NAME } from "./trainedFiles.js";
 /**
  * @typedef {import("../pageContent.js").Raster} Raster
  *
- * @typedef {object} Networks
+ * @typedef {object} Networks Each result has a buffer of its own, which the caller may free.
  * @property {(raster: Raster) => Promise<Uint8Array>} detectText 1 at each pixel in the core of a
  *   line of text, and 0 elsewhere.
  * @property {(view: Raster) => Promise<import("./outputLayer.js").LineProbabilities>} recognizeText

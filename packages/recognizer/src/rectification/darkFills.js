@@ -29,7 +29,7 @@ const MIN_FILL_FRACTION = { horizontal: 0.35, vertical: 0.3 };
 
 const getTextLength = (regions) => getSum(regions.map(getItemWidth));
 
-// Reused, because a page has about 500 boxes measured.
+// Reused, because each region of a page is measured at least twice.
 const histogram = new Int32Array(WHITE + 1);
 
 /** The gray levels below which the `fractions` of the pixels of a box lie. */
